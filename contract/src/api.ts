@@ -1,0 +1,49 @@
+import type { z } from 'zod';
+import { generalRefusals, type Problem } from './core/problem';
+import { activityRefusals, activityRoutes, type ActivityPushes } from './routes/activities';
+import { chatEvents, chatRefusals, chatRoutes, type ChatPushes } from './routes/chat';
+import { friendRefusals, friendRoutes, type FriendPushes } from './routes/friends';
+import { noticeRoutes, type NoticePushes } from './routes/notices';
+import { peopleRoutes } from './routes/people';
+import { placeRoutes } from './routes/places';
+import { profileRefusals, profileRoutes } from './routes/profile';
+import { safetyRefusals, safetyRoutes } from './routes/safety';
+import { serviceRoutes } from './routes/service';
+import { signInRefusals, signInRoutes } from './routes/sign-in';
+
+export const routes = {
+  ...serviceRoutes,
+  ...signInRoutes,
+  ...profileRoutes,
+  ...peopleRoutes,
+  ...placeRoutes,
+  ...activityRoutes,
+  ...friendRoutes,
+  ...chatRoutes,
+  ...noticeRoutes,
+  ...safetyRoutes,
+};
+export type RouteName = keyof typeof routes;
+
+export const refusals = {
+  ...generalRefusals,
+  ...signInRefusals,
+  ...profileRefusals,
+  ...activityRefusals,
+  ...friendRefusals,
+  ...chatRefusals,
+  ...safetyRefusals,
+};
+export type RefusalCode = keyof typeof refusals;
+
+/** What a client may send on the socket. */
+export const events = { ...chatEvents };
+export type EventName = keyof typeof events;
+export type EventInput<E extends EventName> = z.input<(typeof events)[E]['input']>;
+export type ParsedEventInput<E extends EventName> = z.output<(typeof events)[E]['input']>;
+export type EventOutput<E extends EventName> = z.output<(typeof events)[E]['output']>;
+export type Acknowledgement<E extends EventName> = EventOutput<E> | { error: Problem };
+
+/** What the server sends on the socket, by event name. */
+export type Pushes = ActivityPushes & FriendPushes & ChatPushes & NoticePushes;
+export type PushName = keyof Pushes;

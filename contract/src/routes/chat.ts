@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import type { Refusals, Route, SocketEvent } from '../core/route';
+import { paragraph } from '../core/text';
+import { ById, ClientId, Id, Instant, optionalQuery, queryNumber } from '../core/values';
+
+export const MESSAGE_LENGTH = { min: 1, max: 2000 } as const;
+export const MESSAGE_PAGE = 100;
+
+export const Message = z.object({
+  id: z.string(),
+  conversationId: z.string(),
+  senderId: z.string(),
+  body: z.string(),
+  sentAt: Instant,
+  clientId: z.string(),
+  seq: z.int(),
+});
+export type Message = z.infer<typeof Message>;
+
+export const Conversation = z.object({
+  id: z.string(),
+  kind: z.enum(['direct', 'activity']),
+  title: z.string(),
+  activityId: z.string().nullable(),
+  lastMessageAt: Instant.nullable(),
+  unread: z.int(),
+});
+export type Conversation = z.infer<typeof Conversation>;
+
+const Seq = z.int32().min(0);
+
+export const chatRefusals = {
+  chat_closed: [409, 'This chat has closed'],
+} as const satisfies Refusals;
+
+export const chatRoutes = {
+  conversations: {
+    method: 'GET',
+    path: '/conversations',
+    access: 'driver',
+    summary: 'Your direct and activity conversations',
+    response: z.object({ conversations: z.array(Conversation) }),
+  },
+  messages: {
+    method: 'GET',
+    path: '/conversations/:id/messages',
+    access: 'driver',
+    summary: 'A page of messages, oldest first',
+    params: ById,
+    query: z.object({ after: optionalQuery(queryNumber(Seq)), before: optionalQuery(queryNumber(Seq)) }),
+    response: z.object({ messages: z.array(Message), hasMore: z.boolean() }),
+  },
+  markRead: {
+    method: 'POST',
+    path: '/conversations/:id/read',
+    access: 'driver',
+    summary: 'Mark messages up to `seq` as read',
+    params: ById,
+    body: z.object({ seq: Seq }),
+  },
+} as const satisfies Record<string, Route>;
+
+export const chatEvents = {
+  'message:send': {
+    input: z.object({ conversationId: Id, body: paragraph(MESSAGE_LENGTH), clientId: ClientId }),
+    output: z.object({ message: Message }),
+  },
+} as const satisfies Record<string, SocketEvent>;
+
+export interface ChatPushes {
+  'message:new': Message;
+  'conversation:members': { conversationId: string };
+}

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import type { Route } from '../core/route';
+import { ById, HOUR, optionalQuery, Point } from '../core/values';
+import { DISTANCE_FLOOR_KM } from '../rules/distance';
+import { Interest, TruckType } from './profile';
+
+export const NEARBY_RANGE_KM = 500;
+export const NEARBY_LIMIT = 100;
+export const LOCATION_LIFETIME = 24 * HOUR;
+
+export const DistanceKm = z.int().min(DISTANCE_FLOOR_KM).nullable();
+
+/** Enough to name a driver in a list. It never has a distance. */
+export const NameCard = z.object({ id: z.string(), displayName: z.string(), photoUrl: z.string().nullable() });
+export type NameCard = z.infer<typeof NameCard>;
+
+export const Relation = z.enum(['none', 'sent', 'received', 'friends']);
+export type Relation = z.infer<typeof Relation>;
+
+/** Another driver as this viewer may see them: no coordinate, visibility setting or time of last location. */
+export const Person = NameCard.extend({
+  bio: z.string(),
+  interests: z.array(Interest),
+  sharedInterests: z.array(Interest),
+  truckType: TruckType.nullable(),
+  distanceKm: DistanceKm,
+  relation: Relation,
+});
+export type Person = z.infer<typeof Person>;
+
+export const NearbyDriver = Person.omit({ bio: true });
+export type NearbyDriver = z.infer<typeof NearbyDriver>;
+
+export const peopleRoutes = {
+  reportLocation: {
+    method: 'POST',
+    path: '/me/location',
+    access: 'active',
+    summary: 'Replace your stored point. Blur it before sending',
+    body: Point,
+  },
+  withdrawLocation: { method: 'DELETE', path: '/me/location', access: 'account', summary: 'Erase your stored point' },
+  nearby: {
+    method: 'GET',
+    path: '/nearby',
+    access: 'driver',
+    summary: 'The drivers whom you can find, by distance label',
+    query: z.object({ interest: optionalQuery(Interest) }),
+    response: z.object({ drivers: z.array(NearbyDriver), locationKnown: z.boolean() }),
+  },
+  getPerson: {
+    method: 'GET',
+    path: '/users/:id',
+    access: 'driver',
+    summary: 'A profile',
+    params: ById,
+    response: Person,
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import type { Route } from '../core/route';
+
+export const ServerInfo = z.object({
+  contactEmail: z.string().nullable(),
+  /** True when mail is printed by the server and not sent. */
+  localMail: z.boolean(),
+  demo: z.boolean(),
+});
+export type ServerInfo = z.infer<typeof ServerInfo>;
+
+export const serviceRoutes = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    access: 'public',
+    summary: 'Whether the server and its database answer',
+    response: z.object({ status: z.literal('ok') }),
+  },
+  serverInfo: {
+    method: 'GET',
+    path: '/info',
+    access: 'public',
+    summary: 'What this server offers',
+    response: ServerInfo,
+  },
+} as const satisfies Record<string, Route>;

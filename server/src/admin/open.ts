@@ -1,0 +1,25 @@
+import type { Settings } from '../config/settings';
+import { startServer, type RunningServer } from '../controllers/server';
+import type { Controller } from '../controllers/wiring';
+import { openEmbedded } from '../database/embedded';
+import { migrate } from '../database/migrate';
+import { openPostgres } from '../database/postgres';
+import { createLimiter } from '../gateways/limiter';
+import { createMailer } from '../gateways/mail';
+import type { World } from '../model/world';
+import { createLogger } from '../utils/logger';
+
+/** Starts a server on the parts that the settings name. The demo and the tests hand in some of their own. */
+export async function openServer(
+  settings: Settings,
+  own: Partial<World> = {},
+  demo?: Controller,
+): Promise<RunningServer> {
+  const log = own.log ?? createLogger(settings.LOG_LEVEL);
+  const db =
+    own.db ??
+    (settings.DATABASE_URL ? openPostgres(settings.DATABASE_URL, log) : await openEmbedded(settings.DATA_DIR));
+  await migrate(db);
+  const usual = { settings, log, db, mail: createMailer(settings), limit: createLimiter(), now: () => new Date() };
+  return startServer({ ...usual, ...own }, demo);
+}

@@ -1,0 +1,56 @@
+import { existsSync } from 'node:fs';
+import { Email, fieldErrors } from '@tds/contract';
+import { z } from 'zod';
+
+const LOOPBACK = /^(127\.\d+\.\d+\.\d+|::1|localhost)$/;
+const PORT = 'must be a number from 0 to 65535';
+
+const file = z.string().refine(existsSync, 'names no file').optional();
+const address = (scheme: string) =>
+  z.url({ protocol: new RegExp(`^(${scheme})$`), message: `must be an address of the kind ${scheme}://…` }).optional();
+
+const Environment = z
+  .object({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number(PORT).int(PORT).min(0, PORT).max(65535, PORT).default(3000),
+    DATA_DIR: z.string().default('./data'),
+    DATABASE_URL: address('postgres|postgresql'),
+    PUBLIC_URL: address('https'),
+    TLS_CERT: file,
+    TLS_KEY: file,
+    TRUST_PROXY: z
+      .string()
+      .regex(/^[\da-f.:/, ]+$/i, 'must list the addresses of the proxy')
+      .optional(),
+    SMTP_URL: address('smtp|smtps'),
+    MAIL_FROM: z.string().optional(),
+    CONTACT_EMAIL: Email.optional(),
+    MODERATOR_EMAILS: z
+      .string()
+      .default('')
+      .transform((list) => list.split(',').filter((entry) => entry.trim()))
+      .pipe(z.array(Email)),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+  })
+  .superRefine((env, context) => {
+    const demand = (name: string, holds: unknown, message: string): void => {
+      if (!holds) context.addIssue({ code: 'custom', path: [name], message });
+    };
+    const tls = env.TLS_CERT ?? env.TRUST_PROXY;
+    demand('TLS_KEY', !env.TLS_CERT === !env.TLS_KEY, 'and TLS_CERT must be set together');
+    demand('HOST', LOOPBACK.test(env.HOST) || (tls && env.PUBLIC_URL), 'beyond loopback needs PUBLIC_URL and TLS');
+    demand('PUBLIC_URL', !env.PUBLIC_URL || tls, 'needs TLS_CERT and TLS_KEY, or TRUST_PROXY');
+    demand('SMTP_URL', !env.PUBLIC_URL || env.SMTP_URL, 'is needed on a public server');
+    demand('MAIL_FROM', !env.SMTP_URL || env.MAIL_FROM, 'is needed with SMTP_URL');
+  });
+
+export type Settings = z.infer<typeof Environment>;
+
+/** An empty variable counts as unset. Throws an error that names each bad setting. */
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
+  const parsed = Environment.safeParse(Object.fromEntries(given));
+  if (parsed.success) return parsed.data;
+  const faults = Object.entries(fieldErrors(parsed.error)).map(([name, message]) => `${name} ${message}`);
+  throw new Error(`Bad setting: ${faults.join('; ')}`);
+}

@@ -1,0 +1,103 @@
+import { MINUTE } from '@tds/contract';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { httpClient, testServer } from '../../testing/harness';
+
+const server = testServer({ limited: true });
+
+async function mailFor(email) {
+  const answer = await server.visitor.post('/auth/email', { email });
+  expect([answer.status, answer.text]).toEqual([202, '']);
+  const { text } = server.mails.at(-1);
+  return { token: /#token=(\S+)/.exec(text)[1], code: /\d{6}/.exec(text)[0] };
+}
+const signIn = (proof) => server.visitor.post('/auth/session', { provider: 'email', ...proof });
+
+test('a link signs in once, to a hidden account, until sign-out', async () => {
+  const { token } = await mailFor('ann@example.com');
+  const { body } = await signIn({ token });
+  expect(body.user).toMatchObject({ visibility: 'hidden', profileComplete: false });
+  expect((await signIn({ token })).body.code).toBe('link_invalid');
+  const ann = httpClient(server.url, body.token);
+  const socket = await server.connect(body.token);
+  expect((await ann.delete('/auth/session')).status).toBe(204);
+  expect((await ann.get('/me')).status).toBe(401);
+  await expect.poll(() => socket.connected).toBe(false);
+  await expect(server.connect(body.token)).rejects.toThrow('Sign in');
+});
+
+test('case and spaces in an address or a code do not matter', async () => {
+  const first = await signIn(await mailFor('bo@example.com'));
+  const { code } = await mailFor('  BO@Example.com ');
+  const second = await signIn({ email: 'Bo@example.COM ', code: `${code.slice(0, 3)} ${code.slice(3)}` });
+  expect(second.body.user.id).toBe(first.body.user.id);
+});
+
+test('a code allows five tries, and a link lasts 15 minutes', async () => {
+  const email = 'cy@example.com';
+  const { code, token } = await mailFor(email);
+  for (let tries = 0; tries < 5; tries++) await signIn({ email, code: code === '000000' ? '111111' : '000000' });
+  expect((await signIn({ email, code })).body.code).toBe('code_invalid');
+  server.advance(15 * MINUTE);
+  expect((await signIn({ token })).body.code).toBe('link_invalid');
+});
+
+test('the sixth mail to one address is refused', async () => {
+  for (let sent = 0; sent < 5; sent++) await mailFor('di@example.com');
+  const { status, headers } = await server.visitor.post('/auth/email', { email: 'di@example.com' });
+  expect(status).toBe(429);
+  expect(Number(headers.get('retry-after'))).toBeGreaterThan(0);
+});
+
+test.each([
+  ['displayName', 'a'],
+  ['displayName', 'nul\0'],
+  ['displayName', '\u200b\u200b'],
+  ['bio', '\ud800'],
+  ['bio', 'x'.repeat(301)],
+  ['interests', []],
+  ['radiusKm', 2],
+  ['radiusKm', 51],
+  ['visibleUntil', '2020-01-01T00:00:00Z'],
+])('a bad %s gets a 400 that names it', async (field, value) => {
+  const { status, body } = await (await server.driver()).put('/me', { [field]: value });
+  expect([status, Object.keys(body.fields)]).toEqual([400, [field]]);
+});
+
+test('an emoji is one character, other fields keep their values, and a body has a limit', async () => {
+  const driver = await server.driver({ bio: 'Reefer' });
+  const displayName = '👨‍👩‍👧'.repeat(30);
+  expect((await driver.put('/me', { displayName })).body).toMatchObject({
+    displayName,
+    bio: 'Reefer',
+    visibility: 'all',
+  });
+  expect((await driver.put('/me', { bio: 'x'.repeat(70_000) })).status).toBe(413);
+});
+
+test('a photo loses its metadata, and a file that is no photo is refused', async () => {
+  const driver = await server.driver();
+  const upload = (bytes) => {
+    const form = new FormData();
+    form.set('photo', new Blob([bytes]), 'me.jpg');
+    return driver.put('/me/photo', form);
+  };
+  const camera = sharp({ create: { width: 900, height: 600, channels: 3, background: 'red' } });
+  const { body } = await upload(
+    await camera
+      .withExif({ IFD3: { GPSLatitude: '41/1 37/1 0/1' } })
+      .jpeg()
+      .toBuffer(),
+  );
+  const served = await sharp(await (await fetch(body.photoUrl)).arrayBuffer()).metadata();
+  expect([served.format, served.exif]).toEqual(['jpeg', undefined]);
+  expect((await upload('words')).body.code).toBe('photo_unreadable');
+  expect((await upload(Buffer.alloc(16 * 2 ** 20))).status).toBe(413);
+  await driver.delete('/me/photo');
+  expect((await fetch(body.photoUrl)).status).toBe(404);
+});
+
+test('the OpenAPI document comes from the contract', async () => {
+  const { body } = await server.visitor.get('/openapi.json');
+  expect(body.paths['/me'].put.requestBody.content['application/json'].schema.properties.radiusKm.minimum).toBe(3);
+});

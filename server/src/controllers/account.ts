@@ -1,0 +1,38 @@
+import { PHOTO_LIMIT, routes } from '@tds/contract';
+import type { FastifyRequest } from 'fastify';
+import { deleteExpiredSignInMails } from '../database/sessions';
+import { findPhoto } from '../database/users';
+import { describeMe } from '../model/account';
+import { setPhoto } from '../model/photo';
+import { changeMe } from '../model/profile';
+import { mailSignIn, signIn, signOut } from '../model/sign-in';
+import { invalidField, Refusal } from '../utils/refusal';
+import type { Controller } from './wiring';
+
+async function readPhoto(request: FastifyRequest): Promise<Buffer> {
+  const field = routes.setPhoto.upload;
+  const missing = invalidField(field, `Send the photo as the multipart field "${field}"`);
+  try {
+    const file = await request.file({ limits: { fileSize: PHOTO_LIMIT.bytes, files: 1, fields: 10 } });
+    if (file?.fieldname !== field) throw missing;
+    return await file.toBuffer();
+  } catch (error) {
+    throw (error as { statusCode?: number }).statusCode === 413 ? new Refusal('photo_too_large') : missing;
+  }
+}
+
+export const accountController: Controller = ({ world, route, job }) => {
+  route(routes.requestSignInMail, ({ body, request }) => mailSignIn(world, body.email, request.ip));
+  route(routes.signIn, ({ body, request }) => signIn(world, body, request.ip));
+  route(routes.signOut, ({ driver }) => signOut(world, driver));
+  route(routes.getMe, async ({ driver }) => describeMe(world, driver));
+  route(routes.updateMe, ({ driver, body }) => changeMe(world, driver, body));
+  route(routes.setPhoto, async ({ driver, request }) => setPhoto(world, driver, await readPhoto(request)));
+  route(routes.removePhoto, ({ driver }) => setPhoto(world, driver));
+  route(routes.getPhoto, async ({ params, query }) => {
+    const photo = await findPhoto(world.db, params.id, query.size ?? 'small');
+    if (!photo) throw new Refusal('not_found');
+    return photo;
+  });
+  job(() => deleteExpiredSignInMails(world.db, world.now()));
+};

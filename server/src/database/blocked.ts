@@ -1,0 +1,7 @@
+import { sql, type RawBuilder } from 'kysely';
+
+/** True when either driver has blocked the other. Pass an id, or `sql.ref(column)`. */
+export function blockedBetween(a: string | RawBuilder<unknown>, b: string | RawBuilder<unknown>): RawBuilder<boolean> {
+  return sql`exists (select from blocks
+    where (blocker_id = ${a} and blocked_id = ${b}) or (blocker_id = ${b} and blocked_id = ${a}))`;
+}

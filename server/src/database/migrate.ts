@@ -1,0 +1,22 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Db } from './db';
+import { accounts } from './migrations/0001-accounts';
+import { locations } from './migrations/0002-locations';
+import { social } from './migrations/0003-social';
+import { activities } from './migrations/0004-activities';
+import { safety } from './migrations/0005-safety';
+
+/** A released migration never changes. Add a new one below. */
+const SCRIPTS = { '0001': accounts, '0002': locations, '0003': social, '0004': activities, '0005': safety };
+
+function running(script: string): Migration {
+  return { up: async (db) => void (await sql.raw(script).execute(db)) };
+}
+
+/** Kysely takes an advisory lock, so processes may start together. */
+export async function migrate(db: Db): Promise<void> {
+  const migrations = Object.fromEntries(Object.entries(SCRIPTS).map(([name, script]) => [name, running(script)]));
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,54 @@
+import { sql, type Insertable } from 'kysely';
+import type { Db, Tables } from './db';
+import type { User } from './tables/accounts';
+
+export async function addSession(db: Db, session: Tables['sessions']): Promise<void> {
+  await db.insertInto('sessions').values(session).execute();
+}
+
+export async function deleteSession(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', id).execute();
+}
+
+export function findSessionUser(db: Db, id: string): Promise<User | undefined> {
+  return db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .where('sessions.id', '=', id)
+    .executeTakeFirst();
+}
+
+export async function addSignInMail(db: Db, mail: Insertable<Tables['signInMails']>): Promise<void> {
+  await db.insertInto('signInMails').values(mail).execute();
+}
+
+/** Deletes an unexpired mail and gives its address. Of two simultaneous callers, one gets it. */
+export async function spendSignInMail(db: Db, tokenHash: string, now: Date): Promise<string | undefined> {
+  const spent = await db
+    .deleteFrom('signInMails')
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now)
+    .returning('email')
+    .executeTakeFirst();
+  return spent?.email;
+}
+
+/** Counts a try against each of an address's mails that has tries left, and gives those mails. */
+export function countCodeTry(
+  db: Db,
+  email: string,
+  maxTries: number,
+): Promise<{ tokenHash: string; codeHash: string }[]> {
+  return db
+    .updateTable('signInMails')
+    .set({ tries: sql`tries + 1` })
+    .where('email', '=', email)
+    .where('tries', '<', maxTries)
+    .returning(['tokenHash', 'codeHash'])
+    .execute();
+}
+
+export async function deleteExpiredSignInMails(db: Db, now: Date): Promise<void> {
+  await db.deleteFrom('signInMails').where('expiresAt', '<=', now).execute();
+}

@@ -1,0 +1,3 @@
+export interface LocationTables {
+  locations: { userId: string; lat: number; lng: number; updatedAt: Date };
+}

@@ -1,0 +1,19 @@
+import type { RequestState } from '@tds/contract';
+import type { Generated } from 'kysely';
+
+export interface SocialTables {
+  blocks: { blockerId: string; blockedId: string; createdAt: Date };
+  friendRequests: { id: string; fromId: string; toId: string; state: RequestState; createdAt: Date };
+  friendships: { userA: string; userB: string; since: Date };
+  conversations: { id: string; kind: 'direct' | 'activity'; lastSeq: Generated<number>; lastMessageAt: Date | null };
+  conversationMembers: { conversationId: string; userId: string; readSeq: Generated<number> };
+  messages: {
+    id: string;
+    conversationId: string;
+    seq: number;
+    senderId: string;
+    clientId: string;
+    body: string;
+    sentAt: Date;
+  };
+}

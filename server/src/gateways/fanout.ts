@@ -1,0 +1,29 @@
+import type { Pushes, PushName } from '@tds/contract';
+import type { Server } from 'socket.io';
+
+/** Sockets are grouped by driver and session only, so who may hear an event is decided each time it is sent. */
+export interface Fanout {
+  send<E extends PushName>(userIds: string[], event: E, payload: Pushes[E]): void;
+  /** Closes every socket of a driver or of one session. */
+  disconnect(userOrSessionId: string): void;
+}
+
+export function socketFanout(io: Server): Fanout {
+  return {
+    send(userIds, event, payload) {
+      // To Socket.IO, no room means everybody.
+      if (userIds.length > 0) io.to(userIds).emit<string>(event, payload);
+    },
+    disconnect: (id) => io.in(id).disconnectSockets(true),
+  };
+}
+
+/** Holds events back until `release`, so that nobody hears of a change that is then rolled back. */
+export function heldFanout(target: Fanout): Fanout & { release(): void } {
+  const held: (() => void)[] = [];
+  return {
+    send: (userIds, event, payload) => void held.push(() => target.send(userIds, event, payload)),
+    disconnect: (id) => void held.push(() => target.disconnect(id)),
+    release: () => held.forEach((act) => act()),
+  };
+}

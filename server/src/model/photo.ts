@@ -1,0 +1,38 @@
+import { PHOTO_LIMIT, type Me, type PhotoSize } from '@tds/contract';
+import sharp from 'sharp';
+import { replacePhoto, updateUser } from '../database/users';
+import { Refusal } from '../utils/refusal';
+import { newId } from '../utils/secrets';
+import { describeMe, type Driver } from './account';
+import { transaction, type World } from './world';
+
+const FORMATS = ['jpeg', 'png', 'webp'];
+const PIXELS = { small: 144, large: 640 };
+
+/** Upright, square and re-encoded: sharp drops all metadata, the camera's GPS position included. */
+async function reencode(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
+  const { format, width, height } = await sharp(upload, { limitInputPixels: false }).metadata();
+  if (width * height > PHOTO_LIMIT.pixels) throw new Refusal('photo_too_large');
+  if (!FORMATS.includes(format)) throw new Refusal('photo_unreadable');
+  const large = await sharp(upload)
+    .rotate()
+    .resize(PIXELS.large, PIXELS.large)
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
+  return { large, small: await sharp(large).resize(PIXELS.small).jpeg({ quality: 70, mozjpeg: true }).toBuffer() };
+}
+
+export async function setPhoto(world: World, driver: Driver, upload?: Buffer): Promise<Me> {
+  const sizes =
+    upload &&
+    (await reencode(upload).catch((error: unknown) => {
+      throw error instanceof Refusal ? error : new Refusal('photo_unreadable');
+    }));
+  const photo = sizes && { id: newId(), ...sizes };
+  return transaction(world, async (world) => {
+    const user = await updateUser(world.db, driver.id, { photoId: photo?.id ?? null });
+    await replacePhoto(world.db, driver.id, photo);
+    return describeMe(world, user);
+  });
+}

@@ -1,0 +1,67 @@
+import { randomInt } from 'node:crypto';
+import { CODE_DIGITS, MINUTE, SIGN_IN_MINUTES, type EmailProof, type Session } from '@tds/contract';
+import { addSession, addSignInMail, countCodeTry, deleteSession, spendSignInMail } from '../database/sessions';
+import { findOrCreateUser } from '../database/users';
+import type { RateLimit } from '../gateways/limiter';
+import { Refusal } from '../utils/refusal';
+import { digest, newId, newToken } from '../utils/secrets';
+import { describeMe, type Driver } from './account';
+import { forgetLocation } from './location';
+import { transaction, type World } from './world';
+
+const CODE_TRIES = 5;
+const MAILS_PER_ADDRESS: RateLimit = { count: 5, perMs: SIGN_IN_MINUTES * MINUTE };
+/** A whole truck stop shares one IP address. */
+const SIGN_INS_PER_IP: RateLimit = { count: 300, perMs: 10 * MINUTE };
+const MAILS_PER_IP: RateLimit = { ...SIGN_INS_PER_IP };
+
+export async function mailSignIn(world: World, email: string, ip: string): Promise<void> {
+  await world.limit(MAILS_PER_IP, ip);
+  await world.limit(MAILS_PER_ADDRESS, email);
+  const token = newToken();
+  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  const expiresAt = new Date(world.now().getTime() + SIGN_IN_MINUTES * MINUTE);
+  await addSignInMail(world.db, { email, tokenHash: digest(token), codeHash: digest(email + code), expiresAt });
+  // The token is in the fragment, which neither a mail scanner nor a proxy's log ever receives.
+  const text = [
+    `Your code is ${code}`,
+    `Or open this link to sign in:\n${world.origin()}/app/auth/link#token=${token}`,
+    `Either works once, for ${SIGN_IN_MINUTES} minutes. If you did not ask for this, ignore it.`,
+  ].join('\n\n');
+  await world.mail({ to: email, subject: 'Sign in to Truck Driver Social', text }).catch((err: unknown) => {
+    world.log.error({ err }, 'mail failed');
+    throw new Refusal('mail_failed');
+  });
+}
+
+async function mailMatching(world: World, { token, email = '', code }: EmailProof): Promise<string | undefined> {
+  if (token) return digest(token);
+  const mails = await countCodeTry(world.db, email, CODE_TRIES);
+  return mails.find(({ codeHash }) => codeHash === digest(email + code))?.tokenHash;
+}
+
+/** For an address that has been proved. Its first sign-in creates the account, hidden. */
+export async function openSession(world: World, email: string): Promise<Session> {
+  const user = await findOrCreateUser(world.db, { id: newId(), email, createdAt: world.now() });
+  const token = newToken();
+  await addSession(world.db, { id: digest(token), userId: user.id, createdAt: world.now() });
+  return { token, user: describeMe(world, user) };
+}
+
+export async function signIn(world: World, proof: EmailProof, ip: string): Promise<Session> {
+  await world.limit(SIGN_INS_PER_IP, ip);
+  const tokenHash = await mailMatching(world, proof);
+  return transaction(world, async (world) => {
+    const email = tokenHash && (await spendSignInMail(world.db, tokenHash, world.now()));
+    if (!email) throw new Refusal(proof.token ? 'link_invalid' : 'code_invalid');
+    return openSession(world, email);
+  });
+}
+
+export function signOut(world: World, driver: Driver): Promise<void> {
+  return transaction(world, async (world) => {
+    await deleteSession(world.db, driver.sessionId);
+    await forgetLocation(world, driver.id);
+    world.fanout.disconnect(driver.sessionId);
+  });
+}

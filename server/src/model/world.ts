@@ -1,0 +1,31 @@
+import type { Logger } from 'pino';
+import type { Settings } from '../config/settings';
+import type { Db } from '../database/db';
+import { heldFanout, type Fanout } from '../gateways/fanout';
+import type { Limiter } from '../gateways/limiter';
+import type { Mailer } from '../gateways/mail';
+
+/** All that the rules reach outside themselves. */
+export interface World {
+  settings: Settings;
+  db: Db;
+  fanout: Fanout;
+  mail: Mailer;
+  limit: Limiter;
+  log: Logger;
+  now(): Date;
+  /** The address that links start with. */
+  origin(): string;
+}
+
+/**
+ * Gives `work` a world whose queries share one transaction and whose socket events wait for the commit. A nested call
+ * joins it. Name the parameter `world` too: on the embedded database, a query through the outer one would wait for ever.
+ */
+export async function transaction<T>(world: World, work: (world: World) => Promise<T>): Promise<T> {
+  if (world.db.isTransaction) return work(world);
+  const fanout = heldFanout(world.fanout);
+  const result = await world.db.transaction().execute((db) => work({ ...world, db, fanout }));
+  fanout.release();
+  return result;
+}

@@ -1,0 +1,86 @@
+import pg from 'pg';
+import { io } from 'socket.io-client';
+import { afterAll, beforeAll, inject } from 'vitest';
+import { openServer } from '../src/admin/open';
+import { readSettings } from '../src/config/settings';
+import { openInMemory } from '../src/database/embedded';
+import { openSession } from '../src/model/sign-in';
+import { createLogger } from '../src/utils/logger';
+import { newId } from '../src/utils/secrets';
+
+async function freshPostgres(adminUrl) {
+  const name = `test_${newId().replace(/\W/g, '').toLowerCase()}`;
+  const admin = new pg.Client(adminUrl);
+  await admin.connect();
+  await admin.query(`create database ${name}`);
+  await admin.end();
+  return new URL(name, adminUrl).href;
+}
+
+/** Calls the API over HTTP. Each method gives `{status, body, text, headers}`. */
+export function httpClient(url, token?) {
+  const send = (method) => async (path, body?) => {
+    const json = body !== undefined && !(body instanceof FormData);
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(json && { 'content-type': 'application/json' }),
+    };
+    const answer = await fetch(url + path, { method, headers, body: json ? JSON.stringify(body) : body });
+    const text = await answer.text();
+    return { status: answer.status, headers: answer.headers, text, body: text ? JSON.parse(text) : undefined };
+  };
+  return { get: send('GET'), post: send('POST'), put: send('PUT'), patch: send('PATCH'), delete: send('DELETE') };
+}
+
+/**
+ * A real server for one test file: on the embedded database, or on PostgreSQL under `npm run test:system`.
+ * Its clock stands still at `time` until a test moves it. Rate limits are off unless `limited`.
+ */
+export function testServer({ env = {}, limited = false, time = '2027-01-06T12:00:00Z' } = {}) {
+  const sockets = [];
+  const server: any = {
+    time: new Date(time),
+    mails: [],
+    logs: [],
+    advance: (ms) => (server.time = new Date(server.time.getTime() + ms)),
+
+    /** A signed-in driver with a complete profile, visible to all unless told otherwise, and located at `at`. */
+    async driver({ at, email = `${newId().toLowerCase()}@example.com`, ...profile }: any = {}) {
+      const { token, user } = await openSession(server.world, email);
+      const http = httpClient(server.url, token);
+      const steps = [
+        await http.put('/me', { displayName: 'Driver', interests: ['coffee'], visibility: 'all', ...profile }),
+      ];
+      if (at) steps.push(await http.post('/me/location', at));
+      for (const step of steps) if (step.status >= 300) throw new Error(step.text);
+      return { ...http, id: user.id, email, token, connect: () => server.connect(token) };
+    },
+
+    /** An open socket. `socket.heard` lists the `[event, payload]` pairs that it has received. */
+    connect(token) {
+      const options = { transports: ['websocket'], reconnection: false, forceNew: true };
+      const socket: any = io(server.url, { ...options, extraHeaders: { authorization: `Bearer ${token}` } });
+      sockets.push(socket);
+      socket.heard = [];
+      socket.onAny((...event) => socket.heard.push(event));
+      return new Promise((resolve, reject) => socket.on('connect', () => resolve(socket)).on('connect_error', reject));
+    },
+  };
+  beforeAll(async () => {
+    const postgres = inject('postgresUrl');
+    const settings = readSettings({ PORT: '0', DATABASE_URL: postgres && (await freshPostgres(postgres)), ...env });
+    const running = await openServer(settings, {
+      now: () => server.time,
+      mail: async (mail) => void server.mails.push(mail),
+      log: createLogger('info', { write: (line) => server.logs.push(line) }),
+      ...(!postgres && { db: await openInMemory() }),
+      ...(!limited && { limit: async () => {} }),
+    });
+    Object.assign(server, running, { visitor: httpClient(running.url) });
+  });
+  afterAll(async () => {
+    for (const socket of sockets) socket.close();
+    await server.close();
+  });
+  return server;
+}

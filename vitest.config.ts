@@ -1,0 +1,19 @@
+import { defineConfig } from 'vitest/config';
+
+const patience = { testTimeout: 90_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { ...patience, name: 'unit', include: ['{contract,server}/**/*.test.ts'] } },
+      {
+        test: {
+          ...patience,
+          name: 'postgres',
+          include: ['server/**/*.api.test.ts'],
+          globalSetup: 'server/testing/postgres.ts',
+        },
+      },
+    ],
+  },
+});
