@@ -19,6 +19,13 @@ export const CAP = { min: 2, max: 50 } as const;
 export const MAX_DAYS_AHEAD = 90;
 export const MAX_OPEN_ACTIVITIES = 20;
 export const MAX_MAP_PINS = 200;
+export const ACTIVITY_PAGE_SIZE = 50;
+/** Participants see each other, so without a limit, joining would be a way to read every list. */
+export const MAX_JOINS_PER_DAY = 30;
+/** How far a slow link or a slow clock may put "now" behind the server's. */
+export const NOW_GRACE_MIN = 5;
+/** How long "My activities" keeps one after its end. */
+export const PAST_ACTIVITY_DAYS = 30;
 
 export const ActivityState = z.enum(['scheduled', 'live', 'ended', 'cancelled', 'removed']);
 export type ActivityState = z.infer<typeof ActivityState>;
@@ -91,6 +98,8 @@ export const activityRefusals = {
   not_host: [403, 'Only the host can do this'],
   activity_full: [409, 'Activity full'],
   activity_closed: [409, 'This activity is no longer open'],
+  too_many_activities: [409, `You can host ${MAX_OPEN_ACTIVITIES} open activities at a time. Cancel one first`],
+  cap_below_count: [409, 'More drivers than that have already joined'],
   host_cannot_leave: [409, 'The host cannot leave. Cancel the activity instead'],
   time_does_not_exist: [400, 'That time does not exist at this place: the clocks go forward then'],
   time_ambiguous: [400, 'That time happens twice at this place: the clocks go back then'],

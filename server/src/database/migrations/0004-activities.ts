@@ -16,8 +16,20 @@ create table activities (
   closed_as text check (closed_as in ('cancelled', 'removed')),
   closed_at timestamptz,
   chat_group_id text not null unique references conversations,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  client_id text,
+  -- The calendar days that it touches at the pin, as days since 1970.
+  first_day integer not null,
+  last_day integer not null,
+  -- Keeps the past out of the map's index. Queries still check the end against the clock.
+  listed boolean not null default true,
+  band smallint generated always as (floor(lat * 2)) stored,
+  unique (host_id, client_id)
 );
+-- A view is one range of longitude in each half-degree band, answered without reading the table.
+create index activities_on_map on activities (band, lng, start_at, first_day)
+  include (lat, end_at, last_day, category, host_id, id) where listed;
+create index on activities (end_at) where listed;
 
 create table participations (
   activity_id text collate "C" not null references activities on delete cascade,
@@ -26,4 +38,19 @@ create table participations (
   primary key (activity_id, user_id)
 );
 create index on participations (user_id, activity_id);
+
+create table removed_guests (
+  activity_id text collate "C" not null references activities on delete cascade,
+  user_id text collate "C" not null references users on delete cascade,
+  primary key (activity_id, user_id)
+);
+create index on removed_guests (user_id);
+
+-- Outlives leaving, for a day, so that leaving does not reset the daily limit on joins.
+create table recent_joins (
+  user_id text collate "C" not null references users on delete cascade,
+  activity_id text collate "C" not null,
+  joined_at timestamptz not null,
+  primary key (user_id, activity_id)
+);
 `;

@@ -1,4 +1,5 @@
 import type { Category } from '@tds/contract';
+import type { Generated, Selectable } from 'kysely';
 
 export interface ActivityTables {
   activities: {
@@ -18,6 +19,20 @@ export interface ActivityTables {
     closedAt: Date | null;
     chatGroupId: string;
     createdAt: Date;
+    clientId: string | null;
+    firstDay: number;
+    lastDay: number;
+    listed: Generated<boolean>;
   };
   participations: { activityId: string; userId: string; joinedAt: Date };
+  removedGuests: { activityId: string; userId: string };
+  recentJoins: { userId: string; activityId: string; joinedAt: Date };
+}
+
+export type StoredActivity = Selectable<ActivityTables['activities']>;
+
+/** An activity as read for one viewer. */
+export interface ViewedActivity extends StoredActivity {
+  participantCount: number;
+  joined: boolean;
 }

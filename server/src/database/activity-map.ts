@@ -1,0 +1,122 @@
+import type { Category, Cluster } from '@tds/contract';
+import { sql, type RawBuilder } from 'kysely';
+import { viewedColumns } from './activities';
+import type { Db } from './db';
+import type { ViewedActivity } from './tables/activities';
+
+/** Edges are included. West is greater than east for a view across 180°. */
+export interface Bounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+export interface MapFilter {
+  viewerId: string;
+  bounds: Bounds;
+  endsAfter: Date;
+  startsBy?: Date;
+  /** Days since 1970, on the calendar at each pin. */
+  fromDay?: number;
+  toDay?: number;
+  category?: Category;
+}
+
+export interface PagePosition {
+  startAt: Date;
+  id: string;
+}
+
+/** A query for the rows that a filter matches. The benchmark puts PostGIS behind the same three answers. */
+export type Matches = RawBuilder<unknown>;
+
+/** As in the `band` column. */
+const BANDS_PER_DEGREE = 2;
+/** About 10 cm, and large enough for a cell's number to fit an integer. */
+const SMALLEST_CELL_DEGREES = 2 ** -20;
+const MOST_CELLS_ACROSS = 8;
+
+/** All of a filter but its bounds. */
+export function matchesApartFromPlace(filter: MapFilter): RawBuilder<unknown> {
+  const { viewerId, endsAfter, startsBy, fromDay, toDay, category } = filter;
+  const conditions = [
+    sql`listed and end_at > ${endsAfter}`,
+    // Read once for the query, where `blockedBetween` would look up each pin.
+    sql`host_id <> all (array(select blocked_id from blocks where blocker_id = ${viewerId}
+      union all select blocker_id from blocks where blocked_id = ${viewerId}))`,
+    startsBy && sql`start_at <= ${startsBy}`,
+    fromDay === undefined ? undefined : sql`last_day >= ${fromDay}`,
+    toDay === undefined ? undefined : sql`first_day <= ${toDay}`,
+    category && sql`category = ${category}`,
+  ];
+  const given = conditions.filter((condition) => condition !== undefined);
+  return sql.join(given, sql` and `);
+}
+
+export function matching(filter: MapFilter): Matches {
+  const { west, south, east, north } = filter.bounds;
+  const first = Math.floor(south * BANDS_PER_DEGREE);
+  const bands = Array.from({ length: Math.floor(north * BANDS_PER_DEGREE) - first + 1 }, (_, step) => first + step);
+  const between = (from: number, to: number): Matches => sql`select id, lat, lng, start_at from activities
+    where band = any (${bands}::smallint[]) and lng between ${from} and ${to} and lat between ${south} and ${north}
+      and ${matchesApartFromPlace(filter)}`;
+  return west <= east ? between(west, east) : sql`${between(west, 180)} union all ${between(-180, east)}`;
+}
+
+/** Every match by start time, or nothing at all when there are more than `most`. */
+export async function readPins(
+  db: Db,
+  viewerId: string,
+  matches: Matches,
+  most: number,
+): Promise<ViewedActivity[] | undefined> {
+  const { rows } = await sql<ViewedActivity & { found: number }>`
+    with hits as materialized (select array(select id from (${matches}) matches limit ${most + 1}) as ids)
+    select cardinality(ids) as found, pins.* from hits left join lateral (
+      select ${viewedColumns(viewerId)} from activities where cardinality(ids) <= ${most} and id = any (ids) offset 0
+    ) pins on true order by start_at, id`.execute(db);
+  const found = rows[0]?.found ?? 0;
+  return found > most ? undefined : rows.slice(0, found);
+}
+
+/** A power of two, so that the grid stays where it is while the view pans. */
+function cellsPerDegree(span: number): number {
+  return 2 ** -Math.ceil(Math.log2(Math.max(span / MOST_CELLS_ACROSS, SMALLEST_CELL_DEGREES)));
+}
+
+/** Each cluster's box is tight, so listing that box gives exactly its members. */
+export async function readClusters(db: Db, matches: Matches, { west, south, east, north }: Bounds): Promise<Cluster[]> {
+  const width = west <= east ? east - west : east - west + 360;
+  const { rows } = await sql<Bounds & Omit<Cluster, 'bbox'>>`
+    select count(*)::int as count, sum(lat) / count(*) as lat, sum(lng) / count(*) as lng,
+      min(lng) as west, min(lat) as south, max(lng) as east, max(lat) as north
+    from (${matches}) matches
+    group by floor(matches.lat * ${cellsPerDegree(north - south)})::int, floor(matches.lng * ${cellsPerDegree(width)})::int
+  `.execute(db);
+  return rows.map((cell) => ({
+    // Rounding in the sum can put the mean of pins on one spot just off it.
+    lat: Math.min(Math.max(cell.lat, cell.south), cell.north),
+    lng: Math.min(Math.max(cell.lng, cell.west), cell.east),
+    count: cell.count,
+    bbox: [cell.west, cell.south, cell.east, cell.north],
+  }));
+}
+
+export async function readPage(
+  db: Db,
+  viewerId: string,
+  matches: Matches,
+  { size, after }: { size: number; after?: PagePosition },
+): Promise<ViewedActivity[]> {
+  const later = after ? sql`(start_at, id) > (${after.startAt}::timestamptz, ${after.id}::text)` : sql`true`;
+  const { rows } = await sql<ViewedActivity>`select ${viewedColumns(viewerId)} from activities
+    where id = any (array(select id from (${matches}) matches where ${later} order by start_at, id limit ${size}))
+    order by start_at, id`.execute(db);
+  return rows;
+}
+
+export async function countMatches(db: Db, matches: Matches): Promise<number> {
+  const { rows } = await sql<{ count: number }>`select count(*)::int as count from (${matches}) matches`.execute(db);
+  return rows[0]?.count ?? 0;
+}

@@ -1,0 +1,60 @@
+import {
+  ACTIVITY_PAGE_SIZE,
+  DAY,
+  MAX_MAP_PINS,
+  PAST_ACTIVITY_DAYS,
+  type Activity,
+  type ParsedRequestOf,
+  type ResponseOf,
+  type routes,
+} from '@tds/contract';
+import { listJoinedActivities } from '../../database/activities';
+import { countMatches, matching, readClusters, readPage, readPins, type MapFilter } from '../../database/activity-map';
+import type { Driver } from '../account';
+import type { World } from '../world';
+import { activityDescriber } from './detail';
+import { isOpen } from './schedule';
+import { readBounds, readCursor, readPeriod, writeCursor } from './search-terms';
+
+type Terms = ParsedRequestOf<typeof routes.findActivities>['query'];
+type Found = ResponseOf<typeof routes.findActivities>;
+
+async function mapView(world: World, viewer: Driver, filter: MapFilter): Promise<Found> {
+  const matches = matching(filter);
+  const pins = await readPins(world.db, viewer.id, matches, MAX_MAP_PINS);
+  if (pins) return { activities: pins.map(await activityDescriber(world, viewer)), clusters: [], total: pins.length };
+  const clusters = await readClusters(world.db, matches, filter.bounds);
+  return { activities: [], clusters, total: clusters.reduce((sum, cluster) => sum + cluster.count, 0) };
+}
+
+async function listView(world: World, viewer: Driver, filter: MapFilter, cursor?: string): Promise<Found> {
+  const matches = matching(filter);
+  const after = cursor === undefined ? undefined : readCursor(cursor);
+  const rows = await readPage(world.db, viewer.id, matches, { size: ACTIVITY_PAGE_SIZE + 1, after });
+  const page = rows.slice(0, ACTIVITY_PAGE_SIZE);
+  const last = page.at(-1);
+  return {
+    activities: page.map(await activityDescriber(world, viewer)),
+    nextCursor: last && rows.length > page.length ? writeCursor(last) : null,
+    total: await countMatches(world.db, matches),
+  };
+}
+
+export function findActivities(world: World, viewer: Driver, terms: Terms): Promise<Found> {
+  const filter = {
+    viewerId: viewer.id,
+    bounds: readBounds(terms.bbox),
+    category: terms.category,
+    ...readPeriod(terms, world.now()),
+  };
+  return terms.view === 'list' ? listView(world, viewer, filter, terms.cursor) : mapView(world, viewer, filter);
+}
+
+/** Open ones first, soonest on top; then ended and cancelled ones, latest on top. */
+export async function myActivities(world: World, driver: Driver): Promise<Activity[]> {
+  const now = world.now();
+  const rows = await listJoinedActivities(world.db, driver.id, new Date(now.getTime() - PAST_ACTIVITY_DAYS * DAY));
+  const open = rows.filter((row) => isOpen(row, now));
+  const closed = rows.filter((row) => !isOpen(row, now)).reverse();
+  return [...open, ...closed].map(await activityDescriber(world, driver));
+}
