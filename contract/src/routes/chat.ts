@@ -1,18 +1,23 @@
 import { z } from 'zod';
 import type { Refusals, Route, SocketEvent } from '../core/route';
 import { paragraph } from '../core/text';
-import { ById, ClientId, Id, Instant, optionalQuery, queryNumber } from '../core/values';
+import { ById, ClientId, HOUR, Id, Instant, optionalQuery, queryNumber } from '../core/values';
+import { NameCard } from './people';
 
 export const MESSAGE_LENGTH = { min: 1, max: 2000 } as const;
 export const MESSAGE_PAGE = 100;
+/** How long an activity's chat takes messages after the activity ends or is cancelled. */
+export const CHAT_AFTERLIFE = 24 * HOUR;
 
 export const Message = z.object({
   id: z.string(),
   conversationId: z.string(),
   senderId: z.string(),
+  senderName: z.string(),
   body: z.string(),
   sentAt: Instant,
   clientId: z.string(),
+  /** Rises within a conversation. Removed and hidden messages leave holes. */
   seq: z.int(),
 });
 export type Message = z.infer<typeof Message>;
@@ -23,7 +28,12 @@ export const Conversation = z.object({
   title: z.string(),
   activityId: z.string().nullable(),
   lastMessageAt: Instant.nullable(),
+  lastMessageBody: z.string().nullable(),
   unread: z.int(),
+  /** The other driver of a direct conversation. */
+  person: NameCard.nullable(),
+  /** False once the friendship has ended or the activity's chat has closed. */
+  canSend: z.boolean(),
 });
 export type Conversation = z.infer<typeof Conversation>;
 
@@ -45,7 +55,7 @@ export const chatRoutes = {
     method: 'GET',
     path: '/conversations/:id/messages',
     access: 'driver',
-    summary: 'A page of messages, oldest first',
+    summary: 'A page of messages, oldest first: the first ones past `after`, or else the latest ones short of `before`',
     params: ById,
     query: z.object({ after: optionalQuery(queryNumber(Seq)), before: optionalQuery(queryNumber(Seq)) }),
     response: z.object({ messages: z.array(Message), hasMore: z.boolean() }),

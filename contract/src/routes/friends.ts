@@ -13,7 +13,8 @@ export const PendingRequest = z.object({ id: z.string(), person: Person });
 export type PendingRequest = z.infer<typeof PendingRequest>;
 
 export const friendRefusals = {
-  not_friends: [403, 'You can only message and call friends'],
+  not_friends: [403, 'You can only message friends'],
+  request_closed: [409, 'This request is no longer open'],
 } as const satisfies Refusals;
 
 const answer = { method: 'POST', access: 'driver', params: ById, response: FriendRequest } as const;

@@ -30,9 +30,14 @@ create index on friendships (user_b, user_a);
 create table conversations (
   id text primary key,
   kind text not null,
+  -- The pair of a direct conversation, which outlives their friendship.
+  user_a text collate "C" references users on delete cascade,
+  user_b text collate "C" references users on delete cascade,
   last_seq integer not null default 0,
-  last_message_at timestamptz
+  last_message_at timestamptz,
+  unique (user_a, user_b)
 );
+create index on conversations (user_b);
 
 create table conversation_members (
   conversation_id text not null references conversations on delete cascade,
@@ -52,15 +57,5 @@ create table messages (
   sent_at timestamptz not null,
   unique (conversation_id, seq),
   unique (sender_id, client_id)
-);
-
-create table call_sessions (
-  id text primary key,
-  caller_id text collate "C" not null references users on delete cascade,
-  callee_id text collate "C" not null references users on delete cascade,
-  media text not null,
-  state text not null,
-  started_at timestamptz not null,
-  ended_at timestamptz
 );
 `;

@@ -5,7 +5,14 @@ export interface SocialTables {
   blocks: { blockerId: string; blockedId: string; createdAt: Date };
   friendRequests: { id: string; fromId: string; toId: string; state: RequestState; createdAt: Date };
   friendships: { userA: string; userB: string; since: Date };
-  conversations: { id: string; kind: 'direct' | 'activity'; lastSeq: Generated<number>; lastMessageAt: Date | null };
+  conversations: {
+    id: string;
+    kind: 'direct' | 'activity';
+    userA: string | null;
+    userB: string | null;
+    lastSeq: Generated<number>;
+    lastMessageAt: Date | null;
+  };
   conversationMembers: { conversationId: string; userId: string; readSeq: Generated<number> };
   messages: {
     id: string;
