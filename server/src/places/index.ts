@@ -1,0 +1,3 @@
+export { labelFor } from './label';
+export { searchPlaces } from './search';
+export { timeZoneAt } from './time-zone';
