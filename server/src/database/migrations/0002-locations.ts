@@ -3,6 +3,57 @@ create table locations (
   user_id text collate "C" primary key references users on delete cascade,
   lat double precision not null,
   lng double precision not null,
-  updated_at timestamptz not null
+  updated_at timestamptz not null,
+
+  -- The point as a unit vector, and its tenth of a degree of latitude.
+  x double precision not null generated always as (cosd(lat) * cosd(lng)) stored,
+  y double precision not null generated always as (cosd(lat) * sind(lng)) stored,
+  z double precision not null generated always as (sind(lat)) stored,
+  band integer not null generated always as (floor(lat * 10)) stored,
+
+  -- Copied from users by the triggers below, so that a search reads one index and nothing else.
+  -- The reach is 0 for a driver whom nobody may find, and null for no limit of the driver's own.
+  reach_km integer,
+  visible_until timestamptz,
+  interest_mask integer not null
 );
+create index locations_search on locations (band, lng)
+  include (x, y, z, updated_at, reach_km, interest_mask, visible_until, user_id)
+  where reach_km is distinct from 0;
+create index on locations (updated_at);
+
+-- In the order of INTERESTS. A new interest needs a migration that replaces this function.
+create function interest_mask(picked text[]) returns integer language sql immutable as $$
+  select coalesce(bit_or(1 << (array_position(array[
+    'coffee', 'cooking', 'barbecue', 'fitness', 'walking', 'running', 'cycling', 'fishing', 'hunting', 'sports',
+    'motorsport', 'music', 'movies', 'gaming', 'cards', 'reading', 'podcasts', 'photography', 'pets', 'family', 'faith',
+    'mechanics', 'business', 'languages'
+  ], interest) - 1)), 0) from unnest(picked) interest
+$$;
+
+-- The lock keeps a first location from being stored with a mode that is being changed at that moment.
+create function copy_visibility() returns trigger language plpgsql as $$
+begin
+  select
+    case
+      when status <> 'active' or display_name = '' or interests = '{}' or visibility = 'hidden' then 0
+      when visibility = 'radius' then radius_km
+    end,
+    visible_until,
+    interest_mask(interests)
+  into new.reach_km, new.visible_until, new.interest_mask
+  from users where id = new.user_id for share;
+  return new;
+end $$;
+create trigger copy_visibility before insert or update on locations
+  for each row execute function copy_visibility();
+
+create function refresh_location() returns trigger language plpgsql as $$
+begin
+  update locations set updated_at = updated_at where user_id = new.id;
+  return null;
+end $$;
+create trigger refresh_location
+  after update of status, display_name, interests, visibility, radius_km, visible_until on users
+  for each row execute function refresh_location();
 `;
