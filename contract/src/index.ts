@@ -15,3 +15,5 @@ export * from './routes/safety';
 export * from './routes/service';
 export * from './routes/sign-in';
 export * from './rules/distance';
+export * from './rules/place-time';
+export * from './rules/blur';

@@ -1,0 +1,14 @@
+const UNTRANSPILED = '.*react-native|@?expo|@react-navigation|nativewind|@gorhom|@shopify|unicode-segmenter';
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/testing'],
+    testMatch: ['**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+    moduleNameMapper: { '\\.css$': '<rootDir>/testing/empty.js', '^@/(.*)$': '<rootDir>/src/$1' },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`, '/node_modules/react-native-reanimated/plugin/'],
+  })),
+};

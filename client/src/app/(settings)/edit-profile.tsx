@@ -1,0 +1,21 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProfileEditor } from '@/components/profile/ProfileEditor';
+import { useProfileForm } from '@/hooks/useProfileForm';
+import { confirm, toast } from '@/services/feedback';
+
+export default function EditProfileRoute(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useProfileForm(() => toast(t('account.saved')));
+  usePreventRemove(form.changed, async ({ data }) => {
+    const question = {
+      title: t('account.discardTitle'),
+      confirmLabel: t('account.discard'),
+      cancelLabel: t('account.keepEditing'),
+    };
+    if (await confirm({ ...question, destructive: true })) navigation.dispatch(data.action);
+  });
+  return <ProfileEditor form={form} title={t('account.editTitle')} />;
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmailSignIn } from '@/components/auth/EmailSignIn';
+import { Greeting } from '@/components/auth/Greeting';
+import { SamplePicker } from '@/components/auth/SamplePicker';
+import { Banner } from '@/components/shared/Banner';
+import { Page, Scroll } from '@/components/shared/Page';
+import { useServerInfo } from '@/hooks/useServerInfo';
+
+export default function WelcomeRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, refetch } = useServerInfo();
+  return (
+    <Page title={t('common.appName')} back={false}>
+      <Scroll>
+        {error && <Banner message={error.message} action={{ label: t('common.retry'), onPress: refetch }} />}
+        <Greeting message={t('account.pitch')} />
+        {data?.demo ? <SamplePicker /> : <EmailSignIn />}
+      </Scroll>
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
+import { Icon, type IconName } from './Icon';
+import { Words } from './Words';
+
+const KINDS = {
+  main: { surface: 'bg-action', tone: 'onAccent' },
+  soft: { surface: 'bg-brandSoft', tone: 'brand' },
+  plain: { surface: '', tone: 'brand' },
+  danger: { surface: 'bg-dangerSoft', tone: 'danger' },
+} as const;
+
+interface Props {
+  label: string;
+  onPress(): void;
+  kind?: keyof typeof KINDS;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  className?: string;
+}
+
+export function Button({ label, onPress, kind = 'main', icon, busy, disabled, className = '' }: Props): ReactElement {
+  const { surface, tone } = KINDS[kind];
+  const palette = usePalette();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-3 active:opacity-70 ${surface} ${disabled ? 'opacity-50' : ''} ${className}`}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[tone]} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} size={20} />
+      )}
+      <Words kind="strong" tone={tone} className="shrink text-center">
+        {label}
+      </Words>
+    </Pressable>
+  );
+}

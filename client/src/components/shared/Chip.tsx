@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Words } from './Words';
+
+interface Props {
+  label: string;
+  selected: boolean;
+  onPress(): void;
+  icon?: IconName;
+  role?: 'radio' | 'checkbox';
+}
+
+export function Chip({ label, selected, onPress, icon, role = 'radio' }: Props): ReactElement {
+  const tone = selected ? 'onAccent' : 'ink';
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      className={`min-h-12 flex-row items-center gap-1.5 rounded-full border px-4 active:opacity-70 ${selected ? 'border-common bg-common' : 'border-line bg-surface'}`}
+    >
+      {icon && <Icon name={icon} tone={tone} size={18} />}
+      <Words kind={selected ? 'strong' : 'body'} tone={tone}>
+        {label}
+      </Words>
+    </Pressable>
+  );
+}
+
+export function ChipGroup({
+  label,
+  error,
+  children,
+}: {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View role="group" aria-label={label} className="gap-2">
+      <Words kind="strong">{label}</Words>
+      {error && (
+        <Words role="alert" kind="label" tone="danger">
+          {error}
+        </Words>
+      )}
+      <View className="flex-row flex-wrap gap-2">{children}</View>
+    </View>
+  );
+}

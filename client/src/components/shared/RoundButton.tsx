@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { Badge } from './Badge';
+import { Icon, type IconName } from './Icon';
+
+const KINDS = {
+  header: { surface: 'bg-headerButton', tone: 'onHeader' },
+  floating: { surface: 'border border-line bg-surface shadow-md shadow-shade', tone: 'ink' },
+  soft: { surface: 'bg-sunken', tone: 'ink' },
+  main: { surface: 'bg-action', tone: 'onAccent' },
+} as const;
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  kind?: keyof typeof KINDS;
+  count?: number;
+  disabled?: boolean;
+}
+
+export function RoundButton({ icon, label, onPress, kind = 'soft', count = 0, disabled }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { surface, tone } = KINDS[kind];
+  return (
+    <Pressable
+      role="button"
+      aria-label={count ? t('common.unread', { label, count }) : label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`h-12 w-12 items-center justify-center rounded-full active:opacity-70 ${surface} ${disabled ? 'opacity-50' : ''}`}
+    >
+      <Icon name={icon} tone={tone} />
+      <Badge count={count} className="absolute -right-1 -top-1" />
+    </Pressable>
+  );
+}

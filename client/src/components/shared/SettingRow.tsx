@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Words } from './Words';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  onPress(): void;
+  /** A link opens another screen. A switch or a radio shows `checked`. */
+  role?: 'link' | 'switch' | 'radio';
+  checked?: boolean;
+}
+
+function Mark({ role, checked }: Pick<Props, 'role' | 'checked'>): ReactElement {
+  if (role === 'link') return <Icon name="chevron-forward" tone="muted" />;
+  if (role === 'radio') return <Icon name={checked ? 'radio-button-on' : 'radio-button-off'} tone="brand" size={26} />;
+  return (
+    <View className={`w-12 rounded-full p-1 ${checked ? 'items-end bg-brand' : 'items-start bg-outline'}`}>
+      <View className="h-5 w-5 rounded-full bg-surface" />
+    </View>
+  );
+}
+
+export function SettingRow({ icon, title, detail, onPress, role = 'link', checked }: Props): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-checked={checked}
+      onPress={() => onPress()}
+      className="min-h-12 flex-row items-center gap-3 active:opacity-70"
+    >
+      <View className="h-10 w-10 items-center justify-center rounded-xl bg-brandSoft">
+        <Icon name={icon} tone="brand" />
+      </View>
+      <View className="flex-1">
+        <Words kind="strong">{title}</Words>
+        {detail && (
+          <Words kind="caption" tone="muted">
+            {detail}
+          </Words>
+        )}
+      </View>
+      <Mark role={role} checked={checked} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,64 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Badge } from '@/components/shared/Badge';
+import { Icon } from '@/components/shared/Icon';
+import { Words } from '@/components/shared/Words';
+import { usePalette } from '@/hooks/usePalette';
+import { useUnreadCounts } from '@/hooks/useUnreadCounts';
+
+const TABS = [
+  { name: 'index', icon: 'compass' },
+  { name: 'activities', icon: 'map' },
+  { name: 'chats', icon: 'chatbubble' },
+  { name: 'friends', icon: 'people' },
+] as const;
+
+export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const unread = useUnreadCounts();
+  const counts = { index: 0, activities: 0, chats: unread.messages, friends: unread.requests };
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute w-full max-w-phone self-center px-3"
+      style={{ bottom: insets.bottom + 8 }}
+    >
+      <View role="tablist" className="rounded-[32px] border border-line bg-surface shadow-lg shadow-shade">
+        <LinearGradient
+          colors={[palette.tabFrom, palette.tabTo]}
+          start={[0, 0]}
+          end={[1, 1]}
+          style={{ flexDirection: 'row', borderRadius: 32, padding: 4 }}
+        >
+          {TABS.map(({ name, icon }) => {
+            const active = state.routes[state.index]?.name === name;
+            const tone = active ? 'brand' : 'muted';
+            const [label, count] = [t(`common.tabs.${name}`), counts[name]];
+            return (
+              <Pressable
+                key={name}
+                role="tab"
+                aria-selected={active}
+                aria-label={count ? t('common.unread', { label, count }) : label}
+                onPress={() => navigation.navigate(name)}
+                className="flex-1 items-center pb-1 active:opacity-70"
+              >
+                <View className={`h-12 w-12 items-center justify-center rounded-full ${active ? 'bg-brandSoft' : ''}`}>
+                  <Icon name={active ? icon : `${icon}-outline`} tone={tone} size={26} />
+                  <Badge count={count} className="absolute -right-1 top-0" />
+                </View>
+                <Words kind={active ? 'label' : 'caption'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                  {label}
+                </Words>
+              </Pressable>
+            );
+          })}
+        </LinearGradient>
+      </View>
+    </View>
+  );
+}

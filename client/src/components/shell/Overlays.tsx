@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useStore } from 'zustand';
+import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
+import { Words } from '@/components/shared/Words';
+import { dialog } from '@/services/feedback';
+
+const TOASTS: ToastConfig = {
+  plain: ({ text1, onPress }) => (
+    <Pressable
+      role="alert"
+      onPress={onPress}
+      className="w-11/12 max-w-phone rounded-2xl border border-outline bg-surface p-4"
+    >
+      <Words kind="strong">{text1}</Words>
+    </Pressable>
+  ),
+};
+
+function Dialog(): ReactElement | null {
+  const { t } = useTranslation();
+  const { open } = useStore(dialog);
+  if (!open) return null;
+  return (
+    <Modal transparent aria-label={open.title} onRequestClose={() => open.answer(false)}>
+      <View className="flex-1 items-center justify-center bg-scrim p-6">
+        <Card className="w-full max-w-sm">
+          <Words kind="heading">{open.title}</Words>
+          {open.message && <Words tone="muted">{open.message}</Words>}
+          <Button
+            kind={open.destructive ? 'danger' : 'main'}
+            label={open.confirmLabel}
+            onPress={() => open.answer(true)}
+          />
+          <Button kind="plain" label={open.cancelLabel ?? t('common.cancel')} onPress={() => open.answer(false)} />
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+export function Overlays(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <>
+      <Dialog />
+      <Toast config={TOASTS} topOffset={top + 80} />
+    </>
+  );
+}

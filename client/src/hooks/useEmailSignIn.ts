@@ -1,0 +1,25 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { Email, type EmailProof } from '@tds/contract';
+import { api, type ApiError } from '@/services/api';
+import { rememberMe } from '@/services/queries';
+import { beginSession } from '@/services/session';
+
+/** Its data is the address as the server reads it. */
+export function useSignInMail(): UseMutationResult<string, ApiError, string> {
+  return useMutation({
+    async mutationFn(email: string) {
+      await api.requestSignInMail({ body: { email } });
+      return Email.parse(email);
+    },
+  });
+}
+
+export function useEmailSignIn(): UseMutationResult<void, ApiError, Omit<EmailProof, 'provider'>> {
+  return useMutation({
+    async mutationFn(proof: Omit<EmailProof, 'provider'>) {
+      const { token, user } = await api.signIn({ body: { provider: 'email', ...proof } });
+      rememberMe(user);
+      await beginSession(token);
+    },
+  });
+}

@@ -1,0 +1,27 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { account } from './en/account';
+import { activity } from './en/activity';
+import { common } from './en/common';
+import { map } from './en/map';
+import { privacy } from './en/privacy';
+import { safety } from './en/safety';
+import { social } from './en/social';
+
+const translation = { common, account, privacy, map, activity, social, safety };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  // React shows values as text, so HTML escapes would appear on screen.
+  interpolation: { escapeValue: false },
+});
+
+export { i18next };

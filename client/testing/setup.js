@@ -1,0 +1,26 @@
+require('react-native-gesture-handler/jestSetup');
+
+process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:1';
+
+jest.mock('axios', () => jest.requireActual('../../node_modules/axios/dist/node/axios.cjs'));
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('expo-secure-store', () => {
+  const held = new Map();
+  return {
+    getItemAsync: async (key) => held.get(key) ?? null,
+    setItemAsync: async (key, value) => void held.set(key, value),
+    deleteItemAsync: async (key) => void held.delete(key),
+  };
+});
+
+require('../src/locales');

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { launchServer } from './server';
+
+export { expect };
+
+/** Tests share one server, so each picks a place of its own, over 500 km from the others where that matters. */
+export const test = base.extend<any, any>({
+  server: [
+    async ({}, use) => {
+      const server = await launchServer();
+      await use(server);
+      await server.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  /** `phone({at, ...contextOptions})`: a signed-out page. It fails the test on a script error or a request to another host. */
+  async phone({ browser }, use) {
+    const contexts = [];
+    const faults = [];
+    await use(async ({ at, ...options }: any = {}) => {
+      const located = at && { geolocation: { latitude: at.lat, longitude: at.lng }, permissions: ['geolocation'] };
+      const context = await browser.newContext({
+        viewport: { width: 390, height: 844 },
+        locale: 'en-US',
+        timezoneId: 'America/Chicago',
+        ...located,
+        ...options,
+      });
+      contexts.push(context);
+      await context.route(
+        (url) => url.protocol.startsWith('http') && url.hostname !== '127.0.0.1',
+        (route) => {
+          faults.push(`Request to ${route.request().url()}`);
+          return route.abort();
+        },
+      );
+      const page = await context.newPage();
+      page.on('pageerror', (error) => faults.push(error.stack));
+      return page;
+    });
+    for (const context of contexts) await context.close();
+    expect(faults).toEqual([]);
+  },
+
+  /**
+   * `driver({displayName, at, email, ...profile})`: an account made through the API, visible to all, located at `at`.
+   * `driver.call(method, path, body)` uses the API. `driver.open(path, phoneOptions)` gives a page, signed in, whose GPS reads `at`.
+   */
+  async driver({ server, phone }, use) {
+    await use(async ({ at, email = `${randomUUID()}@example.com`, ...profile }: any = {}) => {
+      await server.call('POST', '/auth/email', { email });
+      const { token, user } = await server.call('POST', '/auth/session', {
+        provider: 'email',
+        token: server.lastMailTo(email).token,
+      });
+      const call = (method, path, body?) => server.call(method, path, body, token);
+      await call('PUT', '/me', { displayName: 'Driver', interests: ['coffee'], visibility: 'all', ...profile });
+      if (at) await call('POST', '/me/location', at);
+      async function open(path = '/', options = {}) {
+        const localStorage = [
+          { name: 'installed', value: 'yes' },
+          { name: 'vault.token', value: token },
+        ];
+        const page = await phone({
+          at,
+          storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+          ...options,
+        });
+        await page.goto(`${server.url}/app${path}`);
+        return page;
+      }
+      return { id: user.id, email, token, call, open };
+    });
+  },
+});
+
+/** Saves the screen by day and by night under screenshots/. */
+export async function snap(page, name) {
+  for (const [colorScheme, time] of [
+    ['dark', 'night'],
+    ['light', 'day'],
+  ]) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(400);
+    await page.screenshot({ path: join(import.meta.dirname, `../../screenshots/${name}-${time}.png`) });
+  }
+}

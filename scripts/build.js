@@ -1,0 +1,62 @@
+// Builds the named parts into dist/, or with no name, all that the server needs.
+import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync, mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants } from 'node:zlib';
+import { build } from 'esbuild';
+import { ROOT, run } from './run.js';
+
+const DIST = join(ROOT, 'dist');
+const EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+function precompress(folder) {
+  for (const file of readdirSync(folder, { recursive: true }).filter((name) => /\.(js|css|json|ttf)$/.test(name))) {
+    const packed = brotliCompressSync(readFileSync(join(folder, file)), {
+      params: { [constants.BROTLI_PARAM_QUALITY]: 9 },
+    });
+    writeFileSync(join(folder, `${file}.br`), packed);
+  }
+}
+
+const PARTS = {
+  places: () => run('npx tsx server/scripts/build-places.ts'),
+
+  server: () =>
+    build({
+      absWorkingDir: ROOT,
+      entryPoints: ['server/src/admin/cli.ts'],
+      outfile: 'dist/server.js',
+      bundle: true,
+      platform: 'node',
+      format: 'esm',
+      packages: 'external',
+      alias: { '@tds/contract': './contract/src/index.ts' },
+    }),
+
+  web() {
+    run('node client/scripts/build-basemap.js');
+    run('npx expo export --platform web --output-dir dist/web', {
+      folder: 'client',
+      env: { ...EXPO, WEB_BASE_URL: '/app' },
+    });
+    // Made aside and moved into place, so that a running server keeps a whole app.
+    const made = join(ROOT, 'client/dist/web');
+    precompress(made);
+    rmSync(join(DIST, 'web'), { recursive: true, force: true });
+    renameSync(made, join(DIST, 'web'));
+  },
+
+  phones() {
+    // Hermes's compiler is not shipped for every processor, and bundling alone finds what only a browser accepts.
+    run('npx expo export --platform ios --platform android --no-bytecode --output-dir dist/phones', {
+      folder: 'client',
+      env: EXPO,
+    });
+  },
+};
+
+mkdirSync(DIST, { recursive: true });
+const asked = process.argv.slice(2);
+for (const part of asked.length > 0 ? asked : ['places', 'server', 'web']) {
+  console.log(`Building: ${part}`);
+  await PARTS[part]();
+}

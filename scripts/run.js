@@ -1,0 +1,15 @@
+import { spawnSync } from 'node:child_process';
+import { join } from 'node:path';
+
+export const ROOT = join(import.meta.dirname, '..');
+
+/** Runs a command line in the project, and ends this process if it fails. */
+export function run(command, { folder = '.', env } = {}) {
+  const { status } = spawnSync(command, {
+    shell: true,
+    stdio: 'inherit',
+    cwd: join(ROOT, folder),
+    env: { ...process.env, ...env },
+  });
+  if (status !== 0) process.exit(status ?? 1);
+}

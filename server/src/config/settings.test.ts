@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { readSettings } from './settings';
+
+const PUBLIC = { PUBLIC_URL: 'https://drivers.example.com', TRUST_PROXY: '127.0.0.1' };
+
+test('the defaults are local, and an empty variable counts as unset', () => {
+  expect(readSettings({ PORT: '', HOST: ' ' })).toMatchObject({ HOST: '127.0.0.1', PORT: 3000 });
+});
+
+test('moderators are read as people type them', () => {
+  const { MODERATOR_EMAILS } = readSettings({ MODERATOR_EMAILS: 'Ann@Example.com, bo@example.com,' });
+  expect(MODERATOR_EMAILS).toEqual(['ann@example.com', 'bo@example.com']);
+});
+
+test.each([
+  ['PORT', { PORT: 'eighty' }],
+  ['HOST', { HOST: '0.0.0.0' }],
+  ['DATABASE_URL', { DATABASE_URL: 'mysql://localhost/x' }],
+  ['PUBLIC_URL', { ...PUBLIC, PUBLIC_URL: 'http://drivers.example.com' }],
+  ['SMTP_URL', PUBLIC],
+  ['TLS_CERT', { TLS_CERT: 'missing.pem' }],
+])('a bad %s is named', (name, env) => {
+  expect(() => readSettings(env)).toThrow(name);
+});
