@@ -7,6 +7,7 @@ import { Refusal } from '../utils/refusal';
 import { digest, newId, newToken } from '../utils/secrets';
 import { describeMe, type Driver } from './account';
 import { forgetLocation } from './location';
+import { carryOverSuspension } from './safety/identity';
 import { transaction, type World } from './world';
 
 const CODE_TRIES = 5;
@@ -42,7 +43,8 @@ async function mailMatching(world: World, { token, email = '', code }: EmailProo
 
 /** For an address that has been proved. Its first sign-in creates the account, hidden. */
 export async function openSession(world: World, email: string): Promise<Session> {
-  const user = await findOrCreateUser(world.db, { id: newId(), email, createdAt: world.now() });
+  const found = await findOrCreateUser(world.db, { id: newId(), email, createdAt: world.now() });
+  const user = await carryOverSuspension(world, found);
   const token = newToken();
   await addSession(world.db, { id: digest(token), userId: user.id, createdAt: world.now() });
   return { token, user: describeMe(world, user) };

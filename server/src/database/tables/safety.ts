@@ -1,4 +1,4 @@
-import type { NoticeKind, ReportTarget } from '@tds/contract';
+import type { NoticeKind, ReportState, ReportTarget, Verdict } from '@tds/contract';
 import type { Generated } from 'kysely';
 
 export interface SafetyTables {
@@ -14,11 +14,23 @@ export interface SafetyTables {
   reports: {
     id: string;
     reporterId: string;
+    authorId: string;
     targetType: ReportTarget;
     targetId: string;
     reason: string;
-    state: 'open' | 'actioned' | 'dismissed';
+    evidence: string;
+    state: ReportState;
     createdAt: Date;
   };
+  moderationActions: {
+    id: string;
+    moderatorId: string | null;
+    action: Verdict | 'lift';
+    subjectId: string | null;
+    reportId: string | null;
+    createdAt: Date;
+  };
+  suspensions: { identityHash: string; userId: string | null };
+  suspensionKey: { secret: string };
   deletionRequests: { userId: string; requestedAt: Date; completedAt: Date | null };
 }

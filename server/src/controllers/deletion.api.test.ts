@@ -1,0 +1,100 @@
+import { DAY, ERASURE_DAYS } from '@tds/contract';
+import { sql } from 'kysely';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { testServer } from '../../testing/harness';
+import { befriend, hostActivity, report, say, STOP } from '../../testing/safety';
+import { openSession } from '../model/sign-in';
+
+const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com,zebra@example.com' } });
+const drivers = (...names) => Promise.all(names.map((displayName) => server.driver({ displayName, at: STOP })));
+
+async function addPhoto(driver) {
+  const pixels = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+    .png()
+    .toBuffer();
+  const form = new FormData();
+  form.set('photo', new Blob([pixels]), 'me.png');
+  return (await driver.put('/me/photo', form)).body.photoUrl;
+}
+
+async function tablesHolding(text) {
+  const { db } = server.world;
+  const tables = await sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`.execute(db);
+  const found = [];
+  for (const { name } of tables.rows) {
+    const hits = await sql`select 1 from ${sql.table(name)} t where strpos(lower(t::text), lower(${text})) > 0`.execute(
+      db,
+    );
+    if (hits.rows.length > 0) found.push(name);
+  }
+  return found;
+}
+
+test('deletion signs out, hides the profile, cancels hosted activities and frees places, all at once', async () => {
+  const [ann, bo] = await drivers('Annika', 'Bo');
+  const photoUrl = await addPhoto(ann);
+  await befriend(ann, bo);
+  const hosted = await hostActivity(ann, [bo]);
+  const joined = await hostActivity(bo, [ann]);
+  const socket = await ann.connect();
+  expect(await tablesHolding(ann.id)).toContain('locations');
+  expect((await ann.delete('/me')).status).toBe(202);
+
+  expect((await ann.get('/me')).status).toBe(401);
+  await expect.poll(() => socket.connected).toBe(false);
+  expect((await fetch(photoUrl)).status).toBe(404);
+  expect(await tablesHolding(ann.id)).not.toContain('locations');
+  expect((await bo.get(`/users/${ann.id}`)).status).toBe(404);
+  expect((await bo.get('/friends')).body.friends).toEqual([]);
+  const cancelled = await bo.get(`/activities/${hosted.id}`);
+  expect(cancelled.body.state).toBe('cancelled');
+  expect(cancelled.text).not.toContain('Annika');
+  expect((await bo.get('/notices')).body.notices).toContainEqual(
+    expect.objectContaining({ kind: 'activity_cancelled', activityId: hosted.id }),
+  );
+  expect((await bo.get(`/activities/${joined.id}`)).body.participantCount).toBe(1);
+  expect((await openSession(server.world, ann.email)).user).toMatchObject({ status: 'active', profileComplete: false });
+});
+
+test('after the job, no table holds the id, name, address or words of a driver who used everything', async () => {
+  const zebra = await server.driver({ email: 'zebra@example.com', displayName: 'Zebra', bio: 'Zebra bio', at: STOP });
+  const moderator = await server.driver({ email: 'mod@example.com' });
+  const [friend, former, asked, blocked, blocker] = await drivers('Friend', 'Former', 'Asked', 'Blocked', 'Blocker');
+  await addPhoto(zebra);
+  await server.visitor.post('/auth/email', { email: zebra.email });
+  const direct = await say(zebra, await befriend(zebra, friend), 'Zebra direct');
+  await say(former, await befriend(zebra, former), 'Hello Zebra');
+  await zebra.delete(`/friends/${former.id}`);
+  await zebra.post('/friend-requests', { toId: asked.id });
+  await zebra.post('/blocks', { userId: blocked.id });
+  await blocker.post('/blocks', { userId: zebra.id });
+  const hosted = await hostActivity(zebra, [friend, asked], {
+    title: 'Zebra meal',
+    description: 'Zebra cooks',
+    placeLabel: 'Zebra lot',
+  });
+  await zebra.delete(`/activities/${hosted.id}/participants/${asked.id}`);
+  const joined = await hostActivity(friend, [zebra]);
+  await say(zebra, joined.chatGroupId, 'Zebra in a group');
+  await say(friend, joined.chatGroupId, 'These words stay');
+  await report(zebra, 'user', friend.id, 'Zebra complains');
+  await report(friend, 'message', direct.id);
+  await report(friend, 'activity', hosted.id);
+  await zebra.post(`/moderation/reports/${(await report(friend, 'user', asked.id)).body.id}/dismiss`);
+  await moderator.post(`/moderation/reports/${(await report(friend, 'user', zebra.id)).body.id}/suspend`);
+  expect(await tablesHolding('zebra')).toEqual(['activities', 'messages', 'reports', 'sign_in_mails', 'users']);
+  await zebra.delete('/me');
+
+  const request = server.world.db.selectFrom('deletionRequests').selectAll().where('userId', '=', zebra.id);
+  server.advance(ERASURE_DAYS * DAY - 1);
+  await server.runJobs();
+  expect((await request.executeTakeFirst()).completedAt).toBeNull();
+  server.advance(1);
+  await server.runJobs();
+  expect((await request.executeTakeFirst()).completedAt).toEqual(server.time);
+  expect(await tablesHolding('zebra')).toEqual([]);
+  expect(await tablesHolding(zebra.id)).toEqual(['deletion_requests']);
+  expect(await tablesHolding('These words stay')).toEqual(['messages']);
+  expect((await friend.get('/conversations')).status).toBe(200);
+});

@@ -1,0 +1,40 @@
+import { HOUR, type NamedDriver } from '@tds/contract';
+import { addBlock, deleteBlock, findBlockedBy } from '../../database/blocks';
+import type { RateLimit } from '../../gateways/limiter';
+import { invalidField } from '../../utils/refusal';
+import type { Driver } from '../account';
+import { separateInActivities } from '../activities/departures';
+import { severFriendship } from '../friends';
+import { openPerson } from '../people';
+import { transaction, type World } from '../world';
+
+const BLOCKS_PER_DRIVER: RateLimit = { count: 200, perMs: HOUR };
+
+export async function listBlocked(world: World, driver: Driver): Promise<{ blocked: NamedDriver[] }> {
+  return { blocked: await findBlockedBy(world.db, driver.id) };
+}
+
+export async function findOwnBlock(world: World, driver: Driver, userId: string): Promise<NamedDriver | undefined> {
+  return (await findBlockedBy(world.db, driver.id)).find(({ id }) => id === userId);
+}
+
+/** Blocking twice is not an error: the first answer may have been lost on a weak signal. */
+export async function block(world: World, driver: Driver, userId: string): Promise<{ blocked: NamedDriver[] }> {
+  if (userId === driver.id) throw invalidField('userId', 'You cannot block yourself');
+  await world.limit(BLOCKS_PER_DRIVER, driver.id);
+  if (!(await findOwnBlock(world, driver, userId))) {
+    await openPerson(world, driver, userId);
+    await transaction(world, async (world) => {
+      await addBlock(world.db, { blockerId: driver.id, blockedId: userId, createdAt: world.now() });
+      await severFriendship(world, driver.id, userId);
+      await separateInActivities(world, driver.id, userId);
+    });
+  }
+  return listBlocked(world, driver);
+}
+
+/** Restores no friendship, request or place in an activity. */
+export async function unblock(world: World, driver: Driver, userId: string): Promise<{ blocked: NamedDriver[] }> {
+  await deleteBlock(world.db, driver.id, userId);
+  return listBlocked(world, driver);
+}

@@ -1,0 +1,48 @@
+import { DAY, ERASURE_DAYS } from '@tds/contract';
+import {
+  addDeletionRequest,
+  claimDueDeletion,
+  deleteSignIns,
+  eraseUser,
+  findRelatedIds,
+} from '../../database/deletions';
+import { replacePhoto, updateUser } from '../../database/users';
+import type { Driver } from '../account';
+import { severFriendship } from '../friends';
+import { transaction, type World } from '../world';
+import { withdrawDriver } from './withdrawal';
+
+/** The address is given up at once, so that it can sign up afresh. */
+export function deleteAccount(world: World, { id, email }: Driver): Promise<void> {
+  return transaction(world, async (world) => {
+    await updateUser(world.db, id, {
+      status: 'deleting',
+      email: null,
+      displayName: '',
+      photoId: null,
+      bio: '',
+      interests: [],
+      truckType: null,
+      visibility: 'hidden',
+      visibleUntil: null,
+    });
+    await replacePhoto(world.db, id);
+    await deleteSignIns(world.db, id, email);
+    await withdrawDriver(world, id);
+    for (const otherId of await findRelatedIds(world.db, id)) await severFriendship(world, id, otherId);
+    await addDeletionRequest(world.db, id, world.now());
+  });
+}
+
+async function eraseNext(world: World): Promise<boolean> {
+  const now = world.now();
+  const userId = await claimDueDeletion(world.db, new Date(now.getTime() - ERASURE_DAYS * DAY), now);
+  if (userId) await eraseUser(world.db, userId);
+  return userId !== undefined;
+}
+
+/** One transaction for each driver, so a restart loses nothing and erases nobody by half. */
+export async function eraseDueAccounts(world: World): Promise<void> {
+  let more = true;
+  while (more) more = await transaction(world, eraseNext);
+}

@@ -1,0 +1,72 @@
+import type { NamedDriver, Report, ReportTarget, Ruling, Verdict } from '@tds/contract';
+import { addModerationAction, deleteMessage } from '../../database/moderation';
+import { findOpenReports, lockReport, setReportState } from '../../database/reports';
+import { deleteSuspension, findSuspended, reinstateUser } from '../../database/suspensions';
+import { replacePhoto, updateUser } from '../../database/users';
+import { Refusal } from '../../utils/refusal';
+import { newId } from '../../utils/secrets';
+import type { Driver } from '../account';
+import { removeActivity } from '../activities/departures';
+import { transaction, type World } from '../world';
+import { rememberSuspension } from './identity';
+import { withdrawDriver } from './withdrawal';
+
+const REMOVERS: Record<ReportTarget, (world: World, id: string) => Promise<unknown>> = {
+  activity: removeActivity,
+  async user(world, id) {
+    await updateUser(world.db, id, { bio: '', photoId: null });
+    await replacePhoto(world.db, id);
+  },
+  async message(world, id) {
+    for (const { userId, conversationId } of await deleteMessage(world.db, id))
+      world.fanout.send([userId], 'conversation:members', { conversationId });
+  },
+};
+
+async function suspend(world: World, moderator: Driver, userId: string): Promise<void> {
+  if (userId === moderator.id) throw new Refusal('own_account');
+  // The empty update locks the row against a deletion under way.
+  const { status } = await updateUser(world.db, userId, {});
+  if (status === 'deleting') throw new Refusal('account_deleted');
+  await rememberSuspension(world, await updateUser(world.db, userId, { status: 'suspended' }));
+  await withdrawDriver(world, userId);
+}
+
+export async function listOpenReports(world: World): Promise<{ reports: Report[] }> {
+  const reports = (await findOpenReports(world.db)).map((row) => ({
+    ...row,
+    reporter: { id: row.reporterId, displayName: row.reporterName },
+    author: { id: row.authorId, displayName: row.authorName },
+    createdAt: row.createdAt.toISOString(),
+  }));
+  return { reports };
+}
+
+export function ruleOnReport(world: World, moderator: Driver, id: string, action: Verdict): Promise<Ruling> {
+  return transaction(world, async (world) => {
+    const report = await lockReport(world.db, id);
+    if (!report) throw new Refusal('not_found');
+    if (report.state !== 'open') throw new Refusal('report_closed');
+    if (action === 'remove') await REMOVERS[report.targetType](world, report.targetId);
+    if (action === 'suspend') await suspend(world, moderator, report.authorId);
+    const state = action === 'dismiss' ? 'dismissed' : 'actioned';
+    await setReportState(world.db, id, state);
+    const entry = { action, moderatorId: moderator.id, subjectId: report.authorId, reportId: id };
+    await addModerationAction(world.db, { ...entry, id: newId(), createdAt: world.now() });
+    return { id, state };
+  });
+}
+
+export async function listSuspended(world: World): Promise<{ suspended: NamedDriver[] }> {
+  return { suspended: await findSuspended(world.db) };
+}
+
+export function liftSuspension(world: World, moderator: Driver, userId: string): Promise<{ suspended: NamedDriver[] }> {
+  return transaction(world, async (world) => {
+    if (!(await reinstateUser(world.db, userId))) throw new Refusal('not_found');
+    await deleteSuspension(world.db, userId);
+    const entry = { action: 'lift', moderatorId: moderator.id, subjectId: userId, reportId: null } as const;
+    await addModerationAction(world.db, { ...entry, id: newId(), createdAt: world.now() });
+    return listSuspended(world);
+  });
+}
