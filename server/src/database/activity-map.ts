@@ -88,11 +88,14 @@ function cellsPerDegree(span: number): number {
 /** Each cluster's box is tight, so listing that box gives exactly its members. */
 export async function readClusters(db: Db, matches: Matches, { west, south, east, north }: Bounds): Promise<Cluster[]> {
   const width = west <= east ? east - west : east - west + 360;
+  // Both edges of a view that goes most of the way round can fall in one cell, whose box must not span the gap.
+  const side = west <= east ? sql`` : sql`, matches.lng >= ${west}`;
   const { rows } = await sql<Bounds & Omit<Cluster, 'bbox'>>`
     select count(*)::int as count, sum(lat) / count(*) as lat, sum(lng) / count(*) as lng,
       min(lng) as west, min(lat) as south, max(lng) as east, max(lat) as north
     from (${matches}) matches
-    group by floor(matches.lat * ${cellsPerDegree(north - south)})::int, floor(matches.lng * ${cellsPerDegree(width)})::int
+    group by floor(matches.lat * ${cellsPerDegree(north - south)})::int,
+      floor(matches.lng * ${cellsPerDegree(width)})::int ${side}
   `.execute(db);
   return rows.map((cell) => ({
     // Rounding in the sum can put the mean of pins on one spot just off it.
