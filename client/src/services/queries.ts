@@ -35,8 +35,7 @@ export const persistOptions = {
   persister: createAsyncStoragePersister({ storage: AsyncStorage, throttleTime: 100 }),
   maxAge: 90 * DAY,
   dehydrateOptions: {
-    shouldDehydrateQuery: (query: Pick<Query, 'meta'> & { state: { data: unknown } }) =>
-      query.meta?.offline === true && query.state.data !== undefined,
+    shouldDehydrateQuery: (query: Query) => query.meta?.offline === true && query.state.data !== undefined,
     shouldDehydrateMutation: () => false,
   },
   hydrateOptions: { defaultOptions: { queries: KEEP_OFFLINE } },
