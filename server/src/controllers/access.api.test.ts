@@ -1,0 +1,133 @@
+import { events, fillPath, refusals, routes } from '@tds/contract';
+import { expect, test } from 'vitest';
+import { testServer } from '../../testing/harness';
+import { befriend, hostActivity, report, say, STOP } from '../../testing/safety';
+
+const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com' } });
+
+/** How each caller stands to a host, in the order of the columns below. */
+const CALLERS = [
+  'signed out',
+  'stranger',
+  'friend',
+  'blocked',
+  'guest',
+  'former guest',
+  'suspended',
+  'deleted',
+  'moderator',
+];
+
+const everybody = (status) => CALLERS.map(() => status);
+const accounts = (ok) => [401, ok, ok, ok, ok, ok, ok, 401, ok];
+const active = (ok) => [401, ok, ok, ok, ok, ok, 403, 401, ok];
+const unblocked = (ok) => [401, ok, ok, 404, ok, ok, 403, 401, ok];
+const guests = (ok) => [401, 404, 404, 404, ok, 404, 403, 401, 404];
+const moderators = (ok) => [401, 403, 403, 403, 403, 403, 403, 401, ok];
+
+const DRAFT = { title: 'Coffee', category: 'coffee', ...STOP, startAt: 'now', durationMin: 60 };
+
+/** Rows run from the top, so those that change how the caller stands come last. */
+function rows({ host, third, activity, message, request, reports }: any = {}) {
+  const onActivity = { params: { id: activity?.id } };
+  const onChat = { params: { id: activity?.chatGroupId } };
+  const onRequest = { params: { id: request?.id } };
+  return {
+    health: [everybody(200)],
+    serverInfo: [everybody(200)],
+    requestSignInMail: [everybody(202), { body: { email: 'new@example.com' } }],
+    signIn: [everybody(401), { body: { provider: 'email', token: 'wrong' } }],
+    getPhoto: [everybody(404), { params: { id: 'nothing' } }],
+    getMe: [accounts(200)],
+    updateMe: [active(200), { body: { bio: 'Hello' } }],
+    setPhoto: [active(400), { body: new FormData() }],
+    removePhoto: [active(200)],
+    reportLocation: [active(204), { body: STOP }],
+    nearby: [active(200)],
+    getPerson: [unblocked(200), { params: { id: host?.id } }],
+    geocode: [active(200), { query: '?q=Walcott' }],
+    reverse: [active(200), { query: '?lat=41&lng=-90' }],
+    conversations: [active(200)],
+    messages: [guests(200), onChat],
+    markRead: [guests(204), { ...onChat, body: { seq: 1 } }],
+    'message:send': [guests(200), { body: { conversationId: activity?.chatGroupId, body: 'Hi', clientId: 'one' } }],
+    report: [guests(200), { body: { targetType: 'message', targetId: message?.id, reason: 'Rude' } }],
+    notices: [active(200)],
+    readNotices: [active(204)],
+    findActivities: [active(200), { query: '?bbox=-91,41,-90,42' }],
+    myActivities: [active(200)],
+    publishActivity: [active(200), { body: DRAFT }],
+    getActivity: [unblocked(200), onActivity],
+    editActivity: [unblocked(403), { ...onActivity, body: { title: 'Taken over' } }],
+    cancelActivity: [unblocked(403), onActivity],
+    removeGuest: [unblocked(403), { params: { id: activity?.id, userId: third?.id } }],
+    joinActivity: [unblocked(200), onActivity],
+    leaveActivity: [unblocked(200), onActivity],
+    friends: [active(200)],
+    friendRequests: [active(200)],
+    acceptFriendRequest: [active(404), onRequest],
+    declineFriendRequest: [active(404), onRequest],
+    cancelFriendRequest: [active(404), onRequest],
+    sendFriendRequest: [unblocked(200), { body: { toId: host?.id } }],
+    removeFriend: [active(200), { params: { userId: host?.id } }],
+    blocks: [active(200)],
+    block: [unblocked(200), { body: { userId: host?.id } }],
+    unblock: [active(200), { params: { userId: host?.id } }],
+    openReports: [moderators(200)],
+    dismissReport: [moderators(200), { params: reports?.[0] }],
+    removeReported: [moderators(200), { params: reports?.[1] }],
+    suspendReported: [moderators(200), { params: reports?.[2] }],
+    suspensions: [moderators(200)],
+    liftSuspension: [moderators(200), { params: { userId: third?.id } }],
+    withdrawLocation: [accounts(204)],
+    signOut: [accounts(204), { secondSession: true }],
+    deleteAccount: [accounts(202)],
+  };
+}
+
+async function stage(kind) {
+  const [host, third] = [await server.driver({ at: STOP }), await server.driver({ at: STOP })];
+  const moderator = await server.driver({ email: 'mod@example.com' });
+  let caller = kind === 'moderator' ? moderator : await server.driver({ at: STOP });
+  let second = await server.driver({ email: caller.email });
+  const inActivity = !['stranger', 'friend', 'moderator'].includes(kind);
+  const activity = await hostActivity(host, inActivity ? [third, caller] : [third]);
+  const message = await say(host, activity.chatGroupId, 'Welcome');
+  const request = (await host.post('/friend-requests', { toId: third.id })).body;
+  const reports = [];
+  for (const reason of ['One', 'Two', 'Three']) reports.push((await report(host, 'user', third.id, reason)).body);
+  if (kind === 'signed out') caller = second = { ...server.visitor, connect: () => server.connect('') };
+  if (kind === 'friend') await befriend(caller, host);
+  if (kind === 'blocked') await host.post('/blocks', { userId: caller.id });
+  if (kind === 'former guest') await caller.post(`/activities/${activity.id}/leave`);
+  if (kind === 'deleted') await caller.delete('/me');
+  if (kind === 'suspended')
+    await moderator.post(`/moderation/reports/${(await report(host, 'user', caller.id)).body.id}/suspend`);
+  return { caller, second, host, third, activity, message, request, reports };
+}
+
+async function statusOf(caller, name, { params, query = '', body }) {
+  if (name in events) {
+    const { error } = await caller.connect().then(
+      (socket) => socket.emitWithAck(name, body),
+      ({ data }) => ({ error: data }),
+    );
+    return error ? refusals[error.code][0] : 200;
+  }
+  const { method, path } = routes[name];
+  return (await caller[method.toLowerCase()](fillPath(path, params) + query, body)).status;
+}
+
+test('every route and socket event has a row', () => {
+  expect(Object.keys(rows()).sort()).toEqual(Object.keys({ ...routes, ...events }).sort());
+});
+
+test.each(CALLERS)('what a caller gets: %s', async (kind) => {
+  const scene = await stage(kind);
+  const [got, wanted] = [{}, {}];
+  for (const [name, [statuses, request = {}]] of Object.entries<any>(rows(scene))) {
+    wanted[name] = statuses[CALLERS.indexOf(kind)];
+    got[name] = await statusOf(request.secondSession ? scene.second : scene.caller, name, request);
+  }
+  expect(got).toEqual(wanted);
+});
