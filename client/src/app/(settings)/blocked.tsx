@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BlockedDriver } from '@/components/safety/RestrictedDriver';
+import { Empty } from '@/components/shared/Empty';
+import { Page, Scroll } from '@/components/shared/Page';
+import { Remote } from '@/components/shared/Remote';
+import { useBlockedDrivers } from '@/hooks/useBlocks';
+
+export default function BlockedRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('safety.block.title')}>
+      <Remote query={useBlockedDrivers()}>
+        {({ blocked }) => (
+          <Scroll>
+            {blocked.length === 0 && (
+              <Empty icon="ban-outline" title={t('safety.block.none')} hint={t('safety.block.noneHint')} />
+            )}
+            {blocked.map((driver) => (
+              <BlockedDriver key={driver.id} driver={driver} />
+            ))}
+          </Scroll>
+        )}
+      </Remote>
+    </Page>
+  );
+}

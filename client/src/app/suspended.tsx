@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
+import { Empty } from '@/components/shared/Empty';
+import { Page, Scroll } from '@/components/shared/Page';
+import { Words } from '@/components/shared/Words';
+import { useSuspensionCheck } from '@/hooks/useOwnAccount';
+import { useServerInfo } from '@/hooks/useServerInfo';
+import { useSignOut } from '@/hooks/useSignOut';
+
+export default function SuspendedRoute(): ReactElement {
+  const { t } = useTranslation();
+  const email = useServerInfo().data?.contactEmail;
+  const check = useSuspensionCheck();
+  const { signOut, busy } = useSignOut();
+  return (
+    <Page title={t('common.appName')} back={false}>
+      <Scroll>
+        <Empty icon="lock-closed-outline" title={t('safety.suspended.title')} hint={t('safety.suspended.why')} />
+        <Card>
+          <Words selectable className="text-center">
+            {email ? t('safety.suspended.contact', { email }) : t('safety.suspended.contactOperator')}
+          </Words>
+          <Button kind="plain" label={t('safety.suspended.checkAgain')} busy={check.isPending} onPress={check.mutate} />
+        </Card>
+        <Button kind="soft" label={t('safety.suspended.signOut')} busy={busy} onPress={signOut} />
+        <Button kind="danger" label={t('safety.deletion.title')} onPress={() => router.push('/delete-account')} />
+      </Scroll>
+    </Page>
+  );
+}

@@ -1,0 +1,75 @@
+import type { Report, Verdict } from '@tds/contract';
+import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
+import { RoundButton } from '@/components/shared/RoundButton';
+import { Tag } from '@/components/shared/Tag';
+import { Words } from '@/components/shared/Words';
+import { useRuling } from '@/hooks/useModeration';
+import { confirm } from '@/services/feedback';
+
+const VERDICTS = ['dismiss', 'remove', 'suspend'] as const;
+
+export function ReportCard({ report }: { report: Report }): ReactElement {
+  const { t } = useTranslation();
+  const ruling = useRuling(report.id);
+  const name = report.author.displayName || t('safety.unnamed');
+  const reporter = report.reporter.displayName || t('safety.unnamed');
+  const questions = {
+    remove: {
+      title: t(`safety.moderation.removeQuestion.${report.targetType}`),
+      message: t('safety.moderation.removeEffect'),
+    },
+    suspend: { title: t('safety.moderation.suspendQuestion', { name }), message: t('safety.moderation.suspendEffect') },
+  };
+
+  async function rule(verdict: Verdict): Promise<void> {
+    const confirmLabel = t(`safety.moderation.${verdict}`);
+    if (verdict === 'dismiss' || (await confirm({ ...questions[verdict], confirmLabel, destructive: true })))
+      ruling.mutate(verdict);
+  }
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-1">
+          <Tag label={t(`safety.moderation.target.${report.targetType}`)} />
+          <Words kind="heading">{name}</Words>
+        </View>
+        <RoundButton
+          icon="person-outline"
+          label={t('safety.moderation.openProfile')}
+          onPress={() => router.push(`/driver/${report.author.id}`)}
+        />
+      </View>
+      <View className="rounded-xl bg-sunken p-3">
+        <Words>{report.evidence}</Words>
+      </View>
+      <View>
+        <Words kind="caption" tone="muted">
+          {t('safety.moderation.by', {
+            name: reporter,
+            ago: formatDistanceToNow(report.createdAt, { addSuffix: true }),
+          })}
+        </Words>
+        <Words>{report.reason}</Words>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {VERDICTS.map((verdict) => (
+          <Button
+            key={verdict}
+            kind={verdict === 'suspend' ? 'danger' : 'soft'}
+            className="grow"
+            label={t(`safety.moderation.${verdict}`)}
+            disabled={ruling.isPending}
+            onPress={() => rule(verdict)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { REASON_LENGTH, type ReportTarget } from '@tds/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/shared/Banner';
+import { Button } from '@/components/shared/Button';
+import { Chip, ChipGroup } from '@/components/shared/Chip';
+import { Field } from '@/components/shared/Field';
+import { Sheet } from '@/components/shared/Sheet';
+import { Words } from '@/components/shared/Words';
+import { useSendReport } from '@/hooks/useSendReport';
+import { toast } from '@/services/feedback';
+
+const REASONS = ['harassment', 'spam', 'danger', 'offensive', 'fake', 'other'] as const;
+/** The chosen reason is sent on a line of its own, ahead of the details. */
+const REASON_LINE_ROOM = 50;
+
+interface Props {
+  targetType: ReportTarget;
+  targetId: string;
+  onClose(): void;
+}
+
+export function ReportSheet({ targetType, targetId, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const report = useSendReport();
+  const [picked, setPicked] = useState<(typeof REASONS)[number]>();
+  const [details, setDetails] = useState('');
+  const [tried, setTried] = useState(false);
+  const detailsError = report.error?.fields.reason;
+
+  function onSuccess(): void {
+    toast(t('safety.report.sent'));
+    onClose();
+  }
+
+  function send(): void {
+    setTried(true);
+    if (!picked) return;
+    const reason = `${t(`safety.report.reasons.${picked}`)}\n${details}`;
+    report.mutate({ targetType, targetId, reason }, { onSuccess });
+  }
+
+  return (
+    <Sheet title={t(`safety.report.title.${targetType}`)} onClose={onClose}>
+      <ChipGroup label={t('safety.report.why')} error={tried && !picked ? t('safety.report.pickReason') : undefined}>
+        {REASONS.map((reason) => (
+          <Chip
+            key={reason}
+            label={t(`safety.report.reasons.${reason}`)}
+            selected={reason === picked}
+            onPress={() => setPicked(reason)}
+          />
+        ))}
+      </ChipGroup>
+      <Field
+        multiline
+        label={t('safety.report.details')}
+        value={details}
+        onChangeText={setDetails}
+        max={REASON_LENGTH.max - REASON_LINE_ROOM}
+        error={detailsError}
+      />
+      <Words kind="caption" tone="muted">
+        {t('safety.report.privacy')}
+      </Words>
+      {report.error && !detailsError && <Banner message={report.error.message} />}
+      <Button label={t('safety.report.send')} busy={report.isPending} onPress={send} />
+    </Sheet>
+  );
+}

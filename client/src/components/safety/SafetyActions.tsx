@@ -1,0 +1,52 @@
+import type { NamedDriver } from '@tds/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { goBack } from '@/components/shared/Page';
+import { useBlock } from '@/hooks/useBlocks';
+import { confirm, toast } from '@/services/feedback';
+import { ReportSheet } from './ReportSheet';
+
+export function SafetyActions({ person }: { person: NamedDriver }): ReactElement {
+  const { t } = useTranslation();
+  const block = useBlock();
+  const [reporting, setReporting] = useState(false);
+  const name = person.displayName;
+
+  function onSuccess(): void {
+    toast(t('safety.block.done', { name }));
+    goBack();
+  }
+
+  async function askToBlock(): Promise<void> {
+    const question = {
+      title: t('safety.block.question', { name }),
+      message: t('safety.block.effect'),
+      confirmLabel: t('safety.block.action'),
+      destructive: true,
+    };
+    if (await confirm(question)) block.mutate(person.id, { onSuccess });
+  }
+
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        kind="plain"
+        icon="ban-outline"
+        className="flex-1"
+        label={t('safety.block.action')}
+        busy={block.isPending}
+        onPress={askToBlock}
+      />
+      <Button
+        kind="plain"
+        icon="flag-outline"
+        className="flex-1"
+        label={t('safety.report.action')}
+        onPress={() => setReporting(true)}
+      />
+      {reporting && <ReportSheet targetType="user" targetId={person.id} onClose={() => setReporting(false)} />}
+    </View>
+  );
+}
