@@ -2,7 +2,7 @@ import { EARTH_RADIUS_KM, radians } from '@tds/contract';
 
 const degrees = (angle) => (angle * 180) / Math.PI;
 
-/** The point `km` along the great circle that leaves `from` at `bearing` degrees east of north. */
+/** Like the contract's `travel`, but not rounded to 10 cm, so that a test can stand exactly on the edge of a label. */
 export function travel(from, km, bearing = 0) {
   const [angle, lat, heading] = [km / EARTH_RADIUS_KM, radians(from.lat), radians(bearing)];
   const outward = Math.cos(angle) * Math.cos(lat) - Math.sin(angle) * Math.sin(lat) * Math.cos(heading);
