@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AllowLocation } from '@/components/privacy/AllowLocation';
+import { BlurExplainer } from '@/components/privacy/BlurExplainer';
+import { RadiusSlider } from '@/components/privacy/RadiusSlider';
+import { VisibilityModes } from '@/components/privacy/VisibilityModes';
+import { Banner } from '@/components/shared/Banner';
+import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
+import { Page, Scroll } from '@/components/shared/Page';
+import { StepDots } from '@/components/shared/StepDots';
+import { Words } from '@/components/shared/Words';
+import { useChangeMe, useMe } from '@/hooks/useMe';
+import { preferences } from '@/services/preferences';
+
+export default function LocationPermissionRoute(): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const [visibility, setVisibility] = useState(me.visibility);
+  const [radiusKm, setRadiusKm] = useState(me.radiusKm);
+  const { mutate, isPending, error } = useChangeMe();
+  const finish = (): void =>
+    mutate({ visibility, radiusKm }, { onSuccess: () => preferences.setState({ locationStepDue: false }) });
+  const footer = (
+    <>
+      {error && <Banner message={error.message} />}
+      <Button label={t('privacy.permission.continue')} busy={isPending} onPress={finish} />
+    </>
+  );
+  return (
+    <Page title={t('privacy.permission.title')} back={false} footer={footer}>
+      <Scroll>
+        <StepDots step={2} />
+        <BlurExplainer />
+        <AllowLocation />
+        <Card>
+          <Words kind="heading">{t('privacy.whoCanFindMe')}</Words>
+          <VisibilityModes value={visibility} radiusKm={radiusKm} onChange={setVisibility} />
+          {visibility === 'radius' && <RadiusSlider value={radiusKm} onChange={setRadiusKm} />}
+          <Words kind="caption" tone="muted">
+            {t('privacy.permission.later')}
+          </Words>
+        </Card>
+      </Scroll>
+    </Page>
+  );
+}

@@ -1,0 +1,6 @@
+import { useEffect } from 'react';
+import { startReporting } from '@/services/location';
+
+export function useLocationReporting(): void {
+  useEffect(() => startReporting(), []);
+}

@@ -1,0 +1,12 @@
+export { askPermission, isPermitted } from './permission';
+export { locationStatus, startReporting, syncLocation, type LocationStatus } from './reporter';
+export {
+  changeSafeguards,
+  forgetSafeguards,
+  PLACE_NAME_LENGTH,
+  PlaceName,
+  readSafeguards,
+  type PrivatePlace,
+  type Safeguards,
+} from './safeguards';
+export { addPrivatePlace, blurredPoint, parkAtSample, pinExposure } from './sensor';
