@@ -58,4 +58,14 @@ create table messages (
   unique (conversation_id, seq),
   unique (sender_id, client_id)
 );
+
+create table call_sessions (
+  id text primary key,
+  caller_id text collate "C" not null references users on delete cascade,
+  callee_id text collate "C" not null references users on delete cascade,
+  media text not null,
+  state text not null,
+  started_at timestamptz not null,
+  ended_at timestamptz
+);
 `;
