@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConversationRows } from '@/components/chat/ConversationRows';
+import { Remote } from '@/components/shared/Remote';
+import { TabPage } from '@/components/shell/TabPage';
+import { useConversations } from '@/hooks/useSocialLists';
+
+export default function ChatsRoute(): ReactElement {
+  const { t } = useTranslation();
+  const query = useConversations();
+  return (
+    <TabPage title={t('common.tabs.chats')} subtitle={t('social.chat.subtitle')}>
+      <Remote query={query}>{(conversations) => <ConversationRows conversations={conversations} />}</Remote>
+    </TabPage>
+  );
+}

@@ -1,0 +1,67 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReportSheet } from '@/components/safety/ReportSheet';
+import { Button } from '@/components/shared/Button';
+import { Empty } from '@/components/shared/Empty';
+import { Remote } from '@/components/shared/Remote';
+import { useMe } from '@/hooks/useMe';
+import { useTranscript, type Line } from '@/hooks/useTranscript';
+import { OwnLine, TheirLine } from './ChatLine';
+
+const FOLLOW_THE_END = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.3,
+  animateAutoScrollToBottom: false,
+};
+
+export function ChatLines({ conversationId, group }: { conversationId: string; group: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { query, lines, showOlder, loadingOlder } = useTranscript(conversationId);
+  const [reported, setReported] = useState<string>();
+  const list = useRef<FlashListRef<Line>>(null);
+
+  const last = lines.at(-1);
+  const justWritten = last && 'status' in last && last.clientId;
+  useEffect(() => {
+    if (justWritten) list.current?.scrollToEnd({ animated: false });
+  }, [justWritten]);
+
+  // Unsent messages show even when the history cannot be fetched.
+  const data = query.data || query.error ? lines : undefined;
+  return (
+    <>
+      <Remote query={{ data, error: query.error, refetch: query.refetch }}>
+        {() =>
+          lines.length === 0 ? (
+            !query.error && (
+              <Empty icon="chatbubble-ellipses" title={t('social.chat.silent')} hint={t('social.chat.silentHint')} />
+            )
+          ) : (
+            <FlashList
+              ref={list}
+              data={lines}
+              keyExtractor={(line) => `${'senderId' in line ? line.senderId : me.id} ${line.clientId}`}
+              renderItem={({ item }) =>
+                'senderId' in item && item.senderId !== me.id ? (
+                  <TheirLine message={item} named={group} onReport={() => setReported(item.id)} />
+                ) : (
+                  <OwnLine line={item} />
+                )
+              }
+              maintainVisibleContentPosition={FOLLOW_THE_END}
+              keyboardShouldPersistTaps="handled"
+              ListHeaderComponent={
+                query.data?.hasOlder ? (
+                  <Button kind="plain" label={t('social.chat.older')} busy={loadingOlder} onPress={showOlder} />
+                ) : null
+              }
+            />
+          )
+        }
+      </Remote>
+      {reported && <ReportSheet targetType="message" targetId={reported} onClose={() => setReported(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Person, Relation } from '@tds/contract';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { useFriendship, type FriendAction } from '@/hooks/useFriendship';
+
+type Offer = { action: FriendAction } & Pick<ComponentProps<typeof Button>, 'kind' | 'icon'>;
+
+const OFFERS: Record<Relation, Offer[]> = {
+  none: [{ action: 'add', icon: 'person-add' }],
+  sent: [{ action: 'cancel', kind: 'soft' }],
+  received: [{ action: 'accept' }, { action: 'decline', kind: 'soft' }],
+  friends: [
+    { action: 'message', icon: 'chatbubble' },
+    { action: 'remove', kind: 'soft' },
+  ],
+};
+
+export function FriendActions({ person }: { person: Person }): ReactElement {
+  const { t } = useTranslation();
+  const { act, running } = useFriendship(person);
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {OFFERS[person.relation].map(({ action, ...look }) => (
+        <Button
+          key={action}
+          {...look}
+          className="grow"
+          label={t(`social.friends.${action}`)}
+          busy={running === action}
+          disabled={running !== undefined && running !== action}
+          onPress={() => act(action)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Person } from '@tds/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Empty } from '@/components/shared/Empty';
+import { Words } from '@/components/shared/Words';
+import { useTabBarRoom } from '@/components/shell/TabPage';
+import type { FriendLists } from '@/hooks/useSocialLists';
+import { FriendCard } from './FriendCard';
+
+function section(title: string, people: Person[]): (string | Person)[] {
+  return people.length > 0 ? [title, ...people] : [];
+}
+
+export function FriendSections({ incoming, sent, friends }: FriendLists): ReactElement {
+  const { t } = useTranslation();
+  const paddingBottom = useTabBarRoom();
+  const rows = [
+    ...section(
+      t('social.friends.incoming'),
+      incoming.map(({ person }) => person),
+    ),
+    ...section(
+      t('social.friends.sent'),
+      sent.map(({ person }) => person),
+    ),
+    ...section(t('social.friends.all'), friends),
+  ];
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => (typeof row === 'string' ? row : row.relation + row.id)}
+      getItemType={(row) => (typeof row === 'string' ? 'title' : row.relation)}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <Words kind="heading" className="px-4 pb-3 pt-2">
+            {item}
+          </Words>
+        ) : (
+          <FriendCard person={item} />
+        )
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingTop: 8, paddingBottom }}
+      ListEmptyComponent={
+        <Empty
+          icon="people"
+          title={t('social.friends.empty')}
+          hint={t('social.friends.emptyHint')}
+          action={{ label: t('social.friends.find'), onPress: () => router.navigate('/') }}
+        />
+      }
+    />
+  );
+}

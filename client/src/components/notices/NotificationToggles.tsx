@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Card } from '@/components/shared/Card';
+import type { IconName } from '@/components/shared/Icon';
+import { SettingRow } from '@/components/shared/SettingRow';
+import { Words } from '@/components/shared/Words';
+import { notificationChoices, type PushTopic } from '@/services/push';
+
+const TOPICS: [PushTopic, IconName][] = [
+  ['messages', 'chatbubble'],
+  ['friends', 'person-add'],
+  ['activities', 'calendar'],
+];
+
+export function NotificationToggles(): ReactElement {
+  const { t } = useTranslation();
+  const choices = useStore(notificationChoices);
+  return (
+    <Card>
+      <Words kind="heading">{t('social.notices.toggles')}</Words>
+      {TOPICS.map(([topic, icon]) => (
+        <SettingRow
+          key={topic}
+          role="switch"
+          icon={icon}
+          title={t(`social.notices.topics.${topic}`)}
+          checked={choices[topic]}
+          onPress={() => notificationChoices.setState({ [topic]: !choices[topic] })}
+        />
+      ))}
+      <Words kind="caption" tone="muted">
+        {t('social.notices.togglesHint')}
+      </Words>
+    </Card>
+  );
+}

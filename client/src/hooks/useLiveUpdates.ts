@@ -1,0 +1,39 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { toast } from '@/services/feedback';
+import { runOutbox } from '@/services/outbox';
+import { pushGateway } from '@/services/push';
+import { refresh, RELATION_KEYS } from '@/services/social-queries';
+import { onConnect, onPush } from '@/services/socket';
+import { useMe } from './useMe';
+
+/** Keeps what is on screen in step with the server, runs the outbox, and shows notifications. */
+export function useLiveUpdates(): void {
+  const { id } = useMe();
+  const screen = usePathname();
+
+  useEffect(() => {
+    const stops = [
+      runOutbox(id),
+      onConnect(() => refresh(...RELATION_KEYS, 'messages', 'activities')),
+      onPush('relation:changed', () => refresh(...RELATION_KEYS)),
+      onPush('message:new', () => refresh('conversations')),
+      onPush('conversation:members', () => refresh('conversations')),
+      onPush('activity:changed', () => refresh('activities', 'conversations')),
+      onPush('notice:new', ({ activityId }) => refresh('notices', ...(activityId ? ['activities'] : []))),
+    ];
+    void pushGateway.register(id);
+    return () => {
+      for (const stop of stops) stop();
+      void pushGateway.unregister();
+    };
+  }, [id]);
+
+  useEffect(
+    () =>
+      pushGateway.onMessage(({ text, path }) => {
+        if (path !== screen) toast(text, () => router.navigate(path));
+      }),
+    [screen],
+  );
+}

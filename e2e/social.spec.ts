@@ -1,0 +1,89 @@
+import { io } from 'socket.io-client';
+import { expect, snap, test } from './support/fixtures';
+
+const at = { lat: 46.87, lng: -113.99 };
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+async function write(page, text) {
+  await page.getByLabel('Write a message').fill(text);
+  await button(page, 'Send').click();
+}
+
+test('checks 6 and 7: strangers cannot message, and an accepted request opens a chat', async ({ driver }) => {
+  const ann = await driver({ displayName: 'Ann Okafor', at, truckType: 'reefer' });
+  const bo = await driver({ displayName: 'Bo Lindqvist', at });
+  const annPage = await ann.open(`/driver/${bo.id}`);
+  const boPage = await bo.open('/friends');
+  await expect(button(annPage, 'Add friend')).toBeVisible();
+  await expect(annPage.getByRole('button', { name: /Message|Call/ })).toHaveCount(0);
+
+  await button(annPage, 'Add friend').click();
+  await expect(button(annPage, 'Cancel request')).toBeVisible();
+  await expect(button(boPage, 'Accept')).toBeVisible();
+  await snap(boPage, 'friend-requests');
+  await button(boPage, 'Accept').click();
+  await expect(button(boPage, 'Message Ann Okafor')).toBeVisible();
+  await snap(boPage, 'friends');
+
+  await button(annPage, 'Message').click();
+  await write(annPage, 'Coffee at the fuel desk in ten?');
+  await boPage.getByRole('tab', { name: 'Chats, 1 new' }).click();
+  await expect(shown(boPage, 'Coffee at the fuel desk in ten?')).toBeVisible();
+  await snap(boPage, 'chats');
+  await boPage.getByRole('button', { name: /Ann Okafor.*Coffee/ }).click();
+  await write(boPage, 'On my way');
+  await expect(shown(annPage, 'On my way')).toBeVisible();
+  await expect.poll(async () => (await bo.call('GET', '/conversations')).conversations[0].unread).toBe(0);
+  await snap(annPage, 'conversation');
+
+  const annAgain = await ann.open('/friends');
+  await expect(button(annAgain, 'Message Bo Lindqvist')).toBeVisible();
+  await button(annAgain, 'Notices, 1 new').click();
+  await expect(shown(annAgain, 'Bo Lindqvist accepted your friend request')).toBeVisible();
+  await snap(annAgain, 'notices');
+
+  await bo.call('DELETE', `/friends/${ann.id}`);
+  await expect(annPage.getByText('this chat is read-only')).toBeVisible();
+});
+
+test('a long group chat opens at its end, pages back, and rides out a server restart', async ({ driver, server }) => {
+  const host = await driver({ displayName: 'Marisol' });
+  const guest = await driver({ displayName: 'Dev' });
+  const plan = { title: 'Supper at the diner', category: 'meal', ...at, startAt: 'now', durationMin: 60 };
+  const { id, chatGroupId } = await host.call('POST', '/activities', plan);
+  await guest.call('POST', `/activities/${id}/join`);
+  async function hostSays(...bodies) {
+    const socket = io(server.url, { transports: ['websocket'], forceNew: true, auth: { token: host.token } });
+    for (const body of bodies)
+      await socket.emitWithAck('message:send', { conversationId: chatGroupId, body, clientId: body });
+    socket.close();
+  }
+  await hostSays(...Array.from({ length: 110 }, (_, index) => `#${index + 1}`));
+
+  const page = await guest.open(`/chat/${chatGroupId}`);
+  await expect(shown(page, '#110')).toBeInViewport();
+  async function scrollUpTo(target) {
+    await page.mouse.move(195, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, -20_000);
+      await expect(target).toBeInViewport({ timeout: 1000 });
+    }).toPass();
+  }
+  await scrollUpTo(button(page, 'Show earlier messages'));
+  await button(page, 'Show earlier messages').click();
+  await scrollUpTo(shown(page, '#1'));
+
+  await server.kill();
+  await write(page, 'Save me a seat');
+  await expect(shown(page, 'Sending…')).toBeInViewport();
+  await snap(page, 'group-chat');
+  await server.start();
+  await hostSays('Booth-4');
+  await expect(shown(page, 'Booth-4')).toBeInViewport();
+  await expect(shown(page, 'Sending…')).toHaveCount(0);
+  await expect(shown(page, 'Save me a seat')).toHaveCount(1);
+
+  await guest.call('POST', `/activities/${id}/leave`);
+  await expect(shown(page, 'This chat is not available')).toBeVisible();
+});
