@@ -30,6 +30,15 @@ test('one scheduled 3 days ahead is on another map under its date, with a label'
   expect(await chatIds(host)).toEqual([activity.chatGroupId]);
 });
 
+test('one exactly 90 days ahead is on the map, on any day of the week', async () => {
+  for (let day = 0; day < 7; day++) {
+    server.advance(DAY);
+    expect(await isOnMap(guest, await publish(host, { lat: 1.87, lng: -157.43, startAt: fromNow(90 * DAY) }))).toBe(
+      true,
+    );
+  }
+});
+
 test('a clock time is read at the pin, with the offset of its own day', async () => {
   const denver = await publish(host, { ...DENVER, startAt: '2027-01-15T19:00' });
   expect(denver).toMatchObject({

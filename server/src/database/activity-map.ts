@@ -1,4 +1,4 @@
-import type { Category, Cluster } from '@tds/contract';
+import { DAY, MAX_DAYS_AHEAD, type Category, type Cluster } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { viewedColumns } from './activities';
 import type { Db } from './db';
@@ -15,6 +15,7 @@ export interface Bounds {
 export interface MapFilter {
   viewerId: string;
   bounds: Bounds;
+  now: Date;
   endsAfter: Date;
   startsBy?: Date;
   /** Days since 1970, on the calendar at each pin. */
@@ -54,13 +55,24 @@ export function matchesApartFromPlace(filter: MapFilter): RawBuilder<unknown> {
   return sql.join(given, sql` and `);
 }
 
+function wholeNumbers(from: number, to: number): number[] {
+  const first = Math.floor(from);
+  return Array.from({ length: Math.max(0, Math.floor(to) - first + 1) }, (_, step) => first + step);
+}
+
+/** The weeks in which a match can start. A pin's date is within a day of UTC's, and an activity lasts under a day. */
+function startWeeks({ now, endsAfter, startsBy, fromDay = -Infinity, toDay = Infinity }: MapFilter): number[] {
+  const latestStart = Math.min(now.getTime() + MAX_DAYS_AHEAD * DAY, startsBy?.getTime() ?? Infinity);
+  const firstDay = Math.max(endsAfter.getTime() / DAY - 2, fromDay - 1);
+  return wholeNumbers(firstDay / 7, Math.min(latestStart / DAY + 1, toDay) / 7);
+}
+
 export function matching(filter: MapFilter): Matches {
   const { west, south, east, north } = filter.bounds;
-  const first = Math.floor(south * BANDS_PER_DEGREE);
-  const bands = Array.from({ length: Math.floor(north * BANDS_PER_DEGREE) - first + 1 }, (_, step) => first + step);
+  const bands = wholeNumbers(south * BANDS_PER_DEGREE, north * BANDS_PER_DEGREE);
   const between = (from: number, to: number): Matches => sql`select id, lat, lng, start_at from activities
-    where band = any (${bands}::smallint[]) and lng between ${from} and ${to} and lat between ${south} and ${north}
-      and ${matchesApartFromPlace(filter)}`;
+    where week = any (${startWeeks(filter)}::smallint[]) and band = any (${bands}::smallint[])
+      and lng between ${from} and ${to} and lat between ${south} and ${north} and ${matchesApartFromPlace(filter)}`;
   return west <= east ? between(west, east) : sql`${between(west, 180)} union all ${between(-180, east)}`;
 }
 

@@ -23,11 +23,12 @@ create table activities (
   last_day integer not null,
   -- Keeps the past out of the map's index. Queries still check the end against the clock.
   listed boolean not null default true,
+  week smallint generated always as (first_day / 7) stored,
   band smallint generated always as (floor(lat * 2)) stored,
   unique (host_id, client_id)
 );
--- A view is one range of longitude in each half-degree band, answered without reading the table.
-create index activities_on_map on activities (band, lng, start_at, first_day)
+-- A view is one range of longitude in each week and half-degree band, answered without reading the table.
+create index activities_on_map on activities (week, band, lng, start_at, first_day)
   include (lat, end_at, last_day, category, host_id, id) where listed;
 create index on activities (end_at) where listed;
 

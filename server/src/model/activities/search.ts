@@ -41,11 +41,13 @@ async function listView(world: World, viewer: Driver, filter: MapFilter, cursor?
 }
 
 export function findActivities(world: World, viewer: Driver, terms: Terms): Promise<Found> {
+  const now = world.now();
   const filter = {
+    now,
     viewerId: viewer.id,
     bounds: readBounds(terms.bbox),
     category: terms.category,
-    ...readPeriod(terms, world.now()),
+    ...readPeriod(terms, now),
   };
   return terms.view === 'list' ? listView(world, viewer, filter, terms.cursor) : mapView(world, viewer, filter);
 }
