@@ -1,0 +1,1 @@
+export { ActivityMap as default } from '@/components/map/ActivityMap';

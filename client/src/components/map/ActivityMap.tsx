@@ -1,0 +1,161 @@
+import type { Activity, Point } from '@tds/contract';
+import { impactAsync } from 'expo-haptics';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { ComposerSheet } from '@/components/activity/ComposerSheet';
+import { Banner } from '@/components/shared/Banner';
+import { RoundButton } from '@/components/shared/RoundButton';
+import { Words } from '@/components/shared/Words';
+import { TabPage, useTabBarRoom } from '@/components/shell/TabPage';
+import { usePinsInArea } from '@/hooks/useActivitiesInArea';
+import { useComposer } from '@/hooks/useComposer';
+import { drafts } from '@/services/activity-draft';
+import { areaAround, centreOf, isOneSpot, SPAN, UNITED_STATES, widthOf, withMargin, type Area } from '@/utils/map-area';
+import type { MapFilter } from '@/utils/map-filter';
+import { arrangeMarkers, type MapMarker } from '@/utils/map-markers';
+import { AreaList } from './AreaList';
+import { FilterRow } from './FilterRow';
+import { MapControls } from './MapControls';
+import { MapFooter } from './MapFooter';
+import { MapSurface } from './MapSurface';
+import { PlaceSearch } from './PlaceSearch';
+import { useMapCamera } from './useMapCamera';
+
+type Mode = { is: 'browsing'; chosen?: string } | { is: 'aiming' } | { is: 'listing'; spot?: Area };
+
+const BROWSING: Mode = { is: 'browsing' };
+const AIMING: Mode = { is: 'aiming' };
+const EVERYTHING: MapFilter = { when: 'any' };
+/** The height of a row above the tab bar: the footer, or the composer's bar for a waiting draft. */
+const ROW = 72;
+
+export function ActivityMap(): ReactElement {
+  const { t } = useTranslation();
+  const hasDraft = useStore(drafts, ({ draft }) => Boolean(draft));
+  const room = useTabBarRoom() + (hasDraft ? ROW : 0);
+  const { width } = useWindowDimensions();
+  const composer = useComposer();
+  const draftPin = composer.open ? composer.pin : null;
+  const { start, area, camera, setCamera, setArea, show, showMyArea } = useMapCamera(draftPin);
+  const [mode, setMode] = useState(BROWSING);
+  const [filter, setFilter] = useState(EVERYTHING);
+  const [unavailable, setUnavailable] = useState(false);
+  const pins = usePinsInArea(area, filter);
+  // A failed request has no data, and the pins already drawn are better than none.
+  const [found, setFound] = useState(pins.data);
+  if (pins.data && pins.data !== found) setFound(pins.data);
+
+  const view = area ?? start ?? UNITED_STATES;
+  const scale = widthOf(view) / width;
+  const markers = useMemo(() => arrangeMarkers(found?.activities ?? [], found?.clusters ?? [], scale), [found, scale]);
+  const chosen = mode.is === 'browsing' ? found?.activities.find(({ id }) => id === mode.chosen) : undefined;
+  const listing = mode.is === 'listing' && !composer.open;
+
+  function dropPin(point: Point): void {
+    if (Platform.OS !== 'web') void impactAsync();
+    setMode(BROWSING);
+    if (composer.open) composer.movePin(point);
+    else composer.startAt(point);
+  }
+  function pressMap(point: Point): void {
+    Keyboard.dismiss();
+    if (mode.is === 'aiming') dropPin(point);
+    else setMode(BROWSING);
+  }
+  function pressMarker(marker: MapMarker): void {
+    if (mode.is === 'aiming' || composer.open) dropPin({ lat: marker.lat, lng: marker.lng });
+    else if ('activity' in marker) setMode({ is: 'browsing', chosen: marker.key });
+    else if (isOneSpot(marker.cluster.bbox)) setMode({ is: 'listing', spot: marker.cluster.bbox });
+    else show(withMargin(marker.cluster.bbox));
+  }
+  function goTo(place: Point): void {
+    if (listing) setMode({ is: 'listing' });
+    show(areaAround(place, SPAN.town));
+  }
+  function showPublished({ id, lat, lng }: Activity): void {
+    setFilter(EVERYTHING);
+    setMode({ is: 'browsing', chosen: id });
+    camera?.bringTo({ lat, lng }, 0.45);
+  }
+  function listInstead(): void {
+    setUnavailable(true);
+    setArea(view);
+    setMode({ is: 'listing' });
+  }
+
+  return (
+    <TabPage
+      wide
+      title={t('common.tabs.activities')}
+      subtitle={found ? t('map.count', { count: found.total }) : t('map.counting')}
+    >
+      <View aria-hidden={listing} className={`absolute inset-0 ${listing ? 'web:invisible' : ''}`}>
+        {start && (
+          <MapSurface
+            ref={setCamera}
+            start={start}
+            markers={markers}
+            chosenKey={chosen?.id}
+            draftPin={draftPin}
+            coveredBelow={room + ROW}
+            onAreaChange={setArea}
+            onPress={pressMap}
+            onLongPress={dropPin}
+            onMarkerPress={pressMarker}
+            onDraftMove={composer.movePin}
+            onUnavailable={listInstead}
+          />
+        )}
+      </View>
+      {listing && <View className="absolute inset-0 bg-ground" />}
+      {!composer.open && (
+        <View pointerEvents="box-none" className="w-full max-w-phone flex-1 gap-2 self-center pt-3">
+          <View pointerEvents="box-none" className="flex-row items-start gap-2 px-3">
+            <PlaceSearch near={centreOf(view)} onChoose={goTo} />
+            <RoundButton
+              kind="floating"
+              icon={listing ? 'map-outline' : 'list'}
+              label={t(listing ? 'map.showMap' : 'map.showList')}
+              onPress={() => setMode(listing ? BROWSING : { is: 'listing' })}
+            />
+          </View>
+          <FilterRow filter={filter} onChange={setFilter} />
+          {unavailable && (
+            <View className="px-3">
+              <Banner kind="warning" message={t('map.unavailable')} />
+            </View>
+          )}
+          {listing ? (
+            <>
+              {mode.spot && (
+                <Words kind="heading" className="px-4">
+                  {t('map.list.spot')}
+                </Words>
+              )}
+              <AreaList area={mode.spot ?? view} filter={filter} onCreate={() => setMode(AIMING)} />
+            </>
+          ) : (
+            <>
+              {pins.error && (
+                <View className="px-3">
+                  <Banner message={pins.error.message} action={{ label: t('common.retry'), onPress: pins.refetch }} />
+                </View>
+              )}
+              <MapControls onZoom={(levels) => camera?.zoomBy(levels)} onMyArea={showMyArea} />
+              <View className="absolute inset-x-3" style={{ bottom: room }}>
+                <MapFooter
+                  chosen={chosen}
+                  aiming={mode.is === 'aiming'}
+                  onAim={(aiming) => setMode(aiming ? AIMING : BROWSING)}
+                />
+              </View>
+            </>
+          )}
+        </View>
+      )}
+      <ComposerSheet onPublished={showPublished} />
+    </TabPage>
+  );
+}

@@ -1,0 +1,85 @@
+import { SEARCH_LENGTH, type Place, type Point } from '@tds/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, ScrollView, TextInput, View } from 'react-native';
+import { Icon } from '@/components/shared/Icon';
+import { Words } from '@/components/shared/Words';
+import { usePalette } from '@/hooks/usePalette';
+import { usePlaceSearch } from '@/hooks/usePlaceSearch';
+
+/** Only a tap on a suggestion moves the map: even a lone match may be a guess at a typo. */
+export function PlaceSearch({ near, onChoose }: { near: Point; onChoose(place: Place): void }): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const [typed, setTyped] = useState('');
+  const [chosen, setChosen] = useState<Place>();
+  const { places, settled, error } = usePlaceSearch(typed, near);
+  const text = chosen?.label ?? typed;
+
+  function type(next: string): void {
+    setChosen(undefined);
+    setTyped(next);
+  }
+  function choose(place: Place): void {
+    Keyboard.dismiss();
+    setTyped('');
+    setChosen(place);
+    onChoose(place);
+  }
+
+  return (
+    <View className="flex-1 rounded-3xl border border-line bg-surface shadow-md shadow-shade">
+      <View className="flex-row items-center gap-2 pl-4">
+        <Icon name="search" tone="muted" size={20} />
+        <TextInput
+          aria-label={t('map.search.label')}
+          placeholder={t('map.search.hint')}
+          placeholderTextColor={palette.muted}
+          value={text}
+          onChangeText={type}
+          maxLength={SEARCH_LENGTH.max}
+          autoCorrect={false}
+          selectTextOnFocus
+          enterKeyHint="search"
+          className="min-h-12 min-w-0 flex-1 rounded-r-3xl font-body text-base text-ink"
+        />
+        {text !== '' && (
+          <Pressable
+            role="button"
+            aria-label={t('map.search.clear')}
+            onPress={() => type('')}
+            className="h-12 w-12 items-center justify-center active:opacity-70"
+          >
+            <Icon name="close-circle" tone="muted" />
+          </Pressable>
+        )}
+      </View>
+      {typed.trim() !== '' && (
+        <ScrollView keyboardShouldPersistTaps="handled" className="max-h-64 border-t border-line">
+          {places.map((place) => (
+            <Pressable
+              key={`${place.label} ${place.lat} ${place.lng}`}
+              role="button"
+              aria-label={place.label}
+              onPress={() => choose(place)}
+              className="min-h-12 flex-row items-center gap-2 px-4 py-2 active:opacity-70"
+            >
+              <Icon name="location-outline" tone="brand" size={20} />
+              <Words className="flex-1">{place.label}</Words>
+            </Pressable>
+          ))}
+          {places.length === 0 && (
+            <View role="status" className="px-4 py-3">
+              <Words tone="muted">{t(settled ? 'map.search.notFound' : 'map.search.searching')}</Words>
+              {settled && error && (
+                <Words kind="caption" tone="danger">
+                  {error.message}
+                </Words>
+              )}
+            </View>
+          )}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
