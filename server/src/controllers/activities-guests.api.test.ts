@@ -36,7 +36,7 @@ test('of ten joins at once for one place, one gets in, and only that one has the
 test('leaving ends the place in the list and the chat; the host cannot leave', async () => {
   const activity = await publish(host);
   expect((await guest.post(`${activity.path}/join`)).body.chatGroupId).toBe(activity.chatGroupId);
-  for (const _ of [1, 2]) {
+  for (let tries = 0; tries < 2; tries++) {
     const { body } = await guest.post(`${activity.path}/leave`);
     expect([body.joined, body.participantCount, body.chatGroupId]).toEqual([false, 1, undefined]);
   }
@@ -51,7 +51,7 @@ test('a removed guest is told, loses the chat and cannot rejoin', async () => {
   await guest.post(`${activity.path}/join`);
   expect(outcome(await guest.delete(`${activity.path}/participants/${host.id}`))).toEqual([403, 'not_host']);
   expect(outcome(await host.delete(`${activity.path}/participants/${host.id}`))).toEqual([409, 'host_cannot_leave']);
-  for (const _ of [1, 2])
+  for (let tries = 0; tries < 2; tries++)
     expect((await host.delete(`${activity.path}/participants/${guest.id}`)).body.participantCount).toBe(1);
   expect([await noticeKinds(guest), await readChat(guest, activity)]).toEqual([['guest_removed'], 404]);
   expect(outcome(await guest.post(`${activity.path}/join`))).toEqual([409, 'activity_closed']);

@@ -191,7 +191,8 @@ test('cancelling tells each guest once and takes it off the map', async () => {
   await guest.post(`${activity.path}/join`);
   const socket = await guest.connect();
   expect(outcome(await guest.post(`${activity.path}/cancel`))).toEqual([403, 'not_host']);
-  for (const _ of [1, 2]) expect((await host.post(`${activity.path}/cancel`)).body.state).toBe('cancelled');
+  for (let tries = 0; tries < 2; tries++)
+    expect((await host.post(`${activity.path}/cancel`)).body.state).toBe('cancelled');
   expect(await noticeKinds(guest)).toEqual(['activity_cancelled']);
   expect(await isOnMap(guest, activity)).toBe(false);
   await expect.poll(() => socket.heard).toContainEqual(['activity:changed', { activityId: activity.id }]);
