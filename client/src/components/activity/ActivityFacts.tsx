@@ -1,0 +1,60 @@
+import type { Activity } from '@tds/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
+import { Words } from '@/components/shared/Words';
+import { useDistanceLabel } from '@/hooks/useDistanceLabel';
+import { offerCalendarFile } from '@/services/calendar';
+import { openDirections } from '@/services/directions';
+import { toast, toastError } from '@/services/feedback';
+import { calendarFile } from '@/utils/activity-ics';
+import { coordinatesText } from '@/utils/activity-state';
+import { durationText, spanText, startOf, yourTimeText } from '@/utils/activity-time';
+import { ActivityTags } from './ActivityTags';
+import { CategoryBadge } from './CategoryBadge';
+import { Fact } from './Fact';
+
+export function ActivityFacts({ activity, open }: { activity: Activity; open: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const distanceLabel = useDistanceLabel();
+  const { title, category, description, placeLabel, distanceKm, durationMin } = activity;
+  const coordinates = coordinatesText(activity);
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <CategoryBadge category={category} />
+        <View className="flex-1">
+          <Words kind="heading">{title}</Words>
+          <Words tone="muted">{`${t(`common.categories.${category}`)} · ${durationText(durationMin)}`}</Words>
+        </View>
+      </View>
+      <ActivityTags activity={activity} />
+      {description !== '' && <Words selectable>{description}</Words>}
+      <View className="h-px bg-line" />
+      <Fact icon="time-outline" text={spanText(activity)} notes={[yourTimeText(startOf(activity))]} />
+      <Fact
+        icon="location-outline"
+        text={placeLabel}
+        notes={[distanceKm === null ? null : t('activity.away', { distance: distanceLabel(distanceKm) }), coordinates]}
+      />
+      {open && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            kind="soft"
+            className="grow"
+            label={t('activity.directions')}
+            onPress={() => openDirections(activity).catch(() => toast(t('activity.noMapsApp', { coordinates })))}
+          />
+          <Button
+            kind="soft"
+            className="grow"
+            label={t('activity.calendar')}
+            onPress={() => offerCalendarFile(calendarFile(activity, new Date())).catch(toastError)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ActivityDetail } from '@tds/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/shared/Button';
+import { Words } from '@/components/shared/Words';
+import { useTabBarRoom } from '@/components/shell/TabPage';
+import { composer, drafts, setDraft } from '@/services/activity-draft';
+import { ComposerForm } from './ComposerForm';
+
+/** The form over the lower part of the map or, while a draft waits, a bar that opens it again. */
+export function ComposerSheet({ onPublished }: { onPublished(activity: ActivityDetail): void }): ReactElement | null {
+  const { t } = useTranslation();
+  const bottom = useTabBarRoom();
+  const { open } = useStore(composer);
+  const { draft } = useStore(drafts);
+  if (!draft) return null;
+  if (open) return <ComposerForm key={draft.clientId} draft={draft} onPublished={onPublished} />;
+  return (
+    <View pointerEvents="box-none" className="absolute w-full max-w-phone self-center px-3" style={{ bottom }}>
+      <View className="flex-row items-center gap-2 rounded-2xl border border-line bg-warnSoft py-2 pl-4 pr-2 shadow-md shadow-shade">
+        <View className="flex-1">
+          <Words kind="strong" numberOfLines={1}>
+            {draft.title.trim() || t('activity.newActivity')}
+          </Words>
+          <Words kind="caption">{t(draft.editing ? 'activity.notSaved' : 'activity.notPublished')}</Words>
+        </View>
+        <Button label={t('activity.resume')} onPress={() => setDraft(draft)} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import { CATEGORIES, DESCRIPTION_LENGTH, TITLE_LENGTH } from '@tds/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { Chip, ChipGroup } from '@/components/shared/Chip';
+import { Field } from '@/components/shared/Field';
+import { Words } from '@/components/shared/Words';
+import { CATEGORY_ICONS } from '@/constants/categories';
+import { changeDraft } from '@/services/activity-draft';
+import { withCategory, type Draft, type DraftErrors } from '@/utils/activity-draft';
+import { DurationFields } from './DurationFields';
+import { StartFields } from './StartFields';
+
+interface Props {
+  draft: Draft;
+  errors: DraftErrors;
+  pinLabel: string;
+  /** A keyboard is about to open. */
+  onTyping(): void;
+}
+
+export function DraftFields({ draft, errors, pinLabel, onTyping }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ChipGroup label={t('activity.category')} error={errors.category}>
+        {CATEGORIES.map((category) => (
+          <Chip
+            key={category}
+            icon={CATEGORY_ICONS[category]}
+            label={t(`common.categories.${category}`)}
+            selected={draft.category === category}
+            onPress={() => changeDraft(withCategory(draft, category))}
+          />
+        ))}
+      </ChipGroup>
+      <StartFields draft={draft} error={errors.startAt} />
+      <DurationFields duration={draft.duration} error={errors.durationMin} onTyping={onTyping} />
+      <Field
+        label={t('activity.title')}
+        value={draft.title}
+        max={TITLE_LENGTH.max}
+        error={errors.title}
+        onFocus={onTyping}
+        onChangeText={(title) => changeDraft({ title })}
+      />
+      <View className="gap-2">
+        <Field
+          label={t('activity.place')}
+          value={draft.placeLabel ?? pinLabel}
+          placeholder={pinLabel}
+          error={errors.placeLabel}
+          onFocus={onTyping}
+          onChangeText={(placeLabel) => changeDraft({ placeLabel })}
+        />
+        {draft.placeLabel === null ? (
+          <Words kind="caption" tone="muted">
+            {t('activity.placeHint')}
+          </Words>
+        ) : (
+          <Button
+            kind="plain"
+            icon="location-outline"
+            className="self-start"
+            label={t('activity.placeFollow')}
+            onPress={() => changeDraft({ placeLabel: null })}
+          />
+        )}
+      </View>
+      <Field
+        label={t('activity.cap')}
+        inputMode="numeric"
+        placeholder={t('activity.capHint')}
+        value={draft.cap}
+        error={errors.cap}
+        onFocus={onTyping}
+        onChangeText={(cap) => changeDraft({ cap })}
+      />
+      <Field
+        label={t('activity.description')}
+        multiline
+        placeholder={t('activity.descriptionHint')}
+        value={draft.description}
+        max={DESCRIPTION_LENGTH.max}
+        error={errors.description}
+        onFocus={onTyping}
+        onChangeText={(description) => changeDraft({ description })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { FONTS } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+import type { TimeFieldProps } from './TimeField';
+
+export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElement {
+  const { ink, surface, outline } = usePalette();
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <input
+      type="time"
+      required
+      aria-label={label}
+      value={value}
+      onChange={({ target }) => target.value && onChange(target.value)}
+      style={{
+        minHeight: 48,
+        padding: '0 12px',
+        borderRadius: 12,
+        border: `1px solid ${outline}`,
+        fontSize: 16,
+        fontFamily: FONTS.body,
+        color: ink,
+        background: surface,
+        colorScheme,
+      }}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { MINUTE } from '@tds/contract';
+import { chooseStart, delayedStart, staleness, startProblem, startValue, type Start } from './activity-start';
+
+const CHICAGO = 'America/Chicago';
+const noon = Date.parse('2027-01-15T18:00:00Z');
+const picked = (clock: string, occurrence?: number): Start => ({ kind: 'picked', clock, occurrence });
+
+test.each([
+  ['2027-01-15T18:00:00Z', '2027-01-15T19:00'],
+  ['2027-01-16T03:10:00Z', '2027-01-15T22:00'],
+  ['2027-01-16T05:50:00Z', '2027-01-16T00:30'],
+])('at %s, Tonight in Chicago is %s', (now, clock) => {
+  expect(chooseStart('tonight', CHICAGO, Date.parse(now))).toEqual({ kind: 'tonight', clock });
+});
+
+test('"Now" goes stale after five minutes', () => {
+  const start = chooseStart('now', CHICAGO, noon);
+  expect(staleness(start, CHICAGO, noon + 5 * MINUTE)).toBeNull();
+  expect(staleness(start, CHICAGO, noon + 5 * MINUTE + 1)).toBe('old-now');
+});
+
+test('"In 30 min" is fixed when chosen, and can pass', () => {
+  const start = chooseStart('soon', undefined, noon);
+  expect(startValue(start, undefined)).toBe('2027-01-15T18:30:00.000Z');
+  expect(staleness(start, undefined, noon + 31 * MINUTE)).toBe('passed');
+});
+
+test('a clock time passes at the pin, not at the phone', () => {
+  expect(staleness(picked('2027-01-15T11:30'), CHICAGO, noon)).toBe('passed');
+  expect(staleness(picked('2027-01-15T11:30'), 'America/Denver', noon)).toBeNull();
+});
+
+test('a skipped time and one beyond 90 days are refused', () => {
+  expect(startProblem(picked('2027-03-14T02:30'), CHICAGO, noon)).toMatch(/does not exist/);
+  expect(startProblem(picked('2027-04-16T12:00'), CHICAGO, noon)).toMatch(/90 days/);
+});
+
+test('a repeated time needs a choice, and is sent as an instant', () => {
+  const autumn = Date.parse('2027-11-01T00:00:00Z');
+  expect(startProblem(picked('2027-11-07T01:30'), CHICAGO, autumn)).toMatch(/Choose one/);
+  expect([0, 1].map((which) => startValue(picked('2027-11-07T01:30', which), CHICAGO))).toEqual([
+    '2027-11-07T06:30:00.000Z',
+    '2027-11-07T07:30:00.000Z',
+  ]);
+});
+
+test.each([undefined, 'Mars/Olympus'])('with the zone %s, the server reads the clock time', (zone) => {
+  expect(startProblem(picked('2027-01-20T19:00'), zone, noon)).toBeUndefined();
+  expect(startValue(picked('2027-01-20T19:00'), zone)).toBe('2027-01-20T19:00');
+});
+
+test('a delay never lands in the past', () => {
+  expect(delayedStart('2027-01-15T17:50:00Z', noon)).toBe('2027-01-15T18:20:00.000Z');
+  expect(delayedStart('2027-01-15T17:00:00Z', noon)).toBe('2027-01-15T18:30:00.000Z');
+});

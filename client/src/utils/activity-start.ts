@@ -1,0 +1,78 @@
+import { DAY, HOUR, instantsAt, MAX_DAYS_AHEAD, MINUTE, refusals } from '@tds/contract';
+import { i18next } from '@/locales';
+import { clockOf, phoneOffsetAt, placeTime } from './activity-time';
+
+export const START_KINDS = ['now', 'soon', 'tonight', 'picked'] as const;
+export type StartKind = (typeof START_KINDS)[number];
+
+/** "Now" and "In 30 min" count from when they were chosen. The others are a clock time, read wherever the pin is. */
+export type Start =
+  | { kind: 'now' | 'soon'; chosenAt: number }
+  | {
+      kind: 'tonight' | 'picked';
+      clock: string;
+      /** Which one is meant on the night when the clocks show this time twice. */
+      occurrence?: number;
+    };
+
+const SOON = 30 * MINUTE;
+const NOW_LASTS = 5 * MINUTE;
+const EVENING = '19:00';
+
+/** The clock at the pin, or the phone's own while the pin's zone is unknown. */
+export function clockAtPin(time: number, zone: string | undefined): string {
+  const instant = new Date(time);
+  return clockOf(instant, placeTime(instant, zone)?.offsetMin ?? phoneOffsetAt(instant));
+}
+
+export function chooseStart(kind: StartKind, zone: string | undefined, now: number): Start {
+  if (kind === 'now' || kind === 'soon') return { kind, chosenAt: now };
+  const evening = `${clockAtPin(kind === 'tonight' ? now : now + DAY, zone).slice(0, 10)}T${EVENING}`;
+  const nextHalfHour = clockAtPin(Math.ceil((now + SOON) / (HOUR / 2)) * (HOUR / 2), zone);
+  return { kind, clock: evening > nextHalfHour ? evening : nextHalfHour };
+}
+
+/** None for a time that the clocks skip, two for one that they repeat, and null while the zone is unknown. */
+export function startInstants(start: Start, zone: string | undefined): Date[] | null {
+  if (!('clock' in start)) return [new Date(start.chosenAt + (start.kind === 'soon' ? SOON : 0))];
+  return zone && placeTime(new Date(0), zone) ? instantsAt(start.clock, zone) : null;
+}
+
+export function startInstant(start: Start, zone: string | undefined): Date | undefined {
+  const instants = startInstants(start, zone) ?? [];
+  if (instants.length < 2) return instants[0];
+  return 'clock' in start && start.occurrence !== undefined ? instants[start.occurrence] : undefined;
+}
+
+/** Why the driver must be asked again before this start is published. */
+export function staleness(start: Start, zone: string | undefined, now: number): 'old-now' | 'passed' | null {
+  if (start.kind === 'now') return now - start.chosenAt > NOW_LASTS ? 'old-now' : null;
+  const instant = startInstant(start, zone);
+  return instant && instant.getTime() < now ? 'passed' : null;
+}
+
+export function startProblem(start: Start, zone: string | undefined, now: number): string | undefined {
+  const instants = startInstants(start, zone);
+  if (!instants) return undefined;
+  if (instants.length === 0) return refusals.time_does_not_exist[1];
+  const instant = startInstant(start, zone);
+  if (!instant) return i18next.t('activity.pickOne');
+  return instant.getTime() > now + MAX_DAYS_AHEAD * DAY
+    ? i18next.t('activity.tooFarAhead', { days: MAX_DAYS_AHEAD })
+    : undefined;
+}
+
+/** The API's `startAt`. A clock time goes as it is, for the server to read at the pin, unless it happens twice. */
+export function startValue(start: Start, zone: string | undefined): string {
+  if (start.kind === 'now') return 'now';
+  if ('clock' in start && startInstants(start, zone)?.length !== 2) return start.clock;
+  return startInstant(start, zone)?.toISOString() ?? '';
+}
+
+export const DELAY_MIN = 30;
+
+/** Counted from the start or, if even that would lie in the past, from now. */
+export function delayedStart(startAt: string, now: number): string {
+  const later = Date.parse(startAt) + DELAY_MIN * MINUTE;
+  return new Date(later > now ? later : now + DELAY_MIN * MINUTE).toISOString();
+}

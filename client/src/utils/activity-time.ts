@@ -1,0 +1,96 @@
+import { MINUTE, offsetMinutesAt, type Activity } from '@tds/contract';
+import { i18next } from '@/locales';
+
+/** An instant as the clocks of one place show it. */
+export interface PlaceTime {
+  instant: Date;
+  offsetMin: number;
+  zone: string;
+}
+
+export type Schedule = Pick<Activity, 'startAt' | 'endAt' | 'startOffsetMin' | 'endOffsetMin' | 'timeZone'>;
+
+// A clock time is formatted as if in UTC, so that the phone's own clock changes cannot shift it.
+const DAY_FORMAT = new Intl.DateTimeFormat('en-US', {
+  timeZone: 'UTC',
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+});
+const HOUR_FORMAT = new Intl.DateTimeFormat('en-US', { timeZone: 'UTC', hour: 'numeric', minute: '2-digit' });
+
+export const phoneOffsetAt = (instant: Date): number => 0 - instant.getTimezoneOffset();
+
+/** `YYYY-MM-DDTHH:mm` on a clock that is `offsetMin` east of UTC. */
+export function clockOf(instant: Date, offsetMin: number): string {
+  return new Date(instant.getTime() + offsetMin * MINUTE).toISOString().slice(0, 16);
+}
+
+export const dayText = (clock: string): string => DAY_FORMAT.format(new Date(`${clock}Z`));
+export const hourText = (clock: string): string => HOUR_FORMAT.format(new Date(`${clock}Z`)).replace(/\s/g, ' ');
+export const clockText = (clock: string): string => `${dayText(clock)}, ${hourText(clock)}`;
+const sameDay = (a: string, b: string): boolean => a.slice(0, 10) === b.slice(0, 10);
+
+/** Null for a zone that this phone does not know, on which Hermes throws. */
+export function placeTime(instant: Date, zone: string | undefined): PlaceTime | null {
+  try {
+    return zone ? { instant, zone, offsetMin: offsetMinutesAt(instant, zone) } : null;
+  } catch {
+    return null;
+  }
+}
+
+const zoneFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** "MST", or "UTC-7" when the phone lacks the zone or has outdated rules for it. */
+export function zoneText({ instant, offsetMin, zone }: PlaceTime): string {
+  if (placeTime(instant, zone)?.offsetMin === offsetMin) {
+    const format = zoneFormats.get(zone) ?? new Intl.DateTimeFormat('en-US', { timeZone: zone, timeZoneName: 'short' });
+    zoneFormats.set(zone, format);
+    const name = format.formatToParts(instant).find((part) => part.type === 'timeZoneName');
+    if (name) return name.value;
+  }
+  const minutes = Math.abs(offsetMin) % 60;
+  return `UTC${offsetMin < 0 ? '-' : '+'}${Math.floor(Math.abs(offsetMin) / 60)}${minutes ? `:${minutes}` : ''}`;
+}
+
+/** "Fri, Jan 15, 7:00 PM MST" */
+export function placeTimeText(time: PlaceTime): string {
+  return `${clockText(clockOf(time.instant, time.offsetMin))} ${zoneText(time)}`;
+}
+
+/** "8:00 PM your time", with the day if that differs too. Null when the phone's clock agrees with the place's. */
+export function yourTimeText(
+  { instant, offsetMin }: PlaceTime,
+  phoneOffsetMin: number = phoneOffsetAt(instant),
+): string | null {
+  if (phoneOffsetMin === offsetMin) return null;
+  const clock = clockOf(instant, phoneOffsetMin);
+  return i18next.t('activity.yourTime', {
+    time: sameDay(clock, clockOf(instant, offsetMin)) ? hourText(clock) : clockText(clock),
+  });
+}
+
+export function startOf({ startAt, startOffsetMin, timeZone }: Schedule): PlaceTime {
+  return { instant: new Date(startAt), offsetMin: startOffsetMin, zone: timeZone };
+}
+
+/** From start to end, naming the end's day and zone only where they differ from the start's. */
+export function spanText(schedule: Schedule): string {
+  const start = startOf(schedule);
+  const end = { instant: new Date(schedule.endAt), offsetMin: schedule.endOffsetMin, zone: schedule.timeZone };
+  const clock = clockOf(end.instant, end.offsetMin);
+  const time = sameDay(clock, clockOf(start.instant, start.offsetMin)) ? hourText(clock) : clockText(clock);
+  return i18next.t('activity.span', {
+    from: placeTimeText(start),
+    to: end.offsetMin === start.offsetMin ? time : `${time} ${zoneText(end)}`,
+  });
+}
+
+export function durationText(durationMin: number): string {
+  const [hours, minutes] = [Math.floor(durationMin / 60), durationMin % 60];
+  if (hours === 0) return i18next.t('activity.minutes', { minutes });
+  return minutes === 0
+    ? i18next.t('activity.hours', { hours })
+    : i18next.t('activity.hoursMinutes', { hours, minutes });
+}
