@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { HOUR } from '@tds/contract';
 import { describe, expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
@@ -63,6 +64,23 @@ test('pages run back from the end and forward from a seq', async () => {
   expect(await span('?after=0')).toEqual(['1', '100', true]);
   expect(await span('?after=100')).toEqual(['101', '105', false]);
 }, 60_000);
+
+test('1,000 messages over a link that is cut at random arrive once and in order', async () => {
+  const { ann, bo, id } = await friends();
+  const written = Array.from({ length: 1000 }, (_, index) => `#${index}`);
+  let lostAnswers = 0;
+  for (const body of written) {
+    while (true) {
+      if (!ann.socket.connected) ann.socket = await ann.connect();
+      const { socket } = ann;
+      const cut = Math.random() < 0.1 && delay(Math.random() * 4).then(() => socket.close());
+      const [answer] = await Promise.all([say(ann, id, body, body).catch(() => void lostAnswers++), cut]);
+      if (answer) break;
+    }
+  }
+  expect(lostAnswers).toBeGreaterThan(0);
+  await expect.poll(() => heard(bo)).toEqual(written);
+}, 180_000);
 
 test('former friends can read but not write, until they are friends again', async () => {
   const { ann, bo, id } = await friends();
