@@ -21,14 +21,9 @@ export default function LocationPermissionRoute(): ReactElement {
   const { mutate, isPending, error } = useChangeMe();
   const finish = (): void =>
     mutate({ visibility, radiusKm }, { onSuccess: () => preferences.setState({ locationStepDue: false }) });
-  const footer = (
-    <>
-      {error && <Banner message={error.message} />}
-      <Button label={t('privacy.permission.continue')} busy={isPending} onPress={finish} />
-    </>
-  );
+  // Continue comes after the modes, not in a fixed footer, so that nobody passes them unseen on a small phone.
   return (
-    <Page title={t('privacy.permission.title')} back={false} footer={footer}>
+    <Page title={t('privacy.permission.title')} back={false}>
       <Scroll>
         <StepDots step={2} />
         <BlurExplainer />
@@ -41,6 +36,8 @@ export default function LocationPermissionRoute(): ReactElement {
             {t('privacy.permission.later')}
           </Words>
         </Card>
+        {error && <Banner message={error.message} />}
+        <Button label={t('privacy.permission.continue')} busy={isPending} onPress={finish} />
       </Scroll>
     </Page>
   );

@@ -11,7 +11,7 @@ import { RoundButton } from '@/components/shared/RoundButton';
 import { Words } from '@/components/shared/Words';
 import { useTabBarRoom } from '@/components/shell/TabPage';
 import { useNearbyDrivers } from '@/hooks/useNearbyDrivers';
-import { locationStatus } from '@/services/location';
+import { isPaused, locationStatus } from '@/services/location';
 import { DriverRow } from './DriverRow';
 import { InterestFilter } from './InterestFilter';
 import { NoLocation } from './NoLocation';
@@ -22,8 +22,7 @@ export function NearbyDrivers(): ReactElement {
   const { query, refreshing, refresh } = useNearbyDrivers(interest);
   const status = useStore(locationStatus);
   const paddingBottom = useTabBarRoom();
-  const paused = status.standing === 'denied' || status.standing === 'private';
-  if (paused || query.data?.locationKnown === false) return <NoLocation status={status} />;
+  if (isPaused(status) || query.data?.locationKnown === false) return <NoLocation status={status} />;
 
   const count = query.data?.drivers.length ?? 0;
   const nextStep = interest

@@ -12,6 +12,7 @@ export const privacy = {
     all: 'Visible to everyone',
     until: '{{who}} until {{time}}',
     change: 'Change who can find me',
+    paused: 'Paused: no location is being sent',
     hideMe: 'Hide me',
     showMe: 'Show me',
     hideFailed: 'You may still be visible: the server could not be reached.',
@@ -29,14 +30,14 @@ export const privacy = {
   },
   permission: {
     title: 'Your location',
-    heading: 'Your exact spot stays on this phone',
-    how: 'The phone sends only the centre of the {{metres}} m square that you are in. Other drivers see a distance, never less than {{floor}} km.',
+    heading: 'Your exact spot stays with you',
+    how: 'The phone sends only the centre of the {{metres}}\u00a0m square that you are in. Other drivers see a distance, never less than {{floor}}\u00a0km.',
     limit:
-      'While you are visible, a determined person could narrow you down to about {{metres}} m. In open country that may be one lot or one house.',
+      'While you are visible, a determined person could narrow you down to about {{metres}}\u00a0m. In open country that may be one lot or one house.',
     drawing: 'A grid of squares. Your truck is near a corner of one square, and only that square’s centre is sent.',
     you: 'You',
     sent: 'What is sent',
-    side: '{{metres}} m',
+    side: '{{metres}}\u00a0m',
     allow: 'Allow location',
     allowed: 'Location is on',
     refused:
@@ -48,12 +49,12 @@ export const privacy = {
   wideBlur: {
     title: 'Wide blur',
     detail:
-      'Send a {{km}} km square, not a {{metres}} m one. Distances get rougher, and Nearby may pause for up to {{minutes}} minutes.',
+      'Send a {{km}}\u00a0km square, not a {{metres}}\u00a0m one. Distances get rougher, and Nearby may pause for up to {{minutes}} minutes.',
   },
   places: {
     title: 'Private places',
     about:
-      'Around a private place, such as home, your phone sends no location at all. Each is a circle of {{km}} km, set off centre at random, and kept only on this phone.',
+      'Around a private place, such as home, your phone sends no location at all. Each is a circle of {{km}}\u00a0km, set off centre at random, and kept only on this phone.',
     add: 'Make this spot private',
     name: 'Name',
     defaultName: 'Home',

@@ -1,5 +1,5 @@
 export { askPermission, isPermitted } from './permission';
-export { locationStatus, startReporting, syncLocation, type LocationStatus } from './reporter';
+export { isPaused, locationStatus, startReporting, syncLocation, type LocationStatus } from './reporter';
 export {
   changeSafeguards,
   forgetSafeguards,

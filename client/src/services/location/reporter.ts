@@ -17,6 +17,11 @@ export interface LocationStatus {
   failed: 'report' | 'withdrawal' | null;
 }
 
+/** The phone is sending no point, by the driver's own choice. */
+export function isPaused({ standing }: LocationStatus): boolean {
+  return standing === 'denied' || standing === 'private';
+}
+
 const UNCHECKED: LocationStatus = { standing: 'checking', failed: null };
 export const locationStatus = createStore<LocationStatus>(() => UNCHECKED);
 onSessionEnd(() => locationStatus.setState(UNCHECKED));
