@@ -73,7 +73,7 @@ export const privacy = {
   storeFailed: 'This phone’s secure store could not be opened. Try again.',
   preview: {
     title: 'What a stranger sees',
-    visible: 'This is you to a driver parked right beside you. No map, no direction, no time last seen.',
+    visible: 'This is you to a driver parked right beside you. No map, no direction, no “last seen”.',
     hidden:
       'Strangers cannot find you. Friends, and drivers you have met through a request or an activity, see this, with no distance.',
   },

@@ -180,8 +180,8 @@ test('sends nothing while the private places cannot be read', async () => {
 
 test('says what a pin would give away', async () => {
   const app = await launch();
-  expect(await app.pinExposure(travel(SPOT, 0.2, 45))).toBe('near-me');
-  expect(await app.pinExposure(travel(SPOT, 2, 45))).toBeNull();
+  expect(await app.pinExposure(travel(SPOT, 0.19, 45))).toBe('near-me');
+  expect(await app.pinExposure(travel(SPOT, 0.21, 45))).toBeNull();
   await app.addPrivatePlace('Home');
   mockPhone.granted = false;
   expect(await app.pinExposure(SPOT)).toBe('private-place');

@@ -19,7 +19,7 @@ import { changeSafeguards, readSafeguards } from './safeguards';
 
 const FIX_PATIENCE = 12 * SECOND;
 const RECENT = 2 * MINUTE;
-const CLOSE_KM = 1;
+const CLOSE_KM = 0.2;
 
 /** `maximumAge` is for browsers, where expo-location would otherwise accept a position of any age. */
 const FIX_OPTIONS = { accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false, maximumAge: 0 };
