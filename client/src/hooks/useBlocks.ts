@@ -16,7 +16,7 @@ export function useBlockedDrivers(): UseQueryResult<{ blocked: NamedDriver[] }> 
 }
 
 export function useBlock(): BlockChange {
-  return useMutation({
+  return useMutation<unknown, ApiError, string>({
     mutationFn: (userId: string) => api.block({ body: { userId } }),
     onSuccess: refreshEverything,
     onError: toastError,
@@ -24,7 +24,7 @@ export function useBlock(): BlockChange {
 }
 
 export function useUnblock(): BlockChange {
-  return useMutation({
+  return useMutation<unknown, ApiError, string>({
     mutationFn: (userId: string) => api.unblock({ params: { userId } }),
     onSuccess: refreshEverything,
     onError: toastError,

@@ -7,7 +7,10 @@ import { queryClient } from '@/services/queries';
 const RULINGS = { dismiss: 'dismissReport', remove: 'removeReported', suspend: 'suspendReported' } as const;
 
 /** Also after a refusal, since another moderator may have got there first. */
-const OUTCOME = { onError: toastError, onSettled: () => queryClient.invalidateQueries({ queryKey: ['moderation'] }) };
+const OUTCOME = {
+  onError: (error: ApiError) => toastError(error),
+  onSettled: () => queryClient.invalidateQueries({ queryKey: ['moderation'] }),
+};
 
 export function useModerationQueue(): UseQueryResult<{ reports: Report[]; suspended: NamedDriver[] }> {
   return useQuery({

@@ -13,7 +13,7 @@ export function useAccountDeletion(): UseMutationResult<unknown, ApiError, void>
   return useMutation({
     mutationFn: () => api.deleteAccount(),
     async onSuccess() {
-      forgetSafeguards(id);
+      await forgetSafeguards(id);
       await endSession();
       toast(t('safety.deletion.done'));
     },
@@ -25,7 +25,7 @@ export function useSuspensionCheck(): UseMutationResult<unknown, ApiError, void>
   const { t } = useTranslation();
   return useMutation({
     mutationFn: () => api.getMe(),
-    onError: toastError,
+    onError: (error: ApiError) => toastError(error),
     onSuccess(me) {
       rememberMe(me);
       if (me.status === 'suspended') toast(t('safety.suspended.still'));
