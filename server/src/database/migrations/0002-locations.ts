@@ -17,12 +17,21 @@ create table locations (
   visible_until timestamptz,
   interest_mask integer not null
 );
-create index locations_search on locations (band, lng)
-  include (x, y, z, updated_at, reach_km, interest_mask, visible_until, user_id)
-  where reach_km is distinct from 0;
+
+-- One search index for everybody, and one for each interest, so that a rare one is found without reading past the rest.
+do $$
+declare
+  definition text := 'on locations (band, lng)
+    include (x, y, z, updated_at, reach_km, interest_mask, visible_until, user_id) where reach_km is distinct from 0';
+begin
+  execute 'create index locations_search ' || definition;
+  for place in 0..23 loop
+    execute format('create index locations_search_%s %s and interest_mask & %s <> 0', place, definition, 1 << place);
+  end loop;
+end $$;
 create index on locations (updated_at);
 
--- In the order of INTERESTS. A new interest needs a migration that replaces this function.
+-- In the order of INTERESTS. A new interest needs a migration that replaces this function and adds its index.
 create function interest_mask(picked text[]) returns integer language sql immutable as $$
   select coalesce(bit_or(1 << (array_position(array[
     'coffee', 'cooking', 'barbecue', 'fitness', 'walking', 'running', 'cycling', 'fishing', 'hunting', 'sports',
