@@ -28,7 +28,10 @@ test('checks 6 and 7: strangers cannot message, and an accepted request opens a 
 
   await button(annPage, 'Message').click();
   await write(annPage, 'Coffee at the fuel desk in ten?');
+  const notification = shown(boPage, 'Ann Okafor: Coffee at the fuel desk in ten?');
+  await expect(notification).toBeInViewport();
   await boPage.getByRole('tab', { name: 'Chats, 1 new' }).click();
+  await expect(notification).not.toBeInViewport();
   await expect(shown(boPage, 'Coffee at the fuel desk in ten?')).toBeVisible();
   await snap(boPage, 'chats');
   await boPage.getByRole('button', { name: /Ann Okafor.*Coffee/ }).click();

@@ -1,5 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
+import Toast from 'react-native-toast-message';
 import { toast } from '@/services/feedback';
 import { runOutbox } from '@/services/outbox';
 import { pushGateway } from '@/services/push';
@@ -31,8 +32,13 @@ export function useLiveUpdates(): void {
 
   useEffect(
     () =>
-      pushGateway.onMessage(({ text, path }) => {
-        if (path !== screen) toast(text, () => router.navigate(path));
+      pushGateway.onMessage(({ topic, text, path }) => {
+        const inPlainSight = path === screen || (topic === 'messages' && screen === '/chats');
+        if (inPlainSight) return;
+        toast(text, () => {
+          Toast.hide();
+          router.navigate(path);
+        });
       }),
     [screen],
   );

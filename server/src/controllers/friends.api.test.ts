@@ -19,7 +19,7 @@ test('an accepted request makes two friends and a direct conversation', async ()
   });
   await expect.poll(() => socket.heard.map(([name]) => name)).toEqual(['notice:new', 'relation:changed']);
   expect((await ann.post(`/friend-requests/${id}/accept`)).status).toBe(404);
-  for (const _ of ['first', 'repeat'])
+  for (let tries = 0; tries < 2; tries++)
     expect((await bo.post(`/friend-requests/${id}/accept`)).body).toEqual({ id, state: 'accepted' });
   expect([await friendIds(ann), await friendIds(bo)]).toEqual([[bo.id], [ann.id]]);
   expect(await chats(ann)).toMatchObject([{ kind: 'direct', title: 'Bo', canSend: true }]);
