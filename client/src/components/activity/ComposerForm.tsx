@@ -10,10 +10,11 @@ import { RoundButton } from '@/components/shared/RoundButton';
 import { Words } from '@/components/shared/Words';
 import { useTabBarRoom } from '@/components/shell/TabPage';
 import { useDraftPlace } from '@/hooks/useDraftPlace';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { usePublishing } from '@/hooks/usePublishing';
 import { closeComposer, disclosed, mayDiscardDraft, setDraft } from '@/services/activity-draft';
 import type { Draft } from '@/utils/activity-draft';
-import { hourText } from '@/utils/activity-time';
+import { clockText, hourText } from '@/utils/activity-time';
 import { Caution } from './Caution';
 import { DraftFields } from './DraftFields';
 
@@ -40,12 +41,14 @@ export function ComposerForm({
 }): ReactElement {
   const { t } = useTranslation();
   const tabBarRoom = useTabBarRoom();
+  const keyboardOpen = useKeyboardOpen();
   const [tall, setTall] = useState(false);
   const { label, exposure } = useDraftPlace(draft);
   const { publish, busy, errors, problem } = usePublishing(draft, onPublished);
   const { hosting: hostedBefore } = useStore(disclosed);
   const { editing, start } = draft;
   const name = t(editing ? 'activity.editActivity' : 'activity.newActivity');
+  const when = 'clock' in start ? clockText(start.clock) : t(`activity.starts.${start.kind}`);
   useFocusEffect(useCallback(() => closeOnBack(), []));
 
   function resize(): void {
@@ -84,7 +87,7 @@ export function ComposerForm({
         <View className="flex-row items-center gap-1.5">
           <Icon name="location" tone="brand" size={16} />
           <Words kind="label" numberOfLines={1} className="flex-1">
-            {draft.placeLabel || label}
+            {`${when} · ${draft.placeLabel || label}`}
           </Words>
         </View>
         {problem && <Caution kind="error" message={problem} />}
@@ -94,8 +97,8 @@ export function ComposerForm({
         )}
         {!hostedBefore && !editing && <Caution kind="note" message={t('activity.firstHosting')} />}
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <View pointerEvents={busy ? 'none' : 'auto'} className="gap-4 px-4 pt-3" style={{ paddingBottom: tabBarRoom }}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={{ marginBottom: keyboardOpen ? 0 : tabBarRoom }}>
+        <View pointerEvents={busy ? 'none' : 'auto'} className="gap-4 px-4 py-3">
           <DraftFields draft={draft} errors={errors} pinLabel={label} onTyping={() => setTall(true)} />
           <Button kind="danger" icon="trash-outline" label={t('activity.discard')} onPress={discard} />
         </View>

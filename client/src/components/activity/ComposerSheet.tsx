@@ -26,7 +26,7 @@ export function ComposerSheet({ onPublished }: { onPublished(activity: ActivityD
           </Words>
           <Words kind="caption">{t(draft.editing ? 'activity.notSaved' : 'activity.notPublished')}</Words>
         </View>
-        <Button label={t('activity.resume')} onPress={() => setDraft(draft)} />
+        <Button kind="soft" label={t('activity.resume')} onPress={() => setDraft(draft)} />
       </View>
     </View>
   );
