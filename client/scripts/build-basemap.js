@@ -19,7 +19,10 @@ const shared = (a, b) => a !== b;
 
 /** The sources jump from 180° to -180° within a line, which a flat map would draw as a stripe around the world. */
 function flatten(coordinates, places) {
-  if (typeof coordinates[0]?.[0] !== 'number') return coordinates.map((part) => flatten(part, places));
+  if (typeof coordinates[0]?.[0] !== 'number') {
+    // Russia and Fiji each hold an empty polygon, for which MapLibre would reject the whole file.
+    return coordinates.map((part) => flatten(part, places)).filter((part) => part.length > 0);
+  }
   let previous = coordinates[0][0];
   return coordinates.map(([lng, lat]) => {
     previous = lng + 360 * Math.round((previous - lng) / 360);

@@ -9,8 +9,8 @@ const camera = { animateToRegion: jest.fn(), animateCamera: jest.fn(), getCamera
 
 function MapView({ ref, ...props }) {
   React.useImperativeHandle(ref, () => camera);
-  const ready = React.useEffectEvent(() => props.onMapReady?.());
-  React.useEffect(() => ready(), []);
+  const ready = React.useRef(props.onMapReady);
+  React.useEffect(() => void ready.current?.(), []);
   return <View {...props} />;
 }
 

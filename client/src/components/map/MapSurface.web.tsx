@@ -80,6 +80,7 @@ export function MapSurface({
     }
     open().catch(() => failed());
     return () => opened?.remove();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- this version of the rule does not know effect events
   }, []);
 
   useEffect(() => {

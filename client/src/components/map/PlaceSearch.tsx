@@ -28,7 +28,7 @@ export function PlaceSearch({ near, onChoose }: { near: Point; onChoose(place: P
   }
 
   return (
-    <View className="flex-1 rounded-3xl border border-line bg-surface shadow-md shadow-shade">
+    <View className="flex-1 rounded-3xl border border-line bg-surface shadow-md shadow-shade web:focus-within:border-brand">
       <View className="flex-row items-center gap-2 pl-4">
         <Icon name="search" tone="muted" size={20} />
         <TextInput
@@ -41,7 +41,7 @@ export function PlaceSearch({ near, onChoose }: { near: Point; onChoose(place: P
           autoCorrect={false}
           selectTextOnFocus
           enterKeyHint="search"
-          className="min-h-12 min-w-0 flex-1 rounded-r-3xl font-body text-base text-ink"
+          className="min-h-12 min-w-0 flex-1 font-body text-base text-ink web:outline-none"
         />
         {text !== '' && (
           <Pressable

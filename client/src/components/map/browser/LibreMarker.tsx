@@ -47,6 +47,7 @@ export function LibreMarker({
       dragging.unsubscribe();
       marker.remove();
     };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- this version of the rule does not know effect events
   }, [libre, marker]);
 
   return createPortal(

@@ -1,0 +1,139 @@
+import { expect, snap, test } from './support/fixtures';
+
+const publish = (host, title, at, more = {}) =>
+  host.call('POST', '/activities', { title, category: 'coffee', startAt: 'now', durationMin: 60, ...at, ...more });
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+
+const mapErrors = [];
+test.afterEach(() => expect(mapErrors.splice(0)).toEqual([]));
+
+async function openMap(driver) {
+  const page = await driver.open('/activities');
+  // MapLibre reports a file that it cannot draw only to the console.
+  page.on('console', (message) => {
+    if (message.type() === 'error' && message.location().url.includes('maplibre')) mapErrors.push(message.text());
+  });
+  await expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
+  return page;
+}
+
+async function longPress(page, x, y) {
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await expect(button(page, 'Publish')).toBeVisible();
+  await page.mouse.up();
+}
+
+async function pickDay(page, calendar, day) {
+  const cell = page.getByTestId(`${calendar}.day_${day}`);
+  const nextMonth = page.getByTestId(`${calendar}.header.rightArrow`);
+  await nextMonth.waitFor();
+  if ((await cell.count()) === 0) await nextMonth.click();
+  await cell.click();
+}
+
+test('a pin is placed by a tap after the button, and can be dragged', async ({ driver }) => {
+  const page = await openMap(await driver({ at: { lat: 41.11, lng: -114.96 } }));
+  await button(page, 'Create activity').click();
+  await page.mouse.click(195, 458);
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByText(/Wells, NV/).first()).toHaveText('Wells, NV');
+  await page.getByRole('button', { name: /Meeting point/ }).hover();
+  await page.mouse.down();
+  await page.mouse.move(110, 230, { steps: 5 });
+  await page.mouse.up();
+  await expect(sheet.getByText(/\d+ km \w+ of .+, NV/).first()).toBeVisible();
+});
+
+test('a search suggests places, and moves the map only to the chosen one', async ({ driver }) => {
+  await publish(await driver(), 'Pie at the diner', { lat: 39.99, lng: -78.24 });
+  const page = await openMap(await driver());
+  await page.getByLabel('Search for a place').fill('zzqqxxkk');
+  await expect(page.getByText('Place not found')).toBeVisible();
+  await page.getByLabel('Search for a place').fill('walcott ia');
+  await expect(button(page, 'Walcott, IA')).toBeVisible();
+  await expect(button(page, 'Pie at the diner')).toBeInViewport();
+  await snap(page, 'map-search');
+  await button(page, 'Walcott, IA').click();
+  await expect(page.getByText('No activities in this area')).toBeVisible();
+  await page.getByLabel('Search for a place').fill('Breezewood');
+  await button(page, 'Breezewood, PA').click();
+  await expect(button(page, 'Pie at the diner')).toBeInViewport();
+});
+
+test('pins open a card, a shared spot opens a list, and the category narrows both', async ({ driver }) => {
+  const at = { lat: 35.2, lng: -101.83 };
+  const [host, guest] = [await driver(), await driver({ at })];
+  await publish(host, 'Coffee at the counter', { lat: 35.19, lng: -101.7 });
+  const cards = await publish(host, 'Two-handed rummy', { lat: 35, lng: -101.92 }, { category: 'games', cap: 2 });
+  await guest.call('POST', `/activities/${cards.id}/join`);
+  const soon = (hours) => ({ category: 'meal', startAt: new Date(Date.now() + hours * 3_600_000).toISOString() });
+  await publish(host, 'Late supper', { lat: 35.3, lng: -102.05 }, soon(5));
+  await publish(host, 'Early supper', { lat: 35.3, lng: -102.05 }, soon(2));
+  await publish(host, 'Lap of the lot', { lat: 35.45, lng: -101.85 }, { ...soon(3), category: 'walk' });
+
+  const page = await openMap(guest);
+  await expect(button(page, 'Two-handed rummy')).toContainText('Live · Full');
+  await snap(page, 'map');
+  await button(page, 'Coffee at the counter').click();
+  await expect(page.getByText('Coffee at the counter')).toBeVisible();
+  await snap(page, 'map-card');
+  await button(page, '2 activities').click();
+  await expect(page.getByText(/supper/)).toHaveText(['Early supper', 'Late supper']);
+  await expect(page.getByText('Lap of the lot')).toBeHidden();
+
+  await button(page, 'Show map').click();
+  await button(page, 'Show list').click();
+  await expect(page.getByText('Lap of the lot')).toBeVisible();
+  await snap(page, 'map-list');
+  await button(page, 'Category').click();
+  await radio(page, 'Games').click();
+  await expect(page.getByText('1 activity in this area')).toBeVisible();
+  await expect(page.getByText('Two-handed rummy')).toBeVisible();
+  await expect(page.getByText('Lap of the lot')).toBeHidden();
+});
+
+test('a crowd on one spot is one cluster, whose list runs to the last activity', async ({ driver }) => {
+  const at = { lat: 46.87, lng: -113.99 };
+  const first = Date.now() + 3_600_000;
+  for (let hosts = 0; hosts < 21; hosts++) {
+    const host = await driver();
+    for (let n = hosts * 10 + 1; n <= hosts * 10 + 10; n++)
+      await publish(host, `Table ${n}`, at, { startAt: new Date(first + n * 60_000).toISOString() });
+  }
+  const page = await openMap(await driver({ at }));
+  await button(page, '210 activities').click();
+  await page.getByText('Table 1', { exact: true }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 8000);
+    await expect(page.getByText('Table 210')).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 60_000, intervals: [100] });
+});
+
+test("an activity three days ahead at a long-pressed point is on another driver's map under that day", async ({
+  driver,
+}) => {
+  const at = { lat: 32.3, lng: -90.18 };
+  const day = new Date(Date.now() + 72 * 3_600_000).toLocaleDateString('en-CA', { timeZone: 'America/Chicago' });
+  const host = await openMap(await driver({ at }));
+  await longPress(host, 150, 420);
+  await radio(host, 'Coffee').click();
+  await snap(host, 'map-composing');
+  await radio(host, 'Day and time').click();
+  await pickDay(host, 'start-day', day);
+  await button(host, 'Publish').click();
+  await expect(button(host, 'Coffee break')).toBeVisible();
+
+  const page = await openMap(await driver({ at }));
+  const pin = button(page, 'Coffee break');
+  await expect(pin).toBeVisible();
+  await radio(page, 'Today').click();
+  await expect(pin).toBeHidden();
+  await radio(page, 'Pick days').click();
+  await pickDay(page, 'days', day);
+  await snap(page, 'map-days');
+  await button(page, 'Show activities').click();
+  await pin.click();
+  await expect(page.getByText(/, MS/)).toBeVisible();
+});
