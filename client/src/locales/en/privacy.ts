@@ -12,7 +12,7 @@ export const privacy = {
     all: 'Visible to everyone',
     until: '{{who}} until {{time}}',
     change: 'Change who can find me',
-    paused: 'Paused: no location is being sent',
+    paused: 'Location is paused',
     hideMe: 'Hide me',
     showMe: 'Show me',
     hideFailed: 'You may still be visible: the server could not be reached.',
