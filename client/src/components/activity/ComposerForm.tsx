@@ -60,7 +60,7 @@ export function ComposerForm({
     <View
       role="dialog"
       aria-label={name}
-      style={{ height: tall ? '100%' : '60%' }}
+      style={{ height: tall ? '100%' : '63%' }}
       className="absolute bottom-0 z-10 w-full max-w-phone self-center rounded-t-3xl border border-line bg-ground shadow-lg shadow-shade"
     >
       <View className="gap-2 border-b border-line px-4 py-3">
