@@ -14,6 +14,7 @@ test('the demo is lively without a location permission', async ({ phone }) => {
     await expect(page.getByText(/\d activities in this area/)).toBeVisible();
     await expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
     await snap(page, 'demo-map');
+    await page.close();
   } finally {
     await demo.close();
   }

@@ -38,7 +38,7 @@ export const test = base.extend<any, any>({
         },
       );
       const page = await context.newPage();
-      page.on('pageerror', (error) => faults.push(error.stack));
+      page.on('pageerror', (error) => faults.push(`${error.name}: ${error.message}\n${error.stack}`));
       return page;
     });
     for (const context of contexts) await context.close();

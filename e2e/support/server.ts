@@ -15,13 +15,16 @@ export async function launchServer(...args) {
   const server = {
     url: '',
     dataDir,
+    /** All that it has printed, with a log line for each request. */
+    output: '',
     async start() {
       const PORT = server.url ? new URL(server.url).port : '0';
-      const env = { PATH: process.env.PATH, PORT, DATA_DIR: dataDir, MODERATOR_EMAILS: MODERATOR };
+      const env = { PATH: process.env.PATH, PORT, DATA_DIR: dataDir, MODERATOR_EMAILS: MODERATOR, LOG_LEVEL: 'info' };
       child = spawn(process.execPath, [PROGRAM, ...args], { env, stdio: ['ignore', 'pipe', 'inherit'] });
       server.url = await new Promise((resolve, reject) => {
         child.once('exit', () => reject(new Error('The server did not start')));
         child.stdout.on('data', (text) => {
+          server.output += text;
           const address = /is at (\S+)/.exec(text);
           if (address) resolve(address[1]);
         });

@@ -1,0 +1,141 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
+import { events, fillPath, routes, snapToGrid, SQUARE_KM, travel } from '@tds/contract';
+import { io } from 'socket.io-client';
+import { expect, test } from './support/fixtures';
+import { MODERATOR } from './support/server';
+
+const MARKED = { lat: -12.4613579, lng: 130.8446813 };
+const BLURRED = snapToGrid(MARKED, SQUARE_KM.usual);
+const PIN = { lat: -12.6, lng: 131.1 };
+
+/** Matches either coordinate to four decimals, rounded or cut. */
+function traceOf({ lat, lng }) {
+  const forms = [lat, lng].flatMap((degrees) => [
+    Math.abs(degrees).toFixed(4),
+    Math.abs(degrees).toFixed(8).slice(0, -4),
+  ]);
+  return new RegExp(forms.join('|').replaceAll('.', '\\.'));
+}
+
+/** Every table's rows as text, read from the files while the server is stopped. */
+async function storedRows(server) {
+  await server.kill('SIGTERM');
+  const engine = await PGlite.create(join(server.dataDir, 'database'));
+  const tables = {};
+  for (const { tablename } of (await engine.query<any>(`select tablename from pg_tables where schemaname = 'public'`))
+    .rows) {
+    tables[tablename] = JSON.stringify((await engine.query(`select * from "${tablename}"`)).rows);
+  }
+  await engine.close();
+  await server.start();
+  return tables;
+}
+
+test('a marked position leaves no trace anywhere, and its square reaches nobody else', async ({ driver, server }) => {
+  test.setTimeout(240_000);
+  const ann = await driver({ displayName: 'Ann' });
+  const bea = await driver({ displayName: 'Bea', at: travel(MARKED, 8, 45) });
+  const moderator = await driver({ email: MODERATOR });
+  const [sentByPhone, received, covered] = [[], [], new Set()];
+
+  const page = await ann.open();
+  page.on('request', (request) => sentByPhone.push(`${request.url()} ${request.postData()}`));
+  page.on('websocket', (socket) => socket.on('framesent', ({ payload }) => sentByPhone.push(String(payload))));
+  await page.context().setGeolocation({ latitude: MARKED.lat, longitude: MARKED.lng });
+  await page.context().grantPermissions(['geolocation']);
+  await page.reload();
+  await expect(page.getByRole('button', { name: /Bea/ })).toContainText('km');
+  await page.getByRole('tab', { name: 'Activities' }).click();
+  await expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
+
+  async function ask(caller, name, { params = {}, query = {}, body = undefined }: any = {}) {
+    const { method, path, produces } = routes[name];
+    const answer = await fetch(`${server.url}${fillPath(path, params)}?${new URLSearchParams(query)}`, {
+      method,
+      headers: { authorization: `Bearer ${caller.token}` },
+      body: body instanceof FormData ? body : body && JSON.stringify(body),
+    });
+    const text = await answer.text();
+    expect(answer.ok, `${name}: ${text}`).toBe(true);
+    covered.add(name);
+    received.push(text);
+    return text && !produces && JSON.parse(text);
+  }
+  const socket = io(server.url, { transports: ['websocket'], auth: { token: bea.token }, reconnection: false });
+  socket.onAny((...event) => received.push(JSON.stringify(event)));
+  const by = ({ id }) => ({ params: { id } });
+
+  const form = new FormData();
+  form.set('photo', new Blob([readFileSync(join(import.meta.dirname, '../client/assets/icon.png'))]), 'me.png');
+  const { photoUrl } = await ask(ann, 'setPhoto', { body: form });
+  await ask(bea, 'getPhoto', by({ id: photoUrl.split('/').at(-1) }));
+  await ask(ann, 'updateMe', { body: { bio: 'Reefer' } });
+  await ask(bea, 'reportLocation', { body: travel(MARKED, 9, 45) });
+  expect((await ask(bea, 'nearby')).drivers).toMatchObject([{ id: ann.id }]);
+  for (const viewer of [bea, moderator]) await ask(viewer, 'getPerson', by(ann));
+
+  const befriend = () => ask(ann, 'sendFriendRequest', { body: { toId: bea.id } });
+  await ask(ann, 'cancelFriendRequest', by(await befriend()));
+  await ask(bea, 'declineFriendRequest', by(await befriend()));
+  const request = await befriend();
+  await ask(bea, 'friendRequests');
+  await ask(bea, 'acceptFriendRequest', by(request));
+
+  const fields = { title: 'Coffee', category: 'coffee', startAt: 'now', durationMin: 60, ...PIN };
+  const activity = await ask(ann, 'publishActivity', { body: fields });
+  for (const name of ['joinActivity', 'leaveActivity', 'joinActivity', 'getActivity'])
+    await ask(bea, name, by(activity));
+  await ask(ann, 'editActivity', { ...by(activity), body: { durationMin: 90 } });
+  await ask(bea, 'findActivities', { query: { bbox: '130,-13,132,-12' } });
+  await ask(bea, 'geocode', { query: { q: 'Darwin' } });
+  await ask(bea, 'reverse', { query: PIN });
+
+  const chat = { id: activity.chatGroupId };
+  await page.goto(`${server.url}/app/chat/${chat.id}`);
+  await page.getByRole('textbox').fill('On my way');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect.poll(() => received.join()).toContain('On my way');
+  const { message } = await socket.emitWithAck('message:send', {
+    conversationId: chat.id,
+    body: 'Hi',
+    clientId: 'one',
+  });
+  covered.add('message:send');
+  await ask(bea, 'markRead', { ...by(chat), body: { seq: message.seq } });
+  const { messages } = await ask(bea, 'messages', by(chat));
+  const lists = ['health', 'serverInfo', 'getMe', 'friends', 'conversations', 'myActivities', 'notices', 'readNotices'];
+  for (const name of lists) for (const caller of [ann, bea]) await ask(caller, name);
+
+  const report = (targetType, { id }) => ask(bea, 'report', { body: { targetType, targetId: id, reason: 'Spam' } });
+  const reports = [await report('activity', activity), await report('message', messages[0]), await report('user', ann)];
+  await ask(moderator, 'openReports');
+  await ask(ann, 'removeGuest', { params: { id: activity.id, userId: bea.id } });
+  await ask(ann, 'cancelActivity', by(activity));
+  await ask(bea, 'removeFriend', { params: { userId: ann.id } });
+  await ask(bea, 'block', { body: { userId: ann.id } });
+  await ask(bea, 'blocks');
+  await ask(bea, 'unblock', { params: { userId: ann.id } });
+  await page.close();
+  socket.close();
+
+  const { locations, ...otherTables }: any = await storedRows(server);
+
+  await ask(moderator, 'dismissReport', by(reports[0]));
+  await ask(moderator, 'removeReported', by(reports[1]));
+  await ask(moderator, 'suspendReported', by(reports[2]));
+  await ask(moderator, 'suspensions');
+  await ask(moderator, 'liftSuspension', { params: { userId: ann.id } });
+  await ask(ann, 'requestSignInMail', { body: { email: ann.email } });
+  const again = await ask(ann, 'signIn', { body: { provider: 'email', token: server.lastMailTo(ann.email).token } });
+  for (const name of ['removePhoto', 'withdrawLocation', 'signOut']) await ask(again, name);
+  await ask(ann, 'deleteAccount');
+
+  expect([...covered].sort()).toEqual([...Object.keys(routes), ...Object.keys(events)].sort());
+  const elsewhere = [...received, ...Object.values(otherTables), server.output].join('\n');
+  expect(locations).toMatch(traceOf(BLURRED));
+  expect(sentByPhone.join('\n')).toMatch(traceOf(BLURRED));
+  expect([elsewhere, locations, ...sentByPhone].join('\n')).not.toMatch(traceOf(MARKED));
+  expect(elsewhere).not.toMatch(traceOf(BLURRED));
+});
