@@ -13,6 +13,7 @@ test('the demo is lively without a location permission', async ({ phone }) => {
     await page.getByRole('tab', { name: 'Activities' }).click();
     await expect(page.getByText(/\d activities in this area/)).toBeVisible();
     await expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
+    await page.waitForTimeout(3000);
     await snap(page, 'demo-map');
     await page.close();
   } finally {

@@ -6,6 +6,7 @@ import { vault } from '@/services/vault';
 
 // Every screen as a phone draws it without a signal. The browser tests cover them with a server.
 jest.mock('react-native-maps', () => require('./maps-mock'));
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
 jest.mock('socket.io-client', () => ({
   io: () => {
     const socket = { io: { opts: {} }, on: () => socket, off: () => socket, connect() {}, disconnect() {} };
