@@ -25,7 +25,12 @@ export function MapFooter({ chosen, aiming, onAim }: Props): ReactElement {
         action={{ label: t('common.cancel'), onPress: () => onAim(false) }}
       />
     );
-  if (chosen) return <ActivityCard activity={chosen} />;
+  if (chosen)
+    return (
+      <View className="rounded-2xl border border-mapBorder">
+        <ActivityCard activity={chosen} />
+      </View>
+    );
   return (
     <View className="flex-row items-center gap-2">
       <Button

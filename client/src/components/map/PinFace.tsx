@@ -39,7 +39,7 @@ export function PinFace({ marker, chosen }: { marker: MapMarker; chosen: boolean
     <View className={`min-w-12 items-center justify-center ${status ? 'h-[72px]' : 'h-12'}`}>
       {status !== '' && <View className="h-[14px]" />}
       <View
-        className={`h-11 w-11 items-center justify-center rounded-full border-[3px] ${surface} ${chosen ? 'border-ink' : 'border-surface'}`}
+        className={`h-11 w-11 items-center justify-center rounded-full border-[3px] ${surface} ${chosen ? 'border-ink' : full ? 'border-outline' : 'border-surface'}`}
       >
         <Icon name={CATEGORY_ICONS[activity.category]} tone={full ? 'muted' : 'onAccent'} size={20} />
       </View>
