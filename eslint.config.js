@@ -25,6 +25,7 @@ export default defineConfig([
   expo,
   {
     settings: {
+      'import/ignore': ['node_modules'],
       react: { version: '19' },
       'import/resolver': { typescript: { project: 'client/tsconfig.json' } },
     },

@@ -1,11 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-const {
-  APP_ID = 'com.example.truckdriversocial',
-  GOOGLE_MAPS_ANDROID_KEY,
-  GOOGLE_MAPS_IOS_KEY,
-  WEB_BASE_URL,
-} = process.env;
+const APP_ID = process.env.APP_ID ?? 'com.example.truckdriversocial';
 
 const config: ExpoConfig = {
   name: 'Truck Driver Social',
@@ -18,7 +13,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID },
   android: { package: APP_ID, allowBackup: false, blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'] },
   web: { output: 'single', favicon: './assets/icon.png' },
-  experiments: { baseUrl: WEB_BASE_URL },
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     'expo-router',
     ['expo-secure-store', { faceIDPermission: false }],
@@ -37,7 +32,10 @@ const config: ExpoConfig = {
     ],
     [
       'react-native-maps',
-      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+      },
     ],
   ],
 };

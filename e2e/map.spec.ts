@@ -137,3 +137,28 @@ test("an activity three days ahead at a long-pressed point is on another driver'
   await pin.click();
   await expect(page.getByText(/, MS/)).toBeVisible();
 });
+
+test('Now, Tomorrow and a range of days each show their own activities', async ({ driver }) => {
+  const at = { lat: 44.08, lng: -96.8 };
+  const day = (ahead) =>
+    new Date(Date.now() + ahead * 86_400_000).toLocaleDateString('en-CA', { timeZone: 'America/Chicago' });
+  const host = await driver();
+  await publish(host, 'Under way', { lat: 44.08, lng: -96.95 }, { durationMin: 15 });
+  await publish(host, 'Next noon', { lat: 44.0, lng: -96.8 }, { startAt: `${day(1)}T12:00` });
+  await publish(host, 'Later on', { lat: 44.15, lng: -96.7 }, { startAt: `${day(4)}T12:00` });
+  const page = await openMap(await driver({ at }));
+  const expectOnly = async (...titles) => {
+    for (const title of ['Under way', 'Next noon', 'Later on'])
+      await expect(button(page, title)).toBeVisible({ visible: titles.includes(title) });
+  };
+  await expectOnly('Under way', 'Next noon', 'Later on');
+  await radio(page, 'Now').click();
+  await expectOnly('Under way');
+  await radio(page, 'Pick days').click();
+  for (const ahead of [2, 5]) await pickDay(page, 'days', day(ahead));
+  await button(page, 'Show activities').click();
+  await expectOnly('Later on');
+  await radio(page, 'Tomorrow').click();
+  await expect(button(page, 'Next noon')).toBeVisible();
+  await expect(button(page, 'Later on')).toBeHidden();
+});

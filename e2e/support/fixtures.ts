@@ -8,6 +8,7 @@ export { expect };
 /** Tests share one server, so each picks a place of its own, over 500 km from the others where that matters. */
 export const test = base.extend<any, any>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
       const server = await launchServer();
       await use(server);

@@ -55,3 +55,12 @@ test('a pin moved into another zone keeps the clock time', () => {
     startAt: '2027-01-15T19:00',
   });
 });
+
+test('a moved pin carries its clock time before its new zone is known, unless the activity has begun', () => {
+  const pin = { lat: 41.6, lng: -90.8 };
+  const scheduled = { ...denverDinner, state: 'scheduled' };
+  const draft = { ...editOf(scheduled, 'c3', 0), pin };
+  const { fields } = checkDraft(draft, now - 60 * MINUTE);
+  expect(editsIn(draft, scheduled, fields).startAt).toMatch(/T19:00$/);
+  expect(editsIn(draft, { ...scheduled, state: 'live' }, fields)).not.toHaveProperty('startAt');
+});

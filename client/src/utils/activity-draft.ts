@@ -115,5 +115,8 @@ export function changedFields(before: Partial<ActivityFields>, after: ActivityFi
 
 /** Only what the host changed, so that guests are not told of a time or place that is the same. */
 export function editsIn(draft: Draft, editing: Activity, fields: ActivityFields): Partial<ActivityFields> {
-  return changedFields({ ...editing, startAt: setsStart(draft) ? undefined : fields.startAt }, fields);
+  // A moved pin may be in another zone before the phone has heard so. The server then reads the clock time there.
+  const moved = fields.lat !== editing.lat || fields.lng !== editing.lng;
+  const sendsStart = setsStart(draft) || (moved && editing.state === 'scheduled');
+  return changedFields({ ...editing, startAt: sendsStart ? undefined : fields.startAt }, fields);
 }

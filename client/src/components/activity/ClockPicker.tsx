@@ -2,12 +2,9 @@ import { DAY, MAX_DAYS_AHEAD } from '@tds/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
-import { Icon } from '@/components/shared/Icon';
+import { DayCalendar } from '@/components/shared/DayCalendar';
 import { Words } from '@/components/shared/Words';
-import { FONTS } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
-import { usePalette } from '@/hooks/usePalette';
 import { clockAtPin } from '@/utils/activity-start';
 import { TimeField } from './TimeField';
 
@@ -20,45 +17,21 @@ interface Props {
 
 export function ClockPicker({ clock, zone, withDay, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const now = useNow();
   const [day = '', time = ''] = clock.split('T');
-  const theme = {
-    calendarBackground: palette.surface,
-    dayTextColor: palette.ink,
-    monthTextColor: palette.ink,
-    todayTextColor: palette.brand,
-    textSectionTitleColor: palette.muted,
-    textDisabledColor: palette.outline,
-    selectedDayBackgroundColor: palette.common,
-    selectedDayTextColor: palette.onAccent,
-    textDayFontFamily: FONTS.body,
-    textDayHeaderFontFamily: FONTS.body,
-    textMonthFontFamily: FONTS.strong,
-  };
   return (
     <>
       {withDay && (
-        <View className="overflow-hidden rounded-2xl border border-line">
-          {/* The calendar reads its theme only when it mounts. */}
-          <Calendar
-            key={palette.surface}
-            testID="start-day"
-            theme={theme}
-            current={day}
-            markedDates={{ [day]: { selected: true } }}
-            hideExtraDays
-            disableAllTouchEventsForDisabledDays
-            minDate={clockAtPin(now, zone).slice(0, 10)}
-            maxDate={clockAtPin(now + MAX_DAYS_AHEAD * DAY, zone).slice(0, 10)}
-            renderArrow={(side) => (
-              <View aria-label={t(side === 'left' ? 'activity.previousMonth' : 'activity.nextMonth')}>
-                <Icon name={side === 'left' ? 'chevron-back' : 'chevron-forward'} tone="brand" />
-              </View>
-            )}
-            onDayPress={({ dateString }) => onChange(`${dateString}T${time}`)}
-          />
-        </View>
+        <DayCalendar
+          testID="start-day"
+          current={day}
+          markedDates={{ [day]: { selected: true } }}
+          hideExtraDays
+          disableAllTouchEventsForDisabledDays
+          minDate={clockAtPin(now, zone).slice(0, 10)}
+          maxDate={clockAtPin(now + MAX_DAYS_AHEAD * DAY, zone).slice(0, 10)}
+          onDayPress={({ dateString }) => onChange(`${dateString}T${time}`)}
+        />
       )}
       <View className="flex-row items-center justify-between gap-2">
         <Words kind="strong" className="shrink">

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
-import { FONTS } from '@/constants/theme';
+import { FONTS, NIGHT } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import type { TimeFieldProps } from './TimeField';
 
 export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElement {
-  const { ink, surface, outline } = usePalette();
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const palette = usePalette();
+  const { ink, surface, outline } = palette;
+  const colorScheme = palette === NIGHT ? 'dark' : 'light';
   return (
     <input
       type="time"

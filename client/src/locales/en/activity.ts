@@ -36,8 +36,6 @@ export const activity = {
   start: 'Starts',
   starts: { now: 'Now', soon: 'In 30 min', tonight: 'Tonight', picked: 'Day and time' },
   time: 'Time at the pin',
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
   atPin: '{{time}}, local time at the pin',
   yourTime: '{{time}} your time',
   span: '{{from}} to {{to}}',

@@ -7,6 +7,8 @@ export const common = {
   retry: 'Retry',
   loading: 'Loading',
   offline: 'No connection. Check your signal, then retry.',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
   settings: 'Settings',
   notices: 'Notices',
   unread: '{{label}}, {{count}} new',

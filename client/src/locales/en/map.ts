@@ -35,8 +35,6 @@ export const map = {
     daysHint: 'Tap the first day, then the last.',
     apply: 'Show activities',
     range: '{{from}} – {{to}}',
-    earlier: 'Previous month',
-    later: 'Next month',
   },
   list: {
     empty: 'Nothing planned here',
