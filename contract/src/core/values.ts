@@ -13,8 +13,12 @@ export const Instant = z.string().meta({ format: 'date-time' });
 
 const LATITUDE = 'Latitude runs from -90 to 90';
 const LONGITUDE = 'Longitude runs from -180 to 180';
-export const Latitude = z.number(LATITUDE).min(-90, LATITUDE).max(90, LATITUDE);
-export const Longitude = z.number(LONGITUDE).min(-180, LONGITUDE).max(180, LONGITUDE);
+
+/** PostgreSQL fails a query when a square underflows, so one vanishingly small angle would break others' searches. */
+const flushToZero = (degrees: number): number => (Math.abs(degrees) < 1e-12 ? 0 : degrees);
+
+export const Latitude = z.number(LATITUDE).min(-90, LATITUDE).max(90, LATITUDE).overwrite(flushToZero);
+export const Longitude = z.number(LONGITUDE).min(-180, LONGITUDE).max(180, LONGITUDE).overwrite(flushToZero);
 export const Point = z.object({ lat: Latitude, lng: Longitude });
 export type Point = z.infer<typeof Point>;
 

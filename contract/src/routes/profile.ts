@@ -65,7 +65,10 @@ export type ProfileFields = z.infer<typeof ProfileFields>;
 export const MeChanges = ProfileFields.extend({
   visibility: Visibility,
   radiusKm: wholeNumber(RADIUS_KM, `Choose a radius of ${RADIUS_KM.min} to ${RADIUS_KM.max} whole kilometres`),
-  visibleUntil: z.iso.datetime({ offset: true, message: 'Give a time with its offset' }).nullable(),
+  visibleUntil: z.iso
+    .datetime({ offset: true, message: 'Give a time with its offset' })
+    .refine((time) => new Date(time).getUTCFullYear() <= 9999, 'Choose an earlier time')
+    .nullable(),
 }).partial();
 export type MeChanges = z.infer<typeof MeChanges>;
 
