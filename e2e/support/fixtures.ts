@@ -5,7 +5,7 @@ import { launchServer } from './server';
 
 export { expect };
 
-/** Tests share one server, so each picks a place of its own, over 500 km from the others where that matters. */
+/** Each test has a server of its own. */
 export const test = base.extend<any, any>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
@@ -14,7 +14,7 @@ export const test = base.extend<any, any>({
       await use(server);
       await server.close();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { timeout: 120_000 },
   ],
 
   /** `phone({at, ...contextOptions})`: a signed-out page. It fails the test on a script error or a request to another host. */

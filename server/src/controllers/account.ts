@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { PHOTO_LIMIT, routes } from '@tds/contract';
 import type { FastifyRequest } from 'fastify';
 import { deleteExpiredSignInMails } from '../database/sessions';
@@ -12,13 +13,15 @@ import type { Controller } from './wiring';
 async function readPhoto(request: FastifyRequest): Promise<Buffer> {
   const field = routes.setPhoto.upload;
   const missing = invalidField(field, `Send the photo as the multipart field "${field}"`);
-  try {
-    const file = await request.file({ limits: { fileSize: PHOTO_LIMIT.bytes, files: 1, fields: 10 } });
-    if (file?.fieldname !== field) throw missing;
-    return await file.toBuffer();
-  } catch (error) {
-    throw (error as { statusCode?: number }).statusCode === 413 ? new Refusal('photo_too_large') : missing;
-  }
+  const unreadable = (): never => {
+    throw missing;
+  };
+  const part = await request.file({ limits: { fileSize: PHOTO_LIMIT.bytes, files: 1, fields: 10 } }).catch(unreadable);
+  if (part?.fieldname !== field) throw missing;
+  // Not `toBuffer`, which misses the limit when it falls between two chunks.
+  const photo = await buffer(part.file).catch(unreadable);
+  if (part.file.truncated) throw new Refusal('photo_too_large');
+  return photo;
 }
 
 export const accountController: Controller = ({ world, route, job }) => {
