@@ -1,6 +1,8 @@
 const UNTRANSPILED = '.*react-native|@?expo|@react-navigation|nativewind|@gorhom|@shopify|unicode-segmenter';
 
 module.exports = {
+  // Workers are ended after a run, along with the query cache's long timers.
+  maxWorkers: 2,
   testTimeout: 240_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
