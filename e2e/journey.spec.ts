@@ -103,3 +103,21 @@ test('a failing GET is retried three times, then a banner offers more; a 401 ret
   await call('DELETE', '/auth/session');
   await expect(button(page, 'Email me a sign-in link')).toBeVisible();
 });
+
+test("in a phone's browser the link offers the app, and opening it spends nothing", async ({ phone, server }) => {
+  await server.call('POST', '/auth/email', { email: 'ida@example.com' });
+  const { link, token } = server.lastMailTo('ida@example.com');
+  const page = await phone({ userAgent: 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X)' });
+  await page.goto(link);
+  await expect(button(page, 'Open in the app')).toBeVisible();
+  await snap(page, 'sign-in-link');
+  expect(await server.call('POST', '/auth/session', { provider: 'email', token })).toHaveProperty('token');
+});
+
+test('miles come from the label in km, rounded up', async ({ driver }) => {
+  await driver({ displayName: 'Bea', at: STOP });
+  const page = await (await driver({ at: STOP })).open('/settings');
+  await page.getByRole('switch', { name: /miles/ }).click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('button', { name: /Bea/ })).toContainText('≈ 2 mi');
+});
