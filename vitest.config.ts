@@ -14,6 +14,7 @@ export default defineConfig({
           globalSetup: 'server/testing/postgres.ts',
         },
       },
+      { test: { ...patience, name: 'system', include: ['e2e/system/*.test.ts'], fileParallelism: false } },
     ],
   },
 });

@@ -11,6 +11,7 @@ export function findProgram(name) {
     ...versions.map((version) => join(DEBIAN_POSTGRES, version, 'bin')),
   ];
   const found = folders.map((folder) => join(folder, name)).find(existsSync);
-  if (!found) throw new Error(`"${name}" is not installed. On Debian: apt-get install chromium postgresql`);
+  if (!found)
+    throw new Error(`"${name}" is not installed. On Debian: apt-get install chromium postgresql redis-server coturn`);
   return found;
 }

@@ -9,12 +9,23 @@ const file = z.string().refine(existsSync, 'names no file').optional();
 const address = (scheme: string) =>
   z.url({ protocol: new RegExp(`^(${scheme})$`), message: `must be an address of the kind ${scheme}://…` }).optional();
 
+const list = z
+  .string()
+  .default('')
+  .transform((entries) =>
+    entries
+      .split(',')
+      .map((entry) => entry.trim())
+      .filter(Boolean),
+  );
+
 const Environment = z
   .object({
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number(PORT).int(PORT).min(0, PORT).max(65535, PORT).default(3000),
     DATA_DIR: z.string().default('./data'),
     DATABASE_URL: address('postgres|postgresql'),
+    REDIS_URL: address('redis|rediss'),
     PUBLIC_URL: address('https'),
     TLS_CERT: file,
     TLS_KEY: file,
@@ -25,11 +36,14 @@ const Environment = z
     SMTP_URL: address('smtp|smtps'),
     MAIL_FROM: z.string().optional(),
     CONTACT_EMAIL: Email.optional(),
-    MODERATOR_EMAILS: z
-      .string()
-      .default('')
-      .transform((list) => list.split(',').filter((entry) => entry.trim()))
-      .pipe(z.array(Email)),
+    MODERATOR_EMAILS: list.pipe(z.array(Email)),
+    TURN_URL: list.pipe(z.array(z.string().regex(/^turns?:[^/\s]+$/, 'must be an address such as turn:host:3478'))),
+    TURN_SECRET: z.string().optional(),
+    APPLE_CLIENT_ID: z.string().optional(),
+    APPLE_TEAM_ID: z.string().optional(),
+    APPLE_KEY_ID: z.string().optional(),
+    APPLE_KEY: file,
+    GOOGLE_CLIENT_IDS: list,
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   })
   .superRefine((env, context) => {
@@ -42,6 +56,14 @@ const Environment = z
     demand('PUBLIC_URL', !env.PUBLIC_URL || tls, 'needs TLS_CERT and TLS_KEY, or TRUST_PROXY');
     demand('SMTP_URL', !env.PUBLIC_URL || env.SMTP_URL, 'is needed on a public server');
     demand('MAIL_FROM', !env.SMTP_URL || env.MAIL_FROM, 'is needed with SMTP_URL');
+    demand(
+      'REDIS_URL',
+      !env.REDIS_URL || env.DATABASE_URL,
+      'needs DATABASE_URL: processes cannot share the embedded one',
+    );
+    demand('TURN_SECRET', !env.TURN_URL.length === !env.TURN_SECRET, 'and TURN_URL must be set together');
+    for (const name of ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_KEY'] as const)
+      demand(name, !env[name] === !env.APPLE_CLIENT_ID, 'and APPLE_CLIENT_ID must be set together');
   });
 
 export type Settings = z.infer<typeof Environment>;

@@ -1,29 +1,16 @@
 import type { AddressInfo } from 'node:net';
-import { MAX_BODY_BYTES, MINUTE } from '@tds/contract';
+import { MAX_BODY_BYTES } from '@tds/contract';
 import { Server } from 'socket.io';
 import { socketFanout } from '../gateways/fanout';
 import type { World } from '../model/world';
-import { accountController } from './account';
-import { activitiesController } from './activities';
+import { CONTROLLERS } from './areas';
 import { serveBrowserApp } from './browser-app';
 import { createFastify } from './fastify';
 import { serveRoute } from './http';
-import { peopleController } from './people';
-import { placesController } from './places';
-import { safetyController } from './safety';
+import { createJobs } from './jobs';
 import { serviceController } from './service';
-import { socialController } from './social';
 import { admitSockets, serveEvent } from './socket';
 import type { Controller, Wiring } from './wiring';
-
-const CONTROLLERS = [
-  accountController,
-  peopleController,
-  placesController,
-  activitiesController,
-  socialController,
-  safetyController,
-];
 
 export interface RunningServer {
   world: World;
@@ -40,12 +27,12 @@ export async function startServer(parts: Omit<World, 'fanout' | 'origin'>, demo?
   const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: 4 * MAX_BODY_BYTES });
   let url = '';
   const world: World = { ...parts, fanout: socketFanout(io), origin: () => url };
-  const jobs: (() => Promise<unknown>)[] = [];
+  const jobs = createJobs(log);
   const wiring: Wiring = {
     world,
     route: (route, handler) => serveRoute(app, world, route, handler),
     event: (name, handler) => serveEvent(io, world, name, handler),
-    job: (work) => void jobs.push(work),
+    job: jobs.add,
   };
   admitSockets(io, world);
   serviceController(wiring, demo !== undefined);
@@ -53,23 +40,18 @@ export async function startServer(parts: Omit<World, 'fanout' | 'origin'>, demo?
   demo?.(wiring);
   await serveBrowserApp(app);
 
-  async function runJobs(): Promise<void> {
-    for (const work of jobs) await work().catch((err: unknown) => log.error({ err }, 'job failed'));
-  }
-
   await app.listen({ host: settings.HOST, port: settings.PORT });
   const host = settings.HOST.includes(':') ? `[${settings.HOST}]` : settings.HOST;
   const local = `${settings.TLS_CERT ? 'https' : 'http'}://${host}:${(app.server.address() as AddressInfo).port}`;
   url = new URL(settings.PUBLIC_URL ?? local).origin;
-  await runJobs();
-  const timer = setInterval(runJobs, MINUTE).unref();
+  await jobs.start();
 
   async function close(): Promise<void> {
-    clearInterval(timer);
+    await jobs.stop();
     // Closing the transports, unlike a disconnect, lets clients come back by themselves.
     io.engine.close();
     await app.close();
     await world.db.destroy();
   }
-  return { world, url, runJobs, close };
+  return { world, url, runJobs: jobs.runAll, close };
 }

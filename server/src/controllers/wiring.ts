@@ -16,8 +16,8 @@ export interface Wiring {
   world: World;
   route<R extends Route>(route: R, handler: RouteHandler<R>): void;
   event<E extends EventName>(name: E, handler: EventHandler<E>): void;
-  /** Work that runs at start and then every minute. It must be safe to repeat. */
-  job(work: () => Promise<unknown>): void;
+  /** Work that runs at start and then every `everyMs` (a minute), in every process. It must be safe to repeat. */
+  job(work: () => Promise<unknown>, everyMs?: number): void;
 }
 
 export type Controller = (wiring: Wiring) => void;

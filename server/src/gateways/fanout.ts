@@ -6,6 +6,8 @@ export interface Fanout {
   send<E extends PushName>(userIds: string[], event: E, payload: Pushes[E]): void;
   /** Closes every socket of a driver or of one session. */
   disconnect(userOrSessionId: string): void;
+  /** Whether this very process holds a socket of the driver or session. */
+  holds(userOrSessionId: string): boolean;
 }
 
 export function socketFanout(io: Server): Fanout {
@@ -15,6 +17,7 @@ export function socketFanout(io: Server): Fanout {
       if (userIds.length > 0) io.to(userIds).emit<string>(event, payload);
     },
     disconnect: (id) => io.in(id).disconnectSockets(true),
+    holds: (id) => io.sockets.adapter.rooms.has(id),
   };
 }
 
@@ -24,6 +27,7 @@ export function heldFanout(target: Fanout): Fanout & { release(): void } {
   return {
     send: (userIds, event, payload) => void held.push(() => target.send(userIds, event, payload)),
     disconnect: (id) => void held.push(() => target.disconnect(id)),
+    holds: target.holds,
     release: () => held.forEach((act) => act()),
   };
 }
