@@ -9,34 +9,50 @@ const PROGRAM = join(import.meta.dirname, '../../dist/server.js');
 export const MODERATOR = 'moderator@example.com';
 
 /** The built server as its own process, on an empty embedded database. */
-export async function launchServer(...args) {
-  const dataDir = mkdtempSync(join(tmpdir(), 'tds-e2e-'));
+export function launchServer(...args) {
+  return launchServerWith({}, ...args);
+}
+
+/** The same with more settings, such as `DATABASE_URL` and `REDIS_URL`. After `kill`, `start` takes the same port. */
+export async function launchServerWith(settings, ...args) {
+  const dataDir = settings.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'tds-e2e-'));
   let child;
+  let ended;
   const server = {
     url: '',
+    pid: 0,
     dataDir,
     /** All that it has printed, with a log line for each request. */
     output: '',
+    /** Rejects with what the process said, if it refuses to start. */
     async start() {
       const PORT = server.url ? new URL(server.url).port : '0';
-      const env = { PATH: process.env.PATH, PORT, DATA_DIR: dataDir, MODERATOR_EMAILS: MODERATOR, LOG_LEVEL: 'info' };
-      child = spawn(process.execPath, [PROGRAM, ...args], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+      const usual = { PATH: process.env.PATH, PORT, DATA_DIR: dataDir, MODERATOR_EMAILS: MODERATOR, LOG_LEVEL: 'info' };
+      const env = { ...usual, ...settings };
+      child = spawn(process.execPath, [PROGRAM, ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
+      server.pid = child.pid;
+      ended = once(child, 'close');
+      let complaints = '';
+      child.stderr.on('data', (text) => (complaints += text));
       server.url = await new Promise((resolve, reject) => {
-        child.once('exit', () => reject(new Error('The server did not start')));
+        void ended.then(([code]) => reject(new Error(`The server did not start (exit code ${code}): ${complaints}`)));
         child.stdout.on('data', (text) => {
           server.output += text;
           const address = /is at (\S+)/.exec(text);
           if (address) resolve(address[1]);
         });
       });
+      child.stderr.on('data', (text) => process.stderr.write(text));
     },
+    isRunning: () => child.exitCode === null && child.signalCode === null,
+    /** Gives the exit code. */
     async kill(signal = 'SIGKILL') {
       child.kill(signal);
-      await once(child, 'exit');
+      return (await ended)[0];
     },
     async close() {
       await server.kill();
-      rmSync(dataDir, { recursive: true });
+      if (!settings.DATA_DIR) rmSync(dataDir, { recursive: true });
     },
     lastMailTo(email) {
       const folder = join(dataDir, 'mail');
@@ -60,6 +76,9 @@ export async function launchServer(...args) {
       return text && JSON.parse(text);
     },
   };
-  await server.start();
+  await server.start().catch(async (error) => {
+    await server.close();
+    throw error;
+  });
   return server;
 }

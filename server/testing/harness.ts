@@ -1,4 +1,3 @@
-import pg from 'pg';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, inject } from 'vitest';
 import { openServer } from '../src/admin/open';
@@ -7,15 +6,7 @@ import { openInMemory } from '../src/database/embedded';
 import { openSession } from '../src/model/sign-in';
 import { createLogger } from '../src/utils/logger';
 import { newId } from '../src/utils/secrets';
-
-async function freshPostgres(adminUrl) {
-  const name = `test_${newId().replace(/\W/g, '').toLowerCase()}`;
-  const admin = new pg.Client(adminUrl);
-  await admin.connect();
-  await admin.query(`create database ${name}`);
-  await admin.end();
-  return new URL(name, adminUrl).href;
-}
+import { freshDatabase } from './postgres';
 
 /** Calls the API over HTTP. Each method gives `{status, body, text, headers}`. */
 export function httpClient(url, token?) {
@@ -68,7 +59,7 @@ export function testServer({ env = {}, limited = false, time = '2027-01-06T12:00
   };
   beforeAll(async () => {
     const postgres = inject('postgresUrl');
-    const settings = readSettings({ PORT: '0', DATABASE_URL: postgres && (await freshPostgres(postgres)), ...env });
+    const settings = readSettings({ PORT: '0', DATABASE_URL: postgres && (await freshDatabase(postgres)), ...env });
     const running = await openServer(settings, {
       now: () => server.time,
       mail: async (mail) => void server.mails.push(mail),

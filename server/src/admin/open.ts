@@ -6,6 +6,7 @@ import { migrate } from '../database/migrate';
 import { openPostgres } from '../database/postgres';
 import { createLimiter } from '../gateways/limiter';
 import { createMailer } from '../gateways/mail';
+import { openRedis } from '../gateways/redis';
 import type { World } from '../model/world';
 import { createLogger } from '../utils/logger';
 
@@ -20,6 +21,14 @@ export async function openServer(
     own.db ??
     (settings.DATABASE_URL ? openPostgres(settings.DATABASE_URL, log) : await openEmbedded(settings.DATA_DIR));
   await migrate(db);
-  const usual = { settings, log, db, mail: createMailer(settings), limit: createLimiter(), now: () => new Date() };
-  return startServer({ ...usual, ...own }, demo);
+  const redis = settings.REDIS_URL ? await openRedis(settings.REDIS_URL, log) : undefined;
+  const usual = {
+    settings,
+    log,
+    db,
+    mail: createMailer(settings),
+    limit: createLimiter(redis?.commands),
+    now: () => new Date(),
+  };
+  return startServer({ ...usual, ...own }, redis, demo);
 }

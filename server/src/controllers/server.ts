@@ -2,6 +2,8 @@ import type { AddressInfo } from 'node:net';
 import { MAX_BODY_BYTES } from '@tds/contract';
 import { Server } from 'socket.io';
 import { socketFanout } from '../gateways/fanout';
+import type { RedisLink } from '../gateways/redis';
+import { shareSockets } from '../gateways/shared-sockets';
 import type { World } from '../model/world';
 import { CONTROLLERS } from './areas';
 import { serveBrowserApp } from './browser-app';
@@ -21,10 +23,15 @@ export interface RunningServer {
 }
 
 /** The one place where the parts meet. `demo` adds the routes that only the demo has. */
-export async function startServer(parts: Omit<World, 'fanout' | 'origin'>, demo?: Controller): Promise<RunningServer> {
+export async function startServer(
+  parts: Omit<World, 'fanout' | 'origin'>,
+  redis?: RedisLink,
+  demo?: Controller,
+): Promise<RunningServer> {
   const { settings, log } = parts;
   const app = await createFastify(settings, log);
   const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: 4 * MAX_BODY_BYTES });
+  if (redis) await shareSockets(io, redis);
   let url = '';
   const world: World = { ...parts, fanout: socketFanout(io), origin: () => url };
   const jobs = createJobs(log);
@@ -51,6 +58,7 @@ export async function startServer(parts: Omit<World, 'fanout' | 'origin'>, demo?
     // Closing the transports, unlike a disconnect, lets clients come back by themselves.
     io.engine.close();
     await app.close();
+    await redis?.close();
     await world.db.destroy();
   }
   return { world, url, runJobs: jobs.runAll, close };

@@ -16,7 +16,11 @@ export function socketFanout(io: Server): Fanout {
       // To Socket.IO, no room means everybody.
       if (userIds.length > 0) io.to(userIds).emit<string>(event, payload);
     },
-    disconnect: (id) => io.in(id).disconnectSockets(true),
+    disconnect(id) {
+      // The Redis adapter reaches even this process's sockets by way of Redis, which may be away.
+      io.local.in(id).disconnectSockets(true);
+      io.in(id).disconnectSockets(true);
+    },
     holds: (id) => io.sockets.adapter.rooms.has(id),
   };
 }

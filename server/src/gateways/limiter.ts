@@ -1,6 +1,8 @@
 import { SECOND } from '@tds/contract';
-import { BurstyRateLimiter, RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Redis } from 'ioredis';
+import { BurstyRateLimiter, RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from '../utils/refusal';
+import { digest } from '../utils/secrets';
 
 interface Allowance {
   count: number;
@@ -9,19 +11,30 @@ interface Allowance {
 
 /** Declare each limit once, as a constant beside the rule that it guards. `burst` is spent once `count` is used up. */
 export interface RateLimit extends Allowance {
+  /** What every process knows this limit by in Redis. */
+  name?: string;
   burst?: Allowance;
 }
 
 /** Counts one use by `key`, and refuses with `too_fast` past the limit. */
 export type Limiter = (limit: RateLimit, key: string) => Promise<void>;
 
-function counterFor({ count, perMs, burst }: RateLimit): RateLimiterMemory | BurstyRateLimiter {
-  const steady = new RateLimiterMemory({ points: count, duration: perMs / SECOND });
-  return burst ? new BurstyRateLimiter(steady, counterFor(burst) as RateLimiterMemory) : steady;
-}
+type Store = (options: { keyPrefix: string; points: number; duration: number }) => RateLimiterMemory | RateLimiterRedis;
 
-export function createLimiter(): Limiter {
-  const counters = new Map<RateLimit, ReturnType<typeof counterFor>>();
+function limiterOver(store: Store): Limiter {
+  const counters = new Map<RateLimit, Pick<BurstyRateLimiter, 'consume'>>();
+  function counterFor(limit: RateLimit): Pick<BurstyRateLimiter, 'consume'> {
+    const [steady, burst] = [limit, limit.burst].map(
+      (allowance) =>
+        allowance &&
+        store({
+          keyPrefix: `limit:${limit.name}:${allowance.count}/${allowance.perMs}`,
+          points: allowance.count,
+          duration: allowance.perMs / SECOND,
+        }),
+    );
+    return burst ? new BurstyRateLimiter(steady!, burst) : steady!;
+  }
   return async (limit, key) => {
     const counter = counters.get(limit) ?? counterFor(limit);
     counters.set(limit, counter);
@@ -31,5 +44,19 @@ export function createLimiter(): Limiter {
       if (!(outcome instanceof RateLimiterRes)) throw outcome;
       throw new Refusal('too_fast', { retryAfter: Math.max(1, Math.ceil(outcome.msBeforeNext / SECOND)) });
     }
+  };
+}
+
+/** A process always counts for itself as well, so a Redis that is away, or back and empty, lifts no limit. */
+export function createLimiter(redis?: Redis): Limiter {
+  const own = limiterOver((options) => new RateLimiterMemory(options));
+  if (!redis) return own;
+  const shared = limiterOver((options) => new RateLimiterRedis({ ...options, storeClient: redis }));
+  return async (limit, key) => {
+    // A key can be an email address or an IP address.
+    await shared(limit, digest(key)).catch((error: unknown) => {
+      if (error instanceof Refusal) throw error;
+    });
+    await own(limit, key);
   };
 }
