@@ -1,6 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.truckdriversocial';
+const BRAND = '#5A4180';
+
+// Google's plugin refuses to run without this scheme, yet its pods are linked into every build and need the plugin.
+const GOOGLE_IOS_CLIENT = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID || 'unset.apps.googleusercontent.com';
+const GOOGLE_IOS_SCHEME = GOOGLE_IOS_CLIENT.split('.').reverse().join('.');
 
 const config: ExpoConfig = {
   name: 'Truck Driver Social',
@@ -10,14 +15,32 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID, allowBackup: false, blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'] },
+  ios: {
+    bundleIdentifier: APP_ID,
+    usesAppleSignIn: true,
+    // Keeps a call going when the screen locks.
+    infoPlist: { UIBackgroundModes: ['audio'] },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    // From Android 12, a call cannot reach a Bluetooth headset without it.
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
+    // Asked for by libraries, for features that the app does not use. The system's photo picker needs no permission.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
   web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     'expo-router',
+    'expo-apple-authentication',
+    ['react-native-nitro-google-signin', { iosUrlScheme: GOOGLE_IOS_SCHEME }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 160, backgroundColor: '#5A4180' }],
+    ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 160, backgroundColor: BRAND }],
     [
       'expo-location',
       {
@@ -26,9 +49,14 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],
+    // Turning this plugin's camera or microphone off would remove them from the whole app, calls included.
+    ['expo-image-picker', { photosPermission: 'Choose a profile photo.' }],
     [
-      'expo-image-picker',
-      { photosPermission: 'Choose a profile photo.', cameraPermission: false, microphonePermission: false },
+      '@config-plugins/react-native-webrtc',
+      {
+        cameraPermission: 'Your friend sees you during a video call.',
+        microphonePermission: 'Your friend hears you during a call.',
+      },
     ],
     [
       'react-native-maps',

@@ -22,5 +22,27 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void held.delete(key),
   };
 });
+jest.mock('react-native-webrtc', () => ({
+  RTCView: 'RTCView',
+  RTCPeerConnection: jest.fn(),
+  MediaStream: jest.fn(),
+  mediaDevices: { getUserMedia: jest.fn() },
+  permissions: { query: jest.fn(), request: jest.fn() },
+}));
+jest.mock('react-native-incall-manager', () => {
+  const real = jest.requireActual('react-native-incall-manager').default;
+  const methods = Object.getOwnPropertyNames(Object.getPrototypeOf(real));
+  return { __esModule: true, default: Object.fromEntries(methods.map((name) => [name, jest.fn()])) };
+});
+jest.mock('react-native-nitro-google-signin', () => ({
+  ...jest.requireActual('../../node_modules/react-native-nitro-google-signin/src/types'),
+  GoogleSignInButton: 'GoogleSignInButton',
+  GoogleOneTapSignIn: {
+    configure: jest.fn(),
+    checkPlayServices: jest.fn(),
+    presentExplicitSignIn: jest.fn(),
+    signOut: jest.fn(),
+  },
+}));
 
 require('../src/locales');
