@@ -103,6 +103,19 @@ test('a marked position leaves no trace anywhere, and its square reaches nobody 
     clientId: 'one',
   });
   covered.add('message:send');
+  const annSocket = io(server.url, { transports: ['websocket'], auth: { token: ann.token }, forceNew: true });
+  async function tell(sender, name, input) {
+    const answer = await sender.emitWithAck(name, input);
+    expect(answer.error, name).toBeUndefined();
+    covered.add(name);
+    received.push(JSON.stringify(answer));
+    return answer;
+  }
+  for (const steps of [['call:decline'], ['call:accept', 'call:check', 'call:signal', 'call:end']]) {
+    const { call } = await tell(annSocket, 'call:invite', { calleeId: bea.id, media: 'audio' });
+    for (const name of steps) await tell(socket, name, { callId: call.id, data: {} });
+  }
+  annSocket.close();
   await ask(bea, 'markRead', { ...by(chat), body: { seq: message.seq } });
   const { messages } = await ask(bea, 'messages', by(chat));
   const lists = ['health', 'serverInfo', 'getMe', 'friends', 'conversations', 'myActivities', 'notices', 'readNotices'];

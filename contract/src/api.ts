@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { generalRefusals, type Problem } from './core/problem';
 import { activityRefusals, activityRoutes, type ActivityPushes } from './routes/activities';
+import { callEvents, callRefusals, type CallPushes } from './routes/calls';
 import { chatEvents, chatRefusals, chatRoutes, type ChatPushes } from './routes/chat';
 import { friendRefusals, friendRoutes, type FriendPushes } from './routes/friends';
 import { noticeRoutes, type NoticePushes } from './routes/notices';
@@ -32,12 +33,13 @@ export const refusals = {
   ...activityRefusals,
   ...friendRefusals,
   ...chatRefusals,
+  ...callRefusals,
   ...safetyRefusals,
 };
 export type RefusalCode = keyof typeof refusals;
 
 /** What a client may send on the socket. */
-export const events = { ...chatEvents };
+export const events = { ...chatEvents, ...callEvents };
 export type EventName = keyof typeof events;
 export type EventInput<E extends EventName> = z.input<(typeof events)[E]['input']>;
 export type ParsedEventInput<E extends EventName> = z.output<(typeof events)[E]['input']>;
@@ -45,5 +47,5 @@ export type EventOutput<E extends EventName> = z.output<(typeof events)[E]['outp
 export type Acknowledgement<E extends EventName> = EventOutput<E> | { error: Problem };
 
 /** What the server sends on the socket, by event name. */
-export type Pushes = ActivityPushes & FriendPushes & ChatPushes & NoticePushes;
+export type Pushes = ActivityPushes & FriendPushes & ChatPushes & CallPushes & NoticePushes;
 export type PushName = keyof Pushes;

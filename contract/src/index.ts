@@ -4,6 +4,7 @@ export * from './core/route';
 export * from './core/text';
 export * from './core/values';
 export * from './routes/activities';
+export * from './routes/calls';
 export * from './routes/chat';
 export * from './routes/demo';
 export * from './routes/friends';

@@ -2,13 +2,14 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { account } from './en/account';
 import { activity } from './en/activity';
+import { calls } from './en/calls';
 import { common } from './en/common';
 import { map } from './en/map';
 import { privacy } from './en/privacy';
 import { safety } from './en/safety';
 import { social } from './en/social';
 
-const translation = { common, account, privacy, map, activity, social, safety };
+const translation = { common, account, privacy, map, activity, social, calls, safety };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

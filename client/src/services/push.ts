@@ -10,7 +10,8 @@ export const notificationChoices = stored('notifications', { messages: true, fri
 export type PushTopic = keyof ReturnType<typeof notificationChoices.getState>;
 
 export interface PushMessage {
-  topic: PushTopic;
+  /** A missed call has no toggle. */
+  topic: PushTopic | 'calls';
   text: string;
   /** The screen that a tap opens. */
   path: string;
@@ -34,7 +35,8 @@ function localPushGateway(): PushGateway {
   const listeners = new Set<(message: PushMessage) => void>();
   let stops: (() => void)[] = [];
   function raise(message: PushMessage): void {
-    if (notificationChoices.getState()[message.topic]) for (const listener of listeners) listener(message);
+    const wanted = message.topic === 'calls' || notificationChoices.getState()[message.topic];
+    if (wanted) for (const listener of listeners) listener(message);
   }
   function stopAll(): void {
     for (const stop of stops.splice(0)) stop();

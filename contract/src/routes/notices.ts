@@ -10,6 +10,7 @@ export const NoticeKind = z.enum([
   'guest_removed',
   'friend_request',
   'friend_accepted',
+  'missed_call',
 ]);
 export type NoticeKind = z.infer<typeof NoticeKind>;
 
@@ -20,7 +21,7 @@ export const Notice = z.object({
   createdAt: Instant,
   activityId: z.string().optional(),
   activityTitle: z.string().optional(),
-  /** The driver who joined, asked or accepted. */
+  /** The driver who joined, asked, accepted or called. */
   person: NameCard.optional(),
 });
 export type Notice = z.infer<typeof Notice>;

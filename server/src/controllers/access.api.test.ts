@@ -23,15 +23,17 @@ const accounts = (ok) => [401, ok, ok, ok, ok, ok, ok, 401, ok];
 const active = (ok) => [401, ok, ok, ok, ok, ok, 403, 401, ok];
 const unblocked = (ok) => [401, ok, ok, 404, ok, ok, 403, 401, ok];
 const guests = (ok) => [401, 404, 404, 404, ok, 404, 403, 401, 404];
+const friends = (ok, others) => [401, others, ok, others, others, others, 403, 401, others];
 const moderators = (ok) => [401, 403, 403, 403, 403, 403, 403, 401, ok];
 
 const DRAFT = { title: 'Coffee', category: 'coffee', ...STOP, startAt: 'now', durationMin: 60 };
 
 /** Rows run from the top, so those that change how the caller stands come last. */
-function rows({ host, third, activity, message, request, reports }: any = {}) {
+function rows({ host, third, activity, message, request, reports, call }: any = {}) {
   const onActivity = { params: { id: activity?.id } };
   const onChat = { params: { id: activity?.chatGroupId } };
   const onRequest = { params: { id: request?.id } };
+  const onCall = { body: { callId: call?.id } };
   return {
     health: [everybody(200)],
     serverInfo: [everybody(200)],
@@ -51,6 +53,12 @@ function rows({ host, third, activity, message, request, reports }: any = {}) {
     messages: [guests(200), onChat],
     markRead: [guests(204), { ...onChat, body: { seq: 1 } }],
     'message:send': [guests(200), { body: { conversationId: activity?.chatGroupId, body: 'Hi', clientId: 'one' } }],
+    'call:check': [friends(200, 404), onCall],
+    'call:accept': [friends(200, 404), onCall],
+    'call:signal': [friends(200, 404), { body: { callId: call?.id, data: {} } }],
+    'call:decline': [friends(409, 404), onCall],
+    'call:end': [friends(200, 404), onCall],
+    'call:invite': [friends(200, 403), { body: { calleeId: host?.id, media: 'audio' } }],
     report: [guests(200), { body: { targetType: 'message', targetId: message?.id, reason: 'Rude' } }],
     notices: [active(200)],
     readNotices: [active(204)],
@@ -103,7 +111,10 @@ async function stage(kind) {
   if (kind === 'deleted') await caller.delete('/me');
   if (kind === 'suspended')
     await moderator.post(`/moderation/reports/${(await report(host, 'user', caller.id)).body.id}/suspend`);
-  return { caller, second, host, third, activity, message, request, reports };
+  const callee = kind === 'friend' ? caller : await server.driver();
+  if (callee !== caller) await befriend(callee, host);
+  const { call } = await (await host.connect()).emitWithAck('call:invite', { calleeId: callee.id, media: 'audio' });
+  return { caller, second, host, third, activity, message, request, reports, call };
 }
 
 async function statusOf(caller, name, { params, query = '', body }) {

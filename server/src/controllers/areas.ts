@@ -1,5 +1,6 @@
 import { accountController } from './account';
 import { activitiesController } from './activities';
+import { callsController } from './calls';
 import { peopleController } from './people';
 import { placesController } from './places';
 import { safetyController } from './safety';
@@ -12,5 +13,6 @@ export const CONTROLLERS: Controller[] = [
   placesController,
   activitiesController,
   socialController,
+  callsController,
   safetyController,
 ];

@@ -18,12 +18,13 @@ import type { RateLimit } from '../gateways/limiter';
 import { invalidField, Refusal } from '../utils/refusal';
 import { newId } from '../utils/secrets';
 import type { Driver } from './account';
+import { cutCall } from './calls/ending';
 import { openDirectChat } from './chat/membership';
 import { leaveNotice } from './notices';
 import { describePeople, openPerson } from './people';
 import { transaction, type World } from './world';
 
-const REQUEST_RATE: RateLimit = { count: 100, perMs: DAY };
+const REQUEST_RATE: RateLimit = { name: 'friend-requests', count: 100, perMs: DAY };
 
 type Outcome = Exclude<RequestState, 'pending'>;
 
@@ -79,7 +80,7 @@ export function answerRequest(world: World, driver: Driver, id: string, outcome:
   });
 }
 
-/** Ends the friendship and cancels a pending request. Their conversation stays, to be read only. */
+/** Ends the friendship and their call, and cancels a pending request. Their conversation stays, to be read only. */
 export function severFriendship(world: World, aId: string, bId: string): Promise<void> {
   const pair = pairOf(aId, bId);
   return transaction(world, async (world) => {
@@ -87,6 +88,7 @@ export function severFriendship(world: World, aId: string, bId: string): Promise
     const pending = await findPairRequest(world.db, pair, 'pending');
     if (pending) await settle(world, pending, 'cancelled');
     if (await deleteFriendship(world.db, pair)) announceChange(world, pair);
+    await cutCall(world, aId, bId);
   });
 }
 

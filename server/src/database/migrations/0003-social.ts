@@ -68,4 +68,17 @@ create table call_sessions (
   started_at timestamptz not null,
   ended_at timestamptz
 );
+create index on call_sessions (caller_id);
+create index on call_sessions (callee_id);
+create index on call_sessions (ended_at);
+
+-- One row for each party of an active call. The key is what keeps a driver to one call.
+create table call_seats (
+  user_id text collate "C" primary key references users on delete cascade,
+  call_id text not null references call_sessions on delete cascade,
+  -- The device that called or answered. Null while the callee's devices ring.
+  session_id text,
+  seen_at timestamptz not null
+);
+create index on call_seats (call_id);
 `;

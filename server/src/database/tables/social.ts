@@ -1,4 +1,4 @@
-import type { RequestState } from '@tds/contract';
+import type { CallMedia, CallState, RequestState } from '@tds/contract';
 import type { Generated } from 'kysely';
 
 export interface SocialTables {
@@ -23,4 +23,14 @@ export interface SocialTables {
     body: string;
     sentAt: Date;
   };
+  callSessions: {
+    id: string;
+    callerId: string;
+    calleeId: string;
+    media: CallMedia;
+    state: CallState;
+    startedAt: Date;
+    endedAt: Date | null;
+  };
+  callSeats: { userId: string; callId: string; sessionId: string | null; seenAt: Date };
 }

@@ -1,0 +1,3 @@
+export const calls = {
+  missedFrom: 'Missed call from {{name}}',
+} as const;

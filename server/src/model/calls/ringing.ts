@@ -1,0 +1,108 @@
+import { MINUTE, type Call, type CallMedia, type EventOutput } from '@tds/contract';
+import {
+  connectCall,
+  findOwnCall,
+  findSeats,
+  insertCall,
+  lockAsFriends,
+  lockOwnCall,
+  type StoredCall,
+} from '../../database/calls';
+import { pairOf } from '../../database/friendships';
+import type { RateLimit } from '../../gateways/limiter';
+import { rtcSettings } from '../../gateways/turn';
+import { Refusal } from '../../utils/refusal';
+import { newId } from '../../utils/secrets';
+import type { Driver } from '../account';
+import { transaction, type World } from '../world';
+import { announceCall, describeCall } from './announcing';
+import { finishCall, hasRungOut } from './ending';
+
+const INVITE_RATE: RateLimit = { name: 'call-invites', count: 30, perMs: 5 * MINUTE };
+
+type Admission = EventOutput<'call:accept'>;
+
+/** Direct media would show each side the other's IP address, so only a local server may do without a relay. */
+export function offersCalls({ settings }: World): boolean {
+  return !settings.PUBLIC_URL || settings.TURN_URL.length > 0;
+}
+
+async function admission(world: World, driver: Driver, call: StoredCall): Promise<Admission> {
+  const rtc = rtcSettings(world.settings, call.id + driver.sessionId, world.now());
+  return { call: await describeCall(world, call, driver.id), rtc };
+}
+
+async function isSeated(world: World, driver: Driver, call: StoredCall): Promise<boolean> {
+  return (await findSeats(world.db, call.id)).some(({ sessionId }) => sessionId === driver.sessionId);
+}
+
+/** To anybody but its two parties, a call does not exist. */
+function withOwnCall<T>(
+  world: World,
+  driver: Driver,
+  id: string,
+  work: (world: World, call: StoredCall) => Promise<T>,
+): Promise<T> {
+  return transaction(world, async (world) => {
+    const call = await lockOwnCall(world.db, id, driver.id);
+    if (!call) throw new Refusal('not_found');
+    return work(world, call);
+  });
+}
+
+/** A stranger, a blocker and an id that does not exist all give `not_friends`. */
+export async function invite(world: World, driver: Driver, calleeId: string, media: CallMedia): Promise<Admission> {
+  await world.limit(INVITE_RATE, driver.id);
+  return transaction(world, async (world) => {
+    if (!(await lockAsFriends(world.db, pairOf(driver.id, calleeId))))
+      throw new Refusal('not_friends', { message: 'You can only call friends' });
+    if (!offersCalls(world)) throw new Refusal('calls_unavailable');
+    const [id, startedAt] = [newId(), world.now()];
+    const call: StoredCall = { id, callerId: driver.id, calleeId, media, state: 'ringing', startedAt, endedAt: null };
+    const seated = await insertCall(world.db, call, [
+      { callId: id, userId: driver.id, sessionId: driver.sessionId, seenAt: startedAt },
+      { callId: id, userId: calleeId, sessionId: null, seenAt: startedAt },
+    ]);
+    if (!seated.includes(driver.id)) throw new Refusal('busy', { message: 'You are already on a call' });
+    if (!seated.includes(calleeId)) throw new Refusal('busy');
+    await announceCall(world, call);
+    return admission(world, driver, call);
+  });
+}
+
+/** The device that answered may accept again: the first acknowledgement may have been lost on a weak signal. */
+export function accept(world: World, driver: Driver, callId: string): Promise<Admission> {
+  return withOwnCall(world, driver, callId, async (world, call) => {
+    if (call.calleeId !== driver.id) throw new Refusal('not_found');
+    if (await isSeated(world, driver, call)) return admission(world, driver, call);
+    if (call.state !== 'ringing' || hasRungOut(world, call)) throw new Refusal('call_closed');
+    await connectCall(world.db, { callId, userId: driver.id, sessionId: driver.sessionId, seenAt: world.now() });
+    const connected: StoredCall = { ...call, state: 'connected' };
+    await announceCall(world, connected);
+    return admission(world, driver, connected);
+  });
+}
+
+/** A late tap on a second device does not end the call that the first one took. */
+export function decline(world: World, driver: Driver, callId: string): Promise<Call> {
+  return withOwnCall(world, driver, callId, async (world, call) => {
+    if (call.calleeId !== driver.id) throw new Refusal('not_found');
+    if (call.state === 'connected') throw new Refusal('call_closed');
+    return describeCall(world, await finishCall(world, call, 'declined'), driver.id);
+  });
+}
+
+/** Any device of either party may hang up, and may do so twice. */
+export function hangUp(world: World, driver: Driver, callId: string): Promise<Call> {
+  return withOwnCall(world, driver, callId, async (world, call) => {
+    const refused = call.state === 'ringing' && call.calleeId === driver.id;
+    return describeCall(world, await finishCall(world, call, refused ? 'declined' : 'ended'), driver.id);
+  });
+}
+
+export async function checkCall(world: World, driver: Driver, callId: string): Promise<EventOutput<'call:check'>> {
+  const call = await findOwnCall(world.db, callId, driver.id);
+  if (!call) throw new Refusal('not_found');
+  if (await isSeated(world, driver, call)) return admission(world, driver, call);
+  return { call: await describeCall(world, call, driver.id) };
+}
