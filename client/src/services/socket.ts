@@ -51,7 +51,9 @@ export function openSocket(token: string): () => void {
   function recover(): void {
     if (socket.active) return;
     void queryClient.invalidateQueries({ queryKey: ME_KEY });
-    retry = setTimeout(() => socket.connect(), REFUSED_RETRY);
+    clearTimeout(retry);
+    // Spread out, since a database that was away has turned everybody away at once.
+    retry = setTimeout(() => socket.connect(), REFUSED_RETRY * (0.5 + Math.random()));
   }
   // Phones send the header. A browser cannot set one on a WebSocket.
   socket.io.opts.extraHeaders = { Authorization: `Bearer ${token}` };

@@ -1,14 +1,22 @@
+import type { Logger } from 'pino';
 import type { Settings } from '../config/settings';
 import { startServer, type RunningServer } from '../controllers/server';
 import type { Controller } from '../controllers/wiring';
+import type { Db } from '../database/db';
 import { openEmbedded } from '../database/embedded';
 import { migrate } from '../database/migrate';
 import { openPostgres } from '../database/postgres';
+import { watchPostgres } from '../database/postgres-watch';
 import { createLimiter } from '../gateways/limiter';
 import { createMailer } from '../gateways/mail';
 import { openRedis } from '../gateways/redis';
 import type { World } from '../model/world';
 import { createLogger } from '../utils/logger';
+
+async function openDatabase({ DATABASE_URL, REDIS_URL, DATA_DIR }: Settings, log: Logger): Promise<Db> {
+  if (!DATABASE_URL) return openEmbedded(DATA_DIR);
+  return openPostgres(DATABASE_URL, log, await watchPostgres(DATABASE_URL, REDIS_URL !== undefined, log));
+}
 
 /** Starts a server on the parts that the settings name. The demo and the tests hand in some of their own. */
 export async function openServer(
@@ -17,9 +25,7 @@ export async function openServer(
   demo?: Controller,
 ): Promise<RunningServer> {
   const log = own.log ?? createLogger(settings.LOG_LEVEL);
-  const db =
-    own.db ??
-    (settings.DATABASE_URL ? openPostgres(settings.DATABASE_URL, log) : await openEmbedded(settings.DATA_DIR));
+  const db = own.db ?? (await openDatabase(settings, log));
   await migrate(db);
   const redis = settings.REDIS_URL ? await openRedis(settings.REDIS_URL, log) : undefined;
   const usual = {

@@ -3,8 +3,8 @@ import type { Logger } from 'pino';
 import type { z } from 'zod';
 import { Refusal } from '../utils/refusal';
 
-/** Network errors, and PostgreSQL's classes for lost connections, shutdown and exhausted resources. */
-const DATABASE_AWAY = /^(ECONN|EPIPE|ETIMEDOUT|08|53|57)/;
+/** PostgreSQL's codes for lost connections, exhausted resources, shutdown and time-outs, and for a deadlock's loser. */
+const PASSING_FAULT = /^(08|53|57|40P01)/;
 
 export function parseInput<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
   const parsed = schema.safeParse(input);
@@ -21,5 +21,5 @@ export function toRefusal(error: unknown, log: Logger): Refusal {
   if (statusCode === 404) return new Refusal('not_found');
   if (statusCode < 500) return new Refusal('invalid_input', { message: 'The request could not be read' });
   log.error({ err: error }, 'request failed');
-  return new Refusal(DATABASE_AWAY.test(code) ? 'unavailable' : 'internal');
+  return new Refusal(PASSING_FAULT.test(code) ? 'unavailable' : 'internal');
 }

@@ -3,7 +3,7 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import { MAX_BODY_BYTES } from '@tds/contract';
+import { MAX_BODY_BYTES, MINUTE } from '@tds/contract';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
@@ -31,6 +31,10 @@ export async function createFastify(settings: Settings, log: Logger): Promise<Fa
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: TRUST_PROXY ?? false,
     frameworkErrors: refuse,
+    // Long enough for the largest photo on a weak signal. Fastify's default is for ever.
+    requestTimeout: 5 * MINUTE,
+    // A request that slips in during a shutdown is answered like any other, and not in Fastify's own words.
+    return503OnClosing: false,
     ...(tls as object),
   });
   app.setErrorHandler(refuse);

@@ -1,5 +1,5 @@
 import type { AddressInfo } from 'node:net';
-import { MAX_BODY_BYTES } from '@tds/contract';
+import { MAX_BODY_BYTES, SECOND } from '@tds/contract';
 import { Server } from 'socket.io';
 import { socketFanout } from '../gateways/fanout';
 import type { RedisLink } from '../gateways/redis';
@@ -7,18 +7,29 @@ import { shareSockets } from '../gateways/shared-sockets';
 import type { World } from '../model/world';
 import { CONTROLLERS } from './areas';
 import { serveBrowserApp } from './browser-app';
+import { prepareDrain } from './drain';
+import { toRefusal } from './failure';
 import { createFastify } from './fastify';
 import { serveRoute } from './http';
 import { createJobs } from './jobs';
 import { serviceController } from './service';
-import { admitSockets, serveEvent } from './socket';
+import { admitSockets } from './socket';
+import { serveEvents } from './socket-events';
 import type { Controller, Wiring } from './wiring';
+
+const SOCKET_OPTIONS = {
+  serveClient: false,
+  maxHttpBufferSize: 4 * MAX_BODY_BYTES,
+  // A link that has gone silent is given up, at both ends, after the two together.
+  pingInterval: 10 * SECOND,
+  pingTimeout: 15 * SECOND,
+};
 
 export interface RunningServer {
   world: World;
   url: string;
   runJobs(): Promise<void>;
-  /** Finishes the requests under way, then closes the database. */
+  /** Finishes the requests, socket events and jobs under way, then closes the database. */
   close(): Promise<void>;
 }
 
@@ -30,18 +41,22 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { settings, log } = parts;
   const app = await createFastify(settings, log);
-  const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: 4 * MAX_BODY_BYTES });
+  const io = new Server(app.server, SOCKET_OPTIONS);
   if (redis) await shareSockets(io, redis);
   let url = '';
   const world: World = { ...parts, fanout: socketFanout(io), origin: () => url };
   const jobs = createJobs(log);
+  admitSockets(io, world);
+  const events = serveEvents(io, world);
+  const drain = prepareDrain(app, io, events);
   const wiring: Wiring = {
     world,
     route: (route, handler) => serveRoute(app, world, route, handler),
-    event: (name, handler) => serveEvent(io, world, name, handler),
+    event: events.add,
+    connected: (handler) =>
+      void io.on('connection', ({ data }) => handler(data).catch((error: unknown) => toRefusal(error, log))),
     job: jobs.add,
   };
-  admitSockets(io, world);
   serviceController(wiring, demo !== undefined);
   for (const controller of CONTROLLERS) controller(wiring);
   demo?.(wiring);
@@ -54,10 +69,7 @@ export async function startServer(
   await jobs.start();
 
   async function close(): Promise<void> {
-    await jobs.stop();
-    // Closing the transports, unlike a disconnect, lets clients come back by themselves.
-    io.engine.close();
-    await app.close();
+    await Promise.all([drain(), jobs.stop()]);
     await redis?.close();
     await world.db.destroy();
   }

@@ -1,50 +1,45 @@
-import { events, type EventName } from '@tds/contract';
-import type { Server } from 'socket.io';
+import type { Server, Socket } from 'socket.io';
 import { admit } from '../model/account';
 import type { World } from '../model/world';
 import { digest } from '../utils/secrets';
-import { parseInput, toRefusal } from './failure';
+import { toRefusal } from './failure';
 import { bearerToken } from './http';
-import type { EventHandler } from './wiring';
+
+/** More than this wait only for a client that has stopped reading. */
+const MAX_UNSENT_PACKETS = 10_000;
+
+function closeWhenUnread({ conn }: Socket): void {
+  let unsent = 0;
+  conn.on('flush', () => (unsent = 0));
+  conn.on('packetCreate', () => ++unsent === MAX_UNSENT_PACKETS && conn.close(true));
+}
 
 /** A refused handshake carries the usual `{code, message}` as the error's `data`. */
 export function admitSockets(io: Server, world: World): void {
+  const greeting = new WeakSet<Socket['conn']>();
   io.use((socket, next) => {
+    // Socket.IO would run each further handshake too, and forget all but the last.
+    if (greeting.has(socket.conn)) return void socket.conn.close();
+    greeting.add(socket.conn);
     const { headers, auth } = socket.handshake;
     const token = bearerToken(headers.authorization) || (typeof auth.token === 'string' ? auth.token : '');
-    admit(world, digest(token), 'active').then(
-      ({ id, sessionId }) => {
-        socket.data = { id, sessionId };
-        next();
-      },
-      (error: unknown) => {
-        const { problem } = toRefusal(error, world.log);
-        next(Object.assign(new Error(problem.message), { data: problem }));
-      },
-    );
+    admit(world, digest(token), 'active')
+      .finally(() => greeting.delete(socket.conn))
+      .then(
+        ({ id, sessionId }) => {
+          socket.data = { id, sessionId };
+          next();
+        },
+        (error: unknown) => {
+          const { problem } = toRefusal(error, world.log);
+          next(Object.assign(new Error(problem.message), { data: problem }));
+        },
+      );
   });
-  io.on('connection', (socket) => void socket.join([socket.data.id, socket.data.sessionId]));
-}
-
-export function serveEvent<E extends EventName>(io: Server, world: World, name: E, handler: EventHandler<E>): void {
-  const { input, output } = events[name];
-  async function answer(sessionId: string, payload: unknown): Promise<unknown> {
-    try {
-      const driver = await admit(world, sessionId, 'driver');
-      return output.parse(await handler(driver, parseInput(input, payload) as never));
-    } catch (error) {
-      return { error: toRefusal(error, world.log).problem };
-    }
-  }
   io.on('connection', (socket) => {
-    // One at a time, so that what a socket sends is stored in the order sent.
-    let queue: Promise<unknown> = Promise.resolve();
-    socket.on(name as string, (...args: unknown[]) => {
-      const acknowledge = args.at(-1);
-      queue = queue.then(async () => {
-        const result = await answer(socket.data.sessionId, args[0]);
-        if (typeof acknowledge === 'function') acknowledge(result);
-      });
-    });
+    void socket.join([socket.data.id, socket.data.sessionId]);
+    closeWhenUnread(socket);
+    // A sign-out or suspension since the check above found no socket to close.
+    admit(world, socket.data.sessionId, 'active').catch(() => socket.conn.close());
   });
 }

@@ -16,6 +16,8 @@ export interface Wiring {
   world: World;
   route<R extends Route>(route: R, handler: RouteHandler<R>): void;
   event<E extends EventName>(name: E, handler: EventHandler<E>): void;
+  /** Runs for each new socket, once it can be sent to. A failure is logged. */
+  connected(handler: (who: Pick<Driver, 'id' | 'sessionId'>) => Promise<void>): void;
   /** Work that runs at start and then every `everyMs` (a minute), in every process. It must be safe to repeat. */
   job(work: () => Promise<unknown>, everyMs?: number): void;
 }

@@ -17,6 +17,12 @@ function running(script: string): Migration {
 export async function migrate(db: Db): Promise<void> {
   const migrations = Object.fromEntries(Object.entries(SCRIPTS).map(([name, script]) => [name, running(script)]));
   const provider = { getMigrations: async () => migrations };
-  const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
-  if (error) throw error;
+  const connection = db.withoutPlugins().connection();
+  await connection.execute(async (db) => {
+    // Building an index, or waiting for the process that does, can take longer than a request may.
+    await sql`set statement_timeout = 0`.execute(db);
+    const { error } = await new Migrator({ db, provider }).migrateToLatest();
+    if (error) throw error;
+    await sql`reset statement_timeout`.execute(db);
+  });
 }

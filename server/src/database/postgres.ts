@@ -1,15 +1,54 @@
 import { SECOND } from '@tds/contract';
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { overPool, type Db } from './db';
+import { hangUp, type Watch } from './postgres-watch';
 
 // The embedded database gives counts as numbers too.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function openPostgres(connectionString: string, log: Logger): Db {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5 * SECOND, statement_timeout: 10 * SECOND });
+/** pg gives most lost connections and all time-outs no code. This is PostgreSQL's own, `connection_failure`. */
+function failAsLost(cause: Error): never {
+  throw Object.assign(new Error(cause.message, { cause }), { code: '08006' });
+}
+
+function withLossesNamed(pool: PostgresPool, watch?: Watch): PostgresPool {
+  return {
+    async connect() {
+      if (watch?.silent) failAsLost(new Error('The database does not answer'));
+      const client = await pool.connect().catch(failAsLost);
+      const query = (text: string, parameters: readonly unknown[]): Promise<unknown> =>
+        client.query(text, parameters).catch((error: Error) => {
+          if (error instanceof pg.DatabaseError || error instanceof TypeError) throw error;
+          failAsLost(error);
+        });
+      return { query, release: () => client.release() } as PostgresPoolClient;
+    },
+    async end() {
+      await pool.end();
+      watch?.close();
+    },
+  };
+}
+
+/** With a `watch`, queries fail at once while the database hangs. */
+export function openPostgres(connectionString: string, log: Logger, watch?: Watch): Db {
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 5 * SECOND,
+    statement_timeout: 10 * SECOND,
+    // A process that hangs must not keep the others from its rows for ever.
+    idle_in_transaction_session_timeout: 30 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+  });
+  const clients = new Set<pg.PoolClient>();
   // An unheard error event would end the process when PostgreSQL restarts.
   const report = (err: Error): void => log.warn({ err }, 'database connection lost');
-  pool.on('error', report).on('connect', (client) => client.on('error', report));
-  return overPool(pool);
+  pool.on('error', () => {});
+  pool.on('connect', (client) => clients.add(client.on('error', report)));
+  pool.on('remove', (client) => clients.delete(client));
+  if (watch) watch.onSilence = () => clients.forEach(hangUp);
+  return overPool(withLossesNamed(pool, watch));
 }

@@ -1,0 +1,81 @@
+import { events, type EventName } from '@tds/contract';
+import type { Server, Socket } from 'socket.io';
+import { admit, type Driver } from '../model/account';
+import type { World } from '../model/world';
+import { Refusal } from '../utils/refusal';
+import { parseInput, toRefusal } from './failure';
+import type { Wiring } from './wiring';
+
+/** How many events of one socket may wait for their turn. The app sends its messages one at a time. */
+export const MAX_WAITING_EVENTS = 256;
+
+type Work = (driver: Driver) => Promise<unknown>;
+
+export interface SocketEvents {
+  add: Wiring['event'];
+  /** Refuses new events, and waits for those that have been taken. */
+  drain(): Promise<void>;
+}
+
+export function serveEvents(io: Server, world: World): SocketEvents {
+  const readers = new Map<unknown, (payload: unknown) => Work>();
+  const underWay = new Set<Promise<void>>();
+  let draining = false;
+  const refusalOf = (error: unknown): object => ({ error: toRefusal(error, world.log).problem });
+
+  /** Reads the payload at once, so that only what the contract allows is held while an event waits. */
+  function prepare(name: unknown, payload: unknown): Work {
+    try {
+      const read = readers.get(name);
+      if (!read) throw new Refusal('not_found');
+      return read(payload);
+    } catch (error) {
+      return () => Promise.reject(error);
+    }
+  }
+
+  function serve(socket: Socket): void {
+    // One at a time, so that what a socket sends is stored in the order sent.
+    let queue = Promise.resolve();
+    let waiting = 0;
+
+    function enqueue(work: Work, acknowledge: (result: unknown) => void): void {
+      waiting++;
+      const turn: Promise<void> = queue
+        .then(() => admit(world, socket.data.sessionId, 'driver'))
+        .then(work)
+        .then(acknowledge)
+        .catch((error: unknown) => acknowledge(refusalOf(error)))
+        .finally(() => {
+          waiting--;
+          underWay.delete(turn);
+        });
+      underWay.add((queue = turn));
+    }
+
+    socket.onAny((name: unknown, ...args: unknown[]) => {
+      const last = args.at(-1);
+      const acknowledge = typeof last === 'function' ? (last as (result: unknown) => void) : ignore;
+      if (draining) acknowledge(refusalOf(new Refusal('unavailable')));
+      else if (waiting >= MAX_WAITING_EVENTS) acknowledge(refusalOf(new Refusal('too_fast', { retryAfter: 1 })));
+      else enqueue(prepare(name, args[0]), acknowledge);
+    });
+  }
+
+  io.on('connection', serve);
+  return {
+    add(name, handler) {
+      const { input, output } = events[name as EventName];
+      const workOn = (parsed: unknown): Work => {
+        return async (driver) => output.parse(await handler(driver, parsed as never));
+      };
+      readers.set(name, (payload) => workOn(parseInput(input, payload)));
+    },
+    async drain() {
+      draining = true;
+      await Promise.all(underWay);
+    },
+  };
+}
+
+function ignore(): void {}
