@@ -40,7 +40,7 @@ function nearestTown(point: Point): Town | undefined {
 }
 
 /** 5 km for a village, 10 km for a city of a million. */
-function reachKm(town: Town): number {
+export function reachKm(town: Town): number {
   return Math.max(5, Math.sqrt(town.population) / 100);
 }
 

@@ -65,10 +65,26 @@ describe('search', () => {
     ]);
   });
 
-  test.each(['', ' , ', '🚚', 'zzzzqq', 'constructor', '00000', '95, 10', '41.6, -190', 'breezewood hawaii'])(
-    '"%s" finds nothing',
-    (q) => expect(searchPlaces(q)).toEqual([]),
-  );
+  test.each([
+    '',
+    ' , ',
+    '🚚',
+    'zzzzqq',
+    'constructor',
+    '00000',
+    '95, 10',
+    '41.6, -190',
+    'breezewood hawaii',
+    'Joy, OK',
+  ])('"%s" finds nothing', (q) => expect(searchPlaces(q)).toEqual([]));
+
+  test.each([
+    ['mc clellandtown pa', 'McClellandtown, PA'],
+    ['obrien fl', "O'Brien, FL"],
+    ['fe warren', 'Fe Warren AFB, WY'],
+    ['Sgt Bluff, IA', 'Sergeant Bluff, IA'],
+    ['Cranberry Twp, PA', 'Cranberry Township, PA'],
+  ])('"%s" is written %s', (q, label) => expect(searchPlaces(q)[0].label).toBe(label));
 
   test('any text gives a short list', () => {
     fc.assert(fc.property(fc.string({ unit: 'grapheme', maxLength: 120 }), (q) => searchPlaces(q).length <= 8));
@@ -80,6 +96,7 @@ describe('labels', () => {
     ['in town', 41.618, -90.781, 'Walcott, IA'],
     ['out of town', 41.11, -115.08, '10 km W of Wells, NV'],
     ['in a neighbourhood', 41.88, -87.63, 'Chicago, IL'],
+    ['at an air base in town', 41.139, -104.863, 'Cheyenne, WY'],
     ['across the river from Detroit', 42.31, -83.03, 'Windsor, ON'],
     ['abroad', 48.14, 11.58, 'Munich, Germany'],
     ['at sea', 30, -40, '30.0000, -40.0000'],

@@ -73,6 +73,8 @@ function matchesAsTyped({ words, regionKey }: Reading): Match[] {
 }
 
 function matchesWithTypo({ words, regionKey }: Reading): Match[] {
+  // Two last letters are a state, and not the end of a mistyped name: "Joy, OK" is not "Doyok".
+  if (words.length > 1 && words.at(-1)!.length <= 2 && regionKey === '') return [];
   const key = keyOf(words);
   if (key.length < TYPO_KEY_LENGTH.min || key.length > TYPO_KEY_LENGTH.max) return [];
   return [...oneTypoFrom(key)].flatMap((corrected) => lookUp(corrected, regionKey, 'typo'));

@@ -20,6 +20,8 @@ const ABBREVIATIONS = new Map(
     jct: 'junction',
     spgs: 'springs',
     hts: 'heights',
+    twp: 'township',
+    sgt: 'sergeant',
   }),
 );
 const DIRECTIONS = new Map(Object.entries({ n: 'north', e: 'east', s: 'south', w: 'west' }));
