@@ -45,6 +45,13 @@ export function rememberMe(me: Me): void {
   queryClient.setQueryData(ME_KEY, me);
 }
 
+/** Asks anew for whatever a screen is still waiting for. A plain refetch would join the request that is stuck. */
+export async function restartWaitingQueries(): Promise<void> {
+  const waiting = { type: 'active', predicate: (query: Query) => query.state.data === undefined } as const;
+  await queryClient.cancelQueries(waiting);
+  await queryClient.refetchQueries(waiting);
+}
+
 /** Refreshes what is on screen when the app or the signal comes back. Returns the function that stops it. */
 export function refreshOnReturn(): () => void {
   const foreground = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
