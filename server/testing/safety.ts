@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 export const STOP = { lat: 41.6, lng: -90.78 };
 
 export const idsOf = (list) => list.map(({ id }) => id);
@@ -26,4 +28,15 @@ export async function say(driver, conversationId, body) {
 
 export function report(driver, targetType, targetId, reason = 'Abuse') {
   return driver.post('/reports', { targetType, targetId, reason });
+}
+
+/** The names of the tables that hold `text` in any column. */
+export async function findInTables(db, text) {
+  const tables = await sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`.execute(db);
+  const found = [];
+  for (const { name } of tables.rows) {
+    const hits = sql`select 1 from ${sql.table(name)} t where strpos(lower(t::text), lower(${text})) > 0`;
+    if ((await hits.execute(db)).rows.length > 0) found.push(name);
+  }
+  return found;
 }

@@ -1,8 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { Email, type EmailProof } from '@tds/contract';
 import { api, type ApiError } from '@/services/api';
-import { rememberMe } from '@/services/queries';
-import { beginSession } from '@/services/session';
+import { signIn } from '@/services/sign-in';
 
 /** Its data is the address as the server reads it. */
 export function useSignInMail(): UseMutationResult<string, ApiError, string> {
@@ -15,11 +14,5 @@ export function useSignInMail(): UseMutationResult<string, ApiError, string> {
 }
 
 export function useEmailSignIn(): UseMutationResult<void, ApiError, Omit<EmailProof, 'provider'>> {
-  return useMutation({
-    async mutationFn(proof: Omit<EmailProof, 'provider'>) {
-      const { token, user } = await api.signIn({ body: { provider: 'email', ...proof } });
-      rememberMe(user);
-      await beginSession(token);
-    },
-  });
+  return useMutation({ mutationFn: (proof: Omit<EmailProof, 'provider'>) => signIn({ provider: 'email', ...proof }) });
 }

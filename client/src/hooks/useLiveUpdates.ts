@@ -6,7 +6,13 @@ import { runOutbox } from '@/services/outbox';
 import { pushGateway } from '@/services/push';
 import { refresh, RELATION_KEYS } from '@/services/social-queries';
 import { onConnect, onPush } from '@/services/socket';
+import { doubtTranscripts } from '@/services/transcript';
 import { useMe } from './useMe';
+
+function refreshChat({ conversationId }: { conversationId: string }): void {
+  void refresh('conversations');
+  void doubtTranscripts(conversationId);
+}
 
 /** Keeps what is on screen in step with the server, runs the outbox, and shows notifications. */
 export function useLiveUpdates(): void {
@@ -16,9 +22,12 @@ export function useLiveUpdates(): void {
   useEffect(() => {
     const stops = [
       runOutbox(id),
-      onConnect(() => refresh(...RELATION_KEYS, 'messages', 'activities')),
+      onConnect(() => refresh(...RELATION_KEYS, 'activities')),
+      onConnect(() => doubtTranscripts()),
       onPush('relation:changed', () => refresh(...RELATION_KEYS)),
       onPush('message:new', () => refresh('conversations')),
+      onPush('messages:changed', refreshChat),
+      onPush('conversation:behind', refreshChat),
       onPush('conversation:members', () => refresh('conversations')),
       onPush('activity:changed', () => refresh('activities', 'conversations')),
       onPush('notice:new', ({ activityId }) => refresh('notices', ...(activityId ? ['activities'] : []))),

@@ -8,7 +8,7 @@ import { api } from '@/services/api';
 import { toastError } from '@/services/feedback';
 import { dropUnsent, outbox, type Unsent } from '@/services/outbox';
 import { refresh } from '@/services/social-queries';
-import { fetchLatest, fetchMissed, loadOlder, transcriptKey, type Transcript } from '@/services/transcript';
+import { catchUp, fetchLatest, loadOlder, transcriptKey, type Transcript } from '@/services/transcript';
 import { useMe } from './useMe';
 
 export type Line = Message | Unsent;
@@ -38,8 +38,8 @@ export function useTranscript(id: string): OpenTranscript {
   const startOver = useRef(true);
   const query = useQuery({
     queryKey: transcriptKey(id),
-    async queryFn() {
-      const transcript = await (startOver.current ? fetchLatest(id) : fetchMissed(id));
+    async queryFn({ signal }) {
+      const transcript = await (startOver.current ? fetchLatest : catchUp)(id, signal);
       startOver.current = false;
       return transcript;
     },

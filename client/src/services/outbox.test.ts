@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 const mockSocket = { connected: true, loseAnswers: false, refuse: undefined, stored: [], listeners: {} };
 
 // A fake socket that stores and acknowledges sends as the server does, and replays scripted events.
@@ -99,19 +101,61 @@ test('a rate limit is waited out, and a refusal fails at once with its reason', 
   expect(unsent()).toMatchObject([{ status: 'failed', refusal: 'This chat has closed' }]);
 });
 
-test('catching up fills the gap before a pushed message, over several pages', async () => {
+describe('a transcript', () => {
   const message = (seq) => ({ conversationId: 'chat', senderId: 'bo', seq });
-  let seqs = [1];
-  app.api.messages = async ({ query: { after = 0 } }) => {
-    const rest = seqs.filter((seq) => seq > after);
-    return { messages: rest.slice(0, 2).map(message), hasMore: rest.length > 2 };
-  };
-  const sync = () =>
-    app.queryClient.fetchQuery({ queryKey: app.transcriptKey('chat'), queryFn: () => app.fetchMissed('chat') });
-  await sync();
-  seqs = [1, 2, 4, 5, 6];
-  replay('message:new', message(6));
-  expect((await sync()).messages.map(({ seq }) => seq)).toEqual(seqs);
+  let seqs;
+
+  /** Pages of two, by the server's rules. */
+  async function pages({ query: { after, before = Infinity } }) {
+    const rest = seqs.filter((seq) => seq > (after ?? 0) && seq < before);
+    return {
+      messages: (after === undefined ? rest.slice(-2) : rest.slice(0, 2)).map(message),
+      hasMore: rest.length > 2,
+    };
+  }
+
+  async function sync(onServer) {
+    seqs = onServer;
+    app.api.messages = pages;
+    const query = { queryKey: app.transcriptKey('chat'), queryFn: () => app.catchUp('chat') };
+    return (await app.queryClient.fetchQuery(query)).messages.map(({ seq }) => seq);
+  }
+
+  test('fills the gap before a pushed message, over several pages', async () => {
+    await sync([1]);
+    replay('message:new', message(6));
+    expect(await sync([1, 2, 4, 5, 6])).toEqual([1, 2, 4, 5, 6]);
+  });
+
+  test('falls back to the last page when all that it held is gone', async () => {
+    expect(await sync([1, 2, 3, 4, 5])).toEqual([4, 5]);
+    expect(await sync([1, 2, 3])).toEqual([2, 3]);
+  });
+
+  test('is the end of what the server shows, whatever was pushed, removed or shown again', async () => {
+    const all = [1, 2, 3, 4, 5, 6, 7, 8, 9];
+    const round = fc.record({ pushed: fc.subarray(all), shown: fc.subarray(all), older: fc.boolean() });
+    const follows = fc.asyncProperty(fc.array(round, { maxLength: 6 }), async (rounds) => {
+      app.queryClient.clear();
+      await sync([]);
+      for (const { pushed, shown, older } of rounds) {
+        for (const seq of pushed) replay('message:new', message(seq));
+        const got = await sync(shown);
+        const { hasOlder } = app.queryClient.getQueryData(app.transcriptKey('chat'));
+        expect(got).toEqual(hasOlder ? shown.slice(-got.length) : shown);
+        if (older && hasOlder) await app.loadOlder('chat');
+      }
+    });
+    await fc.assert(follows, { seed: 5, numRuns: 300 });
+  });
+
+  test('that is not open is forgotten when its messages change', async () => {
+    await sync([1, 2]);
+    await app.doubtTranscripts('other');
+    expect(app.queryClient.getQueryData(app.transcriptKey('chat'))).toBeDefined();
+    await app.doubtTranscripts('chat');
+    expect(app.queryClient.getQueryData(app.transcriptKey('chat'))).toBeUndefined();
+  });
 });
 
 test('notifications obey the toggles, skip own messages and end with unregister', async () => {

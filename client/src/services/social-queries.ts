@@ -27,11 +27,11 @@ export const noticesQuery = queryOptions({
 export const RELATION_KEYS = ['friends', 'person', 'conversations', 'notices'];
 
 /** Cancels first, because invalidating does not repeat a first fetch that began before the change. */
+export async function refreshKey(queryKey: string[]): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 export async function refresh(...firstKeys: string[]): Promise<void> {
-  await Promise.all(
-    firstKeys.map(async (key) => {
-      await queryClient.cancelQueries({ queryKey: [key] });
-      await queryClient.invalidateQueries({ queryKey: [key] });
-    }),
-  );
+  await Promise.all(firstKeys.map((key) => refreshKey([key])));
 }

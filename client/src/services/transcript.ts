@@ -1,6 +1,7 @@
 import type { Message } from '@tds/contract';
 import { api } from './api';
 import { queryClient } from './queries';
+import { refreshKey } from './social-queries';
 
 /** The messages of one conversation that this phone holds, in order. */
 export interface Transcript {
@@ -10,10 +11,11 @@ export interface Transcript {
   syncedSeq?: number;
 }
 
+const TRANSCRIPTS = 'messages';
 const EMPTY: Transcript = { messages: [], hasOlder: false };
 
 export function transcriptKey(id: string): string[] {
-  return ['messages', id];
+  return [TRANSCRIPTS, id];
 }
 
 function held(id: string): Transcript {
@@ -33,24 +35,50 @@ export function receiveMessage(message: Message): void {
 }
 
 /** Starts over from the last page, which drops messages that have been removed or blocked since. */
-export async function fetchLatest(id: string): Promise<Transcript> {
+export async function fetchLatest(id: string, signal?: AbortSignal): Promise<Transcript> {
   const before = new Set(held(id).messages.map(({ seq }) => seq));
-  const { messages, hasMore } = await api.messages({ params: { id }, query: {} });
+  const { messages, hasMore } = await api.messages({ params: { id }, query: {}, signal });
   const arrivedMeanwhile = held(id).messages.filter(({ seq }) => !before.has(seq));
   return withMessages({ messages, hasOlder: hasMore, syncedSeq: messages.at(-1)?.seq ?? 0 }, arrivedMeanwhile);
 }
 
-export async function fetchMissed(id: string): Promise<Transcript> {
-  let { syncedSeq } = held(id);
-  if (syncedSeq === undefined) return fetchLatest(id);
-  const missed: Message[] = [];
+async function fetchRange(
+  id: string,
+  range: { after: number; before?: number },
+  signal?: AbortSignal,
+): Promise<Message[]> {
+  const found: Message[] = [];
   for (let more = true; more;) {
-    const page = await api.messages({ params: { id }, query: { after: syncedSeq } });
-    missed.push(...page.messages);
-    syncedSeq = missed.at(-1)?.seq ?? syncedSeq;
+    const query = { ...range, after: found.at(-1)?.seq ?? range.after };
+    const page = await api.messages({ params: { id }, query, signal });
+    found.push(...page.messages);
     more = page.hasMore;
   }
-  return withMessages({ ...held(id), syncedSeq }, missed);
+  return found;
+}
+
+/** Shows what was missed first. Then it reads the held messages again, since any may have been removed or hidden. */
+export async function catchUp(id: string, signal?: AbortSignal): Promise<Transcript> {
+  const { syncedSeq, hasOlder, messages } = held(id);
+  const [first, last] = [messages[0], messages.at(-1)];
+  if (syncedSeq === undefined || !first || !last) return fetchLatest(id, signal);
+
+  const missed = await fetchRange(id, { after: syncedSeq }, signal);
+  const synced = { ...held(id), syncedSeq: missed.at(-1)?.seq ?? syncedSeq };
+  queryClient.setQueryData(transcriptKey(id), withMessages(synced, missed));
+
+  const range = { after: hasOlder ? first.seq - 1 : 0, before: Math.max(last.seq, syncedSeq) + 1 };
+  const standing = await fetchRange(id, range, signal);
+  const outside = held(id).messages.filter(({ seq }) => seq <= range.after || seq >= range.before);
+  if (standing.length + outside.length === 0) return fetchLatest(id, signal);
+  return withMessages({ ...held(id), messages: outside }, standing);
+}
+
+/** Has open conversations catch up and forgets the closed ones: all of them, or only the one named. */
+export async function doubtTranscripts(id?: string): Promise<void> {
+  const queryKey = id ? transcriptKey(id) : [TRANSCRIPTS];
+  queryClient.removeQueries({ queryKey, type: 'inactive' });
+  await refreshKey(queryKey);
 }
 
 export async function loadOlder(id: string): Promise<void> {

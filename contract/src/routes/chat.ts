@@ -6,6 +6,8 @@ import { NameCard } from './people';
 
 export const MESSAGE_LENGTH = { min: 1, max: 2000 } as const;
 export const MESSAGE_PAGE = 100;
+/** Unread messages are counted up to this many. */
+export const MAX_UNREAD = 1000;
 /** How long an activity's chat takes messages after the activity ends or is cancelled. */
 export const CHAT_AFTERLIFE = 24 * HOUR;
 
@@ -79,5 +81,9 @@ export const chatEvents = {
 
 export interface ChatPushes {
   'message:new': Message;
+  /** Earlier messages have been removed, hidden or shown again. */
+  'messages:changed': { conversationId: string };
+  /** A message may have been stored without its push: fetch what is new. */
+  'conversation:behind': { conversationId: string };
   'conversation:members': { conversationId: string };
 }

@@ -6,6 +6,9 @@ export const ServerInfo = z.object({
   /** True when mail is printed by the server and not sent. */
   localMail: z.boolean(),
   demo: z.boolean(),
+  appleSignIn: z.boolean(),
+  /** The web client that the app asks Google's ID tokens for. Null when Google sign-in is not offered. */
+  googleClientId: z.string().nullable(),
 });
 export type ServerInfo = z.infer<typeof ServerInfo>;
 

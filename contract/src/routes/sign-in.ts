@@ -24,7 +24,7 @@ const Secret = z.string().trim().min(1).max(8192);
 
 export const EmailProof = z
   .object({
-    provider: z.literal('email', 'This server offers sign-in by email'),
+    provider: z.literal('email'),
     token: Secret.optional(),
     email: Email.optional(),
     code: SignInCode.optional(),
@@ -35,12 +35,32 @@ export const EmailProof = z
   });
 export type EmailProof = z.infer<typeof EmailProof>;
 
+const idToken = {
+  idToken: Secret,
+  nonce: Secret.describe('Random and used once. The ID token’s `nonce` claim is its SHA-256, in lower-case hex'),
+};
+
+export const ProviderProof = z.discriminatedUnion('provider', [
+  z.object({ provider: z.literal('apple'), ...idToken, authorizationCode: Secret.optional() }),
+  z.object({ provider: z.literal('google'), ...idToken }),
+]);
+export type ProviderProof = z.infer<typeof ProviderProof>;
+export type Provider = ProviderProof['provider'];
+
+export const Proof = z.discriminatedUnion('provider', [EmailProof, ...ProviderProof.options], {
+  error: 'Sign in by email, apple or google',
+});
+export type Proof = z.infer<typeof Proof>;
+
 export const Session = z.object({ token: z.string(), user: Me });
 export type Session = z.infer<typeof Session>;
 
 export const signInRefusals = {
   link_invalid: [401, 'This link has expired or was already used. Ask for a new one'],
   code_invalid: [401, 'That code is wrong or has expired. Check it, or ask for a new one'],
+  id_token_invalid: [401, 'We could not confirm that sign-in. Try again, or use your email'],
+  provider_not_offered: [409, 'This server does not offer that sign-in. Use your email'],
+  provider_unreachable: [503, 'We cannot check that sign-in just now. Try again, or use your email'],
   mail_failed: [503, 'We could not send the email. Try again in a moment'],
 } as const satisfies Refusals;
 
@@ -57,8 +77,8 @@ export const signInRoutes = {
     method: 'POST',
     path: '/auth/session',
     access: 'public',
-    summary: 'Exchange a link or a code for a session',
-    body: EmailProof,
+    summary: 'Exchange a mailed link or code, or an ID token from Apple or Google, for a session',
+    body: Proof,
     response: Session,
   },
   signOut: { method: 'DELETE', path: '/auth/session', access: 'account', summary: 'End this session' },

@@ -9,6 +9,7 @@ import { openPostgres } from '../database/postgres';
 import { watchPostgres } from '../database/postgres-watch';
 import { createLimiter } from '../gateways/limiter';
 import { createMailer } from '../gateways/mail';
+import { createProviders } from '../gateways/providers';
 import { openRedis } from '../gateways/redis';
 import type { World } from '../model/world';
 import { createLogger } from '../utils/logger';
@@ -33,6 +34,7 @@ export async function openServer(
     log,
     db,
     mail: createMailer(settings),
+    providers: createProviders(settings, log),
     limit: createLimiter(redis?.commands),
     now: () => new Date(),
   };

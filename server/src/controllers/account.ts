@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { PHOTO_LIMIT, routes } from '@tds/contract';
 import type { FastifyRequest } from 'fastify';
-import { deleteExpiredSignInMails } from '../database/sessions';
+import { deleteExpiredSignInMails, deleteUselessNonces } from '../database/sessions';
 import { findPhoto } from '../database/users';
 import { describeMe } from '../model/account';
 import { setPhoto } from '../model/photo';
@@ -38,4 +38,5 @@ export const accountController: Controller = ({ world, route, job }) => {
     return photo;
   });
   job(() => deleteExpiredSignInMails(world.db, world.now()));
+  job(() => deleteUselessNonces(world.db, world.now()));
 };

@@ -28,7 +28,7 @@ function goodValues(otherId) {
   };
 }
 
-const fieldsOf = (schema) => Object.keys(schema.shape ?? schema.in.shape);
+const fieldsOf = (schema) => schema.options?.flatMap(fieldsOf) ?? Object.keys(schema.shape ?? schema.in.shape);
 
 test.each(Object.entries(routes).filter(([, route]) => route.body || route.query))(
   '%s never answers 500',

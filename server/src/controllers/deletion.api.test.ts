@@ -1,9 +1,8 @@
 import { DAY, ERASURE_DAYS } from '@tds/contract';
-import { sql } from 'kysely';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
-import { befriend, hostActivity, report, say, STOP } from '../../testing/safety';
+import { befriend, findInTables, hostActivity, report, say, STOP } from '../../testing/safety';
 import { openSession } from '../model/sign-in';
 
 const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com,zebra@example.com' } });
@@ -18,18 +17,7 @@ async function addPhoto(driver) {
   return (await driver.put('/me/photo', form)).body.photoUrl;
 }
 
-async function tablesHolding(text) {
-  const { db } = server.world;
-  const tables = await sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`.execute(db);
-  const found = [];
-  for (const { name } of tables.rows) {
-    const hits = await sql`select 1 from ${sql.table(name)} t where strpos(lower(t::text), lower(${text})) > 0`.execute(
-      db,
-    );
-    if (hits.rows.length > 0) found.push(name);
-  }
-  return found;
-}
+const tablesHolding = (text) => findInTables(server.world.db, text);
 
 test('deletion signs out, hides the profile, cancels hosted activities and frees places, all at once', async () => {
   const [ann, bo] = await drivers('Annika', 'Bo');

@@ -1,7 +1,8 @@
 import { DAY } from '@tds/contract';
 import { beforeAll, expect, test } from 'vitest';
 import { httpClient, testServer } from '../../testing/harness';
-import { befriend, hostActivity, idsOf, report, say, STOP } from '../../testing/safety';
+import { befriend, findInTables, hostActivity, idsOf, report, say, STOP } from '../../testing/safety';
+import { identityHash } from '../model/sessions';
 import { openSession } from '../model/sign-in';
 
 const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com' } });
@@ -93,12 +94,68 @@ test('deletion does not lift a suspension', async () => {
   expect((await httpClient(server.url, token).get('/me')).body.status).toBe('active');
 });
 
-test('neither a deleted account nor the moderator themselves can be suspended', async () => {
+test('deleting the account before a moderator acts does not escape the suspension', async () => {
   const [ann, bo] = await drivers('Ann', 'Bo');
   const filed = await report(bo, 'user', ann.id);
   await ann.delete('/me');
-  expect((await rule(filed, 'suspend')).body.code).toBe('account_deleted');
-  await moderator.post('/friend-requests', { toId: bo.id });
+  expect((await rule(filed, 'suspend')).body.state).toBe('actioned');
+  expect((await ann.get('/me')).status).toBe(401);
+  server.advance(8 * DAY);
+  await server.runJobs();
+  expect((await openSession(server.world, ann.email)).user.status).toBe('suspended');
+});
+
+test('nor does signing up afresh meanwhile: the new account is suspended at once', async () => {
+  const [ann, bo] = await drivers('Ann', 'Bo');
+  const filed = await report(bo, 'user', ann.id);
+  await ann.delete('/me');
+  const fresh = await server.driver({ email: ann.email, at: STOP });
+  const socket = await fresh.connect();
+  await rule(filed, 'suspend');
+  await expect.poll(() => socket.connected).toBe(false);
+  expect((await fresh.get('/me')).body.status).toBe('suspended');
+  await moderator.delete(`/moderation/suspensions/${fresh.id}`);
+  expect((await openSession(server.world, ann.email)).user.status).toBe('active');
+});
+
+test('a reported driver who is not suspended leaves no hash behind the erasure', async () => {
+  const [ann, bo] = await drivers('Ann', 'Bo');
+  const hash = await identityHash(server.world, 'email', ann.email);
+  await report(bo, 'user', ann.id);
+  await ann.delete('/me');
+  expect(await findInTables(server.world.db, ann.email)).toEqual([]);
+  expect(await findInTables(server.world.db, hash)).toEqual(['identities']);
+  server.advance(8 * DAY);
+  await server.runJobs();
+  expect(await findInTables(server.world.db, hash)).toEqual([]);
+});
+
+test('a moderator cannot suspend themselves', async () => {
+  const [bo] = await drivers('Bo');
   await moderator.post('/me/location', STOP);
   expect((await rule(await report(bo, 'user', moderator.id), 'suspend')).body.code).toBe('own_account');
+});
+
+test('whatever hides or shows earlier messages is announced to those who may hold them', async () => {
+  const [host, guest, third] = await drivers('Host', 'Guest', 'Third');
+  const { chatGroupId } = await hostActivity(host, [guest, third]);
+  const [first] = [await say(guest, chatGroupId, 'One'), await say(guest, chatGroupId, 'Two')];
+  const socket = await host.connect();
+  const steps = [
+    [async () => rule(await report(third, 'message', first.id), 'remove'), ['Two']],
+    [() => guest.post('/blocks', { userId: host.id }), []],
+    [() => guest.delete(`/blocks/${host.id}`), ['Two']],
+    [() => host.post('/blocks', { userId: guest.id }), []],
+    [() => host.delete(`/blocks/${guest.id}`), ['Two']],
+    [async () => rule(await report(third, 'user', guest.id), 'suspend'), []],
+    [() => moderator.delete(`/moderation/suspensions/${guest.id}`), ['Two']],
+    [() => guest.delete('/me'), []],
+  ];
+  for (const [act, bodies] of steps) {
+    socket.heard.length = 0;
+    await act();
+    await expect.poll(() => socket.heard).toContainEqual(['messages:changed', { conversationId: chatGroupId }]);
+    const { messages } = (await host.get(`/conversations/${chatGroupId}/messages`)).body;
+    expect(messages.map(({ body }) => body)).toEqual(bodies);
+  }
 });

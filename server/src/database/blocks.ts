@@ -9,8 +9,14 @@ export async function addBlock(db: Db, block: Tables['blocks']): Promise<void> {
     .execute();
 }
 
-export async function deleteBlock(db: Db, blockerId: string, blockedId: string): Promise<void> {
-  await db.deleteFrom('blocks').where('blockerId', '=', blockerId).where('blockedId', '=', blockedId).execute();
+/** Says whether there was one. */
+export async function deleteBlock(db: Db, blockerId: string, blockedId: string): Promise<boolean> {
+  const deleted = await db
+    .deleteFrom('blocks')
+    .where((where) => where.and({ blockerId, blockedId }))
+    .returning('createdAt')
+    .execute();
+  return deleted.length > 0;
 }
 
 export function findBlockedBy(db: Db, blockerId: string): Promise<NamedDriver[]> {

@@ -52,3 +52,18 @@ export function countCodeTry(
 export async function deleteExpiredSignInMails(db: Db, now: Date): Promise<void> {
   await db.deleteFrom('signInMails').where('expiresAt', '<=', now).execute();
 }
+
+/** Gives false for a nonce that was spent before. Of two simultaneous callers, one gets true. */
+export async function spendNonce(db: Db, nonce: Tables['spentNonces']): Promise<boolean> {
+  const added = await db
+    .insertInto('spentNonces')
+    .values(nonce)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('hash')
+    .execute();
+  return added.length > 0;
+}
+
+export async function deleteUselessNonces(db: Db, now: Date): Promise<void> {
+  await db.deleteFrom('spentNonces').where('uselessAt', '<=', now).execute();
+}

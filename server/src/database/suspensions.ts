@@ -1,41 +1,48 @@
 import type { NamedDriver } from '@tds/contract';
 import type { Db } from './db';
+import type { User } from './tables/accounts';
 
-export async function findSuspensionKey(db: Db): Promise<string> {
-  const { secret } = await db.selectFrom('suspensionKey').select('secret').executeTakeFirstOrThrow();
-  return secret;
+function casesOf(db: Db, userIds: string[]) {
+  return db
+    .selectFrom('suspensions')
+    .innerJoin('identities', 'identities.hash', 'suspensions.identityHash')
+    .select('suspensions.caseId')
+    .where('identities.userId', 'in', userIds);
 }
 
-export async function addSuspension(db: Db, identityHash: string, userId: string): Promise<void> {
+export async function findSuspensionCase(db: Db, userIds: string[]): Promise<string | undefined> {
+  return (await casesOf(db, userIds).executeTakeFirst())?.caseId;
+}
+
+/** Files every identity of these accounts under one case. */
+export async function addSuspensions(db: Db, userIds: string[], caseId: string): Promise<void> {
   await db
     .insertInto('suspensions')
-    .values({ identityHash, userId })
+    .columns(['identityHash', 'caseId'])
+    .expression(
+      db
+        .selectFrom('identities')
+        .select((eb) => ['hash', eb.val(caseId).as('caseId')])
+        .where('userId', 'in', userIds),
+    )
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
-/** Points an identity's suspension at its present account. False when the identity has none. */
-export async function moveSuspension(db: Db, identityHash: string, userId: string): Promise<boolean> {
-  const moved = await db
-    .updateTable('suspensions')
-    .set({ userId })
-    .where('identityHash', '=', identityHash)
-    .returning('userId')
+export async function deleteSuspensions(db: Db, userId: string): Promise<void> {
+  await db
+    .deleteFrom('suspensions')
+    .where('caseId', 'in', casesOf(db, [userId]))
     .execute();
-  return moved.length > 0;
 }
 
-export async function deleteSuspension(db: Db, userId: string): Promise<void> {
-  await db.deleteFrom('suspensions').where('userId', '=', userId).execute();
-}
-
-/** Gives false, and changes nothing, unless the driver is suspended. */
-export async function reinstateUser(db: Db, id: string): Promise<boolean> {
+/** Gives false, and changes nothing, unless the driver's status is `from`. */
+export async function changeStatus(db: Db, id: string, from: User['status'], to: User['status']): Promise<boolean> {
   const changed = await db
     .updateTable('users')
-    .set({ status: 'active' })
+    .set({ status: to })
     .where('id', '=', id)
-    .where('status', '=', 'suspended')
+    .where('status', '=', from)
     .returning('id')
     .execute();
   return changed.length > 0;
@@ -43,10 +50,9 @@ export async function reinstateUser(db: Db, id: string): Promise<boolean> {
 
 export function findSuspended(db: Db): Promise<NamedDriver[]> {
   return db
-    .selectFrom('suspensions')
-    .innerJoin('users', 'users.id', 'suspensions.userId')
-    .select(['users.id', 'users.displayName'])
-    .where('users.status', '=', 'suspended')
-    .orderBy('users.displayName')
+    .selectFrom('users')
+    .select(['id', 'displayName'])
+    .where('status', '=', 'suspended')
+    .orderBy('displayName')
     .execute();
 }

@@ -3,6 +3,7 @@ import { sql, type Updateable } from 'kysely';
 import type { Db, Tables } from './db';
 import type { User } from './tables/accounts';
 
+/** Without an address, the account is always a new one. */
 export function findOrCreateUser(db: Db, fresh: Pick<User, 'id' | 'email' | 'createdAt'>): Promise<User> {
   return db
     .insertInto('users')

@@ -1,20 +1,20 @@
 import { randomInt } from 'node:crypto';
-import { CODE_DIGITS, MINUTE, SIGN_IN_MINUTES, type EmailProof, type Session } from '@tds/contract';
-import { addSession, addSignInMail, countCodeTry, deleteSession, spendSignInMail } from '../database/sessions';
-import { findOrCreateUser } from '../database/users';
+import { CODE_DIGITS, MINUTE, SIGN_IN_MINUTES, type EmailProof, type Proof, type Session } from '@tds/contract';
+import { addSignInMail, countCodeTry, deleteSession, spendSignInMail } from '../database/sessions';
 import type { RateLimit } from '../gateways/limiter';
 import { Refusal } from '../utils/refusal';
-import { digest, newId, newToken } from '../utils/secrets';
-import { describeMe, type Driver } from './account';
+import { digest, newToken } from '../utils/secrets';
+import type { Driver } from './account';
 import { forgetLocation } from './location';
-import { carryOverSuspension } from './safety/identity';
+import { signInWithProvider } from './provider-sign-in';
+import { accountFor, startSession } from './sessions';
 import { transaction, type World } from './world';
 
 const CODE_TRIES = 5;
-const MAILS_PER_ADDRESS: RateLimit = { count: 5, perMs: SIGN_IN_MINUTES * MINUTE };
+const MAILS_PER_ADDRESS: RateLimit = { name: 'mails-per-address', count: 5, perMs: SIGN_IN_MINUTES * MINUTE };
 /** A whole truck stop shares one IP address. */
-const SIGN_INS_PER_IP: RateLimit = { count: 300, perMs: 10 * MINUTE };
-const MAILS_PER_IP: RateLimit = { ...SIGN_INS_PER_IP };
+const SIGN_INS_PER_IP: RateLimit = { name: 'sign-ins-per-ip', count: 300, perMs: 10 * MINUTE };
+const MAILS_PER_IP: RateLimit = { ...SIGN_INS_PER_IP, name: 'mails-per-ip' };
 
 export async function mailSignIn(world: World, email: string, ip: string): Promise<void> {
   await world.limit(MAILS_PER_IP, ip);
@@ -41,17 +41,14 @@ async function mailMatching(world: World, { token, email = '', code }: EmailProo
   return mails.find(({ codeHash }) => codeHash === digest(email + code))?.tokenHash;
 }
 
-/** For an address that has been proved. Its first sign-in creates the account, hidden. */
+/** For an address that has been proved. */
 export async function openSession(world: World, email: string): Promise<Session> {
-  const found = await findOrCreateUser(world.db, { id: newId(), email, createdAt: world.now() });
-  const user = await carryOverSuspension(world, found);
-  const token = newToken();
-  await addSession(world.db, { id: digest(token), userId: user.id, createdAt: world.now() });
-  return { token, user: describeMe(world, user) };
+  return startSession(world, await accountFor(world, email));
 }
 
-export async function signIn(world: World, proof: EmailProof, ip: string): Promise<Session> {
+export async function signIn(world: World, proof: Proof, ip: string): Promise<Session> {
   await world.limit(SIGN_INS_PER_IP, ip);
+  if (proof.provider !== 'email') return signInWithProvider(world, proof);
   const tokenHash = await mailMatching(world, proof);
   return transaction(world, async (world) => {
     const email = tokenHash && (await spendSignInMail(world.db, tokenHash, world.now()));

@@ -4,6 +4,7 @@ import type { Db } from '../database/db';
 import { heldFanout, type Fanout } from '../gateways/fanout';
 import type { Limiter } from '../gateways/limiter';
 import type { Mailer } from '../gateways/mail';
+import type { Providers } from '../gateways/providers';
 
 /** All that the rules reach outside themselves. */
 export interface World {
@@ -11,6 +12,7 @@ export interface World {
   db: Db;
   fanout: Fanout;
   mail: Mailer;
+  providers: Providers;
   limit: Limiter;
   log: Logger;
   now(): Date;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailSignIn } from '@/components/auth/EmailSignIn';
 import { Greeting } from '@/components/auth/Greeting';
+import { ProviderSignIn } from '@/components/auth/ProviderSignIn';
 import { SamplePicker } from '@/components/auth/SamplePicker';
 import { Banner } from '@/components/shared/Banner';
 import { Page, Scroll } from '@/components/shared/Page';
@@ -15,7 +16,13 @@ export default function WelcomeRoute(): ReactElement {
       <Scroll>
         {error && <Banner message={error.message} action={{ label: t('common.retry'), onPress: refetch }} />}
         <Greeting message={t('account.pitch')} />
-        {data?.demo ? <SamplePicker /> : <EmailSignIn />}
+        {data?.demo ? (
+          <SamplePicker />
+        ) : (
+          <EmailSignIn>
+            <ProviderSignIn />
+          </EmailSignIn>
+        )}
       </Scroll>
     </Page>
   );

@@ -1,5 +1,5 @@
 import { SIGN_IN_MINUTES } from '@tds/contract';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
@@ -32,7 +32,8 @@ function CodeStep({ email }: { email: string }): ReactElement {
   );
 }
 
-export function EmailSignIn(): ReactElement {
+/** `children` are the other ways in, which make room once a mail is sent. */
+export function EmailSignIn({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [email, setEmail] = useState('');
   const [sentTo, setSentTo] = useState<string>();
@@ -64,6 +65,10 @@ export function EmailSignIn(): ReactElement {
             autoCorrect={false}
           />
           <Button icon="mail" label={t('account.sendLink')} busy={mail.isPending} onPress={send} />
+          <Words tone="muted" className="text-center">
+            {t('account.or')}
+          </Words>
+          {children}
         </>
       )}
     </>

@@ -17,14 +17,18 @@ const VERDICTS = ['dismiss', 'remove', 'suspend'] as const;
 export function ReportCard({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const ruling = useRuling(report.id);
-  const name = report.author.displayName || t('safety.unnamed');
-  const reporter = report.reporter.displayName || t('safety.unnamed');
+  // Only deletion takes a name away.
+  const deleted = report.author.displayName === '';
+  const name = report.author.displayName || t('safety.moderation.deleted');
+  const reporter = report.reporter.displayName || t('safety.moderation.deleted');
   const questions = {
     remove: {
       title: t(`safety.moderation.removeQuestion.${report.targetType}`),
       message: t('safety.moderation.removeEffect'),
     },
-    suspend: { title: t('safety.moderation.suspendQuestion', { name }), message: t('safety.moderation.suspendEffect') },
+    suspend: deleted
+      ? { title: t('safety.moderation.suspendDeletedQuestion'), message: t('safety.moderation.suspendDeletedEffect') }
+      : { title: t('safety.moderation.suspendQuestion', { name }), message: t('safety.moderation.suspendEffect') },
   };
 
   async function rule(verdict: Verdict): Promise<void> {
@@ -40,11 +44,13 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
           <Tag label={t(`safety.moderation.target.${report.targetType}`)} />
           <Words kind="heading">{name}</Words>
         </View>
-        <RoundButton
-          icon="person-outline"
-          label={t('safety.moderation.openProfile')}
-          onPress={() => router.push(`/driver/${report.author.id}`)}
-        />
+        {!deleted && (
+          <RoundButton
+            icon="person-outline"
+            label={t('safety.moderation.openProfile')}
+            onPress={() => router.push(`/driver/${report.author.id}`)}
+          />
+        )}
       </View>
       <View className="rounded-xl bg-sunken p-3">
         <Words>{report.evidence}</Words>

@@ -8,7 +8,7 @@ import { Field } from '@/components/shared/Field';
 import { Sheet } from '@/components/shared/Sheet';
 import { Words } from '@/components/shared/Words';
 import { useSendReport } from '@/hooks/useSendReport';
-import { toast } from '@/services/feedback';
+import { confirm, toast } from '@/services/feedback';
 
 const REASONS = ['harassment', 'spam', 'danger', 'offensive', 'fake', 'other'] as const;
 /** The chosen reason is sent on a line of its own, ahead of the details. */
@@ -27,6 +27,17 @@ export function ReportSheet({ targetType, targetId, onClose }: Props): ReactElem
   const [details, setDetails] = useState('');
   const [tried, setTried] = useState(false);
   const detailsError = report.error?.fields.reason;
+  const written = details.trim() !== '';
+
+  async function close(): Promise<void> {
+    const question = {
+      title: t('safety.report.discardQuestion'),
+      confirmLabel: t('account.discard'),
+      cancelLabel: t('account.keepEditing'),
+      destructive: true,
+    };
+    if (!written || (await confirm(question))) onClose();
+  }
 
   function onSuccess(): void {
     toast(t('safety.report.sent'));
@@ -41,7 +52,7 @@ export function ReportSheet({ targetType, targetId, onClose }: Props): ReactElem
   }
 
   return (
-    <Sheet title={t(`safety.report.title.${targetType}`)} onClose={onClose}>
+    <Sheet title={t(`safety.report.title.${targetType}`)} onClose={close}>
       <ChipGroup label={t('safety.report.why')} error={tried && !picked ? t('safety.report.pickReason') : undefined}>
         {REASONS.map((reason) => (
           <Chip

@@ -9,6 +9,7 @@ create table notices (
   created_at timestamptz not null
 );
 create index on notices (user_id, created_at);
+create index on notices (created_at);
 create index on notices (activity_id);
 create index on notices (person_id);
 
@@ -36,14 +37,16 @@ create table moderation_actions (
   report_id text references reports on delete set null,
   created_at timestamptz not null
 );
+create index on moderation_actions (moderator_id);
+create index on moderation_actions (subject_id);
+create index on moderation_actions (report_id);
 
+-- The identities of one driver share a case, and are lifted together.
 create table suspensions (
   identity_hash text primary key,
-  user_id text collate "C" unique references users on delete set null
+  case_id text not null
 );
-
-create table suspension_key (secret text not null);
-insert into suspension_key values (gen_random_uuid()::text || gen_random_uuid()::text);
+create index on suspensions (case_id);
 
 create table deletion_requests (
   user_id text collate "C" primary key,

@@ -19,6 +19,10 @@ export interface AccountTables {
   photos: { id: string; userId: string; small: Uint8Array; large: Uint8Array };
   sessions: { id: string; userId: string; createdAt: Date };
   signInMails: { tokenHash: string; email: string; codeHash: string; tries: Generated<number>; expiresAt: Date };
+  identities: { hash: string; userId: string };
+  identityKey: { secret: string };
+  spentNonces: { hash: string; uselessAt: Date };
+  appleTokens: { identityHash: string; userId: string; refreshToken: string; revokeAt: Date | null };
 }
 
 export type User = Selectable<AccountTables['users']>;

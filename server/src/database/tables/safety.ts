@@ -30,7 +30,6 @@ export interface SafetyTables {
     reportId: string | null;
     createdAt: Date;
   };
-  suspensions: { identityHash: string; userId: string | null };
-  suspensionKey: { secret: string };
+  suspensions: { identityHash: string; caseId: string };
   deletionRequests: { userId: string; requestedAt: Date; completedAt: Date | null };
 }

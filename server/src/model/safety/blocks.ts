@@ -7,8 +7,9 @@ import { separateInActivities } from '../activities/departures';
 import { severFriendship } from '../friends';
 import { openPerson } from '../people';
 import { transaction, type World } from '../world';
+import { refreshMessagesBetween } from './transcripts';
 
-const BLOCKS_PER_DRIVER: RateLimit = { count: 200, perMs: HOUR };
+const BLOCKS_PER_DRIVER: RateLimit = { name: 'blocks', count: 200, perMs: HOUR };
 
 export async function listBlocked(world: World, driver: Driver): Promise<{ blocked: NamedDriver[] }> {
   return { blocked: await findBlockedBy(world.db, driver.id) };
@@ -28,6 +29,7 @@ export async function block(world: World, driver: Driver, userId: string): Promi
       await addBlock(world.db, { blockerId: driver.id, blockedId: userId, createdAt: world.now() });
       await severFriendship(world, driver.id, userId);
       await separateInActivities(world, driver.id, userId);
+      await refreshMessagesBetween(world, driver.id, userId);
     });
   }
   return listBlocked(world, driver);
@@ -35,6 +37,6 @@ export async function block(world: World, driver: Driver, userId: string): Promi
 
 /** Restores no friendship, request or place in an activity. */
 export async function unblock(world: World, driver: Driver, userId: string): Promise<{ blocked: NamedDriver[] }> {
-  await deleteBlock(world.db, driver.id, userId);
+  if (await deleteBlock(world.db, driver.id, userId)) await refreshMessagesBetween(world, driver.id, userId);
   return listBlocked(world, driver);
 }

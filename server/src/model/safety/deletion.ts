@@ -1,4 +1,5 @@
 import { DAY, ERASURE_DAYS } from '@tds/contract';
+import { scheduleRevocation } from '../../database/apple-tokens';
 import {
   addDeletionRequest,
   claimDueDeletion,
@@ -8,8 +9,10 @@ import {
 } from '../../database/deletions';
 import { replacePhoto, updateUser } from '../../database/users';
 import type { Driver } from '../account';
+import { revokeDueAppleTokens } from '../apple-tokens';
 import { severFriendship } from '../friends';
 import { transaction, type World } from '../world';
+import { refreshMessagesOf } from './transcripts';
 import { withdrawDriver } from './withdrawal';
 
 /** The address is given up at once, so that it can sign up afresh. */
@@ -30,6 +33,8 @@ export function deleteAccount(world: World, { id, email }: Driver): Promise<void
     await deleteSignIns(world.db, id, email);
     await withdrawDriver(world, id);
     for (const otherId of await findRelatedIds(world.db, id)) await severFriendship(world, id, otherId);
+    await refreshMessagesOf(world, id);
+    await scheduleRevocation(world.db, id, world.now());
     await addDeletionRequest(world.db, id, world.now());
   });
 }
@@ -41,8 +46,12 @@ async function eraseNext(world: World): Promise<boolean> {
   return userId !== undefined;
 }
 
-/** One transaction for each driver, so a restart loses nothing and erases nobody by half. */
+/**
+ * One transaction for each driver, so a restart loses nothing and erases nobody by half. Apple is asked from the moment
+ * of deletion, and a token that it has not revoked by the day of erasure is erased with the rest.
+ */
 export async function eraseDueAccounts(world: World): Promise<void> {
+  await revokeDueAppleTokens(world);
   let more = true;
   while (more) more = await transaction(world, eraseNext);
 }

@@ -1,15 +1,15 @@
 import type { NamedDriver, Report, ReportTarget, Ruling, Verdict } from '@tds/contract';
 import { addModerationAction, deleteMessage } from '../../database/moderation';
 import { findOpenReports, lockReport, setReportState } from '../../database/reports';
-import { deleteSuspension, findSuspended, reinstateUser } from '../../database/suspensions';
+import { changeStatus, deleteSuspensions, findSuspended } from '../../database/suspensions';
 import { replacePhoto, updateUser } from '../../database/users';
 import { Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
 import type { Driver } from '../account';
 import { removeActivity } from '../activities/departures';
 import { transaction, type World } from '../world';
-import { rememberSuspension } from './identity';
-import { withdrawDriver } from './withdrawal';
+import { suspendDriver } from './suspension';
+import { refreshMessagesOf, tellReaders } from './transcripts';
 
 const REMOVERS: Record<ReportTarget, (world: World, id: string) => Promise<unknown>> = {
   activity: removeActivity,
@@ -17,20 +17,8 @@ const REMOVERS: Record<ReportTarget, (world: World, id: string) => Promise<unkno
     await updateUser(world.db, id, { bio: '', photoId: null });
     await replacePhoto(world.db, id);
   },
-  async message(world, id) {
-    for (const { userId, conversationId } of await deleteMessage(world.db, id))
-      world.fanout.send([userId], 'conversation:members', { conversationId });
-  },
+  message: async (world, id) => tellReaders(world, await deleteMessage(world.db, id)),
 };
-
-async function suspend(world: World, moderator: Driver, userId: string): Promise<void> {
-  if (userId === moderator.id) throw new Refusal('own_account');
-  // The empty update locks the row against a deletion under way.
-  const { status } = await updateUser(world.db, userId, {});
-  if (status === 'deleting') throw new Refusal('account_deleted');
-  await rememberSuspension(world, await updateUser(world.db, userId, { status: 'suspended' }));
-  await withdrawDriver(world, userId);
-}
 
 export async function listOpenReports(world: World): Promise<{ reports: Report[] }> {
   const reports = (await findOpenReports(world.db)).map((row) => ({
@@ -48,7 +36,7 @@ export function ruleOnReport(world: World, moderator: Driver, id: string, action
     if (!report) throw new Refusal('not_found');
     if (report.state !== 'open') throw new Refusal('report_closed');
     if (action === 'remove') await REMOVERS[report.targetType](world, report.targetId);
-    if (action === 'suspend') await suspend(world, moderator, report.authorId);
+    if (action === 'suspend') await suspendDriver(world, moderator.id, report.authorId);
     const state = action === 'dismiss' ? 'dismissed' : 'actioned';
     await setReportState(world.db, id, state);
     const entry = { action, moderatorId: moderator.id, subjectId: report.authorId, reportId: id };
@@ -63,8 +51,9 @@ export async function listSuspended(world: World): Promise<{ suspended: NamedDri
 
 export function liftSuspension(world: World, moderator: Driver, userId: string): Promise<{ suspended: NamedDriver[] }> {
   return transaction(world, async (world) => {
-    if (!(await reinstateUser(world.db, userId))) throw new Refusal('not_found');
-    await deleteSuspension(world.db, userId);
+    if (!(await changeStatus(world.db, userId, 'suspended', 'active'))) throw new Refusal('not_found');
+    await deleteSuspensions(world.db, userId);
+    await refreshMessagesOf(world, userId);
     const entry = { action: 'lift', moderatorId: moderator.id, subjectId: userId, reportId: null } as const;
     await addModerationAction(world.db, { ...entry, id: newId(), createdAt: world.now() });
     return listSuspended(world);

@@ -10,7 +10,7 @@ import { openPerson } from '../people';
 import type { World } from '../world';
 import { findOwnBlock } from './blocks';
 
-const REPORTS_PER_DRIVER: RateLimit = { count: 30, perMs: HOUR };
+const REPORTS_PER_DRIVER: RateLimit = { name: 'reports', count: 30, perMs: HOUR };
 
 type Witness = (world: World, viewer: Driver, id: string) => Promise<{ authorId: string; texts: string[] }>;
 

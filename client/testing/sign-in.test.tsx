@@ -1,0 +1,162 @@
+import { createHash } from 'node:crypto';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { GoogleOneTapSignIn as google } from 'react-native-nitro-google-signin';
+import WelcomeRoute from '@/app/auth/welcome';
+import { api, ApiError } from '@/services/api';
+import { queryClient } from '@/services/queries';
+import { endSession, session } from '@/services/session';
+import { vault } from '@/services/vault';
+
+// Apple's library is real down to its native module. The providers' sheets answer as the libraries' source says they do.
+const mockAppleSheet = jest.fn();
+jest.mock('../../node_modules/expo-apple-authentication/build/ExpoAppleAuthentication', () => ({
+  __esModule: true,
+  default: { requestAsync: (options) => mockAppleSheet(options) },
+}));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = require('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    randomUUID,
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  };
+});
+
+const OFFERED = { contactEmail: null, localMail: false, demo: false, appleSignIn: true, googleClientId: 'web-client' };
+const OFFLINE = new ApiError({ code: 'offline', message: 'No connection' });
+const onIphone = Platform.OS === 'ios';
+const SLOW = { timeout: 20_000 };
+
+const SHEETS = {
+  Apple: {
+    opened: mockAppleSheet,
+    nonce: () => mockAppleSheet.mock.lastCall[0].nonce,
+    proof: { provider: 'apple', idToken: 'id-token', authorizationCode: 'code' },
+    cancel: () => mockAppleSheet.mockRejectedValueOnce({ code: 'ERR_REQUEST_CANCELED' }),
+    fail: () => mockAppleSheet.mockRejectedValueOnce({ code: 'ERR_REQUEST_UNKNOWN' }),
+  },
+  Google: {
+    opened: google.presentExplicitSignIn,
+    nonce: () => google.configure.mock.lastCall[0].nonce,
+    proof: { provider: 'google', idToken: 'id-token' },
+    cancel: () => google.presentExplicitSignIn.mockResolvedValueOnce({ type: 'cancelled', data: null }),
+    fail: () => google.presentExplicitSignIn.mockResolvedValueOnce({ type: 'noSavedCredentialFound', data: null }),
+  },
+};
+
+const option = (name) => screen.getByLabelText(`Sign in with ${name}`);
+const settled = () => waitFor(() => expect(queryClient.isFetching() + queryClient.isMutating()).toBe(0), SLOW);
+const signedIn = () => waitFor(() => expect(session.getState().token).toBe('session'), SLOW);
+
+async function openWelcome() {
+  render(
+    <QueryClientProvider client={queryClient}>
+      <WelcomeRoute />
+    </QueryClientProvider>,
+  );
+  await settled();
+}
+
+async function tap(name) {
+  await waitFor(() => expect(option(name)).toBeEnabled(), SLOW);
+  await act(async () => fireEvent(option(name), name === 'Apple' ? 'buttonPress' : 'press'));
+  await settled();
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID = 'ios-client';
+  api.serverInfo = jest.fn().mockResolvedValue(OFFERED);
+  api.signIn = jest.fn().mockResolvedValue({ token: 'session', user: { id: 'me' } });
+  mockAppleSheet.mockResolvedValue({ user: 'user', identityToken: 'id-token', authorizationCode: 'code' });
+  google.presentExplicitSignIn.mockResolvedValue({ type: 'success', data: { idToken: 'id-token' } });
+  google.signOut.mockResolvedValue();
+});
+
+afterEach(async () => {
+  await endSession();
+  queryClient.clear();
+});
+
+describe.each(onIphone ? ['Apple', 'Google'] : ['Google'])('%s', (name) => {
+  const sheet = SHEETS[name];
+
+  test('the provider gets the hash of the nonce that the server gets, and the session goes into the keychain', async () => {
+    await openWelcome();
+    await tap(name);
+    await signedIn();
+    const { body } = api.signIn.mock.lastCall[0];
+    expect(body).toEqual({ ...sheet.proof, nonce: expect.any(String) });
+    expect(sheet.nonce()).toBe(createHash('sha256').update(body.nonce).digest('hex'));
+    expect(await vault.get('token')).toBe('session');
+  });
+
+  test('closing the sheet sends nothing and shows no error, and the next try works', async () => {
+    sheet.cancel();
+    await openWelcome();
+    await tap(name);
+    expect(sheet.opened).toHaveBeenCalledTimes(1);
+    expect(api.signIn).not.toHaveBeenCalled();
+    expect(screen.queryByText('Retry')).toBeNull();
+    await tap(name);
+    await signedIn();
+  });
+
+  test('a failure of the sheet is told in our own words', async () => {
+    sheet.fail();
+    await openWelcome();
+    await tap(name);
+    await screen.findByText(`${name} could not sign you in. Try again, or use your email`, {}, SLOW);
+    expect(api.signIn).not.toHaveBeenCalled();
+  });
+
+  test.each([new ApiError({ code: 'id_token_invalid', message: 'We could not confirm that' }, 401), OFFLINE])(
+    'after "%s", Retry asks for a new token with a new nonce',
+    async (error) => {
+      api.signIn.mockRejectedValueOnce(error);
+      await openWelcome();
+      await tap(name);
+      await screen.findByText(error.message, {}, SLOW);
+      expect(await vault.get('token')).toBeNull();
+      fireEvent.press(screen.getByText('Retry'));
+      await signedIn();
+      expect(new Set(api.signIn.mock.calls.map(([{ body }]) => body.nonce)).size).toBe(2);
+    },
+  );
+});
+
+test("Google is asked for the server's client id, and its library keeps no account", async () => {
+  await openWelcome();
+  await tap('Google');
+  expect(google.configure.mock.lastCall[0]).toMatchObject({ webClientId: 'web-client', iosClientId: 'ios-client' });
+  expect(google.signOut).toHaveBeenCalled();
+});
+
+test('what the server does not offer is disabled, with the reason', async () => {
+  api.serverInfo.mockResolvedValue({ ...OFFERED, appleSignIn: false, googleClientId: null });
+  await openWelcome();
+  expect(await screen.findAllByText('Not set up on this server', {}, SLOW)).toHaveLength(onIphone ? 2 : 1);
+  for (const name of ['Apple', 'Google']) expect(option(name)).toBeDisabled();
+  expect(screen.getByLabelText('Email me a sign-in link')).toBeEnabled();
+});
+
+test('Apple needs an iPhone, and there Google needs a client id in the build', async () => {
+  process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID = '';
+  await openWelcome();
+  await waitFor(() => expect(option(onIphone ? 'Apple' : 'Google')).toBeEnabled(), SLOW);
+  expect(option(onIphone ? 'Google' : 'Apple')).toBeDisabled();
+  screen.getByText(onIphone ? 'Not set up in this version of the app' : 'Only in the iPhone app');
+});
+
+test('without a network a banner offers Retry, which opens the options', async () => {
+  api.serverInfo.mockRejectedValueOnce(OFFLINE);
+  await openWelcome();
+  await screen.findByText('No connection', {}, SLOW);
+  expect(option('Google')).toBeDisabled();
+  fireEvent.press(screen.getByText('Retry'));
+  await tap('Google');
+  await signedIn();
+  expect(screen.queryByText('No connection')).toBeNull();
+});
