@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.truckdriversocial';
 const BRAND = '#5A4180';
+const MAPS_KEYS = { android: process.env.GOOGLE_MAPS_ANDROID_KEY, ios: process.env.GOOGLE_MAPS_IOS_KEY };
 
 // Google's plugin refuses to run without this scheme, yet its pods are linked into every build and need the plugin.
 const GOOGLE_IOS_CLIENT = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID || 'unset.apps.googleusercontent.com';
@@ -23,6 +24,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND },
     allowBackup: false,
     // From Android 12, a call cannot reach a Bluetooth headset without it.
     permissions: ['android.permission.BLUETOOTH_CONNECT'],
@@ -35,6 +37,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { baseUrl: process.env.WEB_BASE_URL },
+  extra: { withoutMapsKey: { android: !MAPS_KEYS.android, ios: !MAPS_KEYS.ios } },
   plugins: [
     'expo-router',
     'expo-apple-authentication',
@@ -58,13 +61,7 @@ const config: ExpoConfig = {
         microphonePermission: 'Your friend hears you during a call.',
       },
     ],
-    [
-      'react-native-maps',
-      {
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
-      },
-    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEYS.android, iosGoogleMapsApiKey: MAPS_KEYS.ios }],
   ],
 };
 

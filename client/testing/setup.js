@@ -2,6 +2,13 @@ require('react-native-gesture-handler/jestSetup');
 
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:1';
 
+// Node has these and Hermes does not, so code that needs one must fail here too.
+for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+  delete Intl[name];
+delete Array.prototype.toSorted;
+delete Object.groupBy;
+delete Map.groupBy;
+
 jest.mock('axios', () => jest.requireActual('../../node_modules/axios/dist/node/axios.cjs'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => ({

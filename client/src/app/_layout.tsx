@@ -3,6 +3,7 @@ import '@/locales';
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useFonts } from 'expo-font';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,9 +15,14 @@ import { usePalette } from '@/hooks/usePalette';
 import { persistOptions, queryClient, refreshOnReturn } from '@/services/queries';
 import { restoreSession } from '@/services/session';
 
+// The router would lift the splash screen before the fonts are there, and show an empty one.
+void preventAutoHideAsync();
+
 export default function RootRoute(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const drawable = fontsLoaded || Boolean(fontError);
   const palette = usePalette();
+  useEffect(() => void (drawable && hideAsync()), [drawable]);
   useEffect(() => {
     void restoreSession();
     return refreshOnReturn();
@@ -26,7 +32,7 @@ export default function RootRoute(): ReactElement {
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         <ThemeProvider value={palette === NIGHT ? DarkTheme : DefaultTheme}>
           <StatusBar style="light" />
-          {(fontsLoaded || fontError) && <Screens />}
+          {drawable && <Screens />}
           <Overlays />
         </ThemeProvider>
       </PersistQueryClientProvider>

@@ -8,11 +8,16 @@ const INSTALLED = 'installed';
 /** The token is undefined until storage has been read, and null when signed out. */
 export const session = createStore<{ token: string | null | undefined }>(() => ({ token: undefined }));
 
-export async function restoreSession(): Promise<void> {
+async function storedToken(): Promise<string | null> {
   // The iOS keychain outlives the app, and a reinstall should start signed out.
   if (!(await AsyncStorage.getItem(INSTALLED))) await vault.remove(TOKEN);
   await AsyncStorage.setItem(INSTALLED, 'yes');
-  session.setState({ token: await vault.get(TOKEN) });
+  return vault.get(TOKEN);
+}
+
+/** A key store that cannot be read leads to sign-in. The app would otherwise never get past its start. */
+export async function restoreSession(): Promise<void> {
+  session.setState({ token: await storedToken().catch(() => null) });
 }
 
 export async function beginSession(token: string): Promise<void> {

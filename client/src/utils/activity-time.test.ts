@@ -8,6 +8,10 @@ test('a time is shown on the clock at the pin, with its zone', () => {
   expect(placeTimeText(start)).toBe('Fri, Jan 15, 7:00 PM MST');
 });
 
+test('a zone without a short name keeps its offset', () => {
+  expect(placeTimeText({ ...start, zone: 'America/Sao_Paulo', offsetMin: -180 })).toBe('Fri, Jan 15, 11:00 PM GMT-3');
+});
+
 test.each([
   [-420, null],
   [-360, '8:00 PM your time'],

@@ -47,8 +47,8 @@ export function zoneText({ instant, offsetMin, zone }: PlaceTime): string {
   if (placeTime(instant, zone)?.offsetMin === offsetMin) {
     const format = zoneFormats.get(zone) ?? new Intl.DateTimeFormat('en-US', { timeZone: zone, timeZoneName: 'short' });
     zoneFormats.set(zone, format);
-    const name = format.formatToParts(instant).find((part) => part.type === 'timeZoneName');
-    if (name) return name.value;
+    // The last word, since `formatToParts` on an iPhone cuts "GMT-6" down to "GMT".
+    return format.format(instant).replace(/^.*\s/, '');
   }
   const minutes = Math.abs(offsetMin) % 60;
   return `UTC${offsetMin < 0 ? '-' : '+'}${Math.floor(Math.abs(offsetMin) / 60)}${minutes ? `:${minutes}` : ''}`;

@@ -1,75 +1,52 @@
-import type { Point } from '@tds/contract';
+import { useIsFocused } from '@react-navigation/native';
+import Constants from 'expo-constants';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useColorScheme } from 'react-native';
-import MapView, { Marker, PROVIDER_GOOGLE, type LatLng, type MapMarkerProps, type Region } from 'react-native-maps';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MOTION_MS } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { areaAround, centreOf, widthOf, type Area } from '@/utils/map-area';
+import type { Area } from '@/utils/map-area';
+import { toArea, toLatLng, toPoint, toRegion } from './google-region';
 import { googleStyle } from './google-style';
-import { DraftPinFace, markerLabel, markerStatus, PinFace } from './PinFace';
+import { GoogleMarkers } from './GoogleMarkers';
 import type { MapCamera, MapSurfaceProps } from './surface';
 
-/** Long enough for an icon's font to load. */
-const DRAWING_MS = 600;
-const CENTRE = { x: 0.5, y: 0.5 };
-
-const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lng: longitude });
-const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
-
-function toRegion(area: Area): Region {
-  return { ...toLatLng(centreOf(area)), latitudeDelta: area[3] - area[1], longitudeDelta: widthOf(area) };
-}
-
-/** A marker that keeps tracking its view is redrawn on every frame, so this one does so only while its `look` is new. */
-function StillMarker({ look, ...marker }: MapMarkerProps & { look: string }): ReactElement {
-  const wanted = `${useColorScheme()} ${look}`;
-  const [drawn, setDrawn] = useState<string>();
-  useEffect(() => {
-    const drawing = setTimeout(() => setDrawn(wanted), DRAWING_MS);
-    return () => clearTimeout(drawing);
-  }, [wanted]);
-  return <Marker accessibilityRole="button" tracksViewChanges={drawn !== wanted} {...marker} />;
-}
-
-export function MapSurface({
+function GoogleMap({
   ref,
   start,
-  markers,
-  chosenKey,
-  draftPin,
   coveredBelow,
-  ...on
+  onAreaChange,
+  onPress,
+  onLongPress,
+  ...pins
 }: MapSurfaceProps): ReactElement {
-  const { t } = useTranslation();
   const palette = usePalette();
   const style = useMemo(() => googleStyle(palette), [palette]);
   const duration = useReducedMotion() ? 1 : MOTION_MS;
   const map = useRef<MapView>(null);
-  const region = useRef(toRegion(start));
+  const [initialRegion] = useState(() => toRegion(start));
+  const shown = useRef(start);
   const [ready, setReady] = useState(false);
 
   useImperativeHandle<MapCamera | null, MapCamera | null>(ref, () => {
     if (!ready) return null;
-    const move = (change: Partial<Region>): void =>
-      map.current?.animateToRegion({ ...region.current, ...change }, duration);
     return {
-      show: (area) => move(toRegion(area)),
+      show: (area) => map.current?.animateToRegion(toRegion(area), duration),
       zoomBy: (levels) =>
         void map.current
           ?.getCamera()
           .then(({ zoom = 0 }) => map.current?.animateCamera({ zoom: zoom + levels }, { duration })),
-      bringTo: ({ lat, lng }, fromTop) =>
-        move({ latitude: lat - (0.5 - fromTop) * region.current.latitudeDelta, longitude: lng }),
+      bringTo({ lat, lng }, fromTop) {
+        const center = toLatLng({ lat: lat - (0.5 - fromTop) * toRegion(shown.current).latitudeDelta, lng });
+        map.current?.animateCamera({ center }, { duration });
+      },
     };
   }, [ready, duration]);
 
-  function settle(next: Region): void {
-    // Android reports a negative width across 180°.
-    const longitudeDelta = next.longitudeDelta < 0 ? next.longitudeDelta + 360 : next.longitudeDelta;
-    region.current = { ...next, longitudeDelta };
-    on.onAreaChange(areaAround(toPoint(next), next.latitudeDelta, longitudeDelta));
+  function settle(area: Area): void {
+    shown.current = area;
+    onAreaChange(area);
   }
 
   return (
@@ -79,7 +56,7 @@ export function MapSurface({
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       customMapStyle={style}
-      initialRegion={toRegion(start)}
+      initialRegion={initialRegion}
       // Android can crash on padding that is set before the map is ready.
       mapPadding={ready ? { top: 0, right: 0, bottom: coveredBelow, left: 0 } : undefined}
       rotateEnabled={false}
@@ -88,43 +65,32 @@ export function MapSurface({
       moveOnMarkerPress={false}
       onMapReady={() => {
         setReady(true);
-        settle(region.current);
+        settle(shown.current);
       }}
-      onRegionChangeComplete={settle}
+      onRegionChangeComplete={(region) => settle(toArea(region))}
       onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press') on.onPress(toPoint(nativeEvent.coordinate));
+        if (nativeEvent.action !== 'marker-press') onPress(toPoint(nativeEvent.coordinate));
       }}
-      onPoiClick={({ nativeEvent }) => on.onPress(toPoint(nativeEvent.coordinate))}
-      onLongPress={({ nativeEvent }) => on.onLongPress(toPoint(nativeEvent.coordinate))}
+      onPoiClick={({ nativeEvent }) => onPress(toPoint(nativeEvent.coordinate))}
+      onLongPress={({ nativeEvent }) => onLongPress(toPoint(nativeEvent.coordinate))}
     >
-      {markers.map((marker) => {
-        const [label, status, chosen] = [markerLabel(marker, t), markerStatus(marker, t), marker.key === chosenKey];
-        return (
-          <StillMarker
-            key={marker.key}
-            look={[label, status, chosen, 'activity' in marker && marker.activity.category].join()}
-            coordinate={toLatLng(marker)}
-            anchor={CENTRE}
-            accessibilityLabel={label}
-            accessibilityHint={status}
-            onPress={() => on.onMarkerPress(marker)}
-          >
-            <PinFace marker={marker} chosen={chosen} />
-          </StillMarker>
-        );
-      })}
-      {draftPin && (
-        <StillMarker
-          look="draft"
-          draggable
-          zIndex={1}
-          coordinate={toLatLng(draftPin)}
-          accessibilityLabel={t('map.draftPin')}
-          onDragEnd={({ nativeEvent }) => on.onDraftMove(toPoint(nativeEvent.coordinate))}
-        >
-          <DraftPinFace />
-        </StillMarker>
-      )}
+      <GoogleMarkers {...pins} />
     </MapView>
   );
+}
+
+export function MapSurface(props: MapSurfaceProps): ReactElement | null {
+  // Google's map ends the whole app when it is made without a key.
+  const keyless = Constants.expoConfig?.extra?.withoutMapsKey?.[Platform.OS] === true;
+  const giveUp = useRef(props.onUnavailable);
+  useEffect(() => void (keyless && giveUp.current()), [keyless]);
+
+  // Behind another screen, Android's map loses track of its markers. It is made anew where it was left.
+  const away = !useIsFocused() && Platform.OS === 'android';
+  const [left, setLeft] = useState(props.start);
+  function remember(area: Area): void {
+    setLeft(area);
+    props.onAreaChange(area);
+  }
+  return keyless || away ? null : <GoogleMap {...props} start={left} onAreaChange={remember} />;
 }

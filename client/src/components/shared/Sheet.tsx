@@ -4,50 +4,66 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS } from '@/constants/theme';
+import { useBackButton } from '@/hooks/useBackButton';
 import { usePalette } from '@/hooks/usePalette';
 import { RoundButton } from './RoundButton';
 import { Words } from './Words';
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+interface Props {
+  title: string;
+  onClose(): void;
+  /** The sheet cannot be swiped away, and only ever asks to close through `onClose`. For one that holds typed text. */
+  guarded?: boolean;
+  children: ReactNode;
 }
 
 /** Open for as long as it is mounted. */
-export function Sheet({
-  title,
-  onClose,
-  children,
-}: {
-  title: string;
-  onClose(): void;
-  children: ReactNode;
-}): ReactElement {
+export function Sheet({ title, onClose, guarded = false, children }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
+  const owner = useRef<Props['onClose']>(null);
   useEffect(() => {
+    owner.current = onClose;
+    // An unmounted sheet still slides away, and then reports that it was dismissed.
+    return () => void (owner.current = null);
+  });
+  useEffect(() => {
+    // The keyboard of the screen behind would cover the sheet.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
     sheet.current?.present();
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.current?.dismiss();
-      return true;
-    });
-    return () => back.remove();
   }, []);
+  const close = useCallback(() => owner.current?.(), []);
+  useBackButton(close);
+  // A new function would be mounted as a new backdrop. Snapping to 0 leaves the closing to the owner.
+  const backdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={0}
+        onPress={close}
+        accessible={false}
+      />
+    ),
+    [close],
+  );
   return (
     <BottomSheetModal
       ref={sheet}
       accessible={false}
       accessibilityRole="none"
-      onDismiss={onClose}
+      onDismiss={close}
+      enablePanDownToClose={!guarded}
       topInset={insets.top + 24}
-      backdropComponent={Backdrop}
+      backdropComponent={backdrop}
       animationConfigs={{ duration: MOTION_MS }}
       keyboardBlurBehavior="restore"
       backgroundStyle={{ backgroundColor: palette.ground, borderRadius: 24 }}
@@ -57,6 +73,7 @@ export function Sheet({
         <View
           role="dialog"
           aria-label={title}
+          onAccessibilityEscape={onClose}
           className="w-full max-w-phone gap-4 self-center px-4"
           style={{ paddingBottom: insets.bottom + 16 }}
         >

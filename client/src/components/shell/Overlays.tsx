@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, Pressable, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
@@ -27,7 +27,7 @@ function Dialog(): ReactElement | null {
   if (!open) return null;
   return (
     <Modal transparent aria-label={open.title} onRequestClose={() => open.answer(false)}>
-      <View className="flex-1 items-center justify-center bg-scrim p-6">
+      <ScrollView className="bg-scrim" contentContainerClassName="grow items-center justify-center px-6 py-16">
         <Card className="w-full max-w-sm">
           <Words kind="heading">{open.title}</Words>
           {open.message && <Words tone="muted">{open.message}</Words>}
@@ -38,7 +38,7 @@ function Dialog(): ReactElement | null {
           />
           <Button kind="plain" label={open.cancelLabel ?? t('common.cancel')} onPress={() => open.answer(false)} />
         </Card>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }

@@ -147,6 +147,18 @@ test('wide blur withdraws the finer point at once, and outlives a sign-out', asy
   expect(mockPhone.requests.slice(2)).toEqual([wide, wide]);
 });
 
+test('after a withdrawal, the next point does not wait for the next check', async () => {
+  await launch();
+  await pass(30 * SECOND);
+  const app = await launch();
+  await app.changeSafeguards(() => ({ wideBlur: true }));
+  await app.syncLocation();
+  await pass(5 * MINUTE - 30 * SECOND - 1);
+  expect(mockPhone.requests).toEqual([CENTRE, 'withdrawal']);
+  await pass(1);
+  expect(mockPhone.requests).toEqual([CENTRE, 'withdrawal', snapToGrid(SPOT, SQUARE_KM.wide)]);
+});
+
 test('is silent inside a private place, and reports again outside', async () => {
   const app = await launch();
   expect(await app.addPrivatePlace('Home')).toBe('added');

@@ -103,10 +103,19 @@ export function syncLocation(): Promise<void> {
 export function startReporting(): () => void {
   const sync = (): void => void syncLocation();
   const timer = setInterval(sync, CHECK_INTERVAL);
+  // After a withdrawal nobody sees the driver, so the next point goes the moment that it may.
+  let due: ReturnType<typeof setTimeout> | undefined;
+  const stopWatching = sent.subscribe(({ at, sideKm }) => {
+    clearTimeout(due);
+    const wait = at + REPORT_INTERVAL - Date.now();
+    if (sideKm === null && wait > 0) due = setTimeout(sync, wait);
+  });
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && sync());
   sync();
   return () => {
     clearInterval(timer);
+    clearTimeout(due);
+    stopWatching();
     foreground.remove();
   };
 }
