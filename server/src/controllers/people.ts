@@ -4,8 +4,13 @@ import { forgetExpiredLocations, forgetLocation, reportLocation } from '../model
 import { nearbyDrivers, openPerson } from '../model/people';
 import type { Controller } from './wiring';
 
-const LOCATION_POSTS: RateLimit = { count: 1, perMs: 4 * MINUTE, burst: { count: 4, perMs: HOUR } };
-const PEOPLE_READS: RateLimit = { count: 300, perMs: MINUTE };
+const LOCATION_POSTS: RateLimit = {
+  name: 'location-posts',
+  count: 1,
+  perMs: 4 * MINUTE,
+  burst: { count: 4, perMs: HOUR },
+};
+const PEOPLE_READS: RateLimit = { name: 'people-reads', count: 300, perMs: MINUTE };
 
 export const peopleController: Controller = ({ world, route, job }) => {
   route(routes.reportLocation, async ({ driver, body }) => {

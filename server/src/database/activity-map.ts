@@ -1,6 +1,7 @@
 import { DAY, MAX_DAYS_AHEAD, type Category, type Cluster } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { viewedColumns } from './activities';
+import { blockedWith } from './blocked';
 import type { Db } from './db';
 import type { ViewedActivity } from './tables/activities';
 
@@ -43,9 +44,7 @@ export function matchesApartFromPlace(filter: MapFilter): RawBuilder<unknown> {
   const { viewerId, endsAfter, startsBy, fromDay, toDay, category } = filter;
   const conditions = [
     sql`listed and end_at > ${endsAfter}`,
-    // Read once for the query, where `blockedBetween` would look up each pin.
-    sql`host_id <> all (array(select blocked_id from blocks where blocker_id = ${viewerId}
-      union all select blocker_id from blocks where blocked_id = ${viewerId}))`,
+    sql`host_id <> all (array${blockedWith(viewerId)})`,
     startsBy && sql`start_at <= ${startsBy}`,
     fromDay === undefined ? undefined : sql`last_day >= ${fromDay}`,
     toDay === undefined ? undefined : sql`first_day <= ${toDay}`,

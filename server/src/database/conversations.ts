@@ -1,64 +1,67 @@
-import type { Conversation } from '@tds/contract';
+import { CHAT_AFTERLIFE, MAX_UNREAD, type Conversation } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { blockedBetween } from './blocked';
+import { blockedBetween, blockedWith } from './blocked';
 import type { Db } from './db';
 import type { Pair } from './friendships';
 
-/** A conversation that one member may read. */
-export interface OpenConversation {
-  id: string;
-  kind: Conversation['kind'];
-  title: string;
-  activityId: string | null;
-  /** When the activity ends, or when it was cancelled. */
-  overAt: Date | null;
+export interface ListedConversation extends Omit<Conversation, 'lastMessageAt' | 'person'> {
+  lastMessageAt: Date | null;
   personId: string | null;
   photoId: string | null;
-  friends: boolean;
 }
 
-export interface ListedConversation extends OpenConversation {
-  lastMessageAt: Date | null;
-  lastMessageBody: string | null;
-  unread: number;
-}
-
-function openTo(userId: string): RawBuilder<unknown> {
+/** The tables and conditions of the conversations that a driver may read. More conditions may follow. */
+export function openTo(userId: string): RawBuilder<unknown> {
   return sql`
-    select c.id, c.kind, coalesce(a.title, person.display_name) as title, a.id as activity_id,
-      least(a.end_at, a.closed_at) as over_at, person.id as person_id, person.photo_id, member.read_seq,
-      exists (select from friendships f where f.user_a = c.user_a and f.user_b = c.user_b) as friends
     from conversation_members member
     join conversations c on c.id = member.conversation_id
-    left join activities a on a.chat_group_id = c.id
+    left join activities a on a.chat_group_id = c.id and c.kind = 'activity'
     left join users person on person.id = case when c.user_a = member.user_id then c.user_b else c.user_a end
     where member.user_id = ${userId}
       and (person.status = 'active' or (a.id is not null and a.closed_as is distinct from 'removed'))
       and not ${blockedBetween(userId, sql`coalesce(person.id, a.host_id)`)}`;
 }
 
-export async function findConversation(db: Db, userId: string, id: string): Promise<OpenConversation | undefined> {
-  const { rows } = await sql<OpenConversation>`${openTo(userId)} and c.id = ${id}`.execute(db);
-  return rows[0];
+/** Of a row of `openTo`: a direct chat takes messages between friends, an activity's for a while after it is over. */
+export function canSend(now: Date): RawBuilder<boolean> {
+  return sql`coalesce(
+    least(a.end_at, a.closed_at) + ${sql.lit(CHAT_AFTERLIFE)} * interval '1 millisecond' > ${now},
+    exists (select from friendships f where f.user_a = c.user_a and f.user_b = c.user_b))`;
+}
+
+/** A query for the members who may hear of what `actorId` does. */
+export function audienceOf(conversationId: string, actorId: string): RawBuilder<{ userId: string }> {
+  return sql`select user_id from conversation_members
+    where conversation_id = ${conversationId} and user_id not in ${blockedWith(actorId)}`;
+}
+
+export async function mayRead(db: Db, userId: string, id: string): Promise<boolean> {
+  const { rows } = await sql`select c.id ${openTo(userId)} and c.id = ${id}`.execute(db);
+  return rows.length > 0;
 }
 
 /** The preview, its time and the count come only from messages that this member may see. */
-export async function listConversations(db: Db, userId: string): Promise<ListedConversation[]> {
+export async function listConversations(db: Db, userId: string, now: Date): Promise<ListedConversation[]> {
   const shown = sql`from messages m join users sender on sender.id = m.sender_id
-    where m.conversation_id = chat.id and sender.status = 'active'
-      and not ${blockedBetween(userId, sql.ref('m.sender_id'))}`;
+    where m.conversation_id = chat.id and sender.status = 'active' and m.sender_id not in ${blockedWith(userId)}`;
   const { rows } = await sql<ListedConversation>`
-    select chat.*, latest.sent_at as last_message_at, latest.body as last_message_body,
-      (select count(*)::int ${shown} and m.seq > chat.read_seq and m.sender_id <> ${userId}) as unread
-    from (${openTo(userId)}) chat
+    select chat.id, kind, title, activity_id, person_id, photo_id, can_send,
+      latest.sent_at as last_message_at, latest.body as last_message_body,
+      case when read_seq < last_seq then (select count(*)::int from (
+        select ${shown} and m.seq > read_seq and m.sender_id <> ${userId} order by m.seq limit ${sql.lit(MAX_UNREAD)}
+      ) unread) else 0 end as unread
+    from (
+      select c.id, c.kind, c.last_seq, member.read_seq, coalesce(a.title, person.display_name) as title,
+        a.id as activity_id, person.id as person_id, person.photo_id, ${canSend(now)} as can_send ${openTo(userId)}
+    ) chat
     left join lateral (select m.sent_at, m.body ${shown} order by m.seq desc limit 1) latest on true
     order by latest.sent_at desc nulls last, chat.title, chat.id`.execute(db);
   return rows;
 }
 
-/** Orders messages and changes of membership within one conversation. */
-export async function lockConversation(db: Db, id: string): Promise<void> {
-  await db.selectFrom('conversations').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+/** Waits for a message that is being stored, and makes one that is about to be start again: see `appendMessage`. */
+export async function countDeparture(db: Db, id: string): Promise<void> {
+  await sql`update conversations set departures = departures + 1 where id = ${id}`.execute(db);
 }
 
 /** Gives the conversation's id: the earlier one, if the pair has had one. */
@@ -90,14 +93,8 @@ export async function deleteMember(db: Db, conversationId: string, userId: strin
     .execute();
 }
 
-/** The members who may hear of what `actorId` does. */
 export async function listAudience(db: Db, conversationId: string, actorId: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('conversationMembers')
-    .select('userId')
-    .where('conversationId', '=', conversationId)
-    .where((eb) => eb.not(blockedBetween(actorId, sql.ref('user_id'))))
-    .execute();
+  const { rows } = await audienceOf(conversationId, actorId).execute(db);
   return rows.map(({ userId }) => userId);
 }
 

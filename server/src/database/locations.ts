@@ -12,6 +12,7 @@ import {
   type Point,
 } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { blockedWith } from './blocked';
 import type { Db } from './db';
 import { ringsAround } from './nearby-rings';
 
@@ -81,9 +82,7 @@ function findable({ viewerId, point, now }: Viewpoint, candidates: RawBuilder<un
     ) located
     where km <= least(reach_km, ${NEARBY_RANGE_KM})
       and user_id <> ${viewerId}
-      and user_id not in (
-        select blocked_id from blocks where blocker_id = ${viewerId}
-        union all select blocker_id from blocks where blocked_id = ${viewerId})
+      and user_id not in ${blockedWith(viewerId)}
   )`;
 }
 
@@ -101,9 +100,10 @@ function maskOf(interests: readonly Interest[]): number {
  * order, so the outer limit ends the search at the first ring that fills the list.
  */
 export function nearestLabels(viewpoint: Viewpoint, viewerInterests: readonly Interest[], filter?: Interest): Labels {
+  // The filter is a literal, since a kept plan could not tell from a parameter which interest's index to read.
   const inBox = sql`band = any(array(select generate_series("southBand", "northBand")))
     and lng between span.west and span.east
-    ${filter ? sql`and interest_mask & ${maskOf([filter])} <> 0` : sql``}`;
+    ${filter ? sql`and interest_mask & ${sql.lit(maskOf([filter]))} <> 0` : sql``}`;
   return sql`(
     select found.* from json_to_recordset(${JSON.stringify(ringsAround(viewpoint.point))}::text::json) as ring(
       "innerKm" integer, "outerKm" integer, "southBand" integer, "northBand" integer,

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { overPool, type Db } from './db';
 import { hangUp, type Watch } from './postgres-watch';
+import { withPreparedStatements } from './prepared';
 
 // The embedded database gives counts as numbers too.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -50,5 +51,5 @@ export function openPostgres(connectionString: string, log: Logger, watch?: Watc
   pool.on('connect', (client) => clients.add(client.on('error', report)));
   pool.on('remove', (client) => clients.delete(client));
   if (watch) watch.onSilence = () => clients.forEach(hangUp);
-  return overPool(withLossesNamed(pool, watch));
+  return overPool(withLossesNamed(withPreparedStatements(pool), watch));
 }

@@ -8,6 +8,14 @@ import { transaction, type World } from './world';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 const PIXELS = { small: 144, large: 640 };
+/** Nearby loads up to 100 small photos, often over a weak signal. */
+const MOST_SMALL_BYTES = 10_000;
+
+/** Only a picture as busy as noise needs a lower quality to fit. */
+async function shrink(large: Buffer, quality = 70): Promise<Buffer> {
+  const small = await sharp(large).resize(PIXELS.small).jpeg({ quality, mozjpeg: true }).toBuffer();
+  return small.length <= MOST_SMALL_BYTES ? small : shrink(large, Math.floor(quality * 0.7));
+}
 
 /** Upright, square and re-encoded: sharp drops all metadata, the camera's GPS position included. */
 async function reencode(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
@@ -20,7 +28,7 @@ async function reencode(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
     .flatten({ background: 'white' })
     .jpeg()
     .toBuffer();
-  return { large, small: await sharp(large).resize(PIXELS.small).jpeg({ quality: 70, mozjpeg: true }).toBuffer() };
+  return { large, small: await shrink(large) };
 }
 
 export async function setPhoto(world: World, driver: Driver, upload?: Buffer): Promise<Me> {

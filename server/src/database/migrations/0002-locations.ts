@@ -32,13 +32,22 @@ end $$;
 create index on locations (updated_at);
 
 -- In the order of INTERESTS. A new interest needs a migration that replaces this function and adds its index.
-create function interest_mask(picked text[]) returns integer language sql immutable as $$
-  select coalesce(bit_or(1 << (array_position(array[
+-- In PL/pgSQL, since a function in SQL would be planned again for each location that is written.
+create function interest_mask(picked text[]) returns integer language plpgsql immutable as $$
+declare
+  known constant text[] := array[
     'coffee', 'cooking', 'barbecue', 'fitness', 'walking', 'running', 'cycling', 'fishing', 'hunting', 'sports',
     'motorsport', 'music', 'movies', 'gaming', 'cards', 'reading', 'podcasts', 'photography', 'pets', 'family', 'faith',
     'mechanics', 'business', 'languages'
-  ], interest) - 1)), 0) from unnest(picked) interest
-$$;
+  ];
+  interest text;
+  mask integer := 0;
+begin
+  foreach interest in array picked loop
+    mask := mask | coalesce(1 << (array_position(known, interest) - 1), 0);
+  end loop;
+  return mask;
+end $$;
 
 -- The lock keeps a first location from being stored with a mode that is being changed at that moment.
 create function copy_visibility() returns trigger language plpgsql as $$

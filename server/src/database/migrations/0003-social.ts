@@ -35,6 +35,8 @@ create table conversations (
   user_b text collate "C" references users on delete cascade,
   last_seq integer not null default 0,
   last_message_at timestamptz,
+  -- Rises when a member leaves, so that a message on its way can tell that its audience is out of date.
+  departures integer not null default 0,
   unique (user_a, user_b)
 );
 create index on conversations (user_b);

@@ -54,4 +54,5 @@ create table recent_joins (
   joined_at timestamptz not null,
   primary key (user_id, activity_id)
 );
+create index on recent_joins (joined_at);
 `;

@@ -1,9 +1,9 @@
 import {
+  countDeparture,
   deleteMember,
   ensureConversation,
   insertMember,
   listAudience,
-  lockConversation,
 } from '../../database/conversations';
 import type { Pair } from '../../database/friendships';
 import { newId } from '../../utils/secrets';
@@ -17,7 +17,7 @@ export async function addMember(world: World, conversationId: string, userId: st
 /** Waits for a message that is being stored, so that none reaches the driver after this has returned. */
 export function removeMember(world: World, conversationId: string, userId: string): Promise<void> {
   return transaction(world, async (world) => {
-    await lockConversation(world.db, conversationId);
+    await countDeparture(world.db, conversationId);
     const audience = await listAudience(world.db, conversationId, userId);
     await deleteMember(world.db, conversationId, userId);
     world.fanout.send(audience, 'conversation:members', { conversationId });

@@ -1,5 +1,4 @@
 import { MESSAGE_PAGE, MINUTE, SECOND, type Message, type ParsedEventInput } from '@tds/contract';
-import { listAudience, lockConversation } from '../../database/conversations';
 import {
   appendMessage,
   findMessage,
@@ -12,10 +11,16 @@ import type { RateLimit } from '../../gateways/limiter';
 import { Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
 import type { Driver } from '../account';
-import { transaction, type World } from '../world';
-import { openConversation, whyReadOnly } from './conversations';
+import type { World } from '../world';
+import { openConversation } from './conversations';
 
-const MESSAGE_RATE: RateLimit = { count: 2, perMs: SECOND, burst: { count: 120, perMs: 10 * MINUTE } };
+const MESSAGE_RATE: RateLimit = {
+  name: 'messages',
+  count: 2,
+  perMs: SECOND,
+  burst: { count: 120, perMs: 10 * MINUTE },
+};
+const READ_ONLY = { direct: 'not_friends', activity: 'chat_closed' } as const;
 
 function describeMessage(message: NamedMessage): Message {
   const { id, conversationId, senderId, senderName, body, clientId, seq } = message;
@@ -29,20 +34,21 @@ export async function sendMessage(
   draft: ParsedEventInput<'message:send'>,
 ): Promise<Message> {
   await world.limit(MESSAGE_RATE, sender.id);
-  return transaction(world, async (world) => {
-    await lockConversation(world.db, draft.conversationId);
-    const refusal = whyReadOnly(world, await openConversation(world, sender, draft.conversationId));
-    const stored =
-      !refusal && (await appendMessage(world.db, { ...draft, id: newId(), senderId: sender.id, sentAt: world.now() }));
-    if (!stored) {
-      const earlier = await findSentMessage(world.db, sender.id, draft.clientId);
-      if (!earlier) throw new Refusal(refusal ?? 'not_found');
-      return describeMessage(earlier);
-    }
-    const message = describeMessage({ ...stored, senderName: sender.displayName });
-    world.fanout.send(await listAudience(world.db, draft.conversationId, sender.id), 'message:new', message);
-    return message;
-  });
+  const fresh = { ...draft, id: newId(), senderId: sender.id, sentAt: world.now() };
+  let appended = await appendMessage(world.db, fresh);
+  while (appended?.overtaken) appended = await appendMessage(world.db, fresh);
+  if (!appended) throw new Refusal('not_found');
+  if (appended.seq === null) {
+    const earlier = await findSentMessage(world.db, sender.id, draft.clientId);
+    if (!earlier) throw new Refusal(appended.canSend ? 'not_found' : READ_ONLY[appended.kind]);
+    // The first try may have died between its commit and its push.
+    if (appended.canSend && earlier.conversationId === draft.conversationId)
+      world.fanout.send(appended.audience, 'conversation:behind', { conversationId: draft.conversationId });
+    return describeMessage(earlier);
+  }
+  const message = describeMessage({ ...fresh, seq: appended.seq, senderName: sender.displayName });
+  world.fanout.send(appended.audience, 'message:new', message);
+  return message;
 }
 
 export async function pageOfMessages(
