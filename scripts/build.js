@@ -2,16 +2,20 @@
 import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants } from 'node:zlib';
+import { PGlite } from '@electric-sql/pglite';
 import { build } from 'esbuild';
+import { notice } from './notice.js';
 import { ROOT, run } from './run.js';
 
 const DIST = join(ROOT, 'dist');
 const EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const ICON_FONT = 'build/icons.woff2';
 
 function precompress(folder) {
-  for (const file of readdirSync(folder, { recursive: true }).filter((name) => /\.(js|css|json|ttf)$/.test(name))) {
+  for (const file of readdirSync(folder, { recursive: true }).filter((name) => /\.(js|css|json|ico)$/.test(name))) {
+    // The best setting is slow, and the map's data is far larger than the scripts.
     const packed = brotliCompressSync(readFileSync(join(folder, file)), {
-      params: { [constants.BROTLI_PARAM_QUALITY]: 9 },
+      params: { [constants.BROTLI_PARAM_QUALITY]: file.endsWith('.js') ? 11 : 9 },
     });
     writeFileSync(join(folder, `${file}.br`), packed);
   }
@@ -19,6 +23,17 @@ function precompress(folder) {
 
 const PARTS = {
   places: () => run('npx tsx server/scripts/build-places.ts'),
+
+  async database() {
+    const engine = await PGlite.create();
+    writeFileSync(
+      join(DIST, 'empty-database.tar.gz'),
+      Buffer.from(await (await engine.dumpDataDir('gzip')).arrayBuffer()),
+    );
+    await engine.close();
+  },
+
+  notice: () => writeFileSync(join(DIST, 'NOTICE.txt'), notice()),
 
   server: () =>
     build({
@@ -34,9 +49,10 @@ const PARTS = {
 
   web() {
     run('node client/scripts/build-basemap.js');
+    run(`node client/scripts/build-icon-font.js client/${ICON_FONT}`);
     run('npx expo export --platform web --output-dir dist/web', {
       folder: 'client',
-      env: { ...EXPO, WEB_BASE_URL: '/app' },
+      env: { ...EXPO, WEB_BASE_URL: '/app', ICON_FONT },
     });
     // Made aside and moved into place, so that a running server keeps a whole app.
     const made = join(ROOT, 'client/dist/web');
@@ -56,7 +72,7 @@ const PARTS = {
 
 mkdirSync(DIST, { recursive: true });
 const asked = process.argv.slice(2);
-for (const part of asked.length > 0 ? asked : ['places', 'server', 'web']) {
+for (const part of asked.length > 0 ? asked : ['places', 'database', 'notice', 'server', 'web']) {
   console.log(`Building: ${part}`);
   await PARTS[part]();
 }

@@ -1,18 +1,41 @@
+#!/usr/bin/env node
+import { version } from '../../../package.json';
 import { readSettings } from '../config/settings';
+import type { RunningServer } from '../controllers/server';
+import { backUp, restore } from './backup';
+import { HELP, readCommand, type Command } from './command-line';
+import { openDemo } from './demo/open';
 import { openServer } from './open';
 
-async function main([command]: string[]): Promise<void> {
-  if (command !== undefined && command !== 'demo')
-    throw new Error(`Unknown command "${command}". Give "demo" or none.`);
-  const server = command
-    ? await (await import('./demo/open')).openDemo(process.env)
-    : await openServer(readSettings(process.env));
-  console.log(`Truck Driver Social is at ${server.url}`);
+function keepServing(server: RunningServer): void {
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, () => void server.close().then(() => process.exit(0)));
+  console.log(`Truck Driver Social is at ${server.url}`);
 }
 
-main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message || error);
+async function run(command: Command): Promise<void> {
+  switch (command.name) {
+    case 'help':
+      return console.log(HELP);
+    case 'version':
+      return console.log(version);
+    case 'serve':
+      return keepServing(await openServer(readSettings(process.env)));
+    case 'demo':
+      return keepServing(await openDemo(process.env, command));
+    case 'backup':
+      await backUp(readSettings(process.env), command.file);
+      return console.log(`Saved ${command.file}`);
+    case 'restore': {
+      const { madeAt } = await restore(readSettings(process.env), command.file);
+      return console.log(`Restored the backup of ${madeAt}`);
+    }
+  }
+}
+
+try {
+  await run(readCommand(process.argv.slice(2)));
+} catch (error) {
+  console.error((error as Error).message || error);
   process.exit(1);
-});
+}

@@ -5,6 +5,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { digest } from '../utils/secrets';
 
+export class DirectoryInUse extends Error {}
+
 /** Linux and Windows free these names with the process. Elsewhere a crash leaves a file that nobody answers on. */
 function socketName(name: string): string {
   if (process.platform === 'linux') return `\0${name}`;
@@ -25,7 +27,7 @@ async function isAnswered(path: string): Promise<boolean> {
 export async function lockDirectory(directory: string): Promise<() => void> {
   const path = socketName(`tds-${digest(await realpath(directory)).slice(0, 20)}`);
   if (await isAnswered(path)) {
-    throw new Error(`Another server is using ${directory}. Stop it, or choose another DATA_DIR.`);
+    throw new DirectoryInUse(`Another server is using ${directory}. Stop it, or choose another DATA_DIR.`);
   }
   if (path.startsWith(tmpdir())) await rm(path, { force: true });
   const holder = createServer((socket) => socket.destroy())

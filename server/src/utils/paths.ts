@@ -1,7 +1,6 @@
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 
-const root = dirname(createRequire(import.meta.url).resolve('@tds/server/package.json'));
+const isSource = import.meta.filename.endsWith('.ts');
 
-/** Where `npm run build` puts the browser app and the gazetteer. */
-export const BUILD_DIR = join(root, '..', 'dist');
+/** Where `npm run build` puts the browser app and the gazetteer, beside the built server. */
+export const BUILD_DIR = isSource ? join(import.meta.dirname, '../../../dist') : import.meta.dirname;

@@ -1,10 +1,15 @@
 import { existsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import sharp from 'sharp';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { httpClient, testServer } from '../../../testing/harness';
 import { newId } from '../../utils/secrets';
 import { openDemo } from './open';
+
+// A test stays on loopback. On Linux, all of 127.0.0.0/8 is, which gives an address that is not the default.
+const WIFI = vi.hoisted(() => (process.platform === 'linux' ? '127.0.0.2' : '127.0.0.1'));
+vi.mock('./lan', () => ({ lanAddress: () => WIFI }));
 
 describe('the demo', () => {
   const DATA_DIR = join(tmpdir(), `demo-${newId()}`);
@@ -67,6 +72,27 @@ describe('the demo', () => {
     for (const gone of [id, 'nobody']) expect((await visitor.post(`/demo/drivers/${gone}/session`)).status).toBe(404);
     expect((await visitor.get('/demo/drivers')).body.drivers).toHaveLength(59);
   });
+});
+
+test('with --lan, the printed address, links and photos lead to the Wi-Fi address', async () => {
+  const printed = vi.spyOn(console, 'log').mockImplementation(() => {});
+  const demo = await openDemo({ PORT: '0', DATABASE_URL: 'not an address' }, { lan: true });
+  onTestFinished(() => demo.close().finally(() => printed.mockRestore()));
+  expect(new URL(demo.url).hostname).toBe(WIFI);
+  expect(printed).toHaveBeenCalledWith(expect.stringContaining(`EXPO_PUBLIC_API_URL=${demo.url}`));
+
+  const visitor = httpClient(demo.url);
+  await visitor.post('/auth/email', { email: 'ann@example.com' });
+  expect(printed).toHaveBeenCalledWith(expect.stringContaining(`${demo.url}/app/auth/link#token=`));
+
+  const [{ id }] = (await visitor.get('/demo/drivers')).body.drivers;
+  const driver = httpClient(demo.url, (await visitor.post(`/demo/drivers/${id}/session`)).body.token);
+  const form = new FormData();
+  const picture = sharp({ create: { width: 300, height: 300, channels: 3, background: 'teal' } });
+  form.set('photo', new Blob([await picture.jpeg().toBuffer()]));
+  const { photoUrl } = (await driver.put('/me/photo', form)).body;
+  expect(new URL(photoUrl).origin).toBe(demo.url);
+  expect((await fetch(photoUrl)).status).toBe(200);
 });
 
 describe('an ordinary server', () => {
