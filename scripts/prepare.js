@@ -4,6 +4,7 @@ import { resolve } from 'node:path';
 import { ROOT, run } from './run.js';
 
 const packing = ['pack', 'publish'].includes(process.env.npm_command);
-const forAnotherProject = resolve(process.env.npm_config_local_prefix) !== ROOT;
+const forAnotherProject = resolve(process.env.npm_config_local_prefix ?? ROOT) !== ROOT;
 
-if (packing || forAnotherProject) run('node scripts/ensure.js --built');
+// A global install would otherwise pass its mode on to the build's own npm commands.
+if (packing || forAnotherProject) run('node scripts/ensure.js --built', { env: { npm_config_global: 'false' } });
