@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 const patience = { testTimeout: 90_000, hookTimeout: 120_000 };
@@ -14,7 +15,11 @@ export default defineConfig({
           globalSetup: 'server/testing/postgres.ts',
         },
       },
-      { test: { ...patience, name: 'system', include: ['e2e/system/*.test.ts'], fileParallelism: false } },
+      {
+        // The fault tests run the app's own socket module.
+        resolve: { alias: { '@': join(import.meta.dirname, 'client/src') } },
+        test: { ...patience, name: 'system', include: ['e2e/system/*.test.ts'], fileParallelism: false },
+      },
     ],
   },
 });

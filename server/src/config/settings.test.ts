@@ -15,10 +15,20 @@ test('moderators are read as people type them', () => {
 test.each([
   ['PORT', { PORT: 'eighty' }],
   ['HOST', { HOST: '0.0.0.0' }],
+  ['HOST', { HOST: '::' }],
+  ['HOST', { HOST: '192.168.1.20', TRUST_PROXY: '192.168.1.1' }],
+  ['HOST', { HOST: '127.0.0.1.example.com' }],
+  ['HOST', { HOST: '0.0.0.0', PUBLIC_URL: PUBLIC.PUBLIC_URL }],
+  ['REDIS_URL', { REDIS_URL: 'redis://127.0.0.1' }],
   ['DATABASE_URL', { DATABASE_URL: 'mysql://localhost/x' }],
   ['PUBLIC_URL', { ...PUBLIC, PUBLIC_URL: 'http://drivers.example.com' }],
   ['SMTP_URL', PUBLIC],
   ['TLS_CERT', { TLS_CERT: 'missing.pem' }],
 ])('a bad %s is named', (name, env) => {
   expect(() => readSettings(env)).toThrow(name);
+});
+
+test('a server with TLS and mail may listen beyond loopback', () => {
+  const mail = { SMTP_URL: 'smtps://mail.example.com', MAIL_FROM: 'hello@example.com' };
+  expect(readSettings({ ...PUBLIC, ...mail, HOST: '0.0.0.0' }).HOST).toBe('0.0.0.0');
 });

@@ -11,8 +11,8 @@ interface Allowance {
 
 /** Declare each limit once, as a constant beside the rule that it guards. `burst` is spent once `count` is used up. */
 export interface RateLimit extends Allowance {
-  /** What every process knows this limit by in Redis. */
-  name?: string;
+  /** Limits of one name share one count, in this process and in Redis. */
+  name: string;
   burst?: Allowance;
 }
 
@@ -21,23 +21,20 @@ export type Limiter = (limit: RateLimit, key: string) => Promise<void>;
 
 type Store = (options: { keyPrefix: string; points: number; duration: number }) => RateLimiterMemory | RateLimiterRedis;
 
+type Counter = Pick<BurstyRateLimiter, 'consume'>;
+
+function counterFor(store: Store, { name, burst, ...steady }: RateLimit): Counter {
+  const counting = (keyPrefix: string, { count, perMs }: Allowance): ReturnType<Store> =>
+    store({ keyPrefix, points: count, duration: perMs / SECOND });
+  const usual = counting(`limit:${name}`, steady);
+  return burst ? new BurstyRateLimiter(usual, counting(`burst:${name}`, burst)) : usual;
+}
+
 function limiterOver(store: Store): Limiter {
-  const counters = new Map<RateLimit, Pick<BurstyRateLimiter, 'consume'>>();
-  function counterFor(limit: RateLimit): Pick<BurstyRateLimiter, 'consume'> {
-    const [steady, burst] = [limit, limit.burst].map(
-      (allowance) =>
-        allowance &&
-        store({
-          keyPrefix: `limit:${limit.name}:${allowance.count}/${allowance.perMs}`,
-          points: allowance.count,
-          duration: allowance.perMs / SECOND,
-        }),
-    );
-    return burst ? new BurstyRateLimiter(steady!, burst) : steady!;
-  }
+  const counters = new Map<string, Counter>();
   return async (limit, key) => {
-    const counter = counters.get(limit) ?? counterFor(limit);
-    counters.set(limit, counter);
+    const counter = counters.get(limit.name) ?? counterFor(store, limit);
+    counters.set(limit.name, counter);
     try {
       await counter.consume(key);
     } catch (outcome) {
