@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { expect, inject, test } from 'vitest';
 import { drivers, publish } from '../../testing/activities';
 import { testServer } from '../../testing/harness';
-import { appendMessage } from '../database/messages';
+import { appendMessage } from '../database/message-append';
 import { removeMember } from '../model/chat/membership';
 import { transaction } from '../model/world';
 import { newId } from '../utils/secrets';
@@ -12,6 +12,17 @@ const server = testServer();
 const heard = (socket) => socket.heard.filter(([name]) => name === 'message:new').map(([, { body }]) => body);
 const say = (socket, conversationId, body, clientId = newId()) =>
   socket.emitWithAck('message:send', { conversationId, body, clientId });
+
+function append({ id: senderId }, conversationId, clientId = newId()) {
+  return appendMessage(server.world.db, {
+    id: newId(),
+    conversationId,
+    senderId,
+    clientId,
+    body: '"\\',
+    sentAt: server.time,
+  });
+}
 
 async function group() {
   const [host, guest] = await drivers(server, 2);
@@ -50,13 +61,38 @@ test('a repeated message tells the others to look, since its push may have been 
 
 test('unread messages are counted up to a limit', async () => {
   const { host, guest, id } = await group();
-  const message = { conversationId: id, senderId: host.id, body: 'Hello', sentAt: server.time };
-  await transaction(server.world, async ({ db }) => {
-    for (let seq = 1; seq <= MAX_UNREAD + 2; seq++)
-      await appendMessage(db, { ...message, id: newId(), clientId: newId() });
-  });
+  await Promise.all(Array.from({ length: MAX_UNREAD + 2 }, () => append(host, id)));
   const unread = async () => (await guest.get('/conversations')).body.conversations[0].unread;
   expect(await unread()).toBe(MAX_UNREAD);
   await guest.post(`/conversations/${id}/read`, { seq: 3 });
   expect(await unread()).toBe(MAX_UNREAD - 1);
+});
+
+test('messages stored together each meet their own fate', async () => {
+  const [one, two] = [await group(), await group()];
+  const outcomes = await Promise.all([
+    append(one.host, one.id, 'a'),
+    append(one.guest, one.id, 'a'),
+    append(one.guest, two.id, 'not a member'),
+    append(two.host, two.id, 'twice'),
+    append(two.host, two.id, 'twice'),
+  ]);
+  const [first, second, refused, ...twice] = outcomes;
+  expect([first.seq, second.seq].sort()).toEqual([1, 2]);
+  expect(first.audience.sort()).toEqual([one.host.id, one.guest.id].sort());
+  expect(refused).toBeUndefined();
+  expect(twice.map(({ seq }) => seq).sort()).toEqual([1, null]);
+  expect((await append(one.host, one.id, 'b')).seq).toBe(3);
+  expect((await two.guest.get(`/conversations/${two.id}/messages`)).body.messages).toMatchObject([{ body: '"\\' }]);
+});
+
+test('a locked conversation does not hold up the others of its batch', async () => {
+  const [locked, free] = [await group(), await group()];
+  const [waiting] = await transaction(server.world, async (world) => {
+    await removeMember(world, locked.id, locked.guest.id);
+    const both = [append(locked.host, locked.id), append(free.host, free.id)];
+    if (inject('postgresUrl')) expect((await both[1]).seq).toBe(1);
+    return both;
+  });
+  expect(await waiting).toMatchObject({ seq: 1, audience: [locked.host.id] });
 });

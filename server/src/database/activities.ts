@@ -7,7 +7,7 @@ import type { StoredActivity, ViewedActivity } from './tables/activities';
 export function viewedColumns(viewerId: string): RawBuilder<unknown> {
   return sql`activities.*,
     (select count(*)::int from participations where activity_id = activities.id) as participant_count,
-    activities.id = any (array(select activity_id from participations where user_id = ${viewerId})) as joined`;
+    (select count(*) > 0 from participations where activity_id = activities.id and user_id = ${viewerId}) as joined`;
 }
 
 async function readViewed(db: Db, viewerId: string, condition: RawBuilder<unknown>): Promise<ViewedActivity[]> {
@@ -76,8 +76,7 @@ export async function updateActivity(db: Db, id: string, changes: Updateable<Tab
 }
 
 export async function unlistEndedActivities(db: Db, now: Date): Promise<void> {
-  await sql`update activities set listed = false where id in
-    (select id from activities where listed and end_at <= ${now} limit 10000 for no key update skip locked)`.execute(
-    db,
-  );
+  await sql`update activities set listed = false where id = any (array(
+    select id from activities where listed and end_at <= ${now} order by end_at limit 10000 for no key update skip locked
+  ))`.execute(db);
 }

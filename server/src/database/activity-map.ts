@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { viewedColumns } from './activities';
 import { blockedWith } from './blocked';
 import type { Db } from './db';
+import { unseen } from './prepared';
 import type { ViewedActivity } from './tables/activities';
 
 /** Edges are included. West is greater than east for a view across 180°. */
@@ -44,7 +45,7 @@ export function matchesApartFromPlace(filter: MapFilter): RawBuilder<unknown> {
   const { viewerId, endsAfter, startsBy, fromDay, toDay, category } = filter;
   const conditions = [
     sql`listed and end_at > ${endsAfter}`,
-    sql`host_id <> all (array${blockedWith(viewerId)})`,
+    sql`host_id not in ${blockedWith(viewerId)}`,
     startsBy && sql`start_at <= ${startsBy}`,
     fromDay === undefined ? undefined : sql`last_day >= ${fromDay}`,
     toDay === undefined ? undefined : sql`first_day <= ${toDay}`,
@@ -70,8 +71,9 @@ export function matching(filter: MapFilter): Matches {
   const { west, south, east, north } = filter.bounds;
   const bands = wholeNumbers(south * BANDS_PER_DEGREE, north * BANDS_PER_DEGREE);
   const between = (from: number, to: number): Matches => sql`select id, lat, lng, start_at from activities
-    where week = any (${startWeeks(filter)}::smallint[]) and band = any (${bands}::smallint[])
-      and lng between ${from} and ${to} and lat between ${south} and ${north} and ${matchesApartFromPlace(filter)}`;
+    where week = any (${unseen(startWeeks(filter), 'smallint[]')}) and band = any (${unseen(bands, 'smallint[]')})
+      and lng between ${unseen(from, 'float8')} and ${unseen(to, 'float8')} and lat between ${south} and ${north}
+      and ${matchesApartFromPlace(filter)}`;
   return west <= east ? between(west, east) : sql`${between(west, 180)} union all ${between(-180, east)}`;
 }
 
@@ -83,9 +85,9 @@ export async function readPins(
   most: number,
 ): Promise<ViewedActivity[] | undefined> {
   const { rows } = await sql<ViewedActivity & { found: number }>`
-    with hits as materialized (select array(select id from (${matches}) matches limit ${most + 1}) as ids)
+    with hits as materialized (select array(select id from (${matches}) matches limit ${sql.lit(most + 1)}) as ids)
     select cardinality(ids) as found, pins.* from hits left join lateral (
-      select ${viewedColumns(viewerId)} from activities where cardinality(ids) <= ${most} and id = any (ids) offset 0
+      select ${viewedColumns(viewerId)} from activities where cardinality(ids) <= ${sql.lit(most)} and id = any (ids) offset 0
     ) pins on true order by start_at, id`.execute(db);
   const found = rows[0]?.found ?? 0;
   return found > most ? undefined : rows.slice(0, found);
@@ -125,7 +127,7 @@ export async function readPage(
 ): Promise<ViewedActivity[]> {
   const later = after ? sql`(start_at, id) > (${after.startAt}::timestamptz, ${after.id}::text)` : sql`true`;
   const { rows } = await sql<ViewedActivity>`select ${viewedColumns(viewerId)} from activities
-    where id = any (array(select id from (${matches}) matches where ${later} order by start_at, id limit ${size}))
+    where id = any (array(select id from (${matches}) matches where ${later} order by start_at, id limit ${sql.lit(size)}))
     order by start_at, id`.execute(db);
   return rows;
 }

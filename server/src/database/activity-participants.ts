@@ -10,6 +10,11 @@ export async function listParticipantIds(db: Db, activityId: string): Promise<st
   return rows.map((row) => row.userId);
 }
 
+export async function listJoinedIds(db: Db, userId: string): Promise<Set<string>> {
+  const rows = await db.selectFrom('participations').select('activityId').where('userId', '=', userId).execute();
+  return new Set(rows.map((row) => row.activityId));
+}
+
 /** Active participants with no block between them and the viewer, in order of joining. */
 export function listParticipantsFor(
   db: Db,

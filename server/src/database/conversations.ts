@@ -1,6 +1,6 @@
 import { CHAT_AFTERLIFE, MAX_UNREAD, type Conversation } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { blockedBetween, blockedWith } from './blocked';
+import { blockedBetween, blockedWith, type Operand } from './blocked';
 import type { Db } from './db';
 import type { Pair } from './friendships';
 
@@ -11,7 +11,7 @@ export interface ListedConversation extends Omit<Conversation, 'lastMessageAt' |
 }
 
 /** The tables and conditions of the conversations that a driver may read. More conditions may follow. */
-export function openTo(userId: string): RawBuilder<unknown> {
+export function openTo(userId: Operand<string>): RawBuilder<unknown> {
   return sql`
     from conversation_members member
     join conversations c on c.id = member.conversation_id
@@ -23,14 +23,14 @@ export function openTo(userId: string): RawBuilder<unknown> {
 }
 
 /** Of a row of `openTo`: a direct chat takes messages between friends, an activity's for a while after it is over. */
-export function canSend(now: Date): RawBuilder<boolean> {
+export function canSend(now: Operand<Date>): RawBuilder<boolean> {
   return sql`coalesce(
     least(a.end_at, a.closed_at) + ${sql.lit(CHAT_AFTERLIFE)} * interval '1 millisecond' > ${now},
     exists (select from friendships f where f.user_a = c.user_a and f.user_b = c.user_b))`;
 }
 
 /** A query for the members who may hear of what `actorId` does. */
-export function audienceOf(conversationId: string, actorId: string): RawBuilder<{ userId: string }> {
+export function audienceOf(conversationId: Operand<string>, actorId: Operand<string>): RawBuilder<{ userId: string }> {
   return sql`select user_id from conversation_members
     where conversation_id = ${conversationId} and user_id not in ${blockedWith(actorId)}`;
 }
@@ -59,7 +59,7 @@ export async function listConversations(db: Db, userId: string, now: Date): Prom
   return rows;
 }
 
-/** Waits for a message that is being stored, and makes one that is about to be start again: see `appendMessage`. */
+/** Waits for a message that is being stored, and makes one that is about to be start again: see message-append.ts. */
 export async function countDeparture(db: Db, id: string): Promise<void> {
   await sql`update conversations set departures = departures + 1 where id = ${id}`.execute(db);
 }

@@ -1,4 +1,4 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import { sql, type PostgresPool, type PostgresPoolClient, type RawBuilder } from 'kysely';
 import type pg from 'pg';
 
 /** Each connection keeps a plan for each. A list of varying length makes a new text each time, hence a limit. */
@@ -33,4 +33,12 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
       return { query, release: client.release } as PostgresPoolClient;
     },
   };
+}
+
+/**
+ * A value that the planner cannot look at. PostgreSQL keeps a plan only if it looks no dearer than one made for the
+ * values at hand, and a short list or a narrow range always looks cheaper, though the plan comes out the same.
+ */
+export function unseen(value: unknown, type: 'text[]' | 'smallint[]' | 'float8'): RawBuilder<unknown> {
+  return sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
 }

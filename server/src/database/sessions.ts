@@ -1,5 +1,7 @@
 import { sql, type Insertable } from 'kysely';
+import { batched } from './batched';
 import type { Db, Tables } from './db';
+import { unseen } from './prepared';
 import type { User } from './tables/accounts';
 
 export async function addSession(db: Db, session: Tables['sessions']): Promise<void> {
@@ -10,14 +12,12 @@ export async function deleteSession(db: Db, id: string): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', id).execute();
 }
 
-export function findSessionUser(db: Db, id: string): Promise<User | undefined> {
-  return db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .where('sessions.id', '=', id)
-    .executeTakeFirst();
-}
+export const findSessionUser = batched(async (db: Db, ids: string[]): Promise<(User | undefined)[]> => {
+  const { rows } = await sql<User & { sessionId: string }>`
+    select users.*, sessions.id as session_id from sessions join users on users.id = user_id
+    where sessions.id = any (${unseen(ids, 'text[]')})`.execute(db);
+  return ids.map((id) => rows.find((row) => row.sessionId === id));
+});
 
 export async function addSignInMail(db: Db, mail: Insertable<Tables['signInMails']>): Promise<void> {
   await db.insertInto('signInMails').values(mail).execute();

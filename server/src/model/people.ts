@@ -7,8 +7,11 @@ import type { World } from './world';
 
 /** The one place where a driver is shaped for a viewer. Fields are named one by one, so a new column never leaks. */
 function shape(world: World, viewer: Driver, row: ListedRow): NearbyDriver {
+  const { id, displayName, photoUrl } = nameCard(world, row);
   return {
-    ...nameCard(world, row),
+    id,
+    displayName,
+    photoUrl,
     interests: row.interests,
     sharedInterests: row.interests.filter((interest) => viewer.interests.includes(interest)),
     truckType: row.truckType,
@@ -18,7 +21,7 @@ function shape(world: World, viewer: Driver, row: ListedRow): NearbyDriver {
 }
 
 function shapeWithBio(world: World, viewer: Driver, row: ProfileRow): Person {
-  return { ...shape(world, viewer, row), bio: row.bio };
+  return { bio: row.bio, ...shape(world, viewer, row) };
 }
 
 async function readProfiles(world: World, viewer: Driver, ids: readonly string[]): Promise<ProfileRow[]> {

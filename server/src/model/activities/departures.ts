@@ -6,7 +6,7 @@ import {
   unlistEndedActivities,
   updateActivity,
 } from '../../database/activities';
-import { deleteJoinsUpTo, listParticipantIds } from '../../database/activity-participants';
+import { deleteJoinsUpTo, listJoinedIds, listParticipantIds } from '../../database/activity-participants';
 import type { StoredActivity } from '../../database/tables/activities';
 import { removeMember } from '../chat/membership';
 import { transaction, type World } from '../world';
@@ -44,8 +44,11 @@ export function leaveAllActivities(world: World, userId: string): Promise<void> 
 /** Locks all that either hosts, so that a join racing a block is either refused or undone here. */
 export function separateInActivities(world: World, aId: string, bId: string): Promise<void> {
   return transaction(world, async (world) => {
-    for (const activity of await lockHostedActivities(world.db, [aId, bId])) {
-      await dropParticipant(world, activity, activity.hostId === aId ? bId : aId);
+    const hosted = await lockHostedActivities(world.db, [aId, bId]);
+    for (const guestId of [aId, bId]) {
+      const joined = await listJoinedIds(world.db, guestId);
+      for (const activity of hosted)
+        if (activity.hostId !== guestId && joined.has(activity.id)) await dropParticipant(world, activity, guestId);
     }
   });
 }

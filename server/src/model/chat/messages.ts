@@ -1,12 +1,6 @@
 import { MESSAGE_PAGE, MINUTE, SECOND, type Message, type ParsedEventInput } from '@tds/contract';
-import {
-  appendMessage,
-  findMessage,
-  findSentMessage,
-  listMessages,
-  type NamedMessage,
-  type SeqRange,
-} from '../../database/messages';
+import { appendMessage } from '../../database/message-append';
+import { findMessage, findSentMessage, listMessages, type NamedMessage, type SeqRange } from '../../database/messages';
 import type { RateLimit } from '../../gateways/limiter';
 import { Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
@@ -34,9 +28,8 @@ export async function sendMessage(
   draft: ParsedEventInput<'message:send'>,
 ): Promise<Message> {
   await world.limit(MESSAGE_RATE, sender.id);
-  const fresh = { ...draft, id: newId(), senderId: sender.id, sentAt: world.now() };
-  let appended = await appendMessage(world.db, fresh);
-  while (appended?.overtaken) appended = await appendMessage(world.db, fresh);
+  const fresh = { id: newId(), senderId: sender.id, sentAt: world.now(), ...draft };
+  const appended = await appendMessage(world.db, fresh);
   if (!appended) throw new Refusal('not_found');
   if (appended.seq === null) {
     const earlier = await findSentMessage(world.db, sender.id, draft.clientId);
@@ -46,7 +39,7 @@ export async function sendMessage(
       world.fanout.send(appended.audience, 'conversation:behind', { conversationId: draft.conversationId });
     return describeMessage(earlier);
   }
-  const message = describeMessage({ ...fresh, seq: appended.seq, senderName: sender.displayName });
+  const message = describeMessage({ seq: appended.seq, senderName: sender.displayName, ...fresh });
   world.fanout.send(appended.audience, 'message:new', message);
   return message;
 }
