@@ -18,7 +18,7 @@ export default defineConfig({
       {
         // The fault tests run the app's own socket module.
         resolve: { alias: { '@': join(import.meta.dirname, 'client/src') } },
-        test: { ...patience, name: 'system', include: ['e2e/system/*.test.ts'], fileParallelism: false },
+        test: { ...patience, name: 'system', include: ['e2e/system/*.test.ts'] },
       },
     ],
   },

@@ -5,6 +5,7 @@ import { request } from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import { createTransport } from 'nodemailer';
 import { SMTPServer } from 'smtp-server';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -12,6 +13,7 @@ import { freePort } from '../../testing/ports';
 import { readSettings } from '../config/settings';
 import { createFastify } from '../controllers/fastify';
 import { openInMemory } from '../database/embedded';
+import { smtpOptions } from '../gateways/mail';
 import { openSession } from '../model/sign-in';
 import { openServer } from './open';
 
@@ -19,7 +21,7 @@ const folder = mkdtempSync(join(tmpdir(), 'tds-tls-'));
 const [TLS_CERT, TLS_KEY] = [join(folder, 'cert.pem'), join(folder, 'key.pem')];
 const mails = [];
 const onData = async (stream, _, done) => done(null, void mails.push(await text(stream)));
-const smtp = new SMTPServer({ authOptional: true, hideSTARTTLS: true, disableReverseLookup: true, onData });
+const smtp = new SMTPServer({ authOptional: true, disabledCommands: ['STARTTLS'], disableReverseLookup: true, onData });
 let mailSettings;
 let server;
 
@@ -52,6 +54,14 @@ async function ask(method, path, body?) {
 test('a public server answers over TLS, and mails through SMTP', async () => {
   expect((await ask('POST', '/auth/email', { email: 'ann@example.com' })).statusCode).toBe(202);
   expect(mails).toEqual([expect.stringMatching(/To: ann@example.com.*Your code is \d{6}/s)]);
+});
+
+test('mail for a server on another machine is not sent without TLS', async () => {
+  const forAnother = { ...smtpOptions('smtp://mail.example.com'), url: mailSettings.SMTP_URL };
+  const mail = { from: 'hello@example.com', to: 'dee@example.com', text: 'Secret' };
+  await expect(createTransport(forAnother).sendMail(mail)).rejects.toThrow(/STARTTLS/);
+  expect(mails.join()).not.toContain('Secret');
+  expect(smtpOptions('smtp://[::1]:25').requireTLS).toBe(false);
 });
 
 test.each(['/health', '/app/', '/me', '/nowhere'])('%s comes with HSTS and a strict content policy', async (path) => {

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { Email, fieldErrors } from '@tds/contract';
 import { z } from 'zod';
 
-const LOOPBACK = /^(127\.\d+\.\d+\.\d+|::1|localhost)$/;
+export const LOOPBACK = /^(127\.\d+\.\d+\.\d+|::1|localhost)$/;
 const PORT = 'must be a number from 0 to 65535';
 
 const file = z.string().refine(existsSync, 'names no file').optional();
