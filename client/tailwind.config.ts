@@ -1,5 +1,5 @@
 import nativewind from 'nativewind/preset';
-import { DAY, FONTS, NIGHT } from './src/constants/theme';
+import { DAY, FONTS, NIGHT, PHONE_WIDTH } from './src/constants/theme';
 
 const mapValues = (source, convert) => Object.fromEntries(Object.entries(source).map(convert));
 const variables = (palette) => mapValues(palette, ([role, colour]) => [`--${role}`, colour]);
@@ -10,10 +10,15 @@ export default {
   theme: {
     colors: { transparent: 'transparent', ...mapValues(DAY, ([role]) => [role, `var(--${role})`]) },
     fontFamily: mapValues(FONTS, ([role, family]) => [role, [family, 'sans-serif']]),
-    extend: { maxWidth: { phone: '520px' } },
+    extend: { maxWidth: { phone: `${PHONE_WIDTH}px` } },
   },
   plugins: [
     ({ addBase }) =>
-      addBase({ ':root': variables(DAY), '@media (prefers-color-scheme: dark)': { ':root': variables(NIGHT) } }),
+      addBase({
+        ':root': variables(DAY),
+        // Tailwind's own grey would win over `placeholderTextColor` in a browser, and is too faint.
+        'input::placeholder, textarea::placeholder': { color: 'var(--muted)' },
+        '@media (prefers-color-scheme: dark)': { ':root': variables(NIGHT) },
+      }),
   ],
 };

@@ -1,34 +1,12 @@
 import { readFileSync } from 'node:fs';
+import { button, dayAhead, longPress, pickDay, radio, searchFor } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
 
-const DAY = 86_400_000;
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const mine = async (driver) => (await driver.call('GET', '/me/activities')).activities;
-const dayAhead = (days) => new Date(Date.now() + days * DAY).toISOString().slice(0, 10);
 
-async function longPress(page, x = 140, y = 420) {
-  await expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
-  // A press while the map is still gliding to a place is not a long-press.
-  await expect(async () => {
-    await page.mouse.click(x, y, { delay: 900 });
-    await expect(button(page, 'Publish')).toBeVisible({ timeout: 3000 });
-  }).toPass({ timeout: 30_000 });
-}
-
-async function pickDay(page, day) {
+async function startOn(page, day) {
   await radio(page, 'Day and time').click();
-  const cell = page.getByTestId(`start-day.day_${day}`);
-  await expect(page.getByLabel('Time at the pin')).toBeVisible();
-  for (let month = 0; month < 12 && !(await cell.count()); month++) await page.getByLabel('Next month').click();
-  await cell.click();
-}
-
-async function searchFor(page, typed, label) {
-  await expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
-  await page.getByLabel('Search for a place').fill(typed);
-  await button(page, label).first().click();
-  await page.waitForTimeout(800);
+  await pickDay(page, 'start-day', day);
 }
 
 function publish(host, at, fields = {}) {
@@ -65,7 +43,7 @@ test('a phone in Chicago plans in Denver time, and limits show at their fields',
   await expect(page.getByText('Pick a category').first()).toBeInViewport();
   await radio(page, 'Meal').click();
   await button(page, 'Show more of the form').click();
-  await pickDay(page, dayAhead(9));
+  await startOn(page, dayAhead(9));
   await page.getByLabel('Time at the pin').fill('19:00');
   await expect(page.getByText(/7:00 PM M[SD]T/)).toBeVisible();
   await page.getByText('8:00 PM your time').scrollIntoViewIfNeeded();
@@ -91,7 +69,7 @@ test('the night the clocks go back offers both times', async ({ driver }) => {
   await page.clock.setSystemTime('2027-11-01T17:00:00Z');
   await longPress(page);
   await radio(page, 'Games').click();
-  await pickDay(page, '2027-11-07');
+  await startOn(page, '2027-11-07');
   await page.getByLabel('Time at the pin').fill('01:30');
   await expect(radio(page, 'First 1:30 AM CDT')).toBeVisible();
   await radio(page, 'Second 1:30 AM CST').click();
@@ -243,4 +221,17 @@ test('My activities and their details open without the server', async ({ driver 
   await page.getByText('Ribs and road stories').click();
   await expect(button(page, 'Directions')).toBeVisible();
   await expect(page.getByText(/7:00 PM M[SD]T to 9:00 PM/)).toBeVisible();
+});
+
+test('on a computer without a maps app, Directions offers to copy the coordinates', async ({ driver }) => {
+  const host = await driver();
+  const { id } = await publish(host, { lat: 40.76, lng: -111.89 });
+  const page = await host.open(`/activity/${id}`, {
+    userAgent: 'Mozilla/5.0 (Windows NT 10.0; Win64; x64)',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await button(page, 'Directions').click();
+  await button(page, 'Copy coordinates').click();
+  await expect(page.getByText('Coordinates copied')).toBeInViewport();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('40.76000, -111.89000');
 });

@@ -1,8 +1,7 @@
 import { snapToGrid, SQUARE_KM, travel } from '@tds/contract';
+import { button, row } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
 
-const row = (page, name) => page.getByRole('button', { name: new RegExp(name) });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const NOBODY = 'No drivers visible nearby right now';
 
 test('two drivers on one spot are 3 km apart, and no answer has a coordinate', async ({ driver }) => {

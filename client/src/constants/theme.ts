@@ -18,6 +18,8 @@ export const DAY = {
   danger: '#B91C1C',
   dangerSoft: '#FEE2E2',
   warnSoft: '#FFF1CC',
+  commonSoft: '#D3F4F1',
+  infoSoft: '#D8EEF8',
   headerFrom: '#7D5BA6',
   headerTo: '#5A4180',
   onHeader: '#FFFFFF',
@@ -49,6 +51,8 @@ export const NIGHT: Palette = {
   danger: '#FCA5A5',
   dangerSoft: '#4C1D24',
   warnSoft: '#43341A',
+  commonSoft: '#17494A',
+  infoSoft: '#1B415C',
   headerFrom: '#4A3670',
   headerTo: '#2C2046',
   headerButton: '#FFFFFF1F',
@@ -56,16 +60,21 @@ export const NIGHT: Palette = {
   tabTo: '#2B2A45',
   scrim: '#000000B3',
   shade: '#00000066',
-  mapLand: '#1B2536',
-  mapWater: '#0B1120',
+  mapLand: '#131C2E',
+  mapWater: '#050912',
   mapBorder: '#475569',
-  mapRoad: '#334155',
-  mapLabel: '#B6C2D2',
+  mapRoad: '#263248',
+  mapLabel: '#94A3B8',
 };
 
 export const FONTS = { heading: 'YoungSerif', body: 'Montserrat', strong: 'MontserratSemiBold' };
 
+/** The column that content keeps in a wide window. */
+export const PHONE_WIDTH = 520;
+
 export const MOTION_MS = 250;
+/** Comes to rest in about that time. */
+export const SHEET_SPRING = { stiffness: 700, damping: 50, mass: 1, overshootClamping: true };
 
 /** What a tab's content leaves free at the bottom, beside the safe area. */
 export const TAB_BAR_ROOM = 96;

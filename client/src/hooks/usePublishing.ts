@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ActivityDetail, ActivityFields } from '@tds/contract';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { disclosed, drafts, setDraft } from '@/services/activity-draft';
 import { sendDraft, withFreshStart } from '@/services/activity-publishing';
 import { toast } from '@/services/feedback';
+import { vibrate } from '@/services/haptics';
 import { checkDraft, type Draft, type DraftErrors } from '@/utils/activity-draft';
 import { rememberActivity } from './useActivity';
 import { useNow } from './useNow';
@@ -28,8 +28,7 @@ export function usePublishing(draft: Draft, onPublished: (activity: ActivityDeta
       await rememberActivity(activity);
       if (drafts.getState().draft?.clientId === sent.clientId) setDraft(null);
       disclosed.setState({ hosting: true });
-      // A device without a vibration motor refuses.
-      notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+      vibrate('success');
       toast(t(sent.editing ? 'activity.saved' : 'activity.published'));
       onPublished(activity);
     },

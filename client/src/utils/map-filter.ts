@@ -17,11 +17,14 @@ export function dayOf(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }
 
-/** Days are sent as dates, which the server reads in each pin's own time zone. */
+/**
+ * Days are sent as dates, which the server reads in each pin's own time zone. "Today" and "Tomorrow" are the driver's
+ * own dates. Today has no first day, so that just past midnight it keeps what is still on further west.
+ */
 export function filterQuery({ when, category }: MapFilter, now: Date): Partial<DayRange> & { category?: Category } {
   if (typeof when === 'object') return { ...when, category };
-  const moment = { any: undefined, now: now.toISOString(), today: dayOf(now), tomorrow: dayOf(addDays(now, 1)) }[when];
-  return { from: moment, to: moment, category };
+  const to = { any: undefined, now: now.toISOString(), today: dayOf(now), tomorrow: dayOf(addDays(now, 1)) }[when];
+  return { from: when === 'today' ? undefined : to, to, category };
 }
 
 /** A later day ends a range that has only its first day. Any other tap starts again. */

@@ -1,14 +1,24 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NearbyDrivers } from '@/components/nearby/NearbyDrivers';
-import { VisibilityBar } from '@/components/nearby/VisibilityBar';
+import { MODE_ICONS } from '@/components/privacy/VisibilityModes';
 import { TabPage } from '@/components/shell/TabPage';
+import { useVisibility } from '@/hooks/useVisibility';
 
 export default function NearbyRoute(): ReactElement {
   const { t } = useTranslation();
+  const { visibility, summary } = useVisibility();
   return (
-    <TabPage title={t('common.tabs.index')}>
-      <VisibilityBar />
+    <TabPage
+      title={t('common.tabs.index')}
+      subtitle={summary}
+      subtitleLink={{
+        icon: MODE_ICONS[visibility],
+        hint: t('privacy.status.change'),
+        onPress: () => router.push('/visibility'),
+      }}
+    >
       <NearbyDrivers />
     </TabPage>
   );

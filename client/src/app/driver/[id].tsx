@@ -28,13 +28,8 @@ export default function DriverRoute(): ReactElement {
       <Remote query={query} missing={missing}>
         {(person) => (
           <Scroll>
-            <DriverProfile person={person} />
-            {!isSelf && (
-              <>
-                <FriendActions person={person} />
-                <SafetyActions person={person} />
-              </>
-            )}
+            <DriverProfile person={person}>{!isSelf && <FriendActions person={person} />}</DriverProfile>
+            {!isSelf && <SafetyActions person={person} />}
           </Scroll>
         )}
       </Remote>

@@ -18,7 +18,7 @@ export function ActivityCard({ activity }: { activity: Activity }): ReactElement
     <Card onPress={() => router.push(`/activity/${id}`)} className="flex-row">
       <CategoryBadge category={category} />
       <View className="flex-1 gap-1">
-        <Words kind="heading" numberOfLines={2}>
+        <Words kind="name" numberOfLines={2}>
           {title}
         </Words>
         <Words kind="label">{placeTimeText(start)}</Words>
@@ -27,9 +27,16 @@ export function ActivityCard({ activity }: { activity: Activity }): ReactElement
             {yourTime}
           </Words>
         )}
-        <Words kind="caption" tone="muted" numberOfLines={2} className="mb-1">
-          {distanceKm === null ? placeLabel : `${placeLabel} · ${distanceLabel(distanceKm)}`}
-        </Words>
+        <View className="mb-1 flex-row gap-2">
+          <Words kind="caption" tone="muted" numberOfLines={2} className="shrink">
+            {placeLabel}
+          </Words>
+          {distanceKm !== null && (
+            <Words kind="label" tone="brand" className="shrink-0">
+              {distanceLabel(distanceKm)}
+            </Words>
+          )}
+        </View>
         <ActivityTags activity={activity} />
       </View>
     </Card>

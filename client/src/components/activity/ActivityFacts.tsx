@@ -7,20 +7,19 @@ import { Card } from '@/components/shared/Card';
 import { Words } from '@/components/shared/Words';
 import { useDistanceLabel } from '@/hooks/useDistanceLabel';
 import { offerCalendarFile } from '@/services/calendar';
-import { openDirections } from '@/services/directions';
-import { toast, toastError } from '@/services/feedback';
+import { toastError } from '@/services/feedback';
 import { calendarFile } from '@/utils/activity-ics';
 import { coordinatesText } from '@/utils/activity-state';
 import { durationText, spanText, startOf, yourTimeText } from '@/utils/activity-time';
 import { ActivityTags } from './ActivityTags';
 import { CategoryBadge } from './CategoryBadge';
+import { DirectionsButton } from './DirectionsButton';
 import { Fact } from './Fact';
 
 export function ActivityFacts({ activity, open }: { activity: Activity; open: boolean }): ReactElement {
   const { t } = useTranslation();
   const distanceLabel = useDistanceLabel();
   const { title, category, description, placeLabel, distanceKm, durationMin } = activity;
-  const coordinates = coordinatesText(activity);
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -37,16 +36,14 @@ export function ActivityFacts({ activity, open }: { activity: Activity; open: bo
       <Fact
         icon="location-outline"
         text={placeLabel}
-        notes={[distanceKm === null ? null : t('activity.away', { distance: distanceLabel(distanceKm) }), coordinates]}
+        notes={[
+          distanceKm === null ? null : t('activity.away', { distance: distanceLabel(distanceKm) }),
+          coordinatesText(activity),
+        ]}
       />
       {open && (
         <View className="flex-row flex-wrap gap-2">
-          <Button
-            kind="soft"
-            className="grow"
-            label={t('activity.directions')}
-            onPress={() => openDirections(activity).catch(() => toast(t('activity.noMapsApp', { coordinates })))}
-          />
+          <DirectionsButton pin={activity} />
           <Button
             kind="soft"
             className="grow"

@@ -6,8 +6,8 @@ import { CATEGORY_ICONS } from '@/constants/categories';
 
 export function CategoryBadge({ category }: { category: Category }): ReactElement {
   return (
-    <View className="h-14 w-14 items-center justify-center rounded-2xl bg-brandSoft">
-      <Icon name={CATEGORY_ICONS[category]} tone="brand" size={28} />
+    <View className="h-12 w-12 items-center justify-center rounded-xl bg-brandSoft">
+      <Icon name={CATEGORY_ICONS[category]} tone="brand" size={26} />
     </View>
   );
 }

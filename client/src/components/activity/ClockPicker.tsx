@@ -26,8 +26,6 @@ export function ClockPicker({ clock, zone, withDay, onChange }: Props): ReactEle
           testID="start-day"
           current={day}
           markedDates={{ [day]: { selected: true } }}
-          hideExtraDays
-          disableAllTouchEventsForDisabledDays
           minDate={clockAtPin(now, zone).slice(0, 10)}
           maxDate={clockAtPin(now + MAX_DAYS_AHEAD * DAY, zone).slice(0, 10)}
           onDayPress={({ dateString }) => onChange(`${dateString}T${time}`)}

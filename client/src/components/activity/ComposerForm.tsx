@@ -2,21 +2,32 @@ import type { ActivityDetail } from '@tds/contract';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, Pressable, ScrollView, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button } from '@/components/shared/Button';
+import { FormScroll } from '@/components/shared/FormScroll';
 import { Icon } from '@/components/shared/Icon';
+import { Rise } from '@/components/shared/Rise';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Words } from '@/components/shared/Words';
-import { useTabBarRoom } from '@/components/shell/TabPage';
+import { PHONE_WIDTH } from '@/constants/theme';
 import { useDraftPlace } from '@/hooks/useDraftPlace';
-import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { usePublishing } from '@/hooks/usePublishing';
 import { closeComposer, disclosed, mayDiscardDraft, setDraft } from '@/services/activity-draft';
 import type { Draft } from '@/utils/activity-draft';
 import { clockText, hourText } from '@/utils/activity-time';
 import { Caution } from './Caution';
 import { DraftFields } from './DraftFields';
+
+const DOCKED = {
+  position: 'absolute',
+  bottom: 0,
+  zIndex: 10,
+  width: '100%',
+  maxWidth: PHONE_WIDTH,
+  alignSelf: 'center',
+} as const;
 
 function closeOnBack(): (() => void) | undefined {
   if (Platform.OS !== 'android') return undefined;
@@ -31,7 +42,7 @@ async function discard(): Promise<void> {
   if (await mayDiscardDraft()) setDraft(null);
 }
 
-/** Publish and every warning sit above the scrolling fields, where neither the keyboard nor the tab bar covers them. */
+/** Publish and every warning sit above the scrolling fields, where the keyboard cannot cover them. */
 export function ComposerForm({
   draft,
   onPublished,
@@ -40,8 +51,7 @@ export function ComposerForm({
   onPublished(activity: ActivityDetail): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const tabBarRoom = useTabBarRoom();
-  const keyboardOpen = useKeyboardOpen();
+  const { bottom } = useSafeAreaInsets();
   const [tall, setTall] = useState(false);
   const { label, exposure } = useDraftPlace(draft);
   const { publish, busy, errors, problem } = usePublishing(draft, onPublished);
@@ -57,52 +67,53 @@ export function ComposerForm({
   }
 
   return (
-    <View
-      role="dialog"
-      aria-label={name}
-      style={{ height: tall ? '100%' : '63%' }}
-      className="absolute bottom-0 z-10 w-full max-w-phone self-center rounded-t-3xl border border-line bg-ground shadow-lg shadow-shade"
-    >
-      <View className="gap-2 border-b border-line px-4 py-3">
-        <View className="flex-row items-center gap-2">
-          <RoundButton icon="close" label={t('common.close')} onPress={closeComposer} />
-          <Pressable
-            role="button"
-            aria-label={t(tall ? 'activity.collapse' : 'activity.expand')}
-            onPress={resize}
-            className="min-h-12 flex-1 flex-row items-center gap-1 active:opacity-70"
-          >
-            <View className="flex-1">
-              <Words kind="heading" numberOfLines={1}>
-                {draft.title.trim() || name}
-              </Words>
-              <Words kind="caption" tone="muted" numberOfLines={1}>
-                {t(editing ? 'activity.notSaved' : 'activity.notPublished')}
-              </Words>
-            </View>
-            <Icon name={tall ? 'chevron-down' : 'chevron-up'} tone="muted" />
-          </Pressable>
-          <Button label={t(editing ? 'common.save' : 'activity.publish')} busy={busy} onPress={publish} />
+    <Rise style={{ ...DOCKED, height: tall ? '100%' : '68%' }}>
+      <View
+        role="dialog"
+        aria-label={name}
+        className={`flex-1 border border-b-0 border-line bg-ground shadow-lg shadow-shade ${tall ? '' : 'rounded-t-3xl'}`}
+      >
+        <View className="gap-2 border-b border-line px-4 pb-2 pt-3">
+          <View className="flex-row items-center gap-2">
+            <RoundButton icon="close" label={t('common.close')} onPress={closeComposer} />
+            <Pressable
+              role="button"
+              aria-label={t(tall ? 'activity.collapse' : 'activity.expand')}
+              onPress={resize}
+              className="min-h-12 flex-1 flex-row items-center gap-1 active:opacity-70"
+            >
+              <View className="flex-1">
+                <Words kind="name" role="heading" numberOfLines={1}>
+                  {draft.title.trim() || name}
+                </Words>
+                <Words kind="caption" tone="muted" numberOfLines={1}>
+                  {t(editing ? 'activity.notSaved' : 'activity.notPublished')}
+                </Words>
+              </View>
+              <Icon name={tall ? 'chevron-down' : 'chevron-up'} tone="muted" />
+            </Pressable>
+            <Button label={t(editing ? 'common.save' : 'activity.publish')} busy={busy} onPress={publish} />
+          </View>
+          <View className="flex-row items-center gap-1.5">
+            <Icon name="location" tone="brand" size={16} />
+            <Words kind="label" numberOfLines={2} className="flex-1">
+              {`${when} · ${draft.placeLabel || label}`}
+            </Words>
+          </View>
+          {problem && <Caution kind="error" message={problem} />}
+          {exposure && <Caution kind="warning" message={t(`activity.exposure.${exposure}`)} />}
+          {draft.crossedZone && 'clock' in start && (
+            <Caution kind="note" message={t('activity.zoneChanged', { time: hourText(start.clock) })} />
+          )}
         </View>
-        <View className="flex-row items-center gap-1.5">
-          <Icon name="location" tone="brand" size={16} />
-          <Words kind="label" numberOfLines={1} className="flex-1">
-            {`${when} · ${draft.placeLabel || label}`}
-          </Words>
-        </View>
-        {problem && <Caution kind="error" message={problem} />}
-        {exposure && <Caution kind="warning" message={t(`activity.exposure.${exposure}`)} />}
-        {draft.crossedZone && 'clock' in start && (
-          <Caution kind="note" message={t('activity.zoneChanged', { time: hourText(start.clock) })} />
-        )}
-        {!hostedBefore && !editing && <Caution kind="note" message={t('activity.firstHosting')} />}
+        <FormScroll>
+          <View pointerEvents={busy ? 'none' : 'auto'} className="gap-4 px-4 py-3" style={{ marginBottom: bottom }}>
+            {!hostedBefore && !editing && <Caution kind="note" message={t('activity.firstHosting')} />}
+            <DraftFields draft={draft} errors={errors} pinLabel={label} onTyping={() => setTall(true)} />
+            <Button kind="danger" icon="trash-outline" label={t('activity.discard')} onPress={discard} />
+          </View>
+        </FormScroll>
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" style={{ marginBottom: keyboardOpen ? 0 : tabBarRoom }}>
-        <View pointerEvents={busy ? 'none' : 'auto'} className="gap-4 px-4 py-3">
-          <DraftFields draft={draft} errors={errors} pinLabel={label} onTyping={() => setTall(true)} />
-          <Button kind="danger" icon="trash-outline" label={t('activity.discard')} onPress={discard} />
-        </View>
-      </ScrollView>
-    </View>
+    </Rise>
   );
 }

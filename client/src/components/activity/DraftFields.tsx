@@ -1,14 +1,14 @@
-import { CATEGORIES, DESCRIPTION_LENGTH, TITLE_LENGTH } from '@tds/contract';
+import { DESCRIPTION_LENGTH, TITLE_LENGTH } from '@tds/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
-import { Chip, ChipGroup } from '@/components/shared/Chip';
+import { ChipGroup } from '@/components/shared/Chip';
 import { Field } from '@/components/shared/Field';
 import { Words } from '@/components/shared/Words';
-import { CATEGORY_ICONS } from '@/constants/categories';
 import { changeDraft } from '@/services/activity-draft';
 import { withCategory, type Draft, type DraftErrors } from '@/utils/activity-draft';
+import { CategoryGrid } from './CategoryGrid';
 import { DurationFields } from './DurationFields';
 import { StartFields } from './StartFields';
 
@@ -25,15 +25,7 @@ export function DraftFields({ draft, errors, pinLabel, onTyping }: Props): React
   return (
     <>
       <ChipGroup label={t('activity.category')} error={errors.category}>
-        {CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            icon={CATEGORY_ICONS[category]}
-            label={t(`common.categories.${category}`)}
-            selected={draft.category === category}
-            onPress={() => changeDraft(withCategory(draft, category))}
-          />
-        ))}
+        <CategoryGrid value={draft.category} onChange={(category) => changeDraft(withCategory(draft, category))} />
       </ChipGroup>
       <StartFields draft={draft} error={errors.startAt} />
       <DurationFields duration={draft.duration} error={errors.durationMin} onTyping={onTyping} />

@@ -9,7 +9,13 @@ import { Button } from '@/components/shared/Button';
 import { useActivityChange } from '@/hooks/useActivity';
 import { disclosed } from '@/services/activity-draft';
 import { api } from '@/services/api';
+import { vibrate } from '@/services/haptics';
 import { Caution } from './Caution';
+
+function noteJoined(): void {
+  vibrate('success');
+  disclosed.setState({ joining: true });
+}
 
 /** Join stays enabled on a full activity: a place may have come free, and the server has the last word. */
 export function JoinActions({ activity, open }: { activity: Activity | ActivityDetail; open: boolean }): ReactElement {
@@ -29,7 +35,7 @@ export function JoinActions({ activity, open }: { activity: Activity | ActivityD
         <Button
           label={t('activity.join')}
           busy={isPending}
-          onPress={() => mutate('joinActivity', { onSuccess: () => disclosed.setState({ joining: true }) })}
+          onPress={() => mutate('joinActivity', { onSuccess: noteJoined })}
         />
       )}
       {joined && (

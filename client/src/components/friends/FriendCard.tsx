@@ -52,7 +52,7 @@ export function FriendCard({ person }: { person: Person }): ReactElement {
         >
           <Avatar person={person} />
           <View className="flex-1">
-            <Words kind="strong" numberOfLines={2}>
+            <Words kind="strong" numberOfLines={3}>
               {displayName}
             </Words>
             {details.length > 0 && (

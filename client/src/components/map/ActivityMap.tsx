@@ -1,26 +1,25 @@
 import type { Activity, Point } from '@tds/contract';
-import { impactAsync } from 'expo-haptics';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ComposerSheet } from '@/components/activity/ComposerSheet';
 import { Banner } from '@/components/shared/Banner';
-import { RoundButton } from '@/components/shared/RoundButton';
+import { SlowWarning } from '@/components/shared/SlowWarning';
 import { Words } from '@/components/shared/Words';
 import { TabPage, useTabBarRoom } from '@/components/shell/TabPage';
 import { usePinsInArea } from '@/hooks/useActivitiesInArea';
 import { useComposer } from '@/hooks/useComposer';
 import { drafts } from '@/services/activity-draft';
+import { vibrate } from '@/services/haptics';
 import { areaAround, centreOf, isOneSpot, SPAN, UNITED_STATES, widthOf, withMargin, type Area } from '@/utils/map-area';
 import type { MapFilter } from '@/utils/map-filter';
 import { arrangeMarkers, type MapMarker } from '@/utils/map-markers';
 import { AreaList } from './AreaList';
-import { FilterRow } from './FilterRow';
 import { MapControls } from './MapControls';
 import { MapFooter } from './MapFooter';
 import { MapSurface } from './MapSurface';
-import { PlaceSearch } from './PlaceSearch';
+import { MapToolbar } from './MapToolbar';
 import { useMapCamera } from './useMapCamera';
 
 type Mode = { is: 'browsing'; chosen?: string } | { is: 'aiming' } | { is: 'listing'; spot?: Area };
@@ -30,6 +29,8 @@ const AIMING: Mode = { is: 'aiming' };
 const EVERYTHING: MapFilter = { when: 'any' };
 /** The height of a row above the tab bar: the footer, or the composer's bar for a waiting draft. */
 const ROW = 72;
+/** The share of the map's height, from the top, at which a pin is clear of the filters and of its own card. */
+const ABOVE_CARD = 0.4;
 
 export function ActivityMap(): ReactElement {
   const { t } = useTranslation();
@@ -54,7 +55,7 @@ export function ActivityMap(): ReactElement {
   const listing = mode.is === 'listing' && !composer.open;
 
   function dropPin(point: Point): void {
-    if (Platform.OS !== 'web') void impactAsync();
+    vibrate('drop');
     setMode(BROWSING);
     if (composer.open) composer.movePin(point);
     else composer.startAt(point);
@@ -64,9 +65,14 @@ export function ActivityMap(): ReactElement {
     if (mode.is === 'aiming') dropPin(point);
     else setMode(BROWSING);
   }
+  function choose({ id, lat }: Activity): void {
+    setMode({ is: 'browsing', chosen: id });
+    const middle = centreOf(view);
+    if (lat < middle.lat) camera?.bringTo({ ...middle, lat }, ABOVE_CARD);
+  }
   function pressMarker(marker: MapMarker): void {
     if (mode.is === 'aiming' || composer.open) dropPin({ lat: marker.lat, lng: marker.lng });
-    else if ('activity' in marker) setMode({ is: 'browsing', chosen: marker.key });
+    else if ('activity' in marker) choose(marker.activity);
     else if (isOneSpot(marker.cluster.bbox)) setMode({ is: 'listing', spot: marker.cluster.bbox });
     else show(withMargin(marker.cluster.bbox));
   }
@@ -77,7 +83,7 @@ export function ActivityMap(): ReactElement {
   function showPublished({ id, lat, lng }: Activity): void {
     setFilter(EVERYTHING);
     setMode({ is: 'browsing', chosen: id });
-    camera?.bringTo({ lat, lng }, 0.45);
+    camera?.bringTo({ lat, lng }, ABOVE_CARD);
   }
   function listInstead(): void {
     setUnavailable(true);
@@ -88,10 +94,16 @@ export function ActivityMap(): ReactElement {
   return (
     <TabPage
       wide
+      folded={composer.open}
       title={t('common.tabs.activities')}
       subtitle={found ? t('map.count', { count: found.total }) : t('map.counting')}
     >
-      <View aria-hidden={listing} className={`absolute inset-0 ${listing ? 'web:invisible' : ''}`}>
+      {/* Android would re-parent a collapsed view's map as aria-hidden changes, and lose its markers. */}
+      <View
+        collapsable={false}
+        aria-hidden={listing}
+        className={`absolute inset-0 bg-mapLand ${listing ? 'web:invisible' : ''}`}
+      >
         {start && (
           <MapSurface
             ref={setCamera}
@@ -111,17 +123,14 @@ export function ActivityMap(): ReactElement {
       </View>
       {listing && <View className="absolute inset-0 bg-ground" />}
       {!composer.open && (
-        <View pointerEvents="box-none" className="w-full max-w-phone flex-1 gap-2 self-center pt-3">
-          <View pointerEvents="box-none" className="flex-row items-start gap-2 px-3">
-            <PlaceSearch near={centreOf(view)} onChoose={goTo} />
-            <RoundButton
-              kind="floating"
-              icon={listing ? 'map-outline' : 'list'}
-              label={t(listing ? 'map.showMap' : 'map.showList')}
-              onPress={() => setMode(listing ? BROWSING : { is: 'listing' })}
-            />
-          </View>
-          <FilterRow filter={filter} onChange={setFilter} />
+        <MapToolbar
+          near={centreOf(view)}
+          filter={filter}
+          listing={listing}
+          onPlace={goTo}
+          onFilter={setFilter}
+          onToggleList={() => setMode(listing ? BROWSING : { is: 'listing' })}
+        >
           {unavailable && (
             <View className="px-3">
               <Banner kind="warning" message={t('map.unavailable')} />
@@ -143,8 +152,9 @@ export function ActivityMap(): ReactElement {
                   <Banner message={pins.error.message} action={{ label: t('common.retry'), onPress: pins.refetch }} />
                 </View>
               )}
+              {(pins.isPlaceholderData || pins.isLoading) && <SlowWarning className="px-3" />}
               <MapControls onZoom={(levels) => camera?.zoomBy(levels)} onMyArea={showMyArea} />
-              <View className="absolute inset-x-3" style={{ bottom: room }}>
+              <View className="mx-3" style={{ marginBottom: room }}>
                 <MapFooter
                   chosen={chosen}
                   aiming={mode.is === 'aiming'}
@@ -153,7 +163,7 @@ export function ActivityMap(): ReactElement {
               </View>
             </>
           )}
-        </View>
+        </MapToolbar>
       )}
       <ComposerSheet onPublished={showPublished} />
     </TabPage>

@@ -6,7 +6,6 @@ import { Button } from '@/components/shared/Button';
 import { DayCalendar } from '@/components/shared/DayCalendar';
 import { Sheet } from '@/components/shared/Sheet';
 import { Words } from '@/components/shared/Words';
-import { usePalette } from '@/hooks/usePalette';
 import { dayOf, extendRange, type DayRange } from '@/utils/map-filter';
 
 interface Props {
@@ -17,31 +16,21 @@ interface Props {
 
 export function DayRangeSheet({ initial, onChoose, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const [range, setRange] = useState(initial);
   const [today] = useState(() => new Date());
   const days = range ? eachDayOfInterval({ start: parseISO(range.from), end: parseISO(range.to) }).map(dayOf) : [];
   const marked = Object.fromEntries(
-    days.map((day) => [
-      day,
-      {
-        selected: true,
-        startingDay: day === range?.from,
-        endingDay: day === range?.to,
-        color: palette.common,
-        textColor: palette.onAccent,
-      },
-    ]),
+    days.map((day) => [day, { selected: true, startingDay: day === range?.from, endingDay: day === range?.to }]),
   );
   return (
     <Sheet title={t('map.filters.pickDays')} onClose={onClose}>
-      <Words tone="muted">{t('map.filters.daysHint')}</Words>
+      <Words kind="caption" tone="muted" className="-mt-3">
+        {t('map.filters.daysHint')}
+      </Words>
       <DayCalendar
         testID="days"
-        markingType="period"
         markedDates={marked}
         initialDate={initial?.from}
-        showSixWeeks
         minDate={dayOf(today)}
         maxDate={dayOf(addDays(today, MAX_DAYS_AHEAD))}
         onDayPress={({ dateString }) => setRange(extendRange(range, dateString))}

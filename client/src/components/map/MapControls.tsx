@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RoundButton } from '@/components/shared/RoundButton';
 
+/** Stacked on the right. Where a card leaves too little height, they wrap into a second column. */
 export function MapControls({ onZoom, onMyArea }: { onZoom(levels: number): void; onMyArea(): void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="gap-2 self-end px-3">
+    <View pointerEvents="box-none" className="flex-1 flex-wrap-reverse content-start gap-2 px-3">
       <RoundButton kind="floating" icon="add" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
       <RoundButton kind="floating" icon="remove" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
       <RoundButton kind="floating" icon="locate" label={t('map.myArea')} onPress={onMyArea} />

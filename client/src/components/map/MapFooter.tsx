@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ActivityCard } from '@/components/activity/ActivityCard';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
+import { Rise } from '@/components/shared/Rise';
 import { RoundButton } from '@/components/shared/RoundButton';
 
 interface Props {
@@ -27,9 +28,11 @@ export function MapFooter({ chosen, aiming, onAim }: Props): ReactElement {
     );
   if (chosen)
     return (
-      <View className="rounded-2xl border border-mapBorder">
-        <ActivityCard activity={chosen} />
-      </View>
+      <Rise key={chosen.id}>
+        <View className="rounded-2xl border border-mapBorder">
+          <ActivityCard activity={chosen} />
+        </View>
+      </Rise>
     );
   return (
     <View className="flex-row items-center gap-2">

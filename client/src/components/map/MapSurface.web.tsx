@@ -1,12 +1,12 @@
 import type { LngLatBoundsLike, Map as LibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Words } from '@/components/shared/Words';
 import { MOTION_MS } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { areaBetween, widthOf, type Area } from '@/utils/map-area';
-import { basemapLayers, basemapStyle, keepTownsNamed } from './browser/basemap';
+import { basemapLayers, basemapStyle, keepTownsNamed, outlinesArrive } from './browser/basemap';
 import { LibreMarker, type Libre } from './browser/LibreMarker';
+import { MapNote } from './browser/MapNote';
 import { watchPresses } from './browser/presses';
 import { DraftPinFace, markerLabel, markerStatus, PinFace } from './PinFace';
 import { ZOOM, type MapCamera, type MapSurfaceProps } from './surface';
@@ -19,7 +19,8 @@ function cameraOf(map: LibreMap): MapCamera {
     show: (area) => map.fitBounds(toBounds(area), { ...motion, linear: true }),
     zoomBy: (levels) => map.zoomTo(map.getZoom() + levels, motion),
     bringTo: (center, fromTop) =>
-      map.easeTo({ ...motion, center, offset: [0, (fromTop - 0.5) * map.getContainer().clientHeight] }),
+      // The header folds away as the composer opens, and the map may not have noticed yet.
+      map.resize().easeTo({ ...motion, center, offset: [0, (fromTop - 0.5) * map.getContainer().clientHeight] }),
   };
 }
 
@@ -36,6 +37,7 @@ export function MapSurface({
   const palette = usePalette();
   const container = useRef<HTMLDivElement>(null);
   const [libre, setLibre] = useState<Libre>();
+  const [outlined, setOutlined] = useState<boolean>();
   const pressed = useEffectEvent(on.onPress);
   const longPressed = useEffectEvent(on.onLongPress);
   const failed = useEffectEvent(on.onUnavailable);
@@ -74,20 +76,24 @@ export function MapSurface({
         (point) => longPressed(point),
       );
       settled(map);
+      void outlinesArrive(map).then(setOutlined);
       await map.once('style.load');
       keepTownsNamed(map);
       setLibre({ map, Marker });
     }
-    open().catch(() => failed());
+    open().catch(() => {
+      setOutlined(false);
+      failed();
+    });
     return () => opened?.remove();
     // eslint-disable-next-line react-hooks/exhaustive-deps -- this version of the rule does not know effect events
   }, []);
 
   useEffect(() => {
-    for (const { id, paint = {} } of basemapLayers(palette)) {
+    for (const { id, paint = {} } of basemapLayers(palette, outlined === true)) {
       for (const [name, value] of Object.entries(paint)) libre?.map.setPaintProperty(id, name, value);
     }
-  }, [libre, palette]);
+  }, [libre, palette, outlined]);
 
   useImperativeHandle<MapCamera | null, MapCamera | null>(ref, () => (libre ? cameraOf(libre.map) : null), [libre]);
 
@@ -107,14 +113,7 @@ export function MapSurface({
           background: palette.mapLand,
         }}
       />
-      <Words
-        kind="caption"
-        tone="mapLabel"
-        className="absolute left-3 text-[10px]"
-        style={{ bottom: coveredBelow - 12, pointerEvents: 'none' }}
-      >
-        {t('map.credit')}
-      </Words>
+      <MapNote loading={outlined === undefined} bottom={coveredBelow - 16} />
       {libre &&
         markers.map((marker) => (
           <LibreMarker

@@ -7,29 +7,35 @@ import { Words } from '@/components/shared/Words';
 import { usePalette } from '@/hooks/usePalette';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
 
+interface Props {
+  near: Point;
+  typed: string;
+  onType(text: string): void;
+  onChoose(place: Place): void;
+}
+
 /** Only a tap on a suggestion moves the map: even a lone match may be a guess at a typo. */
-export function PlaceSearch({ near, onChoose }: { near: Point; onChoose(place: Place): void }): ReactElement {
+export function PlaceSearch({ near, typed, onType, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState<Place>();
   const { places, settled, error } = usePlaceSearch(typed, near);
   const text = chosen?.label ?? typed;
 
   function type(next: string): void {
     setChosen(undefined);
-    setTyped(next);
+    onType(next);
   }
   function choose(place: Place): void {
     Keyboard.dismiss();
-    setTyped('');
+    onType('');
     setChosen(place);
     onChoose(place);
   }
 
   return (
     <View className="flex-1 rounded-3xl border border-line bg-surface shadow-md shadow-shade web:focus-within:border-brand">
-      <View className="flex-row items-center gap-2 pl-4">
+      <View className="flex-row items-center gap-2 pl-3.5">
         <Icon name="search" tone="muted" size={20} />
         <TextInput
           aria-label={t('map.search.label')}

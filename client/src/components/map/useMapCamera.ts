@@ -9,7 +9,7 @@ import type { MapCamera } from './surface';
 /** How long the map waits for a position before it opens on the whole country. */
 const PATIENCE_MS = 1500;
 /** The middle of what the composer's sheet leaves in sight. */
-const ABOVE_SHEET = 0.24;
+const ABOVE_SHEET = 0.2;
 
 interface Steering {
   /** Where the map opens. Undefined until that is known. */

@@ -1,5 +1,5 @@
 import type { Person } from '@tds/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
@@ -20,7 +20,8 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   );
 }
 
-export function DriverProfile({ person }: { person: Person }): ReactElement {
+/** `children` stand right under the name, where a small phone shows them without scrolling. */
+export function DriverProfile({ person, children }: { person: Person; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const distanceLabel = useDistanceLabel();
   const { displayName, bio, truckType, distanceKm, sharedInterests } = person;
@@ -29,7 +30,7 @@ export function DriverProfile({ person }: { person: Person }): ReactElement {
   return (
     <Card>
       <View className="items-center gap-2 py-2">
-        <Avatar person={person} size={112} />
+        <Avatar person={person} size={96} />
         <Words kind="title" className="max-w-full text-center">
           {displayName}
         </Words>
@@ -38,6 +39,7 @@ export function DriverProfile({ person }: { person: Person }): ReactElement {
           {truckType && <Fact icon="bus-outline" text={t(`common.trucks.${truckType}`)} />}
         </View>
       </View>
+      {children}
       {bio !== '' && <Words>{bio}</Words>}
       {sharesAny && (
         <>

@@ -15,29 +15,28 @@ export function DriverRow({ driver }: { driver: NearbyDriver }): ReactElement {
   const { t } = useTranslation();
   const distanceLabel = useDistanceLabel();
   const { id, displayName, truckType, relation, distanceKm } = driver;
-  const facts = [
-    truckType && t(`common.trucks.${truckType}`),
-    relation !== 'none' && t(`privacy.nearby.relations.${relation}`),
-  ].filter(Boolean);
   return (
     <Card className="mx-4 mb-3" onPress={() => router.push(`/driver/${id}`)}>
       <View className="flex-row items-center gap-3">
         <Avatar person={driver} />
         <View className="flex-1">
-          <Words kind="strong" numberOfLines={2}>
+          <Words kind="name" numberOfLines={2}>
             {displayName}
           </Words>
-          {facts.length > 0 && (
-            <Words kind="caption" tone="muted">
-              {facts.join(' · ')}
-            </Words>
-          )}
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            {distanceKm !== null && (
+              <Words kind="strong" tone="brand">
+                {distanceLabel(distanceKm)}
+              </Words>
+            )}
+            {truckType && (
+              <Words kind="caption" tone="muted">
+                {t(`common.trucks.${truckType}`)}
+              </Words>
+            )}
+            {relation !== 'none' && <Words kind="label">{t(`privacy.nearby.relations.${relation}`)}</Words>}
+          </View>
         </View>
-        {distanceKm !== null && (
-          <Words kind="strong" tone="brand">
-            {distanceLabel(distanceKm)}
-          </Words>
-        )}
       </View>
       <InterestTags shared={driver.sharedInterests} others={unsharedInterests(driver)} room={TAGS_IN_ROW} />
     </Card>

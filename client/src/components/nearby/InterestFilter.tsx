@@ -25,7 +25,7 @@ export function InterestFilter({ value, onChange }: Props): ReactElement {
   return (
     <>
       <Button
-        kind="soft"
+        kind={value ? 'chosen' : 'outlined'}
         icon="options-outline"
         className="shrink"
         label={nameOf(value)}
@@ -33,7 +33,7 @@ export function InterestFilter({ value, onChange }: Props): ReactElement {
       />
       {open && (
         <Sheet title={t('privacy.nearby.filter')} onClose={() => setOpen(false)}>
-          <View role="radiogroup" className="flex-row flex-wrap gap-2">
+          <View role="radiogroup" aria-label={t('privacy.nearby.filter')} className="flex-row flex-wrap gap-2">
             {[undefined, ...mineFirst].map((interest) => (
               <Chip
                 key={interest ?? 'all'}

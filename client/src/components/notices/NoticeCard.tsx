@@ -15,7 +15,7 @@ export function NoticeCard({ notice, fresh }: { notice: Notice; fresh: boolean }
   const { t } = useTranslation();
   const { text, path } = wordNotice(notice);
   return (
-    <Card className="flex-row items-center" onPress={() => router.navigate(path)}>
+    <Card className="flex-row" onPress={() => router.navigate(path)}>
       {notice.person ? (
         <Avatar person={notice.person} size={48} />
       ) : (

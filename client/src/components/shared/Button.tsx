@@ -7,6 +7,8 @@ import { Words } from './Words';
 const KINDS = {
   main: { surface: 'bg-action', tone: 'onAccent' },
   soft: { surface: 'bg-brandSoft', tone: 'brand' },
+  outlined: { surface: 'border border-line bg-surface', tone: 'ink' },
+  chosen: { surface: 'bg-common', tone: 'onAccent' },
   plain: { surface: '', tone: 'brand' },
   danger: { surface: 'bg-dangerSoft', tone: 'danger' },
 } as const;
@@ -31,7 +33,7 @@ export function Button({ label, onPress, kind = 'main', icon, busy, disabled, cl
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-3 active:opacity-70 ${surface} ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`min-h-12 flex-row items-center justify-center gap-1.5 rounded-xl px-3.5 py-2.5 active:opacity-70 ${surface} ${disabled ? 'opacity-50' : ''} ${className}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />

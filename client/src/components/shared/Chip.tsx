@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { vibrate } from '@/services/haptics';
 import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
 
@@ -8,23 +9,31 @@ interface Props {
   selected: boolean;
   onPress(): void;
   icon?: IconName;
+  /** Leaves the label to screen readers. */
+  iconOnly?: boolean;
   role?: 'radio' | 'checkbox';
 }
 
-export function Chip({ label, selected, onPress, icon, role = 'radio' }: Props): ReactElement {
+export function Chip({ label, selected, onPress, icon, iconOnly, role = 'radio' }: Props): ReactElement {
   const tone = selected ? 'onAccent' : 'ink';
+  function press(): void {
+    vibrate('choice');
+    onPress();
+  }
   return (
     <Pressable
       role={role}
       aria-label={label}
       aria-checked={selected}
-      onPress={() => onPress()}
-      className={`min-h-12 flex-row items-center gap-1.5 rounded-full border px-4 active:opacity-70 ${selected ? 'border-common bg-common' : 'border-line bg-surface'}`}
+      onPress={press}
+      className={`min-h-12 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border ${iconOnly ? '' : 'px-3.5'} active:opacity-70 ${selected ? 'border-common bg-common' : 'border-line bg-surface'}`}
     >
-      {icon && <Icon name={icon} tone={tone} size={18} />}
-      <Words kind={selected ? 'strong' : 'body'} tone={tone}>
-        {label}
-      </Words>
+      {icon && <Icon name={icon} tone={tone} size={iconOnly ? 22 : 18} />}
+      {!iconOnly && (
+        <Words kind={selected ? 'strong' : 'body'} tone={tone} className="shrink">
+          {label}
+        </Words>
+      )}
     </Pressable>
   );
 }

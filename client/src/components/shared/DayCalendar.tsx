@@ -1,38 +1,93 @@
+import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Calendar, type CalendarProps } from 'react-native-calendars';
-import { FONTS } from '@/constants/theme';
+import { Pressable, View } from 'react-native';
+// The package's root would bring its agenda and timeline into the bundle too.
+import Calendar, { type CalendarProps } from 'react-native-calendars/src/calendar';
+import type { DateData } from 'react-native-calendars/src/types';
 import { usePalette } from '@/hooks/usePalette';
-import { Icon } from './Icon';
+import { RoundButton } from './RoundButton';
+import { Words } from './Words';
+
+interface MonthProps {
+  month: { getFullYear(): number; getMonth(): number };
+  addMonth(count: number): void;
+  testID: string;
+}
+
+function MonthHeader({ month, addMonth, testID }: MonthProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-1 pb-1">
+      <View className="flex-row items-center gap-2 p-2">
+        <RoundButton icon="chevron-back" label={t('common.previousMonth')} onPress={() => addMonth(-1)} />
+        <Words kind="strong" className="flex-1 text-center">
+          {format(new Date(month.getFullYear(), month.getMonth()), 'MMMM yyyy')}
+        </Words>
+        <View testID={`${testID}.rightArrow`}>
+          <RoundButton icon="chevron-forward" label={t('common.nextMonth')} onPress={() => addMonth(1)} />
+        </View>
+      </View>
+      <View aria-hidden className="flex-row">
+        {t('common.weekdays')
+          .split(' ')
+          .map((weekday) => (
+            <Words key={weekday} kind="caption" tone="muted" maxFontSizeMultiplier={1.3} className="flex-1 text-center">
+              {weekday}
+            </Words>
+          ))}
+      </View>
+    </View>
+  );
+}
+
+interface DayProps {
+  date?: DateData;
+  state?: string;
+  /** A day within a range is open on the side where the range goes on. */
+  marking?: { selected?: boolean; startingDay?: boolean; endingDay?: boolean };
+  onPress?(date?: DateData): void;
+  testID?: string;
+}
+
+/** Fills its seventh of the row: the library's own day is 32 points wide. */
+function Day({ date, state, marking = {}, onPress, testID }: DayProps): ReactElement | null {
+  if (!date) return null;
+  const { selected = false, startingDay = true, endingDay = true } = marking;
+  const disabled = state === 'disabled';
+  const today = state === 'today';
+  return (
+    <Pressable
+      testID={testID}
+      role="checkbox"
+      aria-label={format(parseISO(date.dateString), 'EEEE, MMMM d')}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={() => onPress?.(date)}
+      className={`h-12 w-full items-center justify-center active:opacity-70 ${selected ? 'bg-common' : ''} ${startingDay ? 'rounded-l-xl' : ''} ${endingDay ? 'rounded-r-xl' : ''}`}
+    >
+      <Words
+        kind={selected || today ? 'strong' : 'body'}
+        tone={selected ? 'onAccent' : disabled ? 'outline' : today ? 'brand' : 'ink'}
+        maxFontSizeMultiplier={1.5}
+        className={today && !selected ? 'underline' : ''}
+      >
+        {date.day}
+      </Words>
+    </Pressable>
+  );
+}
 
 export function DayCalendar(props: CalendarProps): ReactElement {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  const theme = {
-    calendarBackground: palette.surface,
-    dayTextColor: palette.ink,
-    monthTextColor: palette.ink,
-    todayTextColor: palette.brand,
-    textSectionTitleColor: palette.muted,
-    textDisabledColor: palette.outline,
-    selectedDayBackgroundColor: palette.common,
-    selectedDayTextColor: palette.onAccent,
-    textDayFontFamily: FONTS.body,
-    textDayHeaderFontFamily: FONTS.body,
-    textMonthFontFamily: FONTS.strong,
-  };
+  const { surface } = usePalette();
   return (
-    <View className="overflow-hidden rounded-2xl border border-line">
-      {/* The calendar reads its theme only when it mounts. */}
+    <View className="overflow-hidden rounded-2xl border border-line bg-surface pb-1">
       <Calendar
-        key={palette.surface}
-        theme={theme}
-        renderArrow={(side) => (
-          <View aria-label={t(side === 'left' ? 'common.previousMonth' : 'common.nextMonth')}>
-            <Icon name={side === 'left' ? 'chevron-back' : 'chevron-forward'} tone="brand" size={28} />
-          </View>
-        )}
+        hideExtraDays
+        customHeader={MonthHeader}
+        dayComponent={Day}
+        theme={{ calendarBackground: 'transparent', weekVerticalMargin: 0 }}
+        style={{ paddingLeft: 2, paddingRight: 2, backgroundColor: surface }}
         {...props}
       />
     </View>

@@ -13,19 +13,19 @@ interface Props {
 
 export function Empty({ icon, title, hint, action }: Props): ReactElement {
   return (
-    <View className="items-center gap-3 px-6 py-10">
+    <View className="items-center gap-3 px-6 py-6">
       <View className="h-20 w-20 items-center justify-center rounded-full bg-brandSoft">
         <Icon name={icon} tone="brand" size={36} />
       </View>
-      <Words kind="heading" className="text-center">
+      <Words kind="heading" className="max-w-full text-center">
         {title}
       </Words>
       {hint && (
-        <Words tone="muted" className="text-center">
+        <Words tone="muted" className="max-w-full text-center">
           {hint}
         </Words>
       )}
-      {action && <Button {...action} />}
+      {action && <Button className="mt-1 min-w-[60%]" {...action} />}
     </View>
   );
 }

@@ -1,19 +1,15 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { usePalette } from '@/hooks/usePalette';
-import { RoundButton } from './RoundButton';
-import { Words } from './Words';
+import { FormScroll } from './FormScroll';
+import { Header, type HeaderProps } from './Header';
+import { KeyboardRoom } from './KeyboardRoom';
 
-export interface PageProps {
-  title: string;
-  subtitle?: string;
+export interface PageProps extends HeaderProps {
   back?: boolean;
-  /** Round buttons at the right of the header. */
-  actions?: ReactNode;
   /** Stays under the content, clear of the keyboard and the home bar. */
   footer?: ReactNode;
   /** Lets the content fill a wide window. */
@@ -26,40 +22,23 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function Page({ title, subtitle, back = true, actions, footer, wide, children }: PageProps): ReactElement {
-  const { t } = useTranslation();
+export function Page({ back = true, footer, wide, children, ...header }: PageProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const homeBar = useKeyboardOpen() ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.ground }}>
-      <LinearGradient
-        colors={[palette.headerFrom, palette.headerTo]}
-        start={[0, 0]}
-        end={[1, 1]}
-        style={{ paddingTop: insets.top }}
-      >
-        <View className="min-h-[72px] w-full max-w-phone flex-row items-center gap-2 self-center px-4 py-2">
-          {back && <RoundButton kind="header" icon="arrow-back" label={t('common.back')} onPress={goBack} />}
-          <View className="flex-1">
-            <Words kind={back ? 'heading' : 'title'} tone="onHeader" numberOfLines={2}>
-              {title}
-            </Words>
-            {subtitle && (
-              <Words kind="caption" tone="onHeader">
-                {subtitle}
-              </Words>
-            )}
-          </View>
-          {actions}
-        </View>
-      </LinearGradient>
+    <KeyboardRoom style={{ flex: 1, backgroundColor: palette.ground }}>
+      <Header {...header} onBack={back ? goBack : undefined} />
       <View className={`w-full flex-1 self-center ${wide ? '' : 'max-w-phone'}`}>{children}</View>
       {footer && (
-        <View className="w-full max-w-phone gap-2 self-center px-4 pt-3" style={{ paddingBottom: insets.bottom + 12 }}>
+        <View
+          className="w-full max-w-phone gap-2 self-center border-t border-line px-4 pt-3"
+          style={{ paddingBottom: homeBar + 12 }}
+        >
           {footer}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }
 
@@ -67,10 +46,10 @@ export function Page({ title, subtitle, back = true, actions, footer, wide, chil
 export function Scroll({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <FormScroll>
       <View className="gap-4 p-4" style={{ marginBottom: bottom }}>
         {children}
       </View>
-    </ScrollView>
+    </FormScroll>
   );
 }

@@ -3,6 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ApiError } from '@/services/api';
 import { Banner } from './Banner';
+import { Rise } from './Rise';
+import { Skeleton } from './Skeleton';
+import { SlowWarning } from './SlowWarning';
+
+/** A list fills the page, and a few cards inside a scrolling page keep their own height and its gap. */
+const FILL = { flexGrow: 1, flexShrink: 1, gap: 16 };
 
 interface Props<T> {
   query: { data: T | undefined; error: ApiError | null; refetch(): unknown };
@@ -19,17 +25,16 @@ export function Remote<T>({ query: { data, error, refetch }, missing, children }
   return (
     <>
       {error && (
-        <View className="p-4">
+        <View className="px-4 py-3">
           <Banner message={error.message} action={{ label: t('common.retry'), onPress: refetch }} />
         </View>
       )}
-      {data !== undefined && !gone && children(data)}
+      {data !== undefined && !gone && <Rise style={FILL}>{children(data)}</Rise>}
       {data === undefined && !error && (
-        <View role="progressbar" aria-label={t('common.loading')} className="gap-3 p-4">
-          {[0, 1, 2].map((row) => (
-            <View key={row} className="h-24 rounded-2xl bg-sunken" />
-          ))}
-        </View>
+        <>
+          <SlowWarning className="px-4 pt-3" />
+          <Skeleton />
+        </>
       )}
     </>
   );

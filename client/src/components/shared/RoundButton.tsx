@@ -8,6 +8,7 @@ const KINDS = {
   header: { surface: 'bg-headerButton', tone: 'onHeader' },
   floating: { surface: 'border border-line bg-surface shadow-md shadow-shade', tone: 'ink' },
   soft: { surface: 'bg-sunken', tone: 'ink' },
+  chosen: { surface: 'bg-common shadow-md shadow-shade', tone: 'onAccent' },
   main: { surface: 'bg-action', tone: 'onAccent' },
 } as const;
 

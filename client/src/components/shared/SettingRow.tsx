@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { vibrate } from '@/services/haptics';
 import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
 
@@ -24,15 +25,20 @@ function Mark({ role, checked }: Pick<Props, 'role' | 'checked'>): ReactElement 
 }
 
 export function SettingRow({ icon, title, detail, onPress, role = 'link', checked }: Props): ReactElement {
+  const chosen = role === 'radio' && checked;
+  function press(): void {
+    if (role !== 'link') vibrate('choice');
+    onPress();
+  }
   return (
     <Pressable
       role={role}
       aria-checked={checked}
-      onPress={() => onPress()}
-      className="min-h-12 flex-row items-center gap-3 active:opacity-70"
+      onPress={press}
+      className="min-h-12 flex-row items-center gap-3 py-0.5 active:opacity-70"
     >
-      <View className="h-10 w-10 items-center justify-center rounded-xl bg-brandSoft">
-        <Icon name={icon} tone="brand" />
+      <View className={`h-10 w-10 items-center justify-center rounded-xl ${chosen ? 'bg-common' : 'bg-brandSoft'}`}>
+        <Icon name={icon} tone={chosen ? 'onAccent' : 'brand'} />
       </View>
       <View className="flex-1">
         <Words kind="strong">{title}</Words>

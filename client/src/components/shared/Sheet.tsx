@@ -3,12 +3,13 @@ import {
   BottomSheetScrollView,
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MOTION_MS } from '@/constants/theme';
+import { SHEET_SPRING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
 import { usePalette } from '@/hooks/usePalette';
 import { RoundButton } from './RoundButton';
@@ -22,10 +23,30 @@ interface Props {
   children: ReactNode;
 }
 
+// The library's own ground and handle each tell a screen reader that they are a slider.
+function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const { ground, line } = usePalette();
+  const look = {
+    backgroundColor: ground,
+    borderColor: line,
+    borderTopWidth: 1,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+  };
+  return <View pointerEvents="none" style={[style, look]} />;
+}
+
+function Handle(): ReactElement {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-1 w-9 rounded-full bg-outline" />
+    </View>
+  );
+}
+
 /** Open for as long as it is mounted. */
 export function Sheet({ title, onClose, guarded = false, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
   const owner = useRef<Props['onClose']>(null);
@@ -51,6 +72,8 @@ export function Sheet({ title, onClose, guarded = false, children }: Props): Rea
         pressBehavior={0}
         onPress={close}
         accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
       />
     ),
     [close],
@@ -64,10 +87,10 @@ export function Sheet({ title, onClose, guarded = false, children }: Props): Rea
       enablePanDownToClose={!guarded}
       topInset={insets.top + 24}
       backdropComponent={backdrop}
-      animationConfigs={{ duration: MOTION_MS }}
+      animationConfigs={SHEET_SPRING}
       keyboardBlurBehavior="restore"
-      backgroundStyle={{ backgroundColor: palette.ground, borderRadius: 24 }}
-      handleIndicatorStyle={{ backgroundColor: palette.outline }}
+      backgroundComponent={Ground}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View

@@ -6,6 +6,7 @@ import { usePalette } from '@/hooks/usePalette';
 const KINDS = {
   title: 'font-heading text-[26px] leading-[34px]',
   heading: 'font-heading text-xl',
+  name: 'font-heading text-lg leading-6',
   body: 'font-body text-base',
   strong: 'font-strong text-base',
   caption: 'font-body text-[13px] leading-[18px]',
@@ -22,7 +23,7 @@ export function Words({ kind = 'body', tone = 'ink', className = '', style, ...r
   return (
     <Text
       role={role}
-      className={`${KINDS[kind]} ${className}`}
+      className={`min-w-0 ${KINDS[kind]} ${className}`}
       style={[{ color: usePalette()[tone] }, style]}
       {...rest}
     />

@@ -3,11 +3,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Badge } from '@/components/shared/Badge';
 import { Icon } from '@/components/shared/Icon';
 import { Words } from '@/components/shared/Words';
 import { usePalette } from '@/hooks/usePalette';
 import { useUnreadCounts } from '@/hooks/useUnreadCounts';
+import { composer } from '@/services/activity-draft';
 
 const TABS = [
   { name: 'index', icon: 'compass' },
@@ -16,10 +18,14 @@ const TABS = [
   { name: 'friends', icon: 'people' },
 ] as const;
 
-export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   const unread = useUnreadCounts();
+  const composing = useStore(composer).open;
+  const current = state.routes[state.index]?.name;
+  // The form needs the room, and has its own way out.
+  if (composing && current === 'activities') return null;
   const counts = { index: 0, activities: 0, chats: unread.messages, friends: unread.requests };
   return (
     <View
@@ -35,7 +41,7 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
           style={{ flexDirection: 'row', borderRadius: 32, padding: 4 }}
         >
           {TABS.map(({ name, icon }) => {
-            const active = state.routes[state.index]?.name === name;
+            const active = name === current;
             const tone = active ? 'brand' : 'muted';
             const [label, count] = [t(`common.tabs.${name}`), counts[name]];
             return (

@@ -1,6 +1,7 @@
 export const map = {
   label: 'Map of activities',
-  credit: 'GeoNames (CC BY 4.0) · Natural Earth · US Census',
+  credit: '© GeoNames',
+  loading: 'Loading the map',
   unavailable: 'The map could not be drawn. Search and the list still work.',
   counting: 'Looking for activities',
   count_zero: 'No activities in this area',
@@ -32,7 +33,7 @@ export const map = {
     category: 'Category',
     pickDays: 'Pick days',
     allCategories: 'All categories',
-    daysHint: 'Tap the first day, then the last.',
+    daysHint: 'Tap the first day, then the last. Days are local to each pin.',
     apply: 'Show activities',
     range: '{{from}} – {{to}}',
   },

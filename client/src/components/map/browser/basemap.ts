@@ -23,14 +23,15 @@ interface TownIndex {
 const ofKind = (kind: string): ExpressionSpecification => ['==', ['get', 'kind'], kind];
 const POPULATION: ExpressionSpecification = ['get', 'population'];
 
-export function basemapLayers(palette: Palette): LayerSpecification[] {
+/** Until the outlines have arrived the ground is land, where a truck is more likely to be than at sea. */
+export function basemapLayers(palette: Palette, outlined: boolean): LayerSpecification[] {
   const bigEnough: ExpressionSpecification = [
     '>=',
     POPULATION,
     ['step', ['zoom'], 1_000_000, 3, 400_000, 5, 100_000, TOWN_ZOOM, 15_000, 7, 2_500, 8, 0],
   ];
   return [
-    { id: 'sea', type: 'background', paint: { 'background-color': palette.mapWater } },
+    { id: 'sea', type: 'background', paint: { 'background-color': outlined ? palette.mapWater : palette.mapLand } },
     { id: 'land', type: 'fill', source: 'outlines', filter: ofKind('land'), paint: { 'fill-color': palette.mapLand } },
     {
       id: 'counties',
@@ -109,7 +110,7 @@ export function basemapStyle(palette: Palette): StyleSpecification {
       counties: { type: 'geojson', data: `${FOLDER}/counties.json` },
       towns: { type: 'geojson', data: asFeatures([]) },
     },
-    layers: basemapLayers(palette),
+    layers: basemapLayers(palette, false),
   };
 }
 
@@ -136,6 +137,16 @@ function tilesInView(map: LibreMap, { tileDegrees: step, tiles }: TownIndex): st
     }
   }
   return names.filter((name) => tiles.includes(name));
+}
+
+/** Resolves to whether the land can be drawn. The files are large, and take many seconds on a weak signal. */
+export function outlinesArrive(map: LibreMap): Promise<boolean> {
+  return new Promise((resolve) => {
+    map.on('sourcedata', ({ sourceId, tile }) => sourceId === 'outlines' && tile && resolve(true));
+    map.on('error', (event) => {
+      if ('sourceId' in event && event.sourceId === 'outlines') resolve(false);
+    });
+  });
 }
 
 /** Names the cities everywhere, and the small towns of the view. */
