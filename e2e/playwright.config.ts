@@ -18,6 +18,10 @@ export default defineConfig({
         '--disable-sync',
         '--disable-quic',
         '--enable-unsafe-swiftshader',
+        // Calls: a made-up camera and microphone, and media on loopback.
+        '--use-fake-device-for-media-stream',
+        '--allow-loopback-in-peer-connection',
+        '--disable-features=WebRtcHideLocalIpsWithMdns',
       ],
     },
   },

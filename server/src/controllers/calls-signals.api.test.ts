@@ -3,6 +3,7 @@ import { MAX_SIGNAL_CHARACTERS } from '@tds/contract';
 import { describe, expect, test } from 'vitest';
 import { dial, friendsOnline, online, ring, talk } from '../../testing/calls';
 import { testServer } from '../../testing/harness';
+import { freePort } from '../../testing/ports';
 
 const HOST = 'candidate:1 1 udp 2122260223 192.0.2.7 50000 typ host';
 const RELAY = 'candidate:2 1 udp 41885439 203.0.113.1 49200 typ relay';
@@ -41,6 +42,23 @@ describe('a local server', () => {
       while ((await send()).error?.code !== 'too_fast') expect(++tries).toBeLessThan(1000);
     }
     expect((await ann.send('end', call)).call.state).toBe('ended');
+  });
+});
+
+describe('a public server without a relay', async () => {
+  const PORT = String(await freePort());
+  const mail = { SMTP_URL: 'smtp://127.0.0.1:1', MAIL_FROM: 'hello@example.com' };
+  const server = testServer({
+    env: { PORT, PUBLIC_URL: `https://127.0.0.1:${PORT}`, TRUST_PROXY: '127.0.0.1', ...mail },
+  });
+
+  test('refuses calls, and says at start what to set', async () => {
+    // The test stands where the proxy would.
+    server.url = `http://127.0.0.1:${PORT}`;
+    const [ann, bo] = await friendsOnline(server);
+    expect((await dial(ann, bo)).error.code).toBe('calls_unavailable');
+    expect(await bo.heard('call:incoming')).toEqual([]);
+    expect(server.logs.join()).toContain('Set TURN_URL and TURN_SECRET');
   });
 });
 

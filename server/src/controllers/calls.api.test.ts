@@ -110,6 +110,19 @@ describe('time', () => {
     expect(await missedCalls(bo)).toHaveLength(1);
   });
 
+  test('an offline friend rings like any other, and learns of the call on connecting', async () => {
+    const [ann, away] = await friendsOnline(server);
+    await drop(away);
+    const call = await ring(ann, away);
+    await pass(RING_TIME - 1);
+    const bo = await online(away);
+    await expect.poll(() => bo.heard('call:incoming')).toMatchObject([{ id: call.callId }]);
+    await bo.send('accept', call);
+    await drop(bo);
+    const again = await online(away);
+    await expect.poll(() => statesHeard(again)).toEqual(['connected']);
+  });
+
   test('a call outlasts a short cut, and ends when a side is gone for 30 seconds', async () => {
     const [ann, bo] = await friendsOnline(server);
     const call = await talk(ann, bo);

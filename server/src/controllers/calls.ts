@@ -1,10 +1,11 @@
 import { HOUR, SECOND } from '@tds/contract';
+import { recallActiveCall } from '../model/calls/announcing';
 import { dropOldCalls, sweepCalls } from '../model/calls/ending';
 import { accept, checkCall, decline, hangUp, invite, offersCalls } from '../model/calls/ringing';
 import { passSignal } from '../model/calls/signals';
 import type { Controller } from './wiring';
 
-export const callsController: Controller = ({ world, event, job }) => {
+export const callsController: Controller = ({ world, event, connected, job }) => {
   if (!offersCalls(world))
     world.log.warn('Calls are off. Set TURN_URL and TURN_SECRET to your coturn: see docs/calls.md');
 
@@ -18,6 +19,7 @@ export const callsController: Controller = ({ world, event, job }) => {
     return {};
   });
 
+  connected((device) => recallActiveCall(world, device));
   job(() => sweepCalls(world), SECOND);
   job(() => dropOldCalls(world), HOUR);
 };

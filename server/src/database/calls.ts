@@ -1,4 +1,5 @@
 import type { CallState } from '@tds/contract';
+import { sql } from 'kysely';
 import type { Db, Tables } from './db';
 import type { Pair } from './friendships';
 import type { User } from './tables/accounts';
@@ -121,7 +122,12 @@ export async function listSeatedSessions(db: Db): Promise<string[]> {
 /** A seat that is locked is being stamped or freed by somebody else, and waiting for it could deadlock. */
 export async function stampSeats(db: Db, sessionIds: string[], seenAt: Date): Promise<void> {
   if (sessionIds.length === 0) return;
-  const free = db.selectFrom('callSeats').select('userId').where('sessionId', 'in', sessionIds).forUpdate().skipLocked();
+  const free = db
+    .selectFrom('callSeats')
+    .select('userId')
+    .where('sessionId', '=', sql<string>`any(${sessionIds}::text[])`)
+    .forUpdate()
+    .skipLocked();
   await db.updateTable('callSeats').set({ seenAt }).where('userId', 'in', free).execute();
 }
 

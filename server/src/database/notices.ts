@@ -29,7 +29,9 @@ export async function insertNotices(db: Db, notices: Insertable<Tables['notices'
   if (notices.length === 0) return [];
   const ids = notices.map(({ id }) => id);
   await db.insertInto('notices').values(notices).execute();
-  return shown(db).where('notices.id', 'in', ids).execute();
+  return shown(db)
+    .where('notices.id', '=', sql<string>`any(${ids}::text[])`)
+    .execute();
 }
 
 export function listNotices(db: Db, userId: string, limit: number): Promise<NamedNotice[]> {

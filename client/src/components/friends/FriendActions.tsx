@@ -1,19 +1,20 @@
 import type { Person, Relation } from '@tds/contract';
-import type { ComponentProps, ReactElement } from 'react';
+import { Fragment, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CallButtons } from '@/components/call/CallButtons';
 import { Button } from '@/components/shared/Button';
 import { useFriendship, type FriendAction } from '@/hooks/useFriendship';
 
-type Offer = { action: FriendAction } & Pick<ComponentProps<typeof Button>, 'kind' | 'icon'>;
+type Offer = { action: FriendAction } & Pick<ComponentProps<typeof Button>, 'kind' | 'icon' | 'className'>;
 
 const OFFERS: Record<Relation, Offer[]> = {
   none: [{ action: 'add', icon: 'person-add' }],
   sent: [{ action: 'cancel', kind: 'soft' }],
   received: [{ action: 'accept' }, { action: 'decline', kind: 'soft' }],
   friends: [
-    { action: 'message', icon: 'chatbubble' },
-    { action: 'remove', kind: 'soft' },
+    { action: 'message', icon: 'chatbubble', className: 'w-full' },
+    { action: 'remove', kind: 'soft', className: 'w-full' },
   ],
 };
 
@@ -23,15 +24,17 @@ export function FriendActions({ person }: { person: Person }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
       {OFFERS[person.relation].map(({ action, ...look }) => (
-        <Button
-          key={action}
-          {...look}
-          className="grow"
-          label={t(`social.friends.${action}`)}
-          busy={running === action}
-          disabled={running !== undefined && running !== action}
-          onPress={() => act(action)}
-        />
+        <Fragment key={action}>
+          <Button
+            className="grow"
+            {...look}
+            label={t(`social.friends.${action}`)}
+            busy={running === action}
+            disabled={running !== undefined && running !== action}
+            onPress={() => act(action)}
+          />
+          {action === 'message' && <CallButtons person={person} />}
+        </Fragment>
       ))}
     </View>
   );

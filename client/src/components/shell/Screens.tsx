@@ -2,10 +2,12 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallLayer } from '@/components/call/CallLayer';
 import { Page } from '@/components/shared/Page';
 import { Remote } from '@/components/shared/Remote';
 import { SignedInAccount } from '@/context/account';
 import { useAccountStage, type Stage } from '@/hooks/useAccountStage';
+import { useIncomingCalls } from '@/hooks/useCall';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useLocationReporting } from '@/hooks/useLocationReporting';
 import { useSessionSocket } from '@/hooks/useSessionSocket';
@@ -34,6 +36,7 @@ const SCREENS: Record<string, Stage[]> = {
 /** The work that goes on behind every screen of a signed-in driver. */
 function Background(): null {
   useLiveUpdates();
+  useIncomingCalls();
   useSessionSocket();
   useLocationReporting();
   return null;
@@ -51,16 +54,18 @@ export function Screens(): ReactElement | null {
     );
   return (
     <SignedInAccount value={lastAccount}>
-      <BottomSheetModalProvider>
-        {stage === 'ready' && <Background />}
-        <Stack screenOptions={{ headerShown: false }}>
-          {Object.entries(SCREENS).map(([name, stages]) => (
-            <Stack.Protected key={name} guard={stages.includes(stage)}>
-              <Stack.Screen name={name} />
-            </Stack.Protected>
-          ))}
-        </Stack>
-      </BottomSheetModalProvider>
+      <CallLayer>
+        <BottomSheetModalProvider>
+          {stage === 'ready' && <Background />}
+          <Stack screenOptions={{ headerShown: false }}>
+            {Object.entries(SCREENS).map(([name, stages]) => (
+              <Stack.Protected key={name} guard={stages.includes(stage)}>
+                <Stack.Screen name={name} />
+              </Stack.Protected>
+            ))}
+          </Stack>
+        </BottomSheetModalProvider>
+      </CallLayer>
     </SignedInAccount>
   );
 }

@@ -1,0 +1,126 @@
+import AxeBuilder from '@axe-core/playwright';
+import { RING_TIME } from '@tds/contract';
+import { arrived, befriend, callSays, callScreen, expectMedia, isRinging, openForCalls, startCall, tracksOf } from './support/calls';
+import { button, row, shown } from './support/controls';
+import { expect, snap, test } from './support/fixtures';
+
+test.describe.configure({ timeout: 240_000 });
+
+const toggle = (page, name) => page.getByRole('switch', { name });
+
+async function friends(driver) {
+  const [ann, bo] = [await driver({ displayName: 'Ann Okafor' }), await driver({ displayName: 'Bo Lindqvist' })];
+  await befriend(ann, bo);
+  return [ann, bo];
+}
+
+async function inspect(page, name) {
+  await snap(page, name);
+  expect((await new AxeBuilder({ page }).include('[role=dialog]').analyze()).violations).toEqual([]);
+}
+
+test('a video call carries sound and pictures both ways, and its switches work', async ({ driver }) => {
+  const [ann, bo] = await friends(driver);
+  const [annPage, boPage] = [await openForCalls(ann, `/driver/${bo.id}`), await openForCalls(bo, '/chats')];
+  await row(boPage, 'Ann Okafor').click();
+  await boPage.getByLabel('Write a message').fill('Half a thought');
+  await snap(annPage, 'call-buttons-profile');
+  await snap(boPage, 'call-buttons-chat');
+
+  await button(annPage, 'Video call').click();
+  await callSays(annPage, 'Ringing…');
+  await callSays(boPage, 'is calling you');
+  expect([await isRinging(boPage), await tracksOf(boPage)]).toEqual([true, []]);
+  await snap(boPage, 'call-incoming');
+  await button(boPage, 'Answer').click();
+  for (const page of [annPage, boPage]) {
+    await callSays(page, 'Connected');
+    await expectMedia(page);
+    expect((await arrived(page)).route).not.toContain('relay');
+    expect(await isRinging(page)).toBe(false);
+    await expect(page.locator('video').first()).toHaveJSProperty('paused', false);
+  }
+  await inspect(annPage, 'call-video');
+
+  for (const name of ['Mute', 'Camera', 'Speaker']) await toggle(annPage, name).click();
+  expect(await tracksOf(annPage)).toEqual(['off', 'off']);
+  expect(await annPage.evaluate(() => window.seen.players[0].muted)).toBe(true);
+  await expect(shown(boPage, 'Their microphone is off')).toBeVisible();
+  await expect(boPage.locator('video')).toHaveCount(1);
+  for (const name of ['Mute', 'Camera', 'Speaker']) await toggle(annPage, name).click();
+  await expect(boPage.locator('video')).toHaveCount(2);
+
+  await button(boPage, 'Hide the call').click();
+  await expect(boPage.getByLabel('Write a message')).toHaveValue('Half a thought');
+  await expectMedia(boPage);
+  await snap(boPage, 'call-hidden');
+  await button(boPage, 'Back to call').click();
+  await button(boPage, 'End call').click();
+  for (const page of [annPage, boPage]) {
+    await callSays(page, 'Call ended');
+    expect(await tracksOf(page)).toEqual(['ended', 'ended']);
+  }
+  await inspect(annPage, 'call-ended');
+});
+
+test('a call is declined, then rings out while a third driver finds the line busy', async ({ driver }) => {
+  const [ann, bo] = await friends(driver);
+  const cy = await driver({ displayName: 'Cy' });
+  await befriend(cy, bo);
+  const [annPage, cyPage] = [await openForCalls(ann, `/driver/${bo.id}`), await openForCalls(cy, `/driver/${bo.id}`)];
+  const boPage = await openForCalls(bo, '/friends');
+  await button(annPage, 'Voice call').click();
+  await button(boPage, 'Decline').click();
+  await callSays(annPage, 'Call declined');
+
+  await button(annPage, 'Call again').click();
+  await callSays(annPage, 'Ringing…');
+  await button(cyPage, 'Voice call').click();
+  await callSays(cyPage, 'They are on another call');
+  await boPage.reload();
+  await callSays(boPage, 'is calling you');
+  await callSays(annPage, 'No answer', 2 * RING_TIME);
+  await expect(callScreen(boPage)).toHaveCount(0);
+  expect(await isRinging(boPage)).toBe(false);
+  await boPage.getByRole('button', { name: /^Notices/ }).click();
+  await row(boPage, 'Missed call from Ann Okafor').click();
+  await expect(button(boPage, 'Voice call')).toBeVisible();
+});
+
+test('without the microphone there is help and no call, and without the camera a call goes on', async ({ driver }) => {
+  const [ann, bo] = await friends(driver);
+  const annPage = await openForCalls(ann, '/chats', ['geolocation'], { viewport: { width: 320, height: 568 } });
+  const boPage = await openForCalls(bo, '/friends');
+  await row(annPage, 'Bo Lindqvist').click();
+  await snap(annPage, 'call-buttons-small');
+  await button(annPage, 'Video call').click();
+  await expect(shown(annPage, 'A call needs the microphone.')).toBeVisible();
+  expect(await annPage.evaluate(() => window.seen.sent.join())).not.toContain('call:invite');
+  await inspect(annPage, 'call-no-microphone');
+
+  await annPage.context().grantPermissions(['microphone']);
+  await startCall(annPage, boPage, 'Call again');
+  await expect(annPage.getByText('The camera is not available')).toBeVisible();
+  await expectMedia(annPage);
+  await expectMedia(boPage, { video: false });
+  await snap(annPage, 'call-no-camera');
+  await snap(boPage, 'call-connected');
+
+  await bo.call('POST', '/blocks', { userId: ann.id });
+  for (const page of [annPage, boPage]) await callSays(page, 'Call ended');
+});
+
+test('a second device stops ringing when the first answers, and can end the call', async ({ driver }) => {
+  const [ann, bo] = await friends(driver);
+  const annPage = await openForCalls(ann, `/driver/${bo.id}`);
+  const phone = await openForCalls(bo, '/friends');
+  const tablet = await openForCalls(await driver({ email: bo.email }), '/friends');
+  await annPage.evaluate(() => (window.seen.losesNext = '"offer"'));
+  await startCall(annPage, phone, 'Voice call');
+  await expectMedia(phone, { video: false });
+  await button(tablet, 'Back to call').click();
+  await callSays(tablet, /on another device/);
+  expect(await isRinging(tablet)).toBe(false);
+  await button(tablet, 'End call').click();
+  await callSays(phone, 'Call ended');
+});
