@@ -26,10 +26,10 @@ test("the server's offset stands when the phone lacks the zone, or disagrees abo
 });
 
 test('the end names its day and zone only when they differ', () => {
-  expect(spanText(denverDinner)).toBe('Fri, Jan 15, 7:00 PM MST to 9:00 PM');
+  expect(spanText(denverDinner)).toBe('Fri, Jan 15\n7:00 PM MST to 9:00 PM');
   expect(
     spanText({ ...denverDinner, startAt: '2027-03-14T06:00:00Z', endAt: '2027-03-14T10:00:00Z', endOffsetMin: -360 }),
-  ).toBe('Sat, Mar 13, 11:00 PM MST to Sun, Mar 14, 4:00 AM MDT');
+  ).toBe('Sat, Mar 13\n11:00 PM MST to Sun, Mar 14, 4:00 AM MDT');
 });
 
 test('durations read as hours and minutes', () => {

@@ -75,14 +75,16 @@ export function startOf({ startAt, startOffsetMin, timeZone }: Schedule): PlaceT
   return { instant: new Date(startAt), offsetMin: startOffsetMin, zone: timeZone };
 }
 
-/** From start to end, naming the end's day and zone only where they differ from the start's. */
+/** The day, and under it the start and the end, naming the end's day and zone only where they differ from the start's. */
 export function spanText(schedule: Schedule): string {
   const start = startOf(schedule);
   const end = { instant: new Date(schedule.endAt), offsetMin: schedule.endOffsetMin, zone: schedule.timeZone };
   const clock = clockOf(end.instant, end.offsetMin);
-  const time = sameDay(clock, clockOf(start.instant, start.offsetMin)) ? hourText(clock) : clockText(clock);
+  const startClock = clockOf(start.instant, start.offsetMin);
+  const time = sameDay(clock, startClock) ? hourText(clock) : clockText(clock);
   return i18next.t('activity.span', {
-    from: placeTimeText(start),
+    day: dayText(startClock),
+    from: `${hourText(startClock)} ${zoneText(start)}`,
     to: end.offsetMin === start.offsetMin ? time : `${time} ${zoneText(end)}`,
   });
 }

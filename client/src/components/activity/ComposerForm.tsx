@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button } from '@/components/shared/Button';
 import { FormScroll } from '@/components/shared/FormScroll';
-import { Icon } from '@/components/shared/Icon';
+import { Icon, type IconName } from '@/components/shared/Icon';
 import { Rise } from '@/components/shared/Rise';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Words } from '@/components/shared/Words';
@@ -40,6 +40,17 @@ function closeOnBack(): (() => void) | undefined {
 
 async function discard(): Promise<void> {
   if (await mayDiscardDraft()) setDraft(null);
+}
+
+function Brief({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View className="max-w-full flex-row items-center gap-1">
+      <Icon name={icon} tone="brand" size={16} />
+      <Words kind="label" numberOfLines={1} className="shrink">
+        {text}
+      </Words>
+    </View>
+  );
 }
 
 /** Publish and every warning sit above the scrolling fields, where the keyboard cannot cover them. */
@@ -94,11 +105,9 @@ export function ComposerForm({
             </Pressable>
             <Button label={t(editing ? 'common.save' : 'activity.publish')} busy={busy} onPress={publish} />
           </View>
-          <View className="flex-row items-center gap-1.5">
-            <Icon name="location" tone="brand" size={16} />
-            <Words kind="label" numberOfLines={2} className="flex-1">
-              {`${when} · ${draft.placeLabel || label}`}
-            </Words>
+          <View className="flex-row flex-wrap gap-x-3 gap-y-0.5">
+            <Brief icon="time" text={when} />
+            <Brief icon="location" text={draft.placeLabel || label} />
           </View>
           {problem && <Caution kind="error" message={problem} />}
           {exposure && <Caution kind="warning" message={t(`activity.exposure.${exposure}`)} />}
@@ -109,7 +118,7 @@ export function ComposerForm({
         <FormScroll>
           <View pointerEvents={busy ? 'none' : 'auto'} className="gap-4 px-4 py-3" style={{ marginBottom: bottom }}>
             {!hostedBefore && !editing && <Caution kind="note" message={t('activity.firstHosting')} />}
-            <DraftFields draft={draft} errors={errors} pinLabel={label} onTyping={() => setTall(true)} />
+            <DraftFields draft={draft} errors={errors} pinLabel={label} onCrowded={() => setTall(true)} />
             <Button kind="danger" icon="trash-outline" label={t('activity.discard')} onPress={discard} />
           </View>
         </FormScroll>

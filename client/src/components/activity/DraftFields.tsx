@@ -16,25 +16,25 @@ interface Props {
   draft: Draft;
   errors: DraftErrors;
   pinLabel: string;
-  /** A keyboard is about to open. */
-  onTyping(): void;
+  /** A keyboard or the calendar is about to open. */
+  onCrowded(): void;
 }
 
-export function DraftFields({ draft, errors, pinLabel, onTyping }: Props): ReactElement {
+export function DraftFields({ draft, errors, pinLabel, onCrowded }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       <ChipGroup label={t('activity.category')} error={errors.category}>
         <CategoryGrid value={draft.category} onChange={(category) => changeDraft(withCategory(draft, category))} />
       </ChipGroup>
-      <StartFields draft={draft} error={errors.startAt} />
-      <DurationFields duration={draft.duration} error={errors.durationMin} onTyping={onTyping} />
+      <StartFields draft={draft} error={errors.startAt} onCalendar={onCrowded} />
+      <DurationFields duration={draft.duration} error={errors.durationMin} onTyping={onCrowded} />
       <Field
         label={t('activity.title')}
         value={draft.title}
         max={TITLE_LENGTH.max}
         error={errors.title}
-        onFocus={onTyping}
+        onFocus={onCrowded}
         onChangeText={(title) => changeDraft({ title })}
       />
       <View className="gap-2">
@@ -43,7 +43,7 @@ export function DraftFields({ draft, errors, pinLabel, onTyping }: Props): React
           value={draft.placeLabel ?? pinLabel}
           placeholder={pinLabel}
           error={errors.placeLabel}
-          onFocus={onTyping}
+          onFocus={onCrowded}
           onChangeText={(placeLabel) => changeDraft({ placeLabel })}
         />
         {draft.placeLabel === null ? (
@@ -66,7 +66,7 @@ export function DraftFields({ draft, errors, pinLabel, onTyping }: Props): React
         placeholder={t('activity.capHint')}
         value={draft.cap}
         error={errors.cap}
-        onFocus={onTyping}
+        onFocus={onCrowded}
         onChangeText={(cap) => changeDraft({ cap })}
       />
       <Field
@@ -76,7 +76,7 @@ export function DraftFields({ draft, errors, pinLabel, onTyping }: Props): React
         value={draft.description}
         max={DESCRIPTION_LENGTH.max}
         error={errors.description}
-        onFocus={onTyping}
+        onFocus={onCrowded}
         onChangeText={(description) => changeDraft({ description })}
       />
     </>

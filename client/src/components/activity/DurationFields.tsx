@@ -30,12 +30,18 @@ export function DurationFields({
         {USUAL_MINUTES.map((minutes) => (
           <Chip
             key={minutes}
+            className="grow basis-[30%]"
             label={durationText(Number(minutes))}
             selected={!custom && duration === minutes}
             onPress={() => choose(minutes)}
           />
         ))}
-        <Chip label={t('activity.custom')} selected={custom} onPress={() => setCustom(true)} />
+        <Chip
+          className="grow basis-[30%]"
+          label={t('activity.custom')}
+          selected={custom}
+          onPress={() => setCustom(true)}
+        />
       </ChipGroup>
       {custom && (
         <Field

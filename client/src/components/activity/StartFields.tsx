@@ -32,7 +32,13 @@ function StartSummary({ start, zone }: Pick<Draft, 'start' | 'zone'>): ReactElem
   ) : null;
 }
 
-export function StartFields({ draft, error }: { draft: Draft; error?: string }): ReactElement {
+interface Props {
+  draft: Draft;
+  error?: string;
+  onCalendar(): void;
+}
+
+export function StartFields({ draft, error, onCalendar }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const { start, zone } = draft;
@@ -41,6 +47,7 @@ export function StartFields({ draft, error }: { draft: Draft; error?: string }):
   const problem = error ?? (passed ? t('activity.startPassed') : undefined);
 
   function choose(kind: StartKind): void {
+    if (kind === 'picked') onCalendar();
     setStart(kind === 'picked' && 'clock' in start ? { ...start, kind } : chooseStart(kind, zone, Date.now()));
   }
 
@@ -50,6 +57,7 @@ export function StartFields({ draft, error }: { draft: Draft; error?: string }):
         {START_KINDS.map((kind) => (
           <Chip
             key={kind}
+            className="grow basis-[45%]"
             label={t(`activity.starts.${kind}`)}
             selected={start.kind === kind}
             onPress={() => choose(kind)}

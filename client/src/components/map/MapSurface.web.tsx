@@ -64,6 +64,7 @@ export function MapSurface({
         minZoom: ZOOM.min,
         maxZoom: ZOOM.max,
         attributionControl: false,
+        fadeDuration: 0,
         dragRotate: false,
         touchPitch: false,
       }));

@@ -61,7 +61,7 @@ export function PlaceSearch({ near, typed, onType, onChoose }: Props): ReactElem
         )}
       </View>
       {typed.trim() !== '' && (
-        <ScrollView keyboardShouldPersistTaps="handled" className="max-h-64 border-t border-line">
+        <ScrollView keyboardShouldPersistTaps="handled" className="max-h-[272px] border-t border-line">
           {places.map((place) => (
             <Pressable
               key={`${place.label} ${place.lat} ${place.lng}`}

@@ -48,6 +48,7 @@ export function VisibilityCard(): ReactElement {
         <View className="gap-2 border-t border-line pt-3">
           <ChipGroup label={t('privacy.timer.label')}>
             <Chip
+              className="grow basis-[45%]"
               label={t('privacy.timer.never')}
               selected={!visibleUntil}
               onPress={() => save({ visibleUntil: null })}
@@ -55,6 +56,7 @@ export function VisibilityCard(): ReactElement {
             {TIMER_HOURS.map((option) => (
               <Chip
                 key={option}
+                className="grow basis-[45%]"
                 label={t('privacy.timer.hours', { hours: option })}
                 selected={visibleUntil !== null && hours === option}
                 onPress={() => hideAfter(option)}

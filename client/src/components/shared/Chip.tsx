@@ -12,9 +12,18 @@ interface Props {
   /** Leaves the label to screen readers. */
   iconOnly?: boolean;
   role?: 'radio' | 'checkbox';
+  className?: string;
 }
 
-export function Chip({ label, selected, onPress, icon, iconOnly, role = 'radio' }: Props): ReactElement {
+export function Chip({
+  label,
+  selected,
+  onPress,
+  icon,
+  iconOnly,
+  role = 'radio',
+  className = '',
+}: Props): ReactElement {
   const tone = selected ? 'onAccent' : 'ink';
   function press(): void {
     vibrate('choice');
@@ -26,7 +35,7 @@ export function Chip({ label, selected, onPress, icon, iconOnly, role = 'radio' 
       aria-label={label}
       aria-checked={selected}
       onPress={press}
-      className={`min-h-12 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border ${iconOnly ? '' : 'px-3.5'} active:opacity-70 ${selected ? 'border-common bg-common' : 'border-line bg-surface'}`}
+      className={`min-h-12 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border ${iconOnly ? '' : 'px-3.5'} active:opacity-70 ${selected ? 'border-common bg-common' : 'border-line bg-surface'} ${className}`}
     >
       {icon && <Icon name={icon} tone={tone} size={iconOnly ? 22 : 18} />}
       {!iconOnly && (

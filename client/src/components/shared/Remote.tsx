@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ApiError } from '@/services/api';
 import { Banner } from './Banner';
+import { Empty } from './Empty';
 import { Rise } from './Rise';
 import { Skeleton } from './Skeleton';
 import { SlowWarning } from './SlowWarning';
@@ -30,6 +31,9 @@ export function Remote<T>({ query: { data, error, refetch }, missing, children }
         </View>
       )}
       {data !== undefined && !gone && <Rise style={FILL}>{children(data)}</Rise>}
+      {data === undefined && error?.code === 'offline' && (
+        <Empty icon="cloud-offline-outline" title={t('common.noSignal')} hint={t('common.noSignalHint')} />
+      )}
       {data === undefined && !error && (
         <>
           <SlowWarning className="px-4 pt-3" />

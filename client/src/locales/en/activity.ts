@@ -38,7 +38,7 @@ export const activity = {
   time: 'Time at the pin',
   atPin: '{{time}}, local time at the pin',
   yourTime: '{{time}} your time',
-  span: '{{from}} to {{to}}',
+  span: '{{day}}\n{{from}} to {{to}}',
   zoneChanged: 'The pin is now in another time zone. The clock time stays: {{time}}.',
   whichTime: 'The clocks go back that night. Which one?',
   firstTime: 'First {{time}}',

@@ -6,6 +6,8 @@ export const common = {
   save: 'Save',
   retry: 'Retry',
   loading: 'Loading',
+  noSignal: 'Waiting for a signal',
+  noSignalHint: 'This screen fills in when your phone is back online.',
   slow: 'This is taking a while. The signal may be weak.',
   offline: 'No connection. Check your signal, then retry.',
   previousMonth: 'Previous month',

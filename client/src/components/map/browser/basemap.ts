@@ -105,6 +105,7 @@ function asFeatures(towns: Town[]): FeatureCollection {
 export function basemapStyle(palette: Palette): StyleSpecification {
   return {
     version: 8,
+    transition: { duration: 0 },
     sources: {
       outlines: { type: 'geojson', data: `${FOLDER}/outlines.json` },
       counties: { type: 'geojson', data: `${FOLDER}/counties.json` },
@@ -142,7 +143,10 @@ function tilesInView(map: LibreMap, { tileDegrees: step, tiles }: TownIndex): st
 /** Resolves to whether the land can be drawn. The files are large, and take many seconds on a weak signal. */
 export function outlinesArrive(map: LibreMap): Promise<boolean> {
   return new Promise((resolve) => {
-    map.on('sourcedata', ({ sourceId, tile }) => sourceId === 'outlines' && tile && resolve(true));
+    map.on(
+      'sourcedata',
+      ({ sourceId, tile, isSourceLoaded }) => sourceId === 'outlines' && tile && isSourceLoaded && resolve(true),
+    );
     map.on('error', (event) => {
       if ('sourceId' in event && event.sourceId === 'outlines') resolve(false);
     });
