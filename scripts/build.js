@@ -62,8 +62,9 @@ const PARTS = {
   },
 
   phones() {
-    // Hermes's compiler is not shipped for every processor, and bundling alone finds what only a browser accepts.
-    run('npx expo export --platform ios --platform android --no-bytecode --output-dir dist/phones', {
+    // On Linux, Hermes's compiler is shipped for x64 only. Bundling alone still finds what only a browser accepts.
+    const flags = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
+    run(`npx expo export --platform ios --platform android ${flags} --output-dir dist/phones`, {
       folder: 'client',
       env: EXPO,
     });
