@@ -2,7 +2,7 @@ import { sql, type PostgresPool, type PostgresPoolClient, type RawBuilder } from
 import type pg from 'pg';
 
 /** Each connection keeps a plan for each. A list of varying length makes a new text each time, hence a limit. */
-const MOST_STATEMENTS = 500;
+export const MOST_STATEMENTS = 500;
 /** Among other things: "cached plan must not change result type", after another process has migrated a table. */
 const FEATURE_NOT_SUPPORTED = '0A000';
 
