@@ -15,12 +15,13 @@ const SHIPPED = join(import.meta.dirname, '../../deploy/turnserver.conf');
 export const RELAY_ADDRESS = '127.0.0.2';
 
 /** coturn on the shipped configuration, with the operator's four lines filled in for loopback. */
-export async function startRelay() {
+export async function startRelay(...more) {
   const [port, secret, folder] = [await freePort(), randomUUID(), mkdtempSync(join(tmpdir(), 'tds-turn-'))];
   const args = [
     ...['-c', SHIPPED, `--static-auth-secret=${secret}`, '--listening-ip=127.0.0.1'],
     ...[`--relay-ip=${RELAY_ADDRESS}`, `--allowed-peer-ip=${RELAY_ADDRESS}`, '--allow-loopback-peers'],
     ...[`--listening-port=${port}`, '--no-tls', `--pidfile=${folder}/pid`, `--userdb=${folder}/db`],
+    ...more,
   ];
   const listens = () =>
     new Promise((resolve) => {

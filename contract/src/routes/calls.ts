@@ -7,7 +7,7 @@ import { NameCard } from './people';
 export const RING_TIME = 45 * SECOND;
 /** A call ends when one side has been gone for this long. */
 export const CALL_ABSENCE = 30 * SECOND;
-/** As JSON. Chromium's offer for a video call takes about a fifth of it. */
+/** As JSON. The largest signal is the offer for a video call. */
 export const MAX_SIGNAL_CHARACTERS = 32 * 1024;
 const MAX_SIGNAL_DEPTH = 4;
 

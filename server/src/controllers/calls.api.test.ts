@@ -37,7 +37,8 @@ test('a call rings, connects and ends, and both are then free', async () => {
   ]);
   const callId = call.id;
   expect((await ann.send('accept', { callId })).error.code).toBe('not_found');
-  for (const _ of ['first', 'repeat']) expect((await bo.send('accept', { callId })).call.state).toBe('connected');
+  for (const time of ['first', 'repeat'])
+    expect((await bo.send('accept', { callId })).call.state, time).toBe('connected');
   for (const driver of [bo, ann])
     expect((await driver.send('end', { callId })).call).toMatchObject({ state: 'ended', person: null });
   expect(await statesHeard(ann)).toEqual(['ringing', 'connected', 'ended']);
