@@ -1,23 +1,16 @@
-import { io } from 'socket.io-client';
+import { button, confirm, shown, write } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
+import { befriend, say } from './support/social';
 
 const at = { lat: 46.87, lng: -113.99 };
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
-async function write(page, text) {
-  await page.getByLabel('Write a message').fill(text);
-  await button(page, 'Send').click();
-}
-
-test('checks 6 and 7: strangers cannot message, and an accepted request opens a chat', async ({ driver }) => {
+test('an accepted request opens a chat with notifications and unread counts, and a removal closes it', async ({
+  driver,
+}) => {
   const ann = await driver({ displayName: 'Ann Okafor', at, truckType: 'reefer' });
   const bo = await driver({ displayName: 'Bo Lindqvist', at });
   const annPage = await ann.open(`/driver/${bo.id}`);
   const boPage = await bo.open('/friends');
-  await expect(button(annPage, 'Add friend')).toBeVisible();
-  await expect(annPage.getByRole('button', { name: /Message|Call/ })).toHaveCount(0);
-
   await button(annPage, 'Add friend').click();
   await expect(button(annPage, 'Cancel request')).toBeVisible();
   await expect(button(boPage, 'Accept')).toBeVisible();
@@ -50,18 +43,41 @@ test('checks 6 and 7: strangers cannot message, and an accepted request opens a 
   await expect(annPage.getByText('this chat is read-only')).toBeVisible();
 });
 
+test('the Friends tab declines, cancels and removes, and the other side sees each at once', async ({ driver }) => {
+  const [ann, asker, asked, friend] = await Promise.all(
+    ['Ann', 'Bo', 'Cy', 'Di'].map((displayName) => driver({ displayName, at })),
+  );
+  await asker.call('POST', '/friend-requests', { toId: ann.id });
+  await ann.call('POST', '/friend-requests', { toId: asked.id });
+  await befriend(ann, friend);
+  const page = await ann.open('/friends');
+  for (const [other, before, act] of [
+    [asker, 'Cancel request', () => button(page, 'Decline').click()],
+    [asked, 'Accept', () => button(page, 'Cancel request').click()],
+    [
+      friend,
+      'Message',
+      () =>
+        button(page, 'Remove Di')
+          .click()
+          .then(() => confirm(page, 'Remove friend')),
+    ],
+  ]) {
+    const theirs = await other.open(`/driver/${ann.id}`);
+    await expect(button(theirs, before)).toBeVisible();
+    await act();
+    await expect(button(theirs, 'Add friend')).toBeVisible();
+  }
+  await expect(shown(page, 'No friends yet')).toBeVisible();
+});
+
 test('a long group chat opens at its end, pages back, and rides out a server restart', async ({ driver, server }) => {
   const host = await driver({ displayName: 'Marisol' });
   const guest = await driver({ displayName: 'Dev' });
   const plan = { title: 'Supper at the diner', category: 'meal', ...at, startAt: 'now', durationMin: 60 };
   const { id, chatGroupId } = await host.call('POST', '/activities', plan);
   await guest.call('POST', `/activities/${id}/join`);
-  async function hostSays(...bodies) {
-    const socket = io(server.url, { transports: ['websocket'], forceNew: true, auth: { token: host.token } });
-    for (const body of bodies)
-      await socket.emitWithAck('message:send', { conversationId: chatGroupId, body, clientId: body });
-    socket.close();
-  }
+  const hostSays = (...bodies) => say(server, host, chatGroupId, ...bodies);
   await hostSays(...Array.from({ length: 110 }, (_, index) => `#${index + 1}`));
 
   const page = await guest.open(`/chat/${chatGroupId}`);

@@ -7,8 +7,9 @@ import { useStore } from 'zustand';
 import { api } from '@/services/api';
 import { toastError } from '@/services/feedback';
 import { dropUnsent, outbox, type Unsent } from '@/services/outbox';
+import { forgetChat, saveChat, savedChats } from '@/services/saved-chats';
 import { refresh } from '@/services/social-queries';
-import { catchUp, fetchLatest, loadOlder, transcriptKey, type Transcript } from '@/services/transcript';
+import { catchUp, fetchLatest, loadOlder, mergeMessages, transcriptKey, type Transcript } from '@/services/transcript';
 import { useMe } from './useMe';
 
 export type Line = Message | Unsent;
@@ -33,6 +34,18 @@ function useReadMark(id: string, seq: number | undefined, fetchedAt: number): vo
   }, [id, seq, focused, fetchedAt]);
 }
 
+/** The fetched messages, which it saves on the phone. Until there are any, the saved ones. */
+function useMessages(id: string, { data, error }: UseQueryResult<Transcript>): Message[] {
+  const fetched = data?.syncedSeq === undefined ? undefined : data.messages;
+  const gone = error?.status === 404;
+  useEffect(() => {
+    if (gone) forgetChat(id);
+    else if (fetched) void saveChat(id, fetched);
+  }, [id, fetched, gone]);
+  const saved = useStore(savedChats, ({ chats }) => (fetched ? undefined : chats.find((chat) => chat.id === id)));
+  return useMemo(() => fetched ?? mergeMessages(saved?.messages ?? [], data?.messages ?? []), [fetched, saved, data]);
+}
+
 export function useTranscript(id: string): OpenTranscript {
   const me = useMe();
   const startOver = useRef(true);
@@ -52,20 +65,18 @@ export function useTranscript(id: string): OpenTranscript {
     }, [refetch]),
   );
   useReadMark(id, data?.messages.at(-1)?.seq, query.dataUpdatedAt);
+  const messages = useMessages(id, query);
 
   // A message whose acknowledgement was lost turns up in the transcript.
   const mine = useMemo(
-    () => new Set(data?.messages.filter(({ senderId }) => senderId === me.id).map(({ clientId }) => clientId)),
-    [data, me.id],
+    () => new Set(messages.filter(({ senderId }) => senderId === me.id).map(({ clientId }) => clientId)),
+    [messages, me.id],
   );
   useEffect(() => mine.forEach(dropUnsent), [mine]);
   const { unsent } = useStore(outbox);
   const lines = useMemo(
-    () => [
-      ...(data?.messages ?? []),
-      ...unsent.filter((item) => item.conversationId === id && !mine.has(item.clientId)),
-    ],
-    [data, unsent, id, mine],
+    () => [...messages, ...unsent.filter((item) => item.conversationId === id && !mine.has(item.clientId))],
+    [messages, unsent, id, mine],
   );
 
   const older = useMutation({ mutationFn: () => loadOlder(id), onError: toastError });

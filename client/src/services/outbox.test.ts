@@ -39,6 +39,8 @@ async function launch(saved?) {
     ...require('./queries'),
     ...require('./api'),
     ...require('./push'),
+    ...require('./saved-chats'),
+    ...require('./session'),
   };
   await app.outbox.loaded;
   stop = app.runOutbox('me');
@@ -156,6 +158,34 @@ describe('a transcript', () => {
     await app.doubtTranscripts('chat');
     expect(app.queryClient.getQueryData(app.transcriptKey('chat'))).toBeUndefined();
   });
+});
+
+test('the phone saves the end of the last ten chats, within a size that Android can read', async () => {
+  await app.beginSession('token');
+  const chat = (length, body) => Array.from({ length }, (_, index) => ({ seq: index + 1, body }));
+  for (let id = 0; id < 12; id++) await app.saveChat(`${id}`, chat(150, '語'.repeat(2000)));
+  await app.saveChat('5', chat(150, 'Hi'));
+  const { chats } = app.savedChats.getState();
+  expect(chats.map(({ id }) => id).join()).toBe('5,11,10,9,8,7,6,4,3,2');
+  expect(chats[0].messages).toEqual(chat(150, 'Hi').slice(50));
+  expect(chats[1].messages.at(-1).seq).toBe(150);
+  expect(Buffer.byteLength(await app.storage.getItem('saved-chats'))).toBeLessThan(2_000_000);
+});
+
+test('the end of a session wipes the outbox, the saved chats, the token and stores that were never loaded', async () => {
+  await app.beginSession('token');
+  mockSocket.connected = false;
+  await app.queueMessage('chat', 'secret');
+  await app.saveChat('chat', [{ seq: 1, body: 'secret' }]);
+  await app.storage.setItem('activity-draft', 'secret');
+  app.queryClient.setQueryData(['conversations'], 'secret');
+  await app.endSession();
+  await app.saveChat('late', [{ seq: 1, body: 'secret' }]);
+  mockSocket.connected = true;
+  await wait(5000);
+  expect(JSON.stringify(await app.storage.multiGet(await app.storage.getAllKeys()))).not.toContain('secret');
+  expect([stored(), app.queryClient.getQueryCache().getAll()]).toEqual([[], []]);
+  expect(await require('./vault').vault.get('token')).toBeNull();
 });
 
 test('notifications obey the toggles, skip own messages and end with unregister', async () => {

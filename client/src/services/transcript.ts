@@ -1,6 +1,7 @@
 import type { Message } from '@tds/contract';
 import { api } from './api';
 import { queryClient } from './queries';
+import { amendSavedChat, renewSavedChats } from './saved-chats';
 import { refreshKey } from './social-queries';
 
 /** The messages of one conversation that this phone holds, in order. */
@@ -22,16 +23,21 @@ function held(id: string): Transcript {
   return queryClient.getQueryData<Transcript>(transcriptKey(id)) ?? EMPTY;
 }
 
+export function mergeMessages(some: Message[], more: Message[]): Message[] {
+  const bySeq = new Map([...some, ...more].map((message) => [message.seq, message]));
+  return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
+}
+
 function withMessages(transcript: Transcript, more: Message[]): Transcript {
-  const bySeq = new Map([...transcript.messages, ...more].map((message) => [message.seq, message]));
-  return { ...transcript, messages: [...bySeq.values()].sort((a, b) => a.seq - b.seq) };
+  return { ...transcript, messages: mergeMessages(transcript.messages, more) };
 }
 
 /** A conversation that has not been opened needs nothing: it is fetched when it is. */
 export function receiveMessage(message: Message): void {
-  const key = transcriptKey(message.conversationId);
-  if (queryClient.getQueryState(key))
-    queryClient.setQueryData(key, withMessages(held(message.conversationId), [message]));
+  const id = message.conversationId;
+  amendSavedChat(id, (saved) => mergeMessages(saved, [message]));
+  if (queryClient.getQueryState(transcriptKey(id)))
+    queryClient.setQueryData(transcriptKey(id), withMessages(held(id), [message]));
 }
 
 /** Starts over from the last page, which drops messages that have been removed or blocked since. */
@@ -74,11 +80,12 @@ export async function catchUp(id: string, signal?: AbortSignal): Promise<Transcr
   return withMessages({ ...held(id), messages: outside }, standing);
 }
 
-/** Has open conversations catch up and forgets the closed ones: all of them, or only the one named. */
+/** Has open conversations catch up, and renews what is saved of closed ones: all of them, or only the one named. */
 export async function doubtTranscripts(id?: string): Promise<void> {
   const queryKey = id ? transcriptKey(id) : [TRANSCRIPTS];
   queryClient.removeQueries({ queryKey, type: 'inactive' });
-  await refreshKey(queryKey);
+  const closed = (saved: string): boolean => !queryClient.getQueryState(transcriptKey(saved));
+  await Promise.all([refreshKey(queryKey), renewSavedChats((saved) => saved === (id ?? saved) && closed(saved))]);
 }
 
 export async function loadOlder(id: string): Promise<void> {

@@ -59,8 +59,9 @@ export async function signIn(world: World, proof: Proof, ip: string): Promise<Se
 
 export function signOut(world: World, driver: Driver): Promise<void> {
   return transaction(world, async (world) => {
-    await deleteSession(world.db, driver.sessionId);
+    // In the order in which a deletion takes these rows.
     await forgetLocation(world, driver.id);
+    await deleteSession(world.db, driver.sessionId);
     world.fanout.disconnect(driver.sessionId);
   });
 }

@@ -11,15 +11,18 @@ import { useServerInfo } from '@/hooks/useServerInfo';
 export default function WelcomeRoute(): ReactElement {
   const { t } = useTranslation();
   const { data, error, refetch } = useServerInfo();
+  const greeting = <Greeting message={t('account.pitch')} />;
   return (
     <Page title={t('common.appName')} back={false}>
       <Scroll>
         {error && <Banner message={error.message} action={{ label: t('common.retry'), onPress: refetch }} />}
-        <Greeting message={t('account.pitch')} />
         {data?.demo ? (
-          <SamplePicker />
+          <>
+            {greeting}
+            <SamplePicker />
+          </>
         ) : (
-          <EmailSignIn>
+          <EmailSignIn greeting={greeting}>
             <ProviderSignIn />
           </EmailSignIn>
         )}

@@ -32,8 +32,8 @@ function CodeStep({ email }: { email: string }): ReactElement {
   );
 }
 
-/** `children` are the other ways in, which make room once a mail is sent. */
-export function EmailSignIn({ children }: { children: ReactNode }): ReactElement {
+/** The greeting and `children`, the other ways in, make room for the code once a mail is sent. */
+export function EmailSignIn({ greeting, children }: { greeting: ReactNode; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [email, setEmail] = useState('');
   const [sentTo, setSentTo] = useState<string>();
@@ -53,6 +53,7 @@ export function EmailSignIn({ children }: { children: ReactNode }): ReactElement
         </>
       ) : (
         <>
+          {greeting}
           <Field
             label={t('account.email')}
             value={email}

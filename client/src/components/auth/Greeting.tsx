@@ -4,12 +4,12 @@ import { Words } from '@/components/shared/Words';
 
 export function Greeting({ message }: { message: string }): ReactElement {
   return (
-    <View className="items-center gap-4 py-4">
+    <View className="items-center gap-3">
       <Image
         aria-hidden
         alt=""
         source={require('../../../assets/icon.png')}
-        style={{ width: 128, height: 128, borderRadius: 32 }}
+        style={{ width: 88, height: 88, borderRadius: 22 }}
       />
       <Words kind="heading" className="text-center">
         {message}

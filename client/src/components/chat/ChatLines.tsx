@@ -28,8 +28,8 @@ export function ChatLines({ conversationId, group }: { conversationId: string; g
     if (justWritten) list.current?.scrollToEnd({ animated: false });
   }, [justWritten]);
 
-  // Unsent messages show even when the history cannot be fetched.
-  const data = query.data || query.error ? lines : undefined;
+  // Saved and unsent messages show even when the history cannot be fetched.
+  const data = query.data || query.error || lines.length > 0 ? lines : undefined;
   return (
     <>
       <Remote query={{ data, error: query.error, refetch: query.refetch }}>
@@ -40,6 +40,8 @@ export function ChatLines({ conversationId, group }: { conversationId: string; g
             )
           ) : (
             <FlashList
+              // Opens at the end again, since the fetched page may share no line with the saved one.
+              key={query.data?.syncedSeq === undefined ? 'saved' : 'fetched'}
               ref={list}
               data={lines}
               keyExtractor={(line) => `${'senderId' in line ? line.senderId : me.id} ${line.clientId}`}

@@ -52,7 +52,7 @@ export function ReportSheet({ targetType, targetId, onClose }: Props): ReactElem
   }
 
   return (
-    <Sheet title={t(`safety.report.title.${targetType}`)} onClose={close}>
+    <Sheet title={t(`safety.report.title.${targetType}`)} guarded={written} onClose={close}>
       <ChipGroup label={t('safety.report.why')} error={tried && !picked ? t('safety.report.pickReason') : undefined}>
         {REASONS.map((reason) => (
           <Chip

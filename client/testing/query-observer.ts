@@ -1,0 +1,2 @@
+/** For tests outside the client, whose packages they cannot name. */
+export { QueryObserver } from '@tanstack/react-query';
