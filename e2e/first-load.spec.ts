@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 const BUDGET = 1_000_000;
 const WALCOTT = { lat: 41.6185, lng: -90.7815 };
 
-/** Starts to list what the page takes from the network, headers included. Routing a page turns its cache off. */
+/** Starts to list what the page takes from the network, headers included. */
 async function transfers(page) {
   const devtools = await page.context().newCDPSession(page);
   const addresses = new Map();
@@ -18,13 +18,18 @@ async function transfers(page) {
 
 const total = (finished) => finished.reduce((sum, { bytes }) => sum + bytes, 0);
 
-test('the first load, up to Nearby, is within 1 MB, and the second comes from the cache', async ({ browser, driver, server }) => {
+test('the first load, up to Nearby, is within 1 MB, and the second comes from the cache', async ({
+  browser,
+  driver,
+  server,
+}) => {
   await driver({ displayName: 'Neighbour', at: WALCOTT });
   const { token } = await driver({ at: WALCOTT });
   const localStorage = [
     { name: 'installed', value: 'yes' },
     { name: 'vault.token', value: token },
   ];
+  // Not the `phone` fixture: it routes requests, which turns the cache off.
   const page = await browser.newPage({
     geolocation: { latitude: WALCOTT.lat, longitude: WALCOTT.lng },
     permissions: ['geolocation'],
