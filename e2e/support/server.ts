@@ -4,7 +4,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-const PROGRAM = join(import.meta.dirname, '../../dist/server.js');
+export const PROGRAM = join(import.meta.dirname, '../../dist/server.js');
 
 export const MODERATOR = 'moderator@example.com';
 

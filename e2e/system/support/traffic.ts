@@ -3,10 +3,12 @@ import { expect, onTestFinished } from 'vitest';
 import { befriend, eventually } from './phone';
 
 const PAUSE_MS = 40;
+const RETRY_MS = 200;
 /** What a fault may cause. Any other refusal fails the test. */
 const PASSING = ['offline', 'unavailable', 'too_fast'];
 const STOP = { lat: 41.61, lng: -90.78 };
-const COFFEE = { ...STOP, title: 'Coffee', category: 'coffee', startAt: 'now', durationMin: 60 };
+/** With a label of its own, which spares each restarted server the loading of the gazetteer. */
+const COFFEE = { ...STOP, placeLabel: 'Walcott', title: 'Coffee', category: 'coffee', startAt: 'now', durationMin: 60 };
 
 async function ask(request) {
   const { status, body } = await request.catch(() => ({ status: 599, body: { code: 'offline' } }));
@@ -51,7 +53,7 @@ export async function startTraffic(ann, bo) {
         return await attempt();
       } catch (error) {
         if (!PASSING.includes(error.code)) return void faults.push(error);
-        await sleep(PAUSE_MS);
+        await sleep(RETRY_MS);
       }
     }
   }
