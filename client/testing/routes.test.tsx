@@ -67,6 +67,7 @@ test.each([
   ['/blocked', 'Retry', {}],
   ['/moderation', 'Retry', {}],
   ['/delete-account', /DELETE/, {}],
+  ['/nowhere', 'There is nothing at this address', {}],
 ])('%s draws', async (path, text, account) => {
   await AsyncStorage.clear();
   await AsyncStorage.setItem('installed', 'yes');
