@@ -1,3 +1,4 @@
+import { callSays, openForCalls } from './support/calls';
 import { button, confirm, dayAhead, longPress, mapReady, pickDay, radio, row, shown, tab } from './support/controls';
 import { crowd, LIVE_TITLE, LONG_NAME, LONG_TITLE, STOP, UNBROKEN_NAME } from './support/crowd';
 import { expect, test } from './support/fixtures';
@@ -60,6 +61,7 @@ test('Nearby, profiles and privacy', async ({ driver, server }) => {
   await close(page);
   await row(page, LONG_NAME).click();
   await visit(page, 'driver-friend', 'You both like');
+  await expect(page.getByText('nearest first')).toBeHidden();
   await back(page);
   await row(page, UNBROKEN_NAME).click();
   await visit(page, 'driver-request', button(page, 'Accept'));
@@ -87,7 +89,8 @@ test('Nearby, profiles and privacy', async ({ driver, server }) => {
   await button(page, 'Save private place').click();
   await visit(page, 'safeguards', button(page, 'Remove Home'));
   await back(page);
-  await visit(page, 'nearby-private', 'You are in a private place');
+  await button(page, 'Hide me').click();
+  await visit(page, 'nearby-private-hidden', 'You are hidden');
 });
 
 test('the map, and publishing on it', async ({ driver, server }) => {
@@ -145,6 +148,8 @@ test('activities, chats and friends', async ({ driver, server }) => {
   await page.goto(`${server.url}/app/activity/mine`);
   await visit(page, 'my-activities', LONG_TITLE);
   await row(page, LONG_TITLE).click();
+  await button(page, 'Delay 30 min').click();
+  await visit(page, 'toast', 'Now starts');
   await button(page, 'Cancel activity').scrollIntoViewIfNeeded();
   await visit(page, 'activity-host', 'You are hosting');
   await button(page, 'Open group chat').click();
@@ -158,6 +163,19 @@ test('activities, chats and friends', async ({ driver, server }) => {
   await visit(page, 'friends', 'Incoming requests');
   await row(page, '^Notices').click();
   await visit(page, 'notices', 'sent you a friend request');
+});
+
+test('a call', async ({ driver, server }) => {
+  const { me, friend } = await crowd(driver, server, { displayName: UNBROKEN_NAME });
+  const page = await openForCalls(me, `/driver/${friend.id}`, undefined, SMALL);
+  const callee = await openForCalls(friend, '/chats', undefined, SMALL);
+  await button(page, 'Voice call').click();
+  await visit(callee, 'call-incoming', 'is calling you');
+  await button(callee, 'Answer').click();
+  await callSays(page, 'Connected');
+  await inspect(page, 'call-connected');
+  await button(page, 'Hide the call').click();
+  await visit(page, 'call-hidden', button(page, 'Back to call'));
 });
 
 test('settings, moderation and suspension', async ({ driver, server }) => {

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FriendActions } from '@/components/friends/FriendActions';
+import { FriendActions, RemoveFriend } from '@/components/friends/FriendActions';
 import { DriverProfile } from '@/components/nearby/DriverProfile';
 import { SafetyActions } from '@/components/safety/SafetyActions';
 import { Empty } from '@/components/shared/Empty';
@@ -29,6 +29,7 @@ export default function DriverRoute(): ReactElement {
         {(person) => (
           <Scroll>
             <DriverProfile person={person}>{!isSelf && <FriendActions person={person} />}</DriverProfile>
+            {person.relation === 'friends' && <RemoveFriend person={person} />}
             {!isSelf && <SafetyActions person={person} />}
           </Scroll>
         )}

@@ -1,5 +1,5 @@
 import type { Person, Relation } from '@tds/contract';
-import { Fragment, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButtons } from '@/components/call/CallButtons';
@@ -12,10 +12,7 @@ const OFFERS: Record<Relation, Offer[]> = {
   none: [{ action: 'add', icon: 'person-add' }],
   sent: [{ action: 'cancel', kind: 'soft' }],
   received: [{ action: 'accept' }, { action: 'decline', kind: 'soft' }],
-  friends: [
-    { action: 'message', icon: 'chatbubble', className: 'w-full' },
-    { action: 'remove', kind: 'soft', className: 'w-full' },
-  ],
+  friends: [{ action: 'message', icon: 'chatbubble', className: 'w-full' }],
 };
 
 export function FriendActions({ person }: { person: Person }): ReactElement {
@@ -24,18 +21,31 @@ export function FriendActions({ person }: { person: Person }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
       {OFFERS[person.relation].map(({ action, ...look }) => (
-        <Fragment key={action}>
-          <Button
-            className="grow"
-            {...look}
-            label={t(`social.friends.${action}`)}
-            busy={running === action}
-            disabled={running !== undefined && running !== action}
-            onPress={() => act(action)}
-          />
-          {action === 'message' && <CallButtons person={person} />}
-        </Fragment>
+        <Button
+          key={action}
+          className="grow"
+          {...look}
+          label={t(`social.friends.${action}`)}
+          busy={running === action}
+          disabled={running !== undefined && running !== action}
+          onPress={() => act(action)}
+        />
       ))}
+      {person.relation === 'friends' && <CallButtons person={person} />}
     </View>
+  );
+}
+
+export function RemoveFriend({ person }: { person: Person }): ReactElement {
+  const { t } = useTranslation();
+  const { act, running } = useFriendship(person);
+  return (
+    <Button
+      kind="plain"
+      icon="person-remove-outline"
+      label={t('social.friends.remove')}
+      busy={running !== undefined}
+      onPress={() => act('remove')}
+    />
   );
 }

@@ -48,9 +48,9 @@ export function FriendCard({ person }: { person: Person }): ReactElement {
         <Pressable
           role="link"
           onPress={() => router.push(`/driver/${id}`)}
-          className="flex-1 flex-row items-center gap-3 active:opacity-70"
+          className="flex-1 flex-row items-center gap-2.5 active:opacity-70"
         >
-          <Avatar person={person} />
+          <Avatar person={person} size={48} />
           <View className="flex-1">
             <Words kind="strong" numberOfLines={3}>
               {displayName}

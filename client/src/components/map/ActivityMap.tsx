@@ -143,7 +143,7 @@ export function ActivityMap(): ReactElement {
                   {t('map.list.spot')}
                 </Words>
               )}
-              <AreaList area={mode.spot ?? view} filter={filter} onCreate={() => setMode(AIMING)} />
+              <AreaList area={mode.spot ?? view} filter={filter} room={room} onCreate={() => setMode(AIMING)} />
             </>
           ) : (
             <>

@@ -6,7 +6,6 @@ import { ActivityCard } from '@/components/activity/ActivityCard';
 import { Button } from '@/components/shared/Button';
 import { Empty } from '@/components/shared/Empty';
 import { Remote } from '@/components/shared/Remote';
-import { useTabBarRoom } from '@/components/shell/TabPage';
 import { useListInArea } from '@/hooks/useActivitiesInArea';
 import type { Area } from '@/utils/map-area';
 import type { MapFilter } from '@/utils/map-filter';
@@ -14,14 +13,16 @@ import type { MapFilter } from '@/utils/map-filter';
 export function AreaList({
   area,
   filter,
+  room,
   onCreate,
 }: {
   area: Area;
   filter: MapFilter;
+  /** What floats over the list's lower edge. */
+  room: number;
   onCreate(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const room = useTabBarRoom();
   const list = useListInArea(area, filter);
   const more = (): void => void (list.hasNextPage && list.fetchNextPage({ cancelRefetch: false }));
   return (

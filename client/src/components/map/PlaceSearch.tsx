@@ -47,7 +47,7 @@ export function PlaceSearch({ near, typed, onType, onChoose }: Props): ReactElem
           autoCorrect={false}
           selectTextOnFocus
           enterKeyHint="search"
-          className="min-h-12 min-w-0 flex-1 font-body text-base text-ink web:outline-none"
+          className="min-h-12 min-w-0 flex-1 pr-3 font-body text-base text-ink web:outline-none"
         />
         {text !== '' && (
           <Pressable

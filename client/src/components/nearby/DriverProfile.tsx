@@ -31,7 +31,7 @@ export function DriverProfile({ person, children }: { person: Person; children?:
     <Card>
       <View className="items-center gap-2 py-2">
         <Avatar person={person} size={96} />
-        <Words kind="title" className="max-w-full text-center">
+        <Words kind="title" className="text-center">
           {displayName}
         </Words>
         <View className="flex-row flex-wrap justify-center gap-x-5 gap-y-1">

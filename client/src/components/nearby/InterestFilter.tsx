@@ -27,7 +27,6 @@ export function InterestFilter({ value, onChange }: Props): ReactElement {
       <Button
         kind={value ? 'chosen' : 'outlined'}
         icon="options-outline"
-        className="shrink"
         label={nameOf(value)}
         onPress={() => setOpen(true)}
       />

@@ -18,12 +18,17 @@ export function NearbyToolbar({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => reset(), [reset, visibility]);
   return (
     <View className="gap-2 px-4 pb-2 pt-3">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row items-center gap-2">{children}</View>
+      <View className="flex-row flex-wrap items-center gap-2">
+        {children}
         {visibility === 'hidden' ? (
-          <Button label={t('privacy.status.showMe')} onPress={() => router.push('/visibility')} />
+          <Button
+            kind="soft"
+            className="ml-auto"
+            label={t('privacy.status.showMe')}
+            onPress={() => router.push('/visibility')}
+          />
         ) : (
-          <Button kind="soft" label={t('privacy.status.hideMe')} busy={isPending} onPress={hide} />
+          <Button kind="soft" className="ml-auto" label={t('privacy.status.hideMe')} busy={isPending} onPress={hide} />
         )}
       </View>
       {error && (

@@ -39,7 +39,7 @@ export function Chip({
     >
       {icon && <Icon name={icon} tone={tone} size={iconOnly ? 22 : 18} />}
       {!iconOnly && (
-        <Words kind={selected ? 'strong' : 'body'} tone={tone} className="shrink">
+        <Words kind={selected ? 'strong' : 'body'} tone={tone} className="shrink py-1 text-center">
           {label}
         </Words>
       )}

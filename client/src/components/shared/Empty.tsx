@@ -17,11 +17,11 @@ export function Empty({ icon, title, hint, action }: Props): ReactElement {
       <View className="h-20 w-20 items-center justify-center rounded-full bg-brandSoft">
         <Icon name={icon} tone="brand" size={36} />
       </View>
-      <Words kind="heading" className="max-w-full text-center">
+      <Words kind="heading" className="text-center">
         {title}
       </Words>
       {hint && (
-        <Words tone="muted" className="max-w-full text-center">
+        <Words tone="muted" className="text-center">
           {hint}
         </Words>
       )}

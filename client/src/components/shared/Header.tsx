@@ -19,9 +19,17 @@ export interface HeaderProps {
   folded?: boolean;
 }
 
+/** The header does not scroll, so large text must leave room for the page. */
+const GROWTH = 1.3;
+
 function Titles({ title, subtitle, subtitleLink: link, large }: HeaderProps & { large: boolean }): ReactElement {
   const heading = (
-    <Words kind={large ? 'title' : 'heading'} tone="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+    <Words
+      kind={large ? 'title' : 'heading'}
+      tone="onHeader"
+      numberOfLines={link ? 1 : 2}
+      maxFontSizeMultiplier={GROWTH}
+    >
       {title}
     </Words>
   );
@@ -30,7 +38,7 @@ function Titles({ title, subtitle, subtitleLink: link, large }: HeaderProps & { 
       <View className="flex-1">
         {heading}
         {subtitle && (
-          <Words kind="caption" tone="onHeader">
+          <Words kind="caption" tone="onHeader" maxFontSizeMultiplier={GROWTH}>
             {subtitle}
           </Words>
         )}
@@ -46,7 +54,7 @@ function Titles({ title, subtitle, subtitleLink: link, large }: HeaderProps & { 
       {heading}
       <View aria-live="polite" className="flex-row items-center gap-1">
         <Icon name={link.icon} tone="onHeader" size={16} />
-        <Words kind="label" tone="onHeader" className="shrink">
+        <Words kind="label" tone="onHeader" maxFontSizeMultiplier={GROWTH} className="shrink">
           {subtitle}
         </Words>
         <Icon name="chevron-forward" tone="onHeader" size={14} />

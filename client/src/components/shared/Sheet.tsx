@@ -7,9 +7,9 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SHEET_SPRING } from '@/constants/theme';
+import { PHONE_WIDTH, SHEET_SPRING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
 import { usePalette } from '@/hooks/usePalette';
 import { RoundButton } from './RoundButton';
@@ -48,6 +48,7 @@ function Handle(): ReactElement {
 export function Sheet({ title, onClose, guarded = false, children }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const sheet = useRef<BottomSheetModal>(null);
   const owner = useRef<Props['onClose']>(null);
   useEffect(() => {
@@ -85,6 +86,7 @@ export function Sheet({ title, onClose, guarded = false, children }: Props): Rea
       accessibilityRole="none"
       onDismiss={close}
       enablePanDownToClose={!guarded}
+      style={{ marginHorizontal: Math.max(0, (width - PHONE_WIDTH) / 2) }}
       topInset={insets.top + 24}
       backdropComponent={backdrop}
       animationConfigs={SHEET_SPRING}
@@ -97,7 +99,7 @@ export function Sheet({ title, onClose, guarded = false, children }: Props): Rea
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
-          className="w-full max-w-phone gap-4 self-center px-4"
+          className="gap-4 px-4"
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <View className="flex-row items-center gap-2">

@@ -17,7 +17,7 @@ const TOASTS: ToastConfig = {
     <Pressable
       role="alert"
       onPress={onPress}
-      className="w-11/12 max-w-phone rounded-2xl border border-outline bg-surface p-4 shadow-lg shadow-shade"
+      className="w-11/12 max-w-phone rounded-2xl border border-brand bg-brandSoft p-4 shadow-lg shadow-shade"
     >
       <Words kind="strong" numberOfLines={4}>
         {text1}
