@@ -2,10 +2,12 @@ import { DAY, ERASURE_DAYS } from '@tds/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
+import { testProviders } from '../../testing/providers';
 import { befriend, findInTables, hostActivity, report, say, STOP } from '../../testing/safety';
 import { openSession } from '../model/sign-in';
 
-const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com,zebra@example.com' } });
+const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com,zebra@icloud.com' } });
+const providers = testProviders(server);
 const drivers = (...names) => Promise.all(names.map((displayName) => server.driver({ displayName, at: STOP })));
 
 async function addPhoto(driver) {
@@ -46,12 +48,15 @@ test('deletion signs out, hides the profile, cancels hosted activities and frees
 });
 
 test('after the job, no table holds the id, name, address or words of a driver who used everything', async () => {
-  const zebra = await server.driver({ email: 'zebra@example.com', displayName: 'Zebra', bio: 'Zebra bio', at: STOP });
+  const zebra = await server.driver({ email: 'zebra@icloud.com', displayName: 'Zebra', bio: 'Zebra bio', at: STOP });
   const moderator = await server.driver({ email: 'mod@example.com' });
   const [friend, former, asked, blocked, blocker] = await drivers('Friend', 'Former', 'Asked', 'Blocked', 'Blocker');
   await addPhoto(zebra);
+  const { refreshToken } = await providers.signIn('apple', { sub: 'zebra-apple', email: zebra.email });
+  await providers.signIn('google', { sub: 'zebra-google', email: zebra.email, hd: 'icloud.com' });
   await server.visitor.post('/auth/email', { email: zebra.email });
   const direct = await say(zebra, await befriend(zebra, friend), 'Zebra direct');
+  await (await zebra.connect()).emitWithAck('call:invite', { calleeId: friend.id, media: 'audio' });
   await say(former, await befriend(zebra, former), 'Hello Zebra');
   await zebra.delete(`/friends/${former.id}`);
   await zebra.post('/friend-requests', { toId: asked.id });
@@ -72,6 +77,9 @@ test('after the job, no table holds the id, name, address or words of a driver w
   await zebra.post(`/moderation/reports/${(await report(friend, 'user', asked.id)).body.id}/dismiss`);
   await moderator.post(`/moderation/reports/${(await report(friend, 'user', zebra.id)).body.id}/suspend`);
   expect(await tablesHolding('zebra')).toEqual(['activities', 'messages', 'reports', 'sign_in_mails', 'users']);
+  expect(await tablesHolding(zebra.id)).toEqual(
+    expect.arrayContaining(['apple_tokens', 'call_sessions', 'identities']),
+  );
   await zebra.delete('/me');
 
   const request = server.world.db.selectFrom('deletionRequests').selectAll().where('userId', '=', zebra.id);
@@ -83,6 +91,7 @@ test('after the job, no table holds the id, name, address or words of a driver w
   expect((await request.executeTakeFirst()).completedAt).toEqual(server.time);
   expect(await tablesHolding('zebra')).toEqual([]);
   expect(await tablesHolding(zebra.id)).toEqual(['deletion_requests']);
+  expect(providers.revoked).toEqual([refreshToken]);
   expect(await tablesHolding('These words stay')).toEqual(['messages']);
   expect((await friend.get('/conversations')).status).toBe(200);
 });

@@ -21,12 +21,12 @@ function RestrictedDriver({ name, question, busy, onRelease }: Props): ReactElem
     if (await confirm(question)) onRelease();
   }
   return (
-    <Card className="flex-row items-center">
+    <Card className="flex-row flex-wrap items-center">
       <Avatar person={{ displayName: name, photoUrl: null }} size={44} />
-      <Words kind="strong" className="flex-1">
+      <Words kind="strong" className="shrink grow basis-32">
         {name}
       </Words>
-      <Button kind="soft" className="max-w-[50%]" label={question.confirmLabel} busy={busy} onPress={ask} />
+      <Button kind="soft" className="grow" label={question.confirmLabel} busy={busy} onPress={ask} />
     </Card>
   );
 }
