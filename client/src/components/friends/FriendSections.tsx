@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty } from '@/components/shared/Empty';
+import { ListCell } from '@/components/shared/ListCell';
 import { Words } from '@/components/shared/Words';
 import { useTabBarRoom } from '@/components/shell/TabPage';
 import type { FriendLists } from '@/hooks/useSocialLists';
@@ -29,6 +30,7 @@ export function FriendSections({ incoming, sent, friends }: FriendLists): ReactE
   ];
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={rows}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.relation + row.id)}
       getItemType={(row) => (typeof row === 'string' ? 'title' : row.relation)}

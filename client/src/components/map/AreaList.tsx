@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ActivityCard } from '@/components/activity/ActivityCard';
 import { Button } from '@/components/shared/Button';
 import { Empty } from '@/components/shared/Empty';
+import { ListCell } from '@/components/shared/ListCell';
 import { Remote } from '@/components/shared/Remote';
 import { useListInArea } from '@/hooks/useActivitiesInArea';
 import type { Area } from '@/utils/map-area';
@@ -29,6 +30,7 @@ export function AreaList({
     <Remote query={list}>
       {({ pages }) => (
         <FlashList
+          CellRendererComponent={ListCell}
           data={pages.flatMap((page) => page.activities)}
           keyExtractor={({ id }) => id}
           contentContainerStyle={{ paddingBottom: room }}

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Empty } from '@/components/shared/Empty';
+import { ListCell } from '@/components/shared/ListCell';
 import { Remote } from '@/components/shared/Remote';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Words } from '@/components/shared/Words';
@@ -49,6 +50,7 @@ export function NearbyDrivers(): ReactElement {
       <Remote query={query}>
         {({ drivers }) => (
           <FlashList
+            CellRendererComponent={ListCell}
             data={drivers}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <DriverRow driver={item} />}
