@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { Button } from '@/components/shared/Button';
 import { Empty } from '@/components/shared/Empty';
+import { ListCell } from '@/components/shared/ListCell';
 import { Remote } from '@/components/shared/Remote';
 import { useMe } from '@/hooks/useMe';
 import { useTranscript, type Line } from '@/hooks/useTranscript';
@@ -40,6 +41,7 @@ export function ChatLines({ conversationId, group }: { conversationId: string; g
             )
           ) : (
             <FlashList
+              CellRendererComponent={ListCell}
               // Opens at the end again, since the fetched page may share no line with the saved one.
               key={query.data?.syncedSeq === undefined ? 'saved' : 'fetched'}
               ref={list}

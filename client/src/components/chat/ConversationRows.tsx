@@ -8,6 +8,7 @@ import { Avatar } from '@/components/shared/Avatar';
 import { Badge } from '@/components/shared/Badge';
 import { Card } from '@/components/shared/Card';
 import { Empty } from '@/components/shared/Empty';
+import { ListCell } from '@/components/shared/ListCell';
 import { Icon } from '@/components/shared/Icon';
 import { Words } from '@/components/shared/Words';
 import { useTabBarRoom } from '@/components/shell/TabPage';
@@ -51,6 +52,7 @@ export function ConversationRows({ conversations }: { conversations: Conversatio
   const paddingBottom = useTabBarRoom();
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={conversations}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ConversationRow {...item} />}
