@@ -1,8 +1,8 @@
 import { join } from 'node:path';
+import { button } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
 
 const STOP = { lat: 61.2181, lng: -149.9003 };
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function signUp(page, server, name) {
   const email = `${name.toLowerCase()}@example.com`;

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/shared/Icon';
 import { Words } from '@/components/shared/Words';
 import { useCall } from '@/hooks/useCall';
@@ -12,19 +13,25 @@ export function CallLayer({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const call = useCall();
   const { person, inFront } = call;
+  const insets = useSafeAreaInsets();
+  const behind = person && !inFront;
   const outOfReach = Platform.OS === 'web' ? { inert: inFront } : {};
   return (
     <View className="flex-1">
       <View className="flex-1" collapsable={false} aria-hidden={inFront} {...outOfReach}>
-        {children}
+        {/* The bar under the app takes over the room for the home bar. */}
+        <SafeAreaInsetsContext.Provider value={behind ? { ...insets, bottom: 0 } : insets}>
+          {children}
+        </SafeAreaInsetsContext.Provider>
       </View>
       {person && inFront && <CallScreen call={call} person={person} />}
-      {person && !inFront && (
+      {behind && (
         <Pressable
           role="button"
           aria-label={t('calls.ongoing')}
           onPress={() => calls.bringToFront(true)}
-          className="absolute left-0 top-1/2 min-h-12 flex-row items-center gap-2 rounded-r-full bg-common pl-3 pr-4 shadow-md shadow-shade active:opacity-70"
+          className="flex-row items-center justify-center gap-2 bg-common pt-3.5 active:opacity-70"
+          style={{ paddingBottom: insets.bottom + 14 }}
         >
           <Icon name="call" tone="onAccent" size={20} />
           <Words kind="label" tone="onAccent">

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { Button } from '@/components/shared/Button';
 import { Empty } from '@/components/shared/Empty';
-import { ListCell } from '@/components/shared/ListCell';
+import { List } from '@/components/shared/List';
 import { Remote } from '@/components/shared/Remote';
 import { useMe } from '@/hooks/useMe';
 import { useTranscript, type Line } from '@/hooks/useTranscript';
@@ -40,8 +40,7 @@ export function ChatLines({ conversationId, group }: { conversationId: string; g
               <Empty icon="chatbubble-ellipses" title={t('social.chat.silent')} hint={t('social.chat.silentHint')} />
             )
           ) : (
-            <FlashList
-              CellRendererComponent={ListCell}
+            <List
               // Opens at the end again, since the fetched page may share no line with the saved one.
               key={query.data?.syncedSeq === undefined ? 'saved' : 'fetched'}
               ref={list}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Conversation } from '@tds/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -8,7 +7,7 @@ import { Avatar } from '@/components/shared/Avatar';
 import { Badge } from '@/components/shared/Badge';
 import { Card } from '@/components/shared/Card';
 import { Empty } from '@/components/shared/Empty';
-import { ListCell } from '@/components/shared/ListCell';
+import { List } from '@/components/shared/List';
 import { Icon } from '@/components/shared/Icon';
 import { Words } from '@/components/shared/Words';
 import { useTabBarRoom } from '@/components/shell/TabPage';
@@ -51,8 +50,7 @@ export function ConversationRows({ conversations }: { conversations: Conversatio
   const { t } = useTranslation();
   const paddingBottom = useTabBarRoom();
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <List
       data={conversations}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ConversationRow {...item} />}

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Person } from '@tds/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty } from '@/components/shared/Empty';
-import { ListCell } from '@/components/shared/ListCell';
+import { List } from '@/components/shared/List';
 import { Words } from '@/components/shared/Words';
 import { useTabBarRoom } from '@/components/shell/TabPage';
 import type { FriendLists } from '@/hooks/useSocialLists';
@@ -29,8 +28,7 @@ export function FriendSections({ incoming, sent, friends }: FriendLists): ReactE
     ...section(t('social.friends.all'), friends),
   ];
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <List
       data={rows}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.relation + row.id)}
       getItemType={(row) => (typeof row === 'string' ? 'title' : row.relation)}

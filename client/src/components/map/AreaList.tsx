@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityCard } from '@/components/activity/ActivityCard';
 import { Button } from '@/components/shared/Button';
 import { Empty } from '@/components/shared/Empty';
-import { ListCell } from '@/components/shared/ListCell';
+import { List } from '@/components/shared/List';
 import { Remote } from '@/components/shared/Remote';
 import { useListInArea } from '@/hooks/useActivitiesInArea';
 import type { Area } from '@/utils/map-area';
@@ -29,8 +28,7 @@ export function AreaList({
   return (
     <Remote query={list}>
       {({ pages }) => (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <List
           data={pages.flatMap((page) => page.activities)}
           keyExtractor={({ id }) => id}
           contentContainerStyle={{ paddingBottom: room }}

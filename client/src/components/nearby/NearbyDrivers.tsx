@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { NEARBY_LIMIT, type Interest } from '@tds/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Empty } from '@/components/shared/Empty';
-import { ListCell } from '@/components/shared/ListCell';
+import { List } from '@/components/shared/List';
 import { Remote } from '@/components/shared/Remote';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Words } from '@/components/shared/Words';
@@ -49,8 +48,7 @@ export function NearbyDrivers(): ReactElement {
       </NearbyToolbar>
       <Remote query={query}>
         {({ drivers }) => (
-          <FlashList
-            CellRendererComponent={ListCell}
+          <List
             data={drivers}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <DriverRow driver={item} />}

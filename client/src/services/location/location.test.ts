@@ -23,6 +23,7 @@ jest.mock('expo-crypto', () => ({
 jest.mock('@react-native-async-storage/async-storage', () => ({
   getItem: async (key) => mockPhone.storage[key] ?? null,
   setItem: async (key, value) => void (mockPhone.storage[key] = value),
+  multiRemove: async (keys) => keys.forEach((key) => delete mockPhone.storage[key]),
 }));
 jest.mock('../vault', () => ({
   vault: {
