@@ -34,7 +34,10 @@ async function expectOnlyRelayAddresses(page) {
   expect(received).not.toMatch(/IP6|\.local|\w::|rport [1-9]/);
 }
 
-test('media goes through coturn, and returns after both the relay and the sockets are cut', async ({ pages, relay }) => {
+test('media goes through coturn, and returns after both the relay and the sockets are cut', async ({
+  pages,
+  relay,
+}) => {
   await startCall(...pages, 'Video call');
   for (const page of pages) {
     await expectMedia(page);

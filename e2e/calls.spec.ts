@@ -1,6 +1,16 @@
 import AxeBuilder from '@axe-core/playwright';
 import { RING_TIME } from '@tds/contract';
-import { arrived, befriend, callSays, callScreen, expectMedia, isRinging, openForCalls, startCall, tracksOf } from './support/calls';
+import {
+  arrived,
+  befriend,
+  callSays,
+  callScreen,
+  expectMedia,
+  isRinging,
+  openForCalls,
+  startCall,
+  tracksOf,
+} from './support/calls';
 import { button, row, shown } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
 

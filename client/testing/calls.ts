@@ -3,7 +3,14 @@ import { createCallMachine } from '@/services/call/machine';
 export const BO = { id: 'bo', displayName: 'Bo', photoUrl: null };
 export const RTC = { iceServers: [], iceTransportPolicy: 'relay' };
 
-export const outgoing = (state, id = 'one') => ({ id, state, callerId: 'me', calleeId: 'bo', media: 'video', person: BO });
+export const outgoing = (state, id = 'one') => ({
+  id,
+  state,
+  callerId: 'me',
+  calleeId: 'bo',
+  media: 'video',
+  person: BO,
+});
 export const incoming = (state, id = 'one') => ({ ...outgoing(state, id), callerId: 'bo', calleeId: 'me' });
 
 export const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);

@@ -5,7 +5,7 @@ import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { findProgram } from '../../scripts/programs.js';
-import { openPostgres } from '../../server/src/database/postgres';
+import { openPostgres } from '../../server/src/database/engine/postgres';
 import { createLogger } from '../../server/src/utils/logger';
 import { contentsOf, fillEveryTable, tracesIn } from '../../server/testing/every-table';
 import { httpClient } from '../../server/testing/harness';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { openPostgres } from '../../server/src/database/postgres';
+import { openPostgres } from '../../server/src/database/engine/postgres';
 import { transaction } from '../../server/src/model/world';
 import { createLogger } from '../../server/src/utils/logger';
 import { startPostgres } from '../../server/testing/postgres';

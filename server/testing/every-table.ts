@@ -11,13 +11,16 @@ export async function contentsOf(db) {
   const contents = {};
   const tables = `select tablename from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`;
   for (const { tablename } of await ask(db, tables))
-    contents[tablename] = (await ask(db, `select to_jsonb(t.*)::text as row from ${tablename} t`)).map(({ row }) => row).sort();
+    contents[tablename] = (await ask(db, `select to_jsonb(t.*)::text as row from ${tablename} t`))
+      .map(({ row }) => row)
+      .sort();
   return contents;
 }
 
 /** A value that the column's foreign key, list of allowed words or type accepts. */
 function valueFor({ type, parent, parentColumn, rule, position }) {
-  if (parent) return `(select ${parentColumn} from ${parent} order by 1 offset ${position} % (select count(*) from ${parent}) limit 1)`;
+  if (parent)
+    return `(select ${parentColumn} from ${parent} order by 1 offset ${position} % (select count(*) from ${parent}) limit 1)`;
   const allowed = /'[^']*'/.exec(rule ?? '');
   if (allowed) return allowed[0];
   if (type === 'text') return `e'Tab\\t, line\\n, \\u2028, "quotes", \\\\ and 🚚'`;
@@ -49,7 +52,8 @@ export async function fillEveryTable(env) {
     const samples = await seed(server.world);
     const inOrderMade = `select relname from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace order by oid`;
     const contents = await contentsOf(db);
-    for (const { relname } of await ask(db, inOrderMade)) if (contents[relname]?.length === 0) await addRow(db, relname);
+    for (const { relname } of await ask(db, inOrderMade))
+      if (contents[relname]?.length === 0) await addRow(db, relname);
     await placeSecretly(db, samples);
     return await contentsOf(db);
   } finally {
@@ -73,6 +77,9 @@ export function tracesIn(bytes) {
     const stored = Buffer.from(Float64Array.of(degrees).buffer);
     return [String(degrees), stored, Buffer.from(stored).reverse()];
   };
-  const isThere = (name) => Object.values(SECRET_POINTS[name]).flatMap(forms).some((form) => bytes.includes(form));
+  const isThere = (name) =>
+    Object.values(SECRET_POINTS[name])
+      .flatMap(forms)
+      .some((form) => bytes.includes(form));
   return Object.keys(SECRET_POINTS).filter(isThere);
 }

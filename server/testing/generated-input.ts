@@ -46,7 +46,9 @@ const BY_NAME = {
   lng: longitude,
   startAt: fc.oneof(pick('now'), time),
   near: fc.tuple(latitude, longitude).map(String),
-  bbox: fc.tuple(longitude, latitude, longitude, latitude).map(([w, a, e, b]) => String([w, Math.min(a, b), e, Math.max(a, b)])),
+  bbox: fc
+    .tuple(longitude, latitude, longitude, latitude)
+    .map(([w, a, e, b]) => String([w, Math.min(a, b), e, Math.max(a, b)])),
   cursor: fc.bigInt(0n, 10n ** 14n).map((start) => `${start}.x`),
 };
 
@@ -76,7 +78,10 @@ function fitting(schema) {
   if ('const' in schema || schema.enum) return pick(...(schema.enum ?? [schema.const]));
   switch (schema.type) {
     case 'object': {
-      const fields = Object.entries(schema.properties ?? {}).map(([name, field]) => [name, BY_NAME[name] ?? fitting(field)]);
+      const fields = Object.entries(schema.properties ?? {}).map(([name, field]) => [
+        name,
+        BY_NAME[name] ?? fitting(field),
+      ]);
       return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [], noNullPrototype: true });
     }
     case 'array':
@@ -101,12 +106,15 @@ function inputFor(zodSchema) {
   if (!zodSchema) return mostly(pick(undefined), odd);
   const schema = z.toJSONSchema(zodSchema, { io: 'input', unrepresentable: 'any' });
   const good = fitting(schema);
-  const spoiled = fc.tuple(good, pick(...namesIn(schema), 'unknown'), odd).map(([input, name, value]) => ({ ...input, [name]: value }));
+  const spoiled = fc
+    .tuple(good, pick(...namesIn(schema), 'unknown'), odd)
+    .map(([input, name, value]) => ({ ...input, [name]: value }));
   return mostly(fc.oneof(good, spoiled), odd, 9);
 }
 
 function requestTo(name, route) {
-  const id = (param) => (param === 'id' ? ID_BY_PATH.find(([start]) => route.path.startsWith(start))[1] : BY_NAME.userId);
+  const id = (param) =>
+    param === 'id' ? ID_BY_PATH.find(([start]) => route.path.startsWith(start))[1] : BY_NAME.userId;
   const params = [...route.path.matchAll(/:(\w+)/g)].map(([, param]) => [param, mostly(id(param), odd)]);
   return fc.record({
     name: pick(name),

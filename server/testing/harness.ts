@@ -2,7 +2,7 @@ import { io } from 'socket.io-client';
 import { afterAll, beforeAll, inject } from 'vitest';
 import { openServer } from '../src/admin/open';
 import { readSettings } from '../src/config/settings';
-import { openInMemory } from '../src/database/embedded';
+import { openInMemory } from '../src/database/engine/embedded';
 import { openSession } from '../src/model/sign-in';
 import { createLogger } from '../src/utils/logger';
 import { newId } from '../src/utils/secrets';

@@ -3,7 +3,7 @@ import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { z } from 'zod';
-import type { DumpedRow } from '../database/dump';
+import type { DumpedRow } from '../database/engine/dump';
 
 // The file is gzipped lines: a JSON header, then a table's name, a tab and a JSON row on each, then the last line.
 const FORMAT = 'truck-driver-social backup';

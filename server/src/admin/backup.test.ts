@@ -6,8 +6,8 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { contentsOf, fillEveryTable, tracesIn } from '../../testing/every-table';
-import { openEmbedded } from '../database/embedded';
-import { lastMigration, migrate, MIGRATIONS } from '../database/migrate';
+import { openEmbedded } from '../database/engine/embedded';
+import { lastMigration, migrate, MIGRATIONS } from '../database/engine/migrate';
 import { newId } from '../utils/secrets';
 import { backUp, restore } from './backup';
 import { checkBackup, readRows, writeBackup } from './backup-file';
@@ -51,7 +51,9 @@ describe('a database with every table filled', () => {
   });
 
   test('has past and present locations in its own files, and none in its backup', () => {
-    const files = readdirSync(storage.DATA_DIR, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+    const files = readdirSync(storage.DATA_DIR, { recursive: true, withFileTypes: true }).filter((entry) =>
+      entry.isFile(),
+    );
     const found = files.flatMap(({ parentPath, name }) => tracesIn(readFileSync(join(parentPath, name))));
     expect(new Set(found)).toEqual(new Set(['replaced', 'present']));
     expect(tracesIn(gunzipSync(readFileSync(file)))).toEqual([]);
@@ -85,10 +87,18 @@ describe('a database with every table filled', () => {
     ['of other gzipped JSON', () => fileOf(gzipSync('{"version":1}\nend\n')), 'not a backup'],
     ['cut in half', () => fileOf(readFileSync(file).subarray(0, statSync(file).size / 2)), 'cut short'],
     ['without its checksum', () => fileOf(readFileSync(file).subarray(0, -4)), 'cut short'],
-    ['with a changed checksum', () => fileOf(readFileSync(file).map((byte, at, all) => (at === all.length - 6 ? ~byte : byte))), 'damaged'],
+    [
+      'with a changed checksum',
+      () => fileOf(readFileSync(file).map((byte, at, all) => (at === all.length - 6 ? ~byte : byte))),
+      'damaged',
+    ],
     ['cut between rows', () => edited((text) => text.replace(/end\n$/, '')), 'cut short'],
     ['of a newer format', () => edited((text) => text.replace('"version":1', '"version":2')), 'has format 2'],
-    ['of a newer schema', () => edited((text) => text.replace(/"migration":"\d+/, '"migration":"9999')), 'newer version'],
+    [
+      'of a newer schema',
+      () => edited((text) => text.replace(/"migration":"\d+/, '"migration":"9999')),
+      'newer version',
+    ],
   ])('a file %s is refused, and nothing is made', async (_, make, reason) => {
     const copy = freshStorage();
     await expect(restore(copy, make())).rejects.toThrow(reason);
@@ -132,7 +142,10 @@ test('with PostgreSQL, both commands point to its own tools', async () => {
 
 test('any rows come back from the file as they went in', async () => {
   const text = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('\u2028\r\n\t', '🚚'.repeat(20_000)));
-  const row = fc.tuple(fc.constantFrom('users', 'end'), text.map((body) => JSON.stringify({ body })));
+  const row = fc.tuple(
+    fc.constantFrom('users', 'end'),
+    text.map((body) => JSON.stringify({ body })),
+  );
   const origin = { migration: '0001', madeAt: new Date(0).toISOString() };
   const roundTrip = fc.asyncProperty(fc.array(row), async (rows: any) => {
     const file = freshPath();

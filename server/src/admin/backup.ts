@@ -3,10 +3,10 @@ import { mkdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Settings } from '../config/settings';
 import type { Db } from '../database/db';
-import { DirectoryInUse, lockDirectory } from '../database/directory-lock';
-import { dumpRows, loadRows } from '../database/dump';
-import { databaseFolder, openEmbedded } from '../database/embedded';
-import { lastMigration, migrate, MIGRATIONS } from '../database/migrate';
+import { DirectoryInUse, lockDirectory } from '../database/engine/directory-lock';
+import { dumpRows, loadRows } from '../database/engine/dump';
+import { databaseFolder, openEmbedded } from '../database/engine/embedded';
+import { lastMigration, migrate, MIGRATIONS } from '../database/engine/migrate';
 import { checkBackup, readRows, writeBackup, type Origin } from './backup-file';
 
 type Storage = Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>;
@@ -16,7 +16,9 @@ function checkStorage({ DATA_DIR, DATABASE_URL }: Storage): void {
     throw new Error('DATABASE_URL is set. For PostgreSQL, use pg_dump and pg_restore as docs/operations.md shows.');
   const owner = statSync(DATA_DIR, { throwIfNoEntry: false })?.uid;
   if (process.getuid?.() === 0 && owner)
-    throw new Error(`Run this as the owner of ${DATA_DIR}. As root, it would leave files that the server cannot write.`);
+    throw new Error(
+      `Run this as the owner of ${DATA_DIR}. As root, it would leave files that the server cannot write.`,
+    );
 }
 
 async function using(dataDir: string, work: (db: Db) => Promise<void>): Promise<void> {

@@ -40,7 +40,11 @@ async function request({ name, params, query, body }, { token, ids }) {
   const fields = query?.constructor === Object ? Object.entries(query) : query === undefined ? [] : [['x', query]];
   const search = fields.map(([field, value]) => `${asUrlPart(field, {})}=${asUrlPart(value, ids)}`).join('&');
   const address = `${server.url}${path.replace(/:(\w+)/g, (_, param) => asUrlPart(params[param], ids))}?${search}`;
-  const answer = await fetch(address, { method, headers: { authorization: `Bearer ${token}` }, body: asJson(body, ids) });
+  const answer = await fetch(address, {
+    method,
+    headers: { authorization: `Bearer ${token}` },
+    body: asJson(body, ids),
+  });
   const text = await answer.text();
   return answer.ok ? undefined : Problem.parse(JSON.parse(text));
 }
@@ -70,29 +74,36 @@ function plan(seed) {
   return [false, true].map((last) => shuffled.filter(({ name }) => LAST.includes(name) === last));
 }
 
-test('generated requests and events are accepted or refused, and never fail', { timeout: ROUNDS * 60_000 }, async () => {
-  const bystander = await (await server.driver()).connect();
-  const accepted = new Set();
-  const faults = [];
-  for (const [round, email] of moderators.entries()) {
-    const stage = await scene(email);
-    for (const steps of plan(SEED + round)) {
-      const play = async () => {
-        for (let step = steps.shift(); step; step = steps.shift()) {
-          const send = step.name in routes ? request : emit;
-          const refusal = await send(step, stage).catch((error) => ({ code: 'internal', error }));
-          if (!refusal) accepted.add(step.name);
-          if (['internal', 'unavailable'].includes(refusal?.code))
-            faults.push({ seed: SEED + round, step: JSON.stringify(step).slice(0, 400), refusal });
-        }
-      };
-      await Promise.all(Array.from({ length: AT_ONCE }, play));
+test(
+  'generated requests and events are accepted or refused, and never fail',
+  { timeout: ROUNDS * 60_000 },
+  async () => {
+    const bystander = await (await server.driver()).connect();
+    const accepted = new Set();
+    const faults = [];
+    for (const [round, email] of moderators.entries()) {
+      const stage = await scene(email);
+      for (const steps of plan(SEED + round)) {
+        const play = async () => {
+          for (let step = steps.shift(); step; step = steps.shift()) {
+            const send = step.name in routes ? request : emit;
+            const refusal = await send(step, stage).catch((error) => ({ code: 'internal', error }));
+            if (!refusal) accepted.add(step.name);
+            if (['internal', 'unavailable'].includes(refusal?.code))
+              faults.push({ seed: SEED + round, step: JSON.stringify(step).slice(0, 400), refusal });
+          }
+        };
+        await Promise.all(Array.from({ length: AT_ONCE }, play));
+      }
+      for (const socket of [stage.socket, stage.caller]) socket.close();
+      await server.runJobs();
     }
-    for (const socket of [stage.socket, stage.caller]) socket.close();
-    await server.runJobs();
-  }
-  expect({ faults, errors: server.logs.filter((line) => JSON.parse(line).level >= 50) }).toEqual({ faults: [], errors: [] });
-  expect(bystander.connected).toBe(true);
-  // Input that was all turned away at the door would prove little.
-  expect(accepted.size / Object.keys(GENERATORS).length).toBeGreaterThan(0.75);
-});
+    expect({ faults, errors: server.logs.filter((line) => JSON.parse(line).level >= 50) }).toEqual({
+      faults: [],
+      errors: [],
+    });
+    expect(bystander.connected).toBe(true);
+    // Input that was all turned away at the door would prove little.
+    expect(accepted.size / Object.keys(GENERATORS).length).toBeGreaterThan(0.75);
+  },
+);

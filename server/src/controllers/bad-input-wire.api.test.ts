@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { testServer } from '../../testing/harness';
 import { befriend } from '../../testing/safety';
-import { MAX_WAITING_EVENTS } from './socket-events';
+import { MAX_WAITING_EVENTS } from './transport/socket-events';
 
 const server = testServer();
 const SAMPLES = { seed: Number(process.env.FUZZ_SEED ?? 1), numRuns: 3 * Number(process.env.FUZZ_ROUNDS ?? 8) };
@@ -53,7 +53,9 @@ test('a flood is refused past the waiting room, and each event is answered', asy
   await server.world.db.transaction().execute(async (db) => {
     await db.selectFrom('conversations').select('id').forUpdate().execute();
     flood = Array.from({ length: 2000 }, () => refusalOf(socket, 'message:send', draft('flood')));
-    expect(await Promise.all(flood.slice(MAX_WAITING_EVENTS))).toEqual(Array(2000 - MAX_WAITING_EVENTS).fill('too_fast'));
+    expect(await Promise.all(flood.slice(MAX_WAITING_EVENTS))).toEqual(
+      Array(2000 - MAX_WAITING_EVENTS).fill('too_fast'),
+    );
   });
   expect(await Promise.all(flood.slice(0, MAX_WAITING_EVENTS))).toEqual(Array(MAX_WAITING_EVENTS).fill(undefined));
 });
@@ -138,7 +140,10 @@ test('a photo of too many bytes, or that claims too many pixels, is refused', as
 test.each(['jpeg', 'png', 'webp'])('a damaged %s is taken or refused', patience, async (format) => {
   const whole = await picture(32).toFormat(format).toBuffer();
   const place = fc.nat(whole.length - 1);
-  const damage = fc.tuple(fc.array(fc.tuple(place, fc.nat(255)), { maxLength: 3 }), fc.option(place, { nil: undefined, freq: 2 }));
+  const damage = fc.tuple(
+    fc.array(fc.tuple(place, fc.nat(255)), { maxLength: 3 }),
+    fc.option(place, { nil: undefined, freq: 2 }),
+  );
   for (const [changes, end] of fc.sample(damage, SAMPLES)) {
     const bytes = Buffer.from(whole);
     for (const [index, value] of changes) bytes[index] = value;

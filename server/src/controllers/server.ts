@@ -6,15 +6,15 @@ import type { RedisLink } from '../gateways/redis';
 import { shareSockets } from '../gateways/shared-sockets';
 import type { World } from '../model/world';
 import { CONTROLLERS } from './areas';
-import { serveBrowserApp } from './browser-app';
-import { prepareDrain } from './drain';
-import { toRefusal } from './failure';
-import { createFastify } from './fastify';
-import { serveRoute } from './http';
-import { createJobs } from './jobs';
+import { serveBrowserApp } from './transport/browser-app';
+import { prepareDrain } from './transport/drain';
+import { toRefusal } from './transport/failure';
+import { createFastify } from './transport/fastify';
+import { serveRoute } from './transport/http';
+import { createJobs } from './transport/jobs';
 import { serviceController } from './service';
-import { admitSockets } from './socket';
-import { serveEvents } from './socket-events';
+import { admitSockets } from './transport/socket';
+import { serveEvents } from './transport/socket-events';
 import type { Controller, Wiring } from './wiring';
 
 const SOCKET_OPTIONS = {

@@ -19,7 +19,9 @@ const profile = fc.record({
 });
 
 function download(url, headers = {}): Promise<Buffer> {
-  return new Promise((resolve, reject) => get(url, { headers }, (answer) => resolve(buffer(answer))).on('error', reject));
+  return new Promise((resolve, reject) =>
+    get(url, { headers }, (answer) => resolve(buffer(answer))).on('error', reject),
+  );
 }
 
 test('a full Nearby answer, with a photo for everybody, is 10 KB or less compressed', async () => {

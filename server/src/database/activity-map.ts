@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { viewedColumns } from './activities';
 import { blockedWith } from './blocked';
 import type { Db } from './db';
-import { unseen } from './prepared';
+import { unseen } from './engine/prepared';
 import type { ViewedActivity } from './tables/activities';
 
 /** Edges are included. West is greater than east for a view across 180°. */

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { openInMemory } from './embedded';
-import { migrate } from './migrate';
+import { openInMemory } from './engine/embedded';
+import { migrate } from './engine/migrate';
 
 test('every foreign key has an index, so that erasing a driver scans no table', async () => {
   const db = await openInMemory();

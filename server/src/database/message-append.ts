@@ -1,6 +1,6 @@
 import type { Conversation } from '@tds/contract';
 import { sql } from 'kysely';
-import { batched } from './batched';
+import { batched } from './engine/batched';
 import { audienceOf, canSend, openTo } from './conversations';
 import type { Db, Tables } from './db';
 

@@ -1,7 +1,7 @@
 import { sql, type Insertable } from 'kysely';
-import { batched } from './batched';
+import { batched } from './engine/batched';
 import type { Db, Tables } from './db';
-import { unseen } from './prepared';
+import { unseen } from './engine/prepared';
 import type { User } from './tables/accounts';
 
 export async function addSession(db: Db, session: Tables['sessions']): Promise<void> {

@@ -2,7 +2,9 @@ import { expect, test } from 'vitest';
 import { lanAddress } from './lan';
 
 const having = (addresses): any =>
-  Object.fromEntries(Object.entries<string[]>(addresses).map(([name, all]) => [name, all.map((address) => ({ address }))]));
+  Object.fromEntries(
+    Object.entries<string[]>(addresses).map(([name, all]) => [name, all.map((address) => ({ address }))]),
+  );
 
 const LAPTOP = having({
   lo: ['127.0.0.1', '::1'],

@@ -23,7 +23,10 @@ const address = fc.oneof(
   fc.array(group, { minLength: 8, maxLength: 8 }).map((groups) => groups.join(':')),
   fc.tuple(group, group, group).map(([a, b, c]) => `${a}:${b}::${c}`),
 );
-const host = fc.oneof(address, fc.uuid().map((name) => `${name}.local`));
+const host = fc.oneof(
+  address,
+  fc.uuid().map((name) => `${name}.local`),
+);
 
 const direct = (at) =>
   ['host', 'srflx', 'prflx', 'HOST', 'host ufrag typ relay'].flatMap((type) => [

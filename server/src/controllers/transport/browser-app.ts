@@ -1,8 +1,8 @@
 import { basename, join } from 'node:path';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { BUILD_DIR } from '../utils/paths';
-import { Refusal } from '../utils/refusal';
+import { BUILD_DIR } from '../../utils/paths';
+import { Refusal } from '../../utils/refusal';
 
 /** The build puts a hash of the content in these names, so a browser never needs to ask for one again. */
 const HASHED = /[.-][\da-f]{32}[.@]/;

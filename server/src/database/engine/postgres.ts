@@ -2,7 +2,7 @@ import { SECOND } from '@tds/contract';
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { overPool, type Db } from './db';
+import { overPool, type Db } from '../db';
 import { hangUp, type Watch } from './postgres-watch';
 import { withPreparedStatements } from './prepared';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, inject, test } from 'vitest';
-import { testServer } from '../../testing/harness';
-import { transaction } from '../model/world';
+import { testServer } from '../../../testing/harness';
+import { transaction } from '../../model/world';
 import { MOST_STATEMENTS } from './prepared';
 
 const server = testServer();

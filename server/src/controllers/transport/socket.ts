@@ -1,7 +1,7 @@
 import type { Server, Socket } from 'socket.io';
-import { admit } from '../model/account';
-import type { World } from '../model/world';
-import { digest } from '../utils/secrets';
+import { admit } from '../../model/account';
+import type { World } from '../../model/world';
+import { digest } from '../../utils/secrets';
 import { toRefusal } from './failure';
 import { bearerToken } from './http';
 

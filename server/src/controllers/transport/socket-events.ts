@@ -1,10 +1,10 @@
 import { events, type EventName } from '@tds/contract';
 import type { Server, Socket } from 'socket.io';
-import { admit, type Driver } from '../model/account';
-import type { World } from '../model/world';
-import { Refusal } from '../utils/refusal';
+import { admit, type Driver } from '../../model/account';
+import type { World } from '../../model/world';
+import { Refusal } from '../../utils/refusal';
 import { parseInput, toRefusal } from './failure';
-import type { Wiring } from './wiring';
+import type { Wiring } from '../wiring';
 
 /** How many events of one socket may wait for their turn. The app sends its messages one at a time. */
 export const MAX_WAITING_EVENTS = 256;

@@ -1,7 +1,7 @@
 import { fieldErrors } from '@tds/contract';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
-import { Refusal } from '../utils/refusal';
+import { Refusal } from '../../utils/refusal';
 
 /** PostgreSQL's codes for lost connections, exhausted resources, shutdown and time-outs, and for a deadlock's loser. */
 const PASSING_FAULT = /^(08|53|57|40P01)/;

@@ -3,7 +3,7 @@ import { realpath, rm } from 'node:fs/promises';
 import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { digest } from '../utils/secrets';
+import { digest } from '../../utils/secrets';
 
 export class DirectoryInUse extends Error {}
 

@@ -1,11 +1,11 @@
 import { Problem, type Route } from '@tds/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { admit, type Driver } from '../model/account';
-import type { World } from '../model/world';
-import { Refusal } from '../utils/refusal';
-import { digest } from '../utils/secrets';
+import { admit, type Driver } from '../../model/account';
+import type { World } from '../../model/world';
+import { Refusal } from '../../utils/refusal';
+import { digest } from '../../utils/secrets';
 import { parseInput } from './failure';
-import type { RouteHandler } from './wiring';
+import type { RouteHandler } from '../wiring';
 
 export function bearerToken(header = ''): string {
   return /^Bearer +(\S+)$/i.exec(header)?.[1] ?? '';

@@ -1,6 +1,6 @@
 import { MINUTE } from '@tds/contract';
 import type { Logger } from 'pino';
-import type { Wiring } from './wiring';
+import type { Wiring } from '../wiring';
 
 export interface Jobs {
   add: Wiring['job'];

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Db } from './db';
+import type { Db } from '../db';
 
 const MOST_IN_BATCH = 200;
 

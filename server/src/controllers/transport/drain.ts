@@ -2,7 +2,7 @@ import type { Socket } from 'node:net';
 import { SECOND } from '@tds/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Server } from 'socket.io';
-import { dropTransports } from '../gateways/shared-sockets';
+import { dropTransports } from '../../gateways/shared-sockets';
 import type { SocketEvents } from './socket-events';
 
 /** How long a stalled upload, or a phone that has lost its signal, may hold up a shutdown. */

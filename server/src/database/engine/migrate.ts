@@ -1,10 +1,10 @@
 import { Migrator, sql, type Migration } from 'kysely';
-import type { Db } from './db';
-import { accounts } from './migrations/0001-accounts';
-import { locations } from './migrations/0002-locations';
-import { social } from './migrations/0003-social';
-import { activities } from './migrations/0004-activities';
-import { safety } from './migrations/0005-safety';
+import type { Db } from '../db';
+import { accounts } from '../migrations/0001-accounts';
+import { locations } from '../migrations/0002-locations';
+import { social } from '../migrations/0003-social';
+import { activities } from '../migrations/0004-activities';
+import { safety } from '../migrations/0005-safety';
 
 /** A released migration never changes. Add a new one below. */
 const SCRIPTS = { '0001': accounts, '0002': locations, '0003': social, '0004': activities, '0005': safety };

@@ -7,7 +7,7 @@ import { MAX_BODY_BYTES, MINUTE } from '@tds/contract';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
-import type { Settings } from '../config/settings';
+import type { Settings } from '../../config/settings';
 import { toRefusal } from './failure';
 
 /** A POST that needs no body is accepted without one, whatever content type it names. */

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Db } from './db';
+import type { Db } from '../db';
 
 /** Where drivers are. It is worth nothing after a day, and a copy would outlive that day. */
 export const NEVER_DUMPED = 'locations';
@@ -63,7 +63,9 @@ export async function loadRows(outer: Db, dumped: AsyncIterable<DumpedRow>): Pro
       const columns = sql.join(names.map((name) => sql.id(name)));
       await sql`
         insert into ${sql.id(table)} (${columns})
-        select ${columns} from jsonb_populate_recordset(null::${sql.id(table)}, ${`[${rows}]`}::text::jsonb)`.execute(db);
+        select ${columns} from jsonb_populate_recordset(null::${sql.id(table)}, ${`[${rows}]`}::text::jsonb)`.execute(
+        db,
+      );
     }
   });
   await sql`analyze`.execute(outer);
