@@ -130,3 +130,15 @@ test('just past midnight in the east, Today keeps what is still to come that eve
   await radio(page, 'Today').click();
   await expect(button(page, 'Late supper')).toBeVisible();
 });
+
+test('without a signal, a new view does not claim the count of the last one', async ({ driver }) => {
+  const page = await openMap(await driver({ at: { lat: 41.11, lng: -114.96 } }));
+  await expect(page.getByText('No activities in this area')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Zoom out').click();
+  await expect(page.getByText('This area could not be loaded')).toBeVisible();
+  await expect(page.getByText('No activities in this area')).toBeHidden();
+  await snap(page, 'map-not-loaded');
+  await page.context().setOffline(false);
+  await expect(page.getByText('No activities in this area')).toBeVisible();
+});

@@ -47,6 +47,8 @@ export function ActivityMap(): ReactElement {
   // A failed request has no data, and the pins already drawn are better than none.
   const [found, setFound] = useState(pins.data);
   if (pins.data && pins.data !== found) setFound(pins.data);
+  // The count of an earlier view would be a wrong answer about this one.
+  const count = pins.isPlaceholderData ? undefined : pins.data?.total;
 
   const view = area ?? start ?? UNITED_STATES;
   const scale = widthOf(view) / width;
@@ -96,7 +98,7 @@ export function ActivityMap(): ReactElement {
       wide
       folded={composer.open}
       title={t('common.tabs.activities')}
-      subtitle={found ? t('map.count', { count: found.total }) : t('map.counting')}
+      subtitle={count === undefined ? t(pins.error ? 'map.notLoaded' : 'map.counting') : t('map.count', { count })}
     >
       {/* Android would re-parent a collapsed view's map as aria-hidden changes, and lose its markers. */}
       <View

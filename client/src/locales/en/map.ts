@@ -4,6 +4,7 @@ export const map = {
   loading: 'Loading the map',
   unavailable: 'The map could not be drawn. Search and the list still work.',
   counting: 'Looking for activities',
+  notLoaded: 'This area could not be loaded',
   count_zero: 'No activities in this area',
   count_one: '1 activity in this area',
   count_other: '{{count}} activities in this area',

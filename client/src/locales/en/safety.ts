@@ -6,7 +6,7 @@ export const safety = {
     effect:
       'You will vanish from each other everywhere. Any friendship or request ends, and you leave each other’s activities. They get no notice.',
     done: '{{name}} is blocked',
-    title: 'Blocked drivers',
+    title: 'Blocked users',
     none: 'You have blocked nobody',
     noneHint: 'To block a driver, open their profile and choose Block.',
     undo: 'Unblock',
