@@ -40,7 +40,7 @@ async function waitingStatements() {
 test('a message that waits while a member leaves is neither heard nor written by them', async () => {
   const { guest, id, hostSocket, guestSocket } = await group();
   const answers = await transaction(server.world, async (world) => {
-    await removeMember(world, id, guest.id);
+    await removeMember(world, [id], guest.id);
     const sending = [say(hostSocket, id, 'Table 4'), say(guestSocket, id, 'Wait')];
     // The embedded database runs nothing beside a transaction.
     if (inject('postgresUrl')) await expect.poll(waitingStatements, { timeout: 8000 }).toBe(2);
@@ -89,7 +89,7 @@ test('messages stored together each meet their own fate', async () => {
 test('a locked conversation does not hold up the others of its batch', async () => {
   const [locked, free] = [await group(), await group()];
   const [waiting] = await transaction(server.world, async (world) => {
-    await removeMember(world, locked.id, locked.guest.id);
+    await removeMember(world, [locked.id], locked.guest.id);
     const both = [append(locked.host, locked.id), append(free.host, free.id)];
     if (inject('postgresUrl')) expect((await both[1]).seq).toBe(1);
     return both;

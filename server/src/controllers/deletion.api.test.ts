@@ -1,4 +1,5 @@
 import { DAY, ERASURE_DAYS } from '@tds/contract';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
@@ -94,4 +95,16 @@ test('after the job, no table holds the id, name, address or words of a driver w
   expect(providers.revoked).toEqual([refreshToken]);
   expect(await tablesHolding('These words stay')).toEqual(['messages']);
   expect((await friend.get('/conversations')).status).toBe(200);
+});
+
+test('a driver with more friends than PostgreSQL has locks can still delete the account', async () => {
+  const [star] = await drivers('Star');
+  const fans = sql`(select ('fan-' || n) collate "C" as fan from generate_series(1, 20000) n) fans`;
+  const { db } = server.world;
+  await sql`insert into users (id, created_at) select fan, now() from ${fans}`.execute(db);
+  await sql`insert into friendships select least(fan, ${star.id}), greatest(fan, ${star.id}), now() from ${fans}`.execute(
+    db,
+  );
+  expect((await star.delete('/me')).status).toBe(202);
+  expect(await tablesHolding(star.id)).not.toContain('friendships');
 });

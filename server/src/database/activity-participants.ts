@@ -10,11 +10,6 @@ export async function listParticipantIds(db: Db, activityId: string): Promise<st
   return rows.map((row) => row.userId);
 }
 
-export async function listJoinedIds(db: Db, userId: string): Promise<Set<string>> {
-  const rows = await db.selectFrom('participations').select('activityId').where('userId', '=', userId).execute();
-  return new Set(rows.map((row) => row.activityId));
-}
-
 /** Active participants with no block between them and the viewer, in order of joining. */
 export function listParticipantsFor(
   db: Db,
@@ -37,10 +32,24 @@ export async function insertParticipation(db: Db, participation: Tables['partici
   await db.insertInto('participations').values(participation).execute();
 }
 
-/** False when there was none. */
-export async function deleteParticipation(db: Db, { activityId, userId }: Guest): Promise<boolean> {
-  const query = db.deleteFrom('participations').where('activityId', '=', activityId).where('userId', '=', userId);
-  return (await query.returning('userId').executeTakeFirst()) !== undefined;
+export interface Departure {
+  activityId: string;
+  chatGroupId: string;
+  /** As they were before, so the driver is among them. */
+  participantIds: string[];
+}
+
+/** Gives the activities that the driver was in. */
+export async function deleteParticipations(db: Db, activityIds: string[], userId: string): Promise<Departure[]> {
+  const { rows } = await sql<Departure>`
+    with gone as (
+      delete from participations where activity_id = any (${activityIds}::text[]) and user_id = ${userId}
+      returning activity_id
+    )
+    select activity_id, chat_group_id,
+      to_json(array(select user_id from participations where activity_id = gone.activity_id)) as participant_ids
+    from gone join activities on id = activity_id`.execute(db);
+  return rows;
 }
 
 export async function insertRemovedGuest(db: Db, guest: Guest): Promise<void> {

@@ -60,8 +60,8 @@ export async function listConversations(db: Db, userId: string, now: Date): Prom
 }
 
 /** Waits for a message that is being stored, and makes one that is about to be start again: see message-append.ts. */
-export async function countDeparture(db: Db, id: string): Promise<void> {
-  await sql`update conversations set departures = departures + 1 where id = ${id}`.execute(db);
+export async function countDepartures(db: Db, ids: string[]): Promise<void> {
+  await sql`update conversations set departures = departures + 1 where id = any (${ids}::text[])`.execute(db);
 }
 
 /** Gives the conversation's id: the earlier one, if the pair has had one. */
@@ -86,16 +86,21 @@ export async function insertMember(db: Db, conversationId: string, userId: strin
     .execute();
 }
 
-export async function deleteMember(db: Db, conversationId: string, userId: string): Promise<void> {
-  await db
-    .deleteFrom('conversationMembers')
-    .where((eb) => eb.and({ conversationId, userId }))
-    .execute();
+export async function deleteMemberships(db: Db, ids: string[], userId: string): Promise<void> {
+  await sql`delete from conversation_members
+    where conversation_id = any (${ids}::text[]) and user_id = ${userId}`.execute(db);
 }
 
-export async function listAudience(db: Db, conversationId: string, actorId: string): Promise<string[]> {
-  const { rows } = await audienceOf(conversationId, actorId).execute(db);
-  return rows.map(({ userId }) => userId);
+export interface Audience {
+  conversationId: string;
+  userIds: string[];
+}
+
+export async function listAudiences(db: Db, ids: string[], actorId: string): Promise<Audience[]> {
+  const { rows } = await sql<Audience>`
+    select chat as conversation_id, to_json(array(${audienceOf(sql`chat`, actorId)})) as user_ids
+    from unnest(${ids}::text[]) chat`.execute(db);
+  return rows;
 }
 
 /** The mark never moves back, nor past the last message. */

@@ -26,6 +26,12 @@ export async function findRelatedIds(db: Db, userId: string): Promise<string[]> 
   return rows.map(({ id }) => id);
 }
 
+/** It takes no lock on each pair, of which PostgreSQL has only some thousands. A row that slips past is never shown. */
+export async function deleteRelations(db: Db, userId: string): Promise<void> {
+  await sql`delete from friendships where user_a = ${userId} or user_b = ${userId}`.execute(db);
+  await sql`delete from friend_requests where from_id = ${userId} or to_id = ${userId}`.execute(db);
+}
+
 /** Marks one due request as completed and gives its driver. Erase them in the same transaction. */
 export async function claimDueDeletion(db: Db, requestedBy: Date, now: Date): Promise<string | undefined> {
   const due = db

@@ -6,7 +6,7 @@ import {
   unlistEndedActivities,
   updateActivity,
 } from '../../database/activities';
-import { deleteJoinsUpTo, listJoinedIds, listParticipantIds } from '../../database/activity-participants';
+import { deleteJoinsUpTo, listParticipantIds } from '../../database/activity-participants';
 import type { StoredActivity } from '../../database/tables/activities';
 import { removeMember } from '../chat/membership';
 import { transaction, type World } from '../world';
@@ -32,24 +32,21 @@ export function cancelHostedActivities(world: World, hostId: string): Promise<vo
   });
 }
 
+async function dropGuest(world: World, activities: StoredActivity[], userId: string): Promise<void> {
+  const ofOthers = activities.filter(({ hostId }) => hostId !== userId);
+  await dropParticipant(world, ofOthers, userId);
+}
+
 /** Frees the driver's places in other drivers' activities, past ones included. */
 export function leaveAllActivities(world: World, userId: string): Promise<void> {
-  return transaction(world, async (world) => {
-    for (const activity of await lockJoinedActivities(world.db, userId)) {
-      if (activity.hostId !== userId) await dropParticipant(world, activity, userId);
-    }
-  });
+  return transaction(world, async (world) => dropGuest(world, await lockJoinedActivities(world.db, userId), userId));
 }
 
 /** Locks all that either hosts, so that a join racing a block is either refused or undone here. */
 export function separateInActivities(world: World, aId: string, bId: string): Promise<void> {
   return transaction(world, async (world) => {
     const hosted = await lockHostedActivities(world.db, [aId, bId]);
-    for (const guestId of [aId, bId]) {
-      const joined = await listJoinedIds(world.db, guestId);
-      for (const activity of hosted)
-        if (activity.hostId !== guestId && joined.has(activity.id)) await dropParticipant(world, activity, guestId);
-    }
+    for (const guestId of [aId, bId]) await dropGuest(world, hosted, guestId);
   });
 }
 
@@ -60,7 +57,7 @@ export function removeActivity(world: World, id: string): Promise<void> {
     if (!activity || activity.closedAs === 'removed') return;
     await closeActivity(world, activity, 'removed');
     for (const userId of await listParticipantIds(world.db, id))
-      await removeMember(world, activity.chatGroupId, userId);
+      await removeMember(world, [activity.chatGroupId], userId);
   });
 }
 

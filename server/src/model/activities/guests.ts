@@ -48,7 +48,7 @@ export function leaveActivity(world: World, driver: Driver, id: string): Promise
   return transaction(world, async (world) => {
     const activity = await lockVisibleActivity(world, driver, id);
     if (activity.hostId === driver.id) throw new Refusal('host_cannot_leave');
-    await dropParticipant(world, activity, driver.id);
+    await dropParticipant(world, [activity], driver.id);
     return openActivity(world, driver, id);
   });
 }
@@ -58,7 +58,7 @@ export function removeGuest(world: World, host: Driver, id: string, userId: stri
   return transaction(world, async (world) => {
     const activity = await lockOwnActivity(world, host, id);
     if (userId === host.id) throw new Refusal('host_cannot_leave');
-    if (await dropParticipant(world, activity, userId)) {
+    if (await dropParticipant(world, [activity], userId)) {
       await insertRemovedGuest(world.db, { activityId: id, userId });
       await leaveNotice(world, [userId], { kind: 'guest_removed', activityId: id });
     }

@@ -1,5 +1,5 @@
 import type { NoticeKind } from '@tds/contract';
-import { deleteParticipation, insertParticipation, listParticipantIds } from '../../database/activity-participants';
+import { deleteParticipations, insertParticipation, listParticipantIds } from '../../database/activity-participants';
 import type { StoredActivity } from '../../database/tables/activities';
 import { addMember, removeMember } from '../chat/membership';
 import { leaveNotice } from '../notices';
@@ -21,11 +21,14 @@ export async function addParticipant(world: World, activity: StoredActivity, use
   await announceChange(world, activity);
 }
 
-/** False when the driver was not a participant. */
-export async function dropParticipant(world: World, activity: StoredActivity, userId: string): Promise<boolean> {
-  if (!(await deleteParticipation(world.db, { activityId: activity.id, userId }))) return false;
-  await removeMember(world, activity.chatGroupId, userId);
-  world.fanout.send([userId], 'activity:changed', { activityId: activity.id });
-  await announceChange(world, activity);
+/** False when the driver was in none of the activities. */
+export async function dropParticipant(world: World, activities: StoredActivity[], userId: string): Promise<boolean> {
+  const activityIds = activities.map(({ id }) => id);
+  const left = await deleteParticipations(world.db, activityIds, userId);
+  if (left.length === 0) return false;
+  const chatIds = left.map(({ chatGroupId }) => chatGroupId);
+  await removeMember(world, chatIds, userId);
+  for (const { activityId, participantIds } of left)
+    world.fanout.send(participantIds, 'activity:changed', { activityId });
   return true;
 }

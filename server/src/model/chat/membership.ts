@@ -1,26 +1,31 @@
 import {
-  countDeparture,
-  deleteMember,
+  countDepartures,
+  deleteMemberships,
   ensureConversation,
   insertMember,
-  listAudience,
+  listAudiences,
+  type Audience,
 } from '../../database/conversations';
 import type { Pair } from '../../database/friendships';
 import { newId } from '../../utils/secrets';
 import { transaction, type World } from '../world';
 
+function announceMembers(world: World, audiences: Audience[]): void {
+  for (const { conversationId, userIds } of audiences)
+    world.fanout.send(userIds, 'conversation:members', { conversationId });
+}
+
 export async function addMember(world: World, conversationId: string, userId: string): Promise<void> {
   await insertMember(world.db, conversationId, userId);
-  world.fanout.send(await listAudience(world.db, conversationId, userId), 'conversation:members', { conversationId });
+  announceMembers(world, await listAudiences(world.db, [conversationId], userId));
 }
 
 /** Waits for a message that is being stored, so that none reaches the driver after this has returned. */
-export function removeMember(world: World, conversationId: string, userId: string): Promise<void> {
+export function removeMember(world: World, conversationIds: string[], userId: string): Promise<void> {
   return transaction(world, async (world) => {
-    await countDeparture(world.db, conversationId);
-    const audience = await listAudience(world.db, conversationId, userId);
-    await deleteMember(world.db, conversationId, userId);
-    world.fanout.send(audience, 'conversation:members', { conversationId });
+    await countDepartures(world.db, conversationIds);
+    announceMembers(world, await listAudiences(world.db, conversationIds, userId));
+    await deleteMemberships(world.db, conversationIds, userId);
   });
 }
 
@@ -33,7 +38,7 @@ export async function openGroupChat(world: World, hostId: string): Promise<strin
 /** Drivers who become friends again get their old conversation back. */
 export async function openDirectChat(world: World, pair: Pair): Promise<void> {
   const conversationId = await ensureConversation(world.db, newId(), pair);
-  const members = [pair.userA, pair.userB];
-  for (const userId of members) await insertMember(world.db, conversationId, userId);
-  world.fanout.send(members, 'conversation:members', { conversationId });
+  const userIds = [pair.userA, pair.userB];
+  for (const userId of userIds) await insertMember(world.db, conversationId, userId);
+  announceMembers(world, [{ conversationId, userIds }]);
 }

@@ -3,14 +3,13 @@ import { scheduleRevocation } from '../../database/apple-tokens';
 import {
   addDeletionRequest,
   claimDueDeletion,
+  deleteRelations,
   deleteSignIns,
   eraseUser,
-  findRelatedIds,
 } from '../../database/deletions';
 import { replacePhoto, updateUser } from '../../database/users';
 import type { Driver } from '../account';
 import { revokeDueAppleTokens } from '../apple-tokens';
-import { severFriendship } from '../friends';
 import { transaction, type World } from '../world';
 import { refreshMessagesOf } from './transcripts';
 import { withdrawDriver } from './withdrawal';
@@ -32,7 +31,7 @@ export function deleteAccount(world: World, { id, email }: Driver): Promise<void
     await replacePhoto(world.db, id);
     await deleteSignIns(world.db, id, email);
     await withdrawDriver(world, id);
-    for (const otherId of await findRelatedIds(world.db, id)) await severFriendship(world, id, otherId);
+    await deleteRelations(world.db, id);
     await refreshMessagesOf(world, id);
     await scheduleRevocation(world.db, id, world.now());
     await addDeletionRequest(world.db, id, world.now());
