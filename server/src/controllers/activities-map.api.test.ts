@@ -78,6 +78,22 @@ async function listAll(terms) {
   return listed;
 }
 
+/** Gives the number of matches. */
+async function agreesWithBruteForce(terms) {
+  const expected = ids(bruteForce(terms));
+  const { activities, clusters, total } = await find(terms);
+  expect([total, await listAll(terms)]).toEqual([expected.length, expected]);
+  expect(ids(activities)).toEqual(total <= 200 ? expected : []);
+  const members = clusters.map(({ bbox }) => bruteForce({ ...terms, bbox }));
+  const mean = (pins, axis) => expect.closeTo(pins.reduce((sum, pin) => sum + pin[axis], 0) / pins.length, 6);
+  expect(clusters).toMatchObject(
+    members.map((pins) => ({ count: pins.length, lat: mean(pins, 'lat'), lng: mean(pins, 'lng') })),
+  );
+  expect(ids(members.flat()).sort()).toEqual(total > 200 ? expected.toSorted() : []);
+  expect(clusters.filter(({ bbox }) => bbox[2] > 180)).toEqual([]);
+  return total;
+}
+
 test('pins, clusters and list pages agree with brute force', async () => {
   const limit = fc.constantFrom(
     () => '',
@@ -105,18 +121,37 @@ test('pins, clusters and list pages agree with brute force', async () => {
     }));
   const seen = { pins: 0, clusters: 0 };
   const agrees = async (terms) => {
-    const expected = ids(bruteForce(terms));
-    const { activities, clusters, total } = await find(terms);
-    expect([total, await listAll(terms)]).toEqual([expected.length, expected]);
-    expect(ids(activities)).toEqual(total <= 200 ? expected : []);
-    const members = clusters.map(({ bbox }) => ids(bruteForce({ ...terms, bbox })));
-    expect(clusters.map(({ count }) => count)).toEqual(members.map((list) => list.length));
-    expect(members.flat().sort()).toEqual(total > 200 ? expected.toSorted() : []);
+    const total = await agreesWithBruteForce(terms);
     if (total > 0) seen[total > 200 ? 'clusters' : 'pins']++;
   };
   await fc.assert(fc.asyncProperty(views, agrees), { seed: 1, numRuns: 100, unbiased: true });
   expect(seen.pins).toBeGreaterThan(30);
   expect(seen.clusters).toBeGreaterThan(3);
+});
+
+test('wide views without dates, which come from tallies, follow moves, closings and erasures', async () => {
+  const { db } = server.world;
+  const change = fc.oneof(
+    fc.record({ lat: degrees(90), lng: degrees(180), category }),
+    fc.constant({ closedAs: 'cancelled', listed: false }),
+    fc.constant({ closedAs: 'erased' }),
+  );
+  const round = fc.record({
+    changes: fc.array(fc.tuple(fc.nat(1199), change), { maxLength: 5 }),
+    bbox: fc.tuple(degrees(180), fc.constantFrom(-90, -89.5, -45), degrees(180), fc.constantFrom(45, 89.5, 90)),
+    category: fc.constantFrom('', 'meal'),
+  });
+  let clustered = 0;
+  const follows = fc.asyncProperty(round, async ({ changes, ...terms }) => {
+    for (const [index, fields] of changes) {
+      const query =
+        fields.closedAs === 'erased' ? db.deleteFrom('activities') : db.updateTable('activities').set(fields);
+      await query.where('id', '=', Object.assign(stored[index], fields).id).execute();
+    }
+    if ((await agreesWithBruteForce(terms)) > 200) clustered++;
+  });
+  await fc.assert(follows, { seed: 2, numRuns: 40, unbiased: true, endOnFailure: true });
+  expect(clustered).toBeGreaterThan(15);
 });
 
 test('a period in the past or the far future is empty', async () => {

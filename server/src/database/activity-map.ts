@@ -1,4 +1,4 @@
-import { DAY, MAX_DAYS_AHEAD, type Category, type Cluster } from '@tds/contract';
+import { DAY, MAX_DAYS_AHEAD, type Category } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { viewedColumns } from './activities';
 import { blockedWith } from './blocked';
@@ -36,9 +36,6 @@ export type Matches = RawBuilder<unknown>;
 
 /** As in the `band` column. */
 const BANDS_PER_DEGREE = 2;
-/** About 10 cm, and large enough for a cell's number to fit an integer. */
-const SMALLEST_CELL_DEGREES = 2 ** -20;
-const MOST_CELLS_ACROSS = 8;
 
 /** All of a filter but its bounds. */
 export function matchesApartFromPlace(filter: MapFilter): RawBuilder<unknown> {
@@ -93,32 +90,6 @@ export async function readPins(
   return found > most ? undefined : rows.slice(0, found);
 }
 
-/** A power of two, so that the grid stays where it is while the view pans. */
-function cellsPerDegree(span: number): number {
-  return 2 ** -Math.ceil(Math.log2(Math.max(span / MOST_CELLS_ACROSS, SMALLEST_CELL_DEGREES)));
-}
-
-/** Each cluster's box is tight, so listing that box gives exactly its members. */
-export async function readClusters(db: Db, matches: Matches, { west, south, east, north }: Bounds): Promise<Cluster[]> {
-  const width = west <= east ? east - west : east - west + 360;
-  // Both edges of a view that goes most of the way round can fall in one cell, whose box must not span the gap.
-  const side = west <= east ? sql`` : sql`, matches.lng >= ${west}`;
-  const { rows } = await sql<Bounds & Omit<Cluster, 'bbox'>>`
-    select count(*)::int as count, sum(lat) / count(*) as lat, sum(lng) / count(*) as lng,
-      min(lng) as west, min(lat) as south, max(lng) as east, max(lat) as north
-    from (${matches}) matches
-    group by floor(matches.lat * ${cellsPerDegree(north - south)})::int,
-      floor(matches.lng * ${cellsPerDegree(width)})::int ${side}
-  `.execute(db);
-  return rows.map((cell) => ({
-    // Rounding in the sum can put the mean of pins on one spot just off it.
-    lat: Math.min(Math.max(cell.lat, cell.south), cell.north),
-    lng: Math.min(Math.max(cell.lng, cell.west), cell.east),
-    count: cell.count,
-    bbox: [cell.west, cell.south, cell.east, cell.north],
-  }));
-}
-
 export async function readPage(
   db: Db,
   viewerId: string,
@@ -130,9 +101,4 @@ export async function readPage(
     where id = any (array(select id from (${matches}) matches where ${later} order by start_at, id limit ${sql.lit(size)}))
     order by start_at, id`.execute(db);
   return rows;
-}
-
-export async function countMatches(db: Db, matches: Matches): Promise<number> {
-  const { rows } = await sql<{ count: number }>`select count(*)::int as count from (${matches}) matches`.execute(db);
-  return rows[0]?.count ?? 0;
 }

@@ -32,6 +32,38 @@ create index activities_on_map on activities (week, band, lng, start_at, first_d
   include (lat, end_at, last_day, category, host_id, id) where listed;
 create index on activities (end_at) where listed;
 
+-- The listed activities of each square degree, once under their category and once under '', for wide views.
+create table activity_tiles (
+  category text not null,
+  south integer not null,
+  west integer not null,
+  count integer not null,
+  lat_sum double precision not null,
+  lng_sum double precision not null,
+  primary key (category, south, west)
+);
+
+-- Its argument is 1 or -1. Tiles are taken in order, against deadlock.
+create function tally_activities() returns trigger language plpgsql as $$
+declare
+  sign constant integer := tg_argv[0];
+begin
+  insert into activity_tiles as tile
+    select heading, floor(lat), floor(lng), sign * count(*), sign * sum(lat), sign * sum(lng)
+    from changed, unnest(array[category, '']) heading where listed group by 1, 2, 3 order by 1, 2, 3
+  on conflict (category, south, west) do update set (count, lat_sum, lng_sum) =
+    (tile.count + excluded.count, tile.lat_sum + excluded.lat_sum, tile.lng_sum + excluded.lng_sum);
+  return null;
+end $$;
+create trigger tally_insert after insert on activities referencing new table as changed
+  execute function tally_activities('1');
+create trigger tally_update_from after update on activities referencing old table as changed
+  execute function tally_activities('-1');
+create trigger tally_update_to after update on activities referencing new table as changed
+  execute function tally_activities('1');
+create trigger tally_delete after delete on activities referencing old table as changed
+  execute function tally_activities('-1');
+
 create table participations (
   activity_id text collate "C" not null references activities on delete cascade,
   user_id text collate "C" not null references users on delete cascade,

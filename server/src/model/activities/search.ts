@@ -9,7 +9,9 @@ import {
   type routes,
 } from '@tds/contract';
 import { listJoinedActivities } from '../../database/activities';
-import { countMatches, matching, readClusters, readPage, readPins, type MapFilter } from '../../database/activity-map';
+import { countMatches, heapsOf, readClusters } from '../../database/activity-clusters';
+import { matching, readPage, readPins, type MapFilter, type PagePosition } from '../../database/activity-map';
+import type { ViewedActivity } from '../../database/tables/activities';
 import type { Driver } from '../account';
 import type { World } from '../world';
 import { activityDescriber } from './detail';
@@ -19,24 +21,40 @@ import { readBounds, readCursor, readPeriod, writeCursor } from './search-terms'
 type Terms = ParsedRequestOf<typeof routes.findActivities>['query'];
 type Found = ResponseOf<typeof routes.findActivities>;
 
+const CROWDED_LIST = 500;
+
 async function mapView(world: World, viewer: Driver, filter: MapFilter): Promise<Found> {
-  const matches = matching(filter);
-  const pins = await readPins(world.db, viewer.id, matches, MAX_MAP_PINS);
+  const pins = await readPins(world.db, viewer.id, matching(filter), MAX_MAP_PINS);
   if (pins) return { activities: pins.map(await activityDescriber(world, viewer)), clusters: [], total: pins.length };
-  const clusters = await readClusters(world.db, matches, filter.bounds);
+  const clusters = await readClusters(world.db, heapsOf(filter), filter.bounds);
   return { activities: [], clusters, total: clusters.reduce((sum, cluster) => sum + cluster.count, 0) };
 }
 
+/** A crowded view fills its page from the next day alone, which spares sorting all the days after it. */
+async function nextRows(
+  world: World,
+  filter: MapFilter,
+  crowded: boolean,
+  after?: PagePosition,
+): Promise<ViewedActivity[]> {
+  const size = ACTIVITY_PAGE_SIZE + 1;
+  const endsAfter = after && after.startAt > filter.endsAfter ? after.startAt : filter.endsAfter;
+  const read = (startsBy?: Date): Promise<ViewedActivity[]> =>
+    readPage(world.db, filter.viewerId, matching({ ...filter, endsAfter, startsBy }), { size, after });
+  const soon = crowded && !filter.startsBy ? await read(new Date(endsAfter.getTime() + DAY)) : [];
+  return soon.length === size ? soon : read(filter.startsBy);
+}
+
 async function listView(world: World, viewer: Driver, filter: MapFilter, cursor?: string): Promise<Found> {
-  const matches = matching(filter);
   const after = cursor === undefined ? undefined : readCursor(cursor);
-  const rows = await readPage(world.db, viewer.id, matches, { size: ACTIVITY_PAGE_SIZE + 1, after });
+  const total = await countMatches(world.db, heapsOf(filter));
+  const rows = await nextRows(world, filter, total > CROWDED_LIST, after);
   const page = rows.slice(0, ACTIVITY_PAGE_SIZE);
   const last = page.at(-1);
   return {
     activities: page.map(await activityDescriber(world, viewer)),
     nextCursor: last && rows.length > page.length ? writeCursor(last) : null,
-    total: await countMatches(world.db, matches),
+    total,
   };
 }
 
