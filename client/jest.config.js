@@ -4,12 +4,13 @@ module.exports = {
   // Workers are ended after a run, along with the query cache's long timers.
   maxWorkers: 2,
   testTimeout: 240_000,
+  globalSetup: '<rootDir>/testing/compile-styles.js',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/testing'],
     testMatch: ['**/*.test.ts?(x)'],
-    setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/testing/setup.js', '<rootDir>/testing/styles.js'],
     moduleNameMapper: { '\\.css$': '<rootDir>/testing/empty.js', '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`, '/node_modules/react-native-reanimated/plugin/'],
   })),

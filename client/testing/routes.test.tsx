@@ -1,10 +1,23 @@
+import { readdirSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderRouter, screen } from 'expo-router/testing-library';
+import { DAY, FONTS } from '@/constants/theme';
+import { parkAtSample } from '@/services/location';
 import { preferences } from '@/services/preferences';
 import { queryClient, rememberMe } from '@/services/queries';
 import { vault } from '@/services/vault';
 
-// Every screen as a phone draws it without a signal. The browser tests cover them with a server.
+// Every screen as a phone draws it, without a signal and with fixed answers. The browser tests use a real server.
+let mockOnline;
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measure = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measure(700),
+    measureFirstChildLayout: measure(700),
+    measureItemLayout: measure(80),
+  };
+});
 jest.mock('react-native-maps', () => require('./maps-mock'));
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
 jest.mock('socket.io-client', () => ({
@@ -15,7 +28,11 @@ jest.mock('socket.io-client', () => ({
 }));
 jest.mock('axios', () => {
   const axios = jest.requireActual('../../node_modules/axios/dist/node/axios.cjs');
-  axios.defaults.adapter = () => Promise.reject(new axios.AxiosError('Network Error', 'ERR_NETWORK'));
+  axios.defaults.adapter = async ({ url }) => {
+    const data = mockOnline && require('./answers').answerTo(url);
+    if (!data) throw new axios.AxiosError('Network Error', 'ERR_NETWORK');
+    return { status: 200, data };
+  };
   return axios;
 });
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true], isLoaded: () => true }));
@@ -46,7 +63,19 @@ const ME = {
 
 afterEach(() => queryClient.clear());
 
-test.each([
+async function open(path, account, online) {
+  mockOnline = online;
+  await AsyncStorage.clear();
+  await AsyncStorage.setItem('installed', 'yes');
+  await (account ? vault.set('token', 'token') : vault.remove('token'));
+  if (account) rememberMe({ ...ME, ...account });
+  preferences.setState({ locationStepDue: path === '/onboarding/location' });
+  renderRouter('./src/app', { initialUrl: path });
+}
+
+const find = async (text) => (await screen.findAllByText(text, {}, { timeout: 5000 }))[0];
+
+const OFFLINE = [
   ['/auth/welcome', 'Email me a sign-in link', null],
   ['/auth/link', 'Ready to sign in', null],
   ['/onboarding/profile', 'Display name', { profileComplete: false }],
@@ -68,13 +97,44 @@ test.each([
   ['/moderation', 'Retry', {}],
   ['/delete-account', /DELETE/, {}],
   ['/nowhere', 'There is nothing at this address', {}],
-])('%s draws', async (path, text, account) => {
-  await AsyncStorage.clear();
-  await AsyncStorage.setItem('installed', 'yes');
-  await (account ? vault.set('token', 'token') : vault.remove('token'));
-  if (account) rememberMe({ ...ME, ...account });
-  preferences.setState({ locationStepDue: path === '/onboarding/location' });
-  renderRouter('./src/app', { initialUrl: path });
-  expect((await screen.findAllByText(text, {}, { timeout: 5000 })).length).toBeGreaterThan(0);
+];
+
+test('every route file is in the list', () => {
+  const paths = readdirSync('src/app', { recursive: true })
+    .filter((file) => /(?<!_layout)\.tsx$/.test(file))
+    .map((file) => `/${file.replace(/\(\w+\)\/|(index)?\.tsx/g, '').replace('[id]', 'one')}`);
+  expect(OFFLINE.map(([path]) => path.replace('nowhere', '+not-found')).sort()).toEqual(paths.sort());
+});
+
+test.each(OFFLINE)('%s draws without a signal', async (path, text, account) => {
+  await open(path, account, false);
+  expect(await find(text)).toBeOnTheScreen();
   expect(screen).toHavePathname(path);
+});
+
+test.each([
+  ['/', '≈ 12 km'],
+  ['/chats', 'Row F'],
+  ['/friends', 'Accept'],
+  ['/activity/one', 'Who is going'],
+  ['/activity/mine', 'Dinner'],
+  ['/driver/one', 'Video call'],
+  ['/chat/one', 'Any room?'],
+  ['/notices', 'Missed call from Hank'],
+  ['/blocked', 'Unblock'],
+  ['/moderation', 'Sells fuel cards'],
+])('%s draws what the server says', async (path, text) => {
+  parkAtSample({ lat: 39.74, lng: -104.99 });
+  await open(path, {}, true);
+  expect(await find(text)).toBeOnTheScreen();
+});
+
+test('classes give a phone the sizes, fonts and colours of the theme', async () => {
+  await open('/auth/welcome', null, false);
+  const name = 'Email me a sign-in link';
+  expect(await find(name)).toHaveStyle({ fontFamily: FONTS.strong, fontSize: 16 });
+  expect(screen.getByRole('button', { name })).toHaveStyle({
+    minHeight: 48,
+    backgroundColor: DAY.action.toLowerCase(),
+  });
 });

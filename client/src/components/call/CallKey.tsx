@@ -5,10 +5,13 @@ import { Words } from '@/components/shared/Words';
 
 const KINDS = {
   go: { surface: 'bg-common', tone: 'onAccent' },
-  stop: { surface: 'bg-action rotate-[135deg]', tone: 'onAccent' },
+  stop: { surface: 'bg-action', tone: 'onAccent' },
   on: { surface: 'bg-onHeader', tone: 'onAccent' },
   off: { surface: 'bg-headerButton', tone: 'onHeader' },
 } as const;
+
+/** Not a class: a view that gains a transform from one is remounted, which hangs a development build. */
+const HUNG_UP = { transform: [{ rotate: '135deg' }] };
 
 interface Props {
   icon: IconName;
@@ -31,7 +34,10 @@ export function CallKey({ icon, label, kind, checked, disabled, onPress }: Props
       onPress={() => onPress()}
       className={`flex-1 items-center gap-2 active:opacity-70 ${disabled ? 'opacity-50' : ''}`}
     >
-      <View className={`h-[64px] w-[64px] items-center justify-center rounded-full ${surface}`}>
+      <View
+        className={`h-[64px] w-[64px] items-center justify-center rounded-full ${surface}`}
+        style={kind === 'stop' && HUNG_UP}
+      >
         <Icon name={icon} tone={tone} size={28} />
       </View>
       <Words kind="label" tone="onHeader" className="text-center">
