@@ -6,10 +6,6 @@ export type MapMarker = { key: string; lat: number; lng: number } & ({ activity:
 /** Pins closer than this, in points on the screen, would hide each other. */
 const OVERLAP = 36;
 
-export function isFull({ cap, participantCount }: Activity): boolean {
-  return cap !== null && participantCount >= cap;
-}
-
 function clusterMarker(cluster: Cluster): MapMarker {
   return { key: `${cluster.lat},${cluster.lng}`, lat: cluster.lat, lng: cluster.lng, cluster };
 }

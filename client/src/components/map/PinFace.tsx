@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Words } from '@/components/shared/Words';
 import { CATEGORY_ICONS } from '@/constants/categories';
-import { isFull, type MapMarker } from '@/utils/map-markers';
+import { isFull } from '@/utils/activity-state';
+import type { MapMarker } from '@/utils/map-markers';
 
 export function markerLabel(marker: MapMarker, t: TFunction): string {
   return 'cluster' in marker ? t('map.cluster', { count: marker.cluster.count }) : marker.activity.title;
