@@ -16,6 +16,8 @@ export default function DeleteAccountRoute(): ReactElement {
   const deletion = useAccountDeletion();
   const [typed, setTyped] = useState('');
   const word = t('safety.deletion.word');
+  const confirmed = typed.trim() === word;
+  const onlyCaseDiffers = !confirmed && typed.trim().toUpperCase() === word;
   const footer = (
     <>
       {deletion.error && <Banner message={deletion.error.message} />}
@@ -23,7 +25,7 @@ export default function DeleteAccountRoute(): ReactElement {
         kind="danger"
         icon="trash-outline"
         label={t('safety.deletion.action')}
-        disabled={typed.trim() !== word}
+        disabled={!confirmed}
         busy={deletion.isPending}
         onPress={deletion.mutate}
       />
@@ -44,6 +46,7 @@ export default function DeleteAccountRoute(): ReactElement {
           label={t('safety.deletion.typeWord', { word })}
           value={typed}
           onChangeText={setTyped}
+          error={onlyCaseDiffers ? t('safety.deletion.capitals') : undefined}
           autoCapitalize="characters"
           autoCorrect={false}
           autoComplete="off"

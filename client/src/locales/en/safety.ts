@@ -79,6 +79,7 @@ export const safety = {
       'Deleting your account does not lift the suspension. A coded form of your email address or sign-in is kept for that alone.',
     word: 'DELETE',
     typeWord: 'Type {{word}} to confirm',
+    capitals: 'Use capital letters',
     action: 'Delete my account',
     done: 'Your account is deleted',
   },
