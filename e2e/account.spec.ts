@@ -33,7 +33,7 @@ test('Welcome shows three ways in, says why two are closed, and offers Retry wit
   await expect(button(page, 'Sign in')).toBeInViewport({ ratio: 1 });
 });
 
-/** Leaves a private place, a draft, a saved chat and an unsent message on a phone. Each is marked "Zebra". */
+/** Leaves a private place, two drafts, a saved chat and an unsent message on a phone. Each is marked "Zebra". */
 async function usedPhone(driver) {
   const [ann, friend] = [await driver({ displayName: 'Zebra Ann', at }), await driver({ displayName: 'Zebra Bo' })];
   const chat = await befriend(ann, friend);
@@ -51,7 +51,9 @@ async function usedPhone(driver) {
   await expect.poll(() => keysHolding(page, /Zebra sent/)).toContain('saved-chats');
   await (await cuttableSocket(page)).cut();
   await write(page, 'Zebra unsent');
-  for (const words of [/Zebra unsent/, /Zebra Bo/]) await expect.poll(() => keysHolding(page, words)).toHaveLength(1);
+  await page.getByLabel('Write a message').fill('Zebra typed');
+  for (const words of [/Zebra unsent/, /Zebra typed/, /Zebra Bo/])
+    await expect.poll(() => keysHolding(page, words)).toHaveLength(1);
   const traces = new RegExp(['Zebra', ann.id, ann.token, ann.email, chat, '41\\.\\d', '-90\\.\\d'].join('|'));
   return { ann, page, visit, traces };
 }
@@ -69,10 +71,11 @@ test("signing out wipes all but the account's private places, also what this lau
 test('deletion waits for the word, and wipes the private places too', async ({ driver }) => {
   const { page, visit, traces } = await usedPhone(driver);
   await visit('/delete-account');
-  await page.getByLabel('Type DELETE to confirm').fill('DELET');
+  await page.getByLabel('Type DELETE to confirm').fill('Delete ');
+  await expect(shown(page, 'Use capital letters')).toBeVisible();
+  await snap(page, 'delete-account');
   await expect(button(page, 'Delete my account')).toBeDisabled();
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await snap(page, 'delete-account');
   await button(page, 'Delete my account').click();
   await expect(page).toHaveURL(/auth\/welcome/);
   await expect.poll(() => keysHolding(page, traces)).toEqual([]);

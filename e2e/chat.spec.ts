@@ -36,6 +36,44 @@ test('after a minute without a link a message fails, survives a restart, and goe
   await expect(shown(page, 'Parked in row C')).toHaveCount(1);
 });
 
+test('a half-written message waits in its own chat, also after a restart', async ({ driver }) => {
+  const [ann, bo, cy] = [await driver(), await driver({ displayName: 'Bo' }), await driver({ displayName: 'Cy' })];
+  for (const friend of [bo, cy]) await befriend(ann, friend);
+  const page = await ann.open('/chats');
+  const input = page.getByLabel('Write a message');
+  await row(page, '^Bo').click();
+  await input.pressSequentially('Gate code is');
+  await button(page, 'Back').click();
+  await page.reload();
+  await row(page, '^Cy').click();
+  await expect(input).toHaveValue('');
+  await button(page, 'Back').click();
+  await row(page, '^Bo').click();
+  await expect(input).toHaveValue('Gate code is');
+  await button(page, 'Send').click();
+  await page.reload();
+  await expect(shown(page, 'Gate code is')).toHaveCount(1);
+  await expect(input).toHaveValue('');
+});
+
+test('the Chats list follows new messages from the socket alone', async ({ driver, server }) => {
+  const [ann, bo, cy] = [await driver(), await driver({ displayName: 'Bo' }), await driver({ displayName: 'Cy' })];
+  const [withBo, withCy] = [await befriend(ann, bo), await befriend(ann, cy)];
+  const page = await ann.open('/chats');
+  await expect(row(page, '^Cy')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await say(server, bo, withBo, 'Evening');
+  await expect(tab(page, 'Chats, 1 new')).toBeVisible();
+
+  await page.route('**/conversations', () => {});
+  await say(server, cy, withCy, 'Row F');
+  await say(server, ann, withCy, 'On my way');
+  await expect(row(page, '^Cy')).toContainText('On my way');
+  await expect(tab(page, 'Chats, 2 new')).toBeVisible();
+  const top = async (name) => (await row(page, `^${name}`).boundingBox()).y;
+  await expect.poll(async () => (await top('Cy')) < (await top('Bo'))).toBe(true);
+});
+
 test('a long-press reports a message, closing asks first, and removal takes it off the screen', async ({
   driver,
   server,

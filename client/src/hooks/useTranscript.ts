@@ -5,10 +5,10 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
 import { api } from '@/services/api';
+import { listAsRead } from '@/services/chat-list';
 import { toastError } from '@/services/feedback';
 import { dropUnsent, outbox, type Unsent } from '@/services/outbox';
 import { forgetChat, saveChat, savedChats } from '@/services/saved-chats';
-import { refresh } from '@/services/social-queries';
 import { catchUp, fetchLatest, loadOlder, mergeMessages, transcriptKey, type Transcript } from '@/services/transcript';
 import { useMe } from './useMe';
 
@@ -23,15 +23,15 @@ export interface OpenTranscript {
 }
 
 /** Reports what the driver has in front of them as read. `fetchedAt` repeats a report that was lost or put off. */
-function useReadMark(id: string, seq: number | undefined, fetchedAt: number): void {
+function useReadMark(last: Message | undefined, fetchedAt: number): void {
   const focused = useIsFocused();
   useEffect(() => {
-    if (!focused || seq === undefined || !focusManager.isFocused()) return;
-    api.markRead({ params: { id }, body: { seq } }).then(
-      () => refresh('conversations'),
+    if (!focused || !last || !focusManager.isFocused()) return;
+    api.markRead({ params: { id: last.conversationId }, body: { seq: last.seq } }).then(
+      () => listAsRead(last),
       () => {},
     );
-  }, [id, seq, focused, fetchedAt]);
+  }, [last, focused, fetchedAt]);
 }
 
 /** The fetched messages, which it saves on the phone. Until there are any, the saved ones. */
@@ -64,7 +64,7 @@ export function useTranscript(id: string): OpenTranscript {
       void refetch();
     }, [refetch]),
   );
-  useReadMark(id, data?.messages.at(-1)?.seq, query.dataUpdatedAt);
+  useReadMark(data?.messages.at(-1), query.dataUpdatedAt);
   const messages = useMessages(id, query);
 
   // A message whose acknowledgement was lost turns up in the transcript.

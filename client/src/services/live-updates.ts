@@ -1,3 +1,4 @@
+import { listMessage } from './chat-list';
 import { runOutbox } from './outbox';
 import { refresh, RELATION_KEYS } from './social-queries';
 import { onConnect, onPush } from './socket';
@@ -15,7 +16,7 @@ export function followServer(myId: string): () => void {
     onConnect(() => refresh(...RELATION_KEYS, 'activities')),
     onConnect(() => doubtTranscripts()),
     onPush('relation:changed', () => refresh(...RELATION_KEYS)),
-    onPush('message:new', () => refresh('conversations')),
+    onPush('message:new', (message) => listMessage(message, myId)),
     onPush('messages:changed', refreshChat),
     onPush('conversation:behind', refreshChat),
     onPush('conversation:members', () => refresh('conversations')),

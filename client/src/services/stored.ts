@@ -6,6 +6,7 @@ import { onSessionEnd } from './session';
 const NAMES = [
   'activity-disclosed',
   'activity-draft',
+  'chat-drafts',
   'location-sent',
   'notifications',
   'outbox',

@@ -1,11 +1,13 @@
 import { events, type Conversation } from '@tds/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Banner } from '@/components/shared/Banner';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Words } from '@/components/shared/Words';
 import { usePalette } from '@/hooks/usePalette';
+import { chatDrafts, keepChatDraft } from '@/services/chat-drafts';
 import { queueMessage } from '@/services/outbox';
 
 const Body = events['message:send'].input.shape.body;
@@ -14,7 +16,8 @@ const Body = events['message:send'].input.shape.body;
 export function ChatFooter({ id, kind, canSend }: Conversation): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const [text, setText] = useState('');
+  const text = useStore(chatDrafts, (drafts) => drafts[id] ?? '');
+  const setText = (typed: string): void => keepChatDraft(id, typed);
   if (!canSend)
     return <Banner kind="note" message={t(kind === 'direct' ? 'social.chat.notFriends' : 'social.chat.closed')} />;
 
