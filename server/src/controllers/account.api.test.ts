@@ -42,10 +42,21 @@ test('a code allows five tries, and a link lasts 15 minutes', async () => {
   expect((await signIn({ token })).body.code).toBe('link_invalid');
 });
 
+test('an address takes 50 codes a day, and its link works after that', async () => {
+  const email = 'ed@example.com';
+  for (let tries = 0; tries < 50; tries++) await signIn({ email, code: '000000' });
+  const { code, token } = await mailFor(email);
+  expect((await signIn({ email, code })).body).toMatchObject({
+    code: 'too_fast',
+    message: 'Too many codes were tried, but the link in the email still works. Try again in 24 hours',
+  });
+  expect((await signIn({ token })).status).toBe(200);
+});
+
 test('the sixth mail to one address is refused', async () => {
   for (let sent = 0; sent < 5; sent++) await mailFor('di@example.com');
-  const { status, headers } = await server.visitor.post('/auth/email', { email: 'di@example.com' });
-  expect(status).toBe(429);
+  const { status, headers, body } = await server.visitor.post('/auth/email', { email: 'di@example.com' });
+  expect([status, body.message]).toEqual([429, 'Too many tries. Try again in 15 minutes']);
   expect(Number(headers.get('retry-after'))).toBeGreaterThan(0);
 });
 

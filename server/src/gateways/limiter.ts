@@ -1,4 +1,4 @@
-import { SECOND } from '@tds/contract';
+import { HOUR, MINUTE, SECOND } from '@tds/contract';
 import type { Redis } from 'ioredis';
 import { BurstyRateLimiter, RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from '../utils/refusal';
@@ -14,6 +14,8 @@ export interface RateLimit extends Allowance {
   /** Limits of one name share one count, in this process and in Redis. */
   name: string;
   burst?: Allowance;
+  /** What the driver is told, ahead of how long to wait. */
+  reason?: string;
 }
 
 /** Counts one use by `key`, and refuses with `too_fast` past the limit. */
@@ -30,6 +32,19 @@ function counterFor(store: Store, { name, burst, ...steady }: RateLimit): Counte
   return burst ? new BurstyRateLimiter(usual, counting(`burst:${name}`, burst)) : usual;
 }
 
+const WAITS = new Intl.RelativeTimeFormat('en');
+
+function refusalFor({ reason = 'Too many tries' }: RateLimit, waitMs: number): Refusal {
+  const count = (unitMs: number): number => Math.max(1, Math.ceil(waitMs / unitMs));
+  const wait =
+    waitMs > HOUR
+      ? WAITS.format(count(HOUR), 'hour')
+      : waitMs > MINUTE
+        ? WAITS.format(count(MINUTE), 'minute')
+        : 'in a moment';
+  return new Refusal('too_fast', { message: `${reason}. Try again ${wait}`, retryAfter: count(SECOND) });
+}
+
 function limiterOver(store: Store): Limiter {
   const counters = new Map<string, Counter>();
   return async (limit, key) => {
@@ -39,7 +54,7 @@ function limiterOver(store: Store): Limiter {
       await counter.consume(key);
     } catch (outcome) {
       if (!(outcome instanceof RateLimiterRes)) throw outcome;
-      throw new Refusal('too_fast', { retryAfter: Math.max(1, Math.ceil(outcome.msBeforeNext / SECOND)) });
+      throw refusalFor(limit, outcome.msBeforeNext);
     }
   };
 }

@@ -24,7 +24,12 @@ import { leaveNotice } from './notices';
 import { describePeople, openPerson } from './people';
 import { transaction, type World } from './world';
 
-const REQUEST_RATE: RateLimit = { name: 'friend-requests', count: 100, perMs: DAY };
+const REQUEST_RATE: RateLimit = {
+  name: 'friend-requests',
+  count: 100,
+  perMs: DAY,
+  reason: 'That is all the friend requests for one day',
+};
 
 type Outcome = Exclude<RequestState, 'pending'>;
 

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { CODE_DIGITS, MINUTE, SIGN_IN_MINUTES, type EmailProof, type Proof, type Session } from '@tds/contract';
+import { CODE_DIGITS, DAY, MINUTE, SIGN_IN_MINUTES, type EmailProof, type Proof, type Session } from '@tds/contract';
 import { addSignInMail, countCodeTry, deleteSession, spendSignInMail } from '../database/sessions';
 import type { RateLimit } from '../gateways/limiter';
 import { Refusal } from '../utils/refusal';
@@ -12,6 +12,13 @@ import { transaction, type World } from './world';
 
 const CODE_TRIES = 5;
 const MAILS_PER_ADDRESS: RateLimit = { name: 'mails-per-address', count: 5, perMs: SIGN_IN_MINUTES * MINUTE };
+/** New mails alone would allow 2,400 guesses a day at six digits. The link is never limited by this. */
+const CODES_PER_ADDRESS: RateLimit = {
+  name: 'codes-per-address',
+  count: 50,
+  perMs: DAY,
+  reason: 'Too many codes were tried, but the link in the email still works',
+};
 /** A whole truck stop shares one IP address. */
 const SIGN_INS_PER_IP: RateLimit = { name: 'sign-ins-per-ip', count: 300, perMs: 10 * MINUTE };
 const MAILS_PER_IP: RateLimit = { ...SIGN_INS_PER_IP, name: 'mails-per-ip' };
@@ -37,6 +44,7 @@ export async function mailSignIn(world: World, email: string, ip: string): Promi
 
 async function mailMatching(world: World, { token, email = '', code }: EmailProof): Promise<string | undefined> {
   if (token) return digest(token);
+  await world.limit(CODES_PER_ADDRESS, email);
   const mails = await countCodeTry(world.db, email, CODE_TRIES);
   return mails.find(({ codeHash }) => codeHash === digest(email + code))?.tokenHash;
 }
