@@ -1,14 +1,17 @@
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's back button while mounted. The latest handler has it, so keep `onPress` stable. */
+/** Takes over Android's back button. Returns the function that gives it back. */
+export function takeBackButton(onPress: () => void): (() => void) | undefined {
+  if (Platform.OS !== 'android') return undefined;
+  const back = BackHandler.addEventListener('hardwareBackPress', () => {
+    onPress();
+    return true;
+  });
+  return () => back.remove();
+}
+
+/** The same while mounted. The latest handler has the button, so keep `onPress` stable. */
 export function useBackButton(onPress: () => void): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
-    return () => back.remove();
-  }, [onPress]);
+  useEffect(() => takeBackButton(onPress), [onPress]);
 }

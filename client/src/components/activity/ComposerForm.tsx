@@ -2,7 +2,7 @@ import type { ActivityDetail } from '@tds/contract';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button } from '@/components/shared/Button';
@@ -12,6 +12,7 @@ import { Rise } from '@/components/shared/Rise';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Words } from '@/components/shared/Words';
 import { PHONE_WIDTH } from '@/constants/theme';
+import { takeBackButton } from '@/hooks/useBackButton';
 import { useDraftPlace } from '@/hooks/useDraftPlace';
 import { usePublishing } from '@/hooks/usePublishing';
 import { closeComposer, disclosed, mayDiscardDraft, setDraft } from '@/services/activity-draft';
@@ -28,15 +29,6 @@ const DOCKED = {
   maxWidth: PHONE_WIDTH,
   alignSelf: 'center',
 } as const;
-
-function closeOnBack(): (() => void) | undefined {
-  if (Platform.OS !== 'android') return undefined;
-  const back = BackHandler.addEventListener('hardwareBackPress', () => {
-    closeComposer();
-    return true;
-  });
-  return () => back.remove();
-}
 
 async function discard(): Promise<void> {
   if (await mayDiscardDraft()) setDraft(null);
@@ -70,7 +62,7 @@ export function ComposerForm({
   const { editing, start } = draft;
   const name = t(editing ? 'activity.editActivity' : 'activity.newActivity');
   const when = 'clock' in start ? clockText(start.clock) : t(`activity.starts.${start.kind}`);
-  useFocusEffect(useCallback(() => closeOnBack(), []));
+  useFocusEffect(useCallback(() => takeBackButton(closeComposer), []));
 
   function resize(): void {
     Keyboard.dismiss();
