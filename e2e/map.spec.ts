@@ -42,7 +42,8 @@ test('a search suggests places, and moves the map only to the chosen one', async
   await button(page, 'Walcott, IA').click();
   await expect(page.getByText('No activities in this area')).toBeVisible();
   await page.getByLabel('Search for a place').fill('Breezewood');
-  await button(page, 'Breezewood, PA').click();
+  await expect(button(page, 'Breezewood, PA')).toBeVisible();
+  await page.keyboard.press('Enter');
   await expect(button(page, 'Pie at the diner')).toBeInViewport();
 });
 

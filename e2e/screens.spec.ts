@@ -38,6 +38,7 @@ test('signing in and onboarding', async ({ phone, server }) => {
   await page.getByRole('checkbox', { name: 'Coffee' }).click();
   await button(page, 'Save').click();
   await visit(page, 'location-permission', 'one lot or one house');
+  await expect(shown(page, 'Who can find me'), 'a sign that the page goes on').toBeInViewport();
   await page.getByRole('radio', { name: /^Within a radius/ }).click();
   await button(page, 'Continue').scrollIntoViewIfNeeded();
   await inspect(page, 'location-permission-mode');

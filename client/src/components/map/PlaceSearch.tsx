@@ -14,13 +14,14 @@ interface Props {
   onChoose(place: Place): void;
 }
 
-/** Only a tap on a suggestion moves the map: even a lone match may be a guess at a typo. */
+/** Even a lone match may be a guess at a typo, so the search key takes it only once the driver can see it. */
 export function PlaceSearch({ near, typed, onType, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const [chosen, setChosen] = useState<Place>();
   const { places, settled, error } = usePlaceSearch(typed, near);
   const text = chosen?.label ?? typed;
+  const lone = settled && places.length === 1 && places[0];
 
   function type(next: string): void {
     setChosen(undefined);
@@ -47,6 +48,7 @@ export function PlaceSearch({ near, typed, onType, onChoose }: Props): ReactElem
           autoCorrect={false}
           selectTextOnFocus
           enterKeyHint="search"
+          onSubmitEditing={() => lone && choose(lone)}
           className="min-h-12 min-w-0 flex-1 pr-3 font-body text-base text-ink web:outline-none"
         />
         {text !== '' && (

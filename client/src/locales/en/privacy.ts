@@ -30,7 +30,7 @@ export const privacy = {
   },
   permission: {
     title: 'Your location',
-    heading: 'Your exact spot stays with you',
+    heading: 'Your position is blurred',
     how: 'The phone sends only the centre of the {{metres}}\u00a0m square that you are in. Other drivers see a distance, never less than {{floor}}\u00a0km.',
     limit:
       'While you are visible, a determined person could narrow you down to about {{metres}}\u00a0m. In open country that may be one lot or one house.',
