@@ -188,3 +188,19 @@ test('a view from 179° to −179° has the pins at ±179.5° and not the one at
   expect(ids(activities).sort()).toEqual(ids(pins.slice(0, 2)).sort());
   for (const { path } of pins) await owner.post(`${path}/cancel`);
 });
+
+test('hosts who publish, move, cancel and delete in one square at once leave its tally right', async () => {
+  const view = { bbox: [-100.5, 30.5, -80.5, 45.5] };
+  const before = (await find(view)).total;
+  async function bustle(owner, index) {
+    const [moved, cancelled] = [await publish(owner), await publish(owner)];
+    const answers = await Promise.all([
+      owner.patch(moved.path, { lat: 38.5, category: 'walk' }),
+      owner.post(`${cancelled.path}/cancel`),
+    ]);
+    if (index % 2) answers.push(await owner.delete('/me'));
+    return answers.filter(({ status }) => status >= 300);
+  }
+  expect((await Promise.all((await drivers(server, 12)).map(bustle))).flat()).toEqual([]);
+  expect((await find(view)).total).toBe(before + 6);
+});
