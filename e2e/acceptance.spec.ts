@@ -167,7 +167,6 @@ test('11. Blocking', async ({ driver }) => {
   await button(boPage, 'Block').click();
   await confirm(boPage, 'Block');
   await expect(shown(boPage, NOBODY)).toBeVisible();
-  await button(annPage, 'Refresh').click();
   await expect(shown(annPage, NOBODY)).toBeVisible();
   for (const side of [ann, bo]) expect(await side.call('GET', '/friend-requests')).toEqual({ incoming: [], sent: [] });
 });

@@ -1,7 +1,8 @@
-import { arrived, befriend, callSays, expectMedia, openForCalls, startCall } from './support/calls';
+import { arrived, callSays, expectMedia, openForCalls, startCall } from './support/calls';
 import { expect, test as base } from './support/fixtures';
 import { RELAY_ADDRESS, startRelay } from './support/relay';
 import { launchServerWith } from './support/server';
+import { befriend } from './support/social';
 
 const test = base.extend<any>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern

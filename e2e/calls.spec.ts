@@ -2,7 +2,6 @@ import AxeBuilder from '@axe-core/playwright';
 import { RING_TIME } from '@tds/contract';
 import {
   arrived,
-  befriend,
   callSays,
   callScreen,
   expectMedia,
@@ -11,8 +10,9 @@ import {
   startCall,
   tracksOf,
 } from './support/calls';
-import { button, row, shown } from './support/controls';
+import { button, confirm, row, shown } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
+import { befriend } from './support/social';
 
 test.describe.configure({ timeout: 240_000 });
 
@@ -79,9 +79,12 @@ test('a call is declined, then rings out while a third driver finds the line bus
   await befriend(cy, bo);
   const [annPage, cyPage] = [await openForCalls(ann, `/driver/${bo.id}`), await openForCalls(cy, `/driver/${bo.id}`)];
   const boPage = await openForCalls(bo, '/friends');
+  await button(boPage, 'Remove Ann Okafor').click();
   await button(annPage, 'Voice call').click();
   await button(boPage, 'Decline').click();
   await callSays(annPage, 'Call declined');
+  // The open question made way for the call, and is back.
+  await confirm(boPage, 'Cancel');
 
   await button(annPage, 'Call again').click();
   await callSays(annPage, 'Ringing…');

@@ -5,11 +5,6 @@ export const callScreen = (page) => page.getByRole('dialog');
 export const callSays = (page, text, timeout = 40_000) =>
   expect(callScreen(page).getByRole('status')).toHaveText(text, { timeout });
 
-export async function befriend(asker, other) {
-  const { id } = await asker.call('POST', '/friend-requests', { toId: other.id });
-  await other.call('POST', `/friend-requests/${id}/accept`);
-}
-
 /** Runs in the page, and keeps what the app opens within a test's reach. */
 function watchBrowser() {
   const seen = (window.seen = { peers: [], sockets: [], tracks: [], tones: [], sent: [], received: [], players: [] });

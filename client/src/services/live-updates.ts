@@ -15,7 +15,7 @@ export function followServer(myId: string): () => void {
     runOutbox(myId),
     onConnect(() => refresh(...RELATION_KEYS, 'activities')),
     onConnect(() => doubtTranscripts()),
-    onPush('relation:changed', () => refresh(...RELATION_KEYS)),
+    onPush('relation:changed', () => refresh(...RELATION_KEYS, 'nearby', 'activities')),
     onPush('message:new', (message) => listMessage(message, myId)),
     onPush('messages:changed', refreshChat),
     onPush('conversation:behind', refreshChat),

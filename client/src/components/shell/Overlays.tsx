@@ -10,6 +10,7 @@ import { Card } from '@/components/shared/Card';
 import { Rise } from '@/components/shared/Rise';
 import { Words } from '@/components/shared/Words';
 import { MOTION_MS } from '@/constants/theme';
+import { useCall } from '@/hooks/useCall';
 import { dialog } from '@/services/feedback';
 
 const TOASTS: ToastConfig = {
@@ -31,7 +32,9 @@ const DIALOG = { width: '100%', maxWidth: 384 } as const;
 function Dialog(): ReactElement | null {
   const { t } = useTranslation();
   const { open } = useStore(dialog);
-  if (!open) return null;
+  // A modal lies over everything, so the question waits for the Call screen to go.
+  const { inFront: calling } = useCall();
+  if (!open || calling) return null;
   return (
     <Modal transparent aria-label={open.title} onRequestClose={() => open.answer(false)}>
       <ScrollView className="bg-scrim" contentContainerClassName="grow items-center justify-center px-6 py-16">
