@@ -53,5 +53,6 @@ export default defineConfig([
   { files: ['**/src/**/*.{ts,tsx}'], ignores: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['server/**', 'e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
-  { files: ['**/*.js'], languageOptions: { globals: { Buffer: 'readonly', __dirname: 'readonly', jest: 'readonly' } } },
+  { files: ['**/*.js'], languageOptions: { globals: { Buffer: 'readonly', __dirname: 'readonly' } } },
+  { files: ['client/testing/*.js'], languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } } },
 ]);
