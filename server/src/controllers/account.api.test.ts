@@ -86,13 +86,15 @@ test('an emoji is one character, other fields keep their values, and a body has 
   expect((await driver.put('/me', { bio: 'x'.repeat(70_000) })).status).toBe(413);
 });
 
+const uploaderOf = (driver) => (bytes) => {
+  const form = new FormData();
+  form.set('photo', new Blob([bytes]), 'me.jpg');
+  return driver.put('/me/photo', form);
+};
+
 test('a photo loses its metadata, and a file that is no photo is refused', async () => {
   const driver = await server.driver();
-  const upload = (bytes) => {
-    const form = new FormData();
-    form.set('photo', new Blob([bytes]), 'me.jpg');
-    return driver.put('/me/photo', form);
-  };
+  const upload = uploaderOf(driver);
   const camera = sharp({ create: { width: 900, height: 600, channels: 3, background: 'red' } });
   const { body } = await upload(
     await camera
@@ -106,6 +108,18 @@ test('a photo loses its metadata, and a file that is no photo is refused', async
   expect((await upload(Buffer.alloc(16 * 2 ** 20))).status).toBe(413);
   await driver.delete('/me/photo');
   expect((await fetch(body.photoUrl)).status).toBe(404);
+});
+
+test('a driver sends at most 100 photos an hour, and can still remove theirs', async () => {
+  const driver = await server.driver();
+  const upload = uploaderOf(driver);
+  for (let sent = 0; sent < 100; sent++) expect((await upload('words')).status).toBe(400);
+  expect((await upload(Buffer.alloc(2 ** 20))).body).toMatchObject({
+    code: 'too_fast',
+    message: expect.stringContaining('Too many photos'),
+  });
+  expect((await driver.delete('/me/photo')).status).toBe(200);
+  expect((await uploaderOf(await server.driver())('words')).status).toBe(400);
 });
 
 test('the OpenAPI document comes from the contract', async () => {

@@ -1,14 +1,17 @@
 import { buffer } from 'node:stream/consumers';
-import { PHOTO_LIMIT, routes } from '@tds/contract';
+import { HOUR, PHOTO_LIMIT, routes } from '@tds/contract';
 import type { FastifyRequest } from 'fastify';
 import { deleteExpiredSignInMails, deleteUselessNonces } from '../database/sessions';
 import { findPhoto } from '../database/users';
+import type { RateLimit } from '../gateways/limiter';
 import { describeMe } from '../model/account';
 import { setPhoto } from '../model/photo';
 import { changeMe } from '../model/profile';
 import { mailSignIn, signIn, signOut } from '../model/sign-in';
 import { invalidField, Refusal } from '../utils/refusal';
 import type { Controller } from './wiring';
+
+const PHOTO_UPLOADS: RateLimit = { name: 'photo-uploads', count: 100, perMs: HOUR, reason: 'Too many photos' };
 
 async function readPhoto(request: FastifyRequest): Promise<Buffer> {
   const field = routes.setPhoto.upload;
@@ -30,7 +33,10 @@ export const accountController: Controller = ({ world, route, job }) => {
   route(routes.signOut, ({ driver }) => signOut(world, driver));
   route(routes.getMe, async ({ driver }) => describeMe(world, driver));
   route(routes.updateMe, ({ driver, body }) => changeMe(world, driver, body));
-  route(routes.setPhoto, async ({ driver, request }) => setPhoto(world, driver, await readPhoto(request)));
+  route(routes.setPhoto, async ({ driver, request }) => {
+    await world.limit(PHOTO_UPLOADS, driver.id);
+    return setPhoto(world, driver, await readPhoto(request));
+  });
   route(routes.removePhoto, ({ driver }) => setPhoto(world, driver));
   route(routes.getPhoto, async ({ params, query }) => {
     const photo = await findPhoto(world.db, params.id, query.size ?? 'small');
