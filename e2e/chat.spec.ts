@@ -113,6 +113,29 @@ test('a long-press reports a message, closing asks first, and removal takes it o
   await expect(shown(page, 'Good evening')).toBeVisible();
 });
 
+test('reporting a message can block its writer, even one who is hidden and has left', async ({ driver, server }) => {
+  const name = 'Bartholomew Featherstonehaugh';
+  const [host, writer] = [await driver(), await driver({ displayName: name })];
+  const { id, chatGroupId } = await host.call('POST', '/activities', SUPPER);
+  await writer.call('PUT', '/me', { visibility: 'hidden' });
+  await writer.call('POST', `/activities/${id}/join`);
+  await say(server, writer, chatGroupId, 'A parting insult');
+  await writer.call('POST', `/activities/${id}/leave`);
+
+  const page = await host.open(`/chat/${chatGroupId}`);
+  await shown(page, 'A parting insult').click({ delay: 900 });
+  await radio(page, 'Harassment').click();
+  await page.getByRole('switch', { name: `Also block ${name}` }).click();
+  await snap(page, 'report-and-block');
+  await button(page, 'Send report').click();
+  await expect(shown(page, `Report sent, and ${name} is blocked`)).toBeVisible();
+  await expect(shown(page, 'A parting insult')).toHaveCount(0);
+  const queue = await (await driver({ email: MODERATOR })).open('/moderation');
+  await expect(shown(queue, 'A parting insult')).toBeVisible();
+  await button(queue, 'Dismiss').click();
+  await expect(shown(queue, 'No open reports')).toBeVisible();
+});
+
 test('an open group chat follows blocks, and what changed while the link was down', async ({ driver, server }) => {
   const [host, ann, bo] = [await driver(), await driver({ displayName: 'Ann' }), await driver({ displayName: 'Bo' })];
   const moderator = await driver({ email: MODERATOR });

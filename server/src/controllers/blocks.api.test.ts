@@ -52,6 +52,26 @@ test("in a third driver's activity, neither gets the other's name, messages or u
   expect((await cy.get('/conversations')).body.conversations).toMatchObject([{ unread: 1 }]);
 });
 
+test('a hidden driver who wrote in a group chat and left can be blocked by its readers alone', async () => {
+  const [host, guest, shunned, outsider] = await drivers('Host', 'Guest', 'Shunned', 'Outsider');
+  const [writer, silent] = await drivers('Writer', 'Silent');
+  const { id, chatGroupId } = await hostActivity(host, [guest, shunned, writer, silent]);
+  await say(writer, chatGroupId, 'Rude words');
+  await writer.post('/blocks', { userId: shunned.id });
+  for (const leaver of [writer, silent]) {
+    await leaver.put('/me', { visibility: 'hidden' });
+    await leaver.post(`/activities/${id}/leave`);
+  }
+  const missing = (await guest.get('/users/nobody')).text;
+  expect((await guest.get(`/users/${writer.id}`)).text).toBe(missing);
+  expect((await guest.post('/blocks', { userId: silent.id })).text).toBe(missing);
+  for (const other of [shunned, outsider])
+    expect((await other.post('/blocks', { userId: writer.id })).text).toBe(missing);
+
+  expect(idsOf((await guest.post('/blocks', { userId: writer.id })).body.blocked)).toEqual([writer.id]);
+  expect((await guest.get(`/conversations/${chatGroupId}/messages`)).body.messages).toEqual([]);
+});
+
 test('nobody blocks themselves or a driver who does not exist', async () => {
   const [ann] = await drivers('Ann');
   expect((await ann.post('/blocks', { userId: ann.id })).status).toBe(400);

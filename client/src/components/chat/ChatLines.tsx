@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import type { Message } from '@tds/contract';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportSheet } from '@/components/safety/ReportSheet';
@@ -20,7 +21,7 @@ export function ChatLines({ conversationId, group }: { conversationId: string; g
   const { t } = useTranslation();
   const me = useMe();
   const { query, lines, showOlder, loadingOlder } = useTranscript(conversationId);
-  const [reported, setReported] = useState<string>();
+  const [reported, setReported] = useState<Message>();
   const list = useRef<FlashListRef<Line>>(null);
 
   const last = lines.at(-1);
@@ -48,7 +49,7 @@ export function ChatLines({ conversationId, group }: { conversationId: string; g
               keyExtractor={(line) => `${'senderId' in line ? line.senderId : me.id} ${line.clientId}`}
               renderItem={({ item }) =>
                 'senderId' in item && item.senderId !== me.id ? (
-                  <TheirLine message={item} named={group} onReport={() => setReported(item.id)} />
+                  <TheirLine message={item} named={group} onReport={() => setReported(item)} />
                 ) : (
                   <OwnLine line={item} />
                 )
@@ -64,7 +65,14 @@ export function ChatLines({ conversationId, group }: { conversationId: string; g
           )
         }
       </Remote>
-      {reported && <ReportSheet targetType="message" targetId={reported} onClose={() => setReported(undefined)} />}
+      {reported && (
+        <ReportSheet
+          targetType="message"
+          targetId={reported.id}
+          author={{ id: reported.senderId, displayName: reported.senderName }}
+          onClose={() => setReported(undefined)}
+        />
+      )}
     </>
   );
 }

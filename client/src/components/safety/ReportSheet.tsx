@@ -1,12 +1,14 @@
-import { REASON_LENGTH, type ReportTarget } from '@tds/contract';
+import { REASON_LENGTH, type NamedDriver, type ReportTarget } from '@tds/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { Chip, ChipGroup } from '@/components/shared/Chip';
 import { Field } from '@/components/shared/Field';
+import { SettingRow } from '@/components/shared/SettingRow';
 import { Sheet } from '@/components/shared/Sheet';
 import { Words } from '@/components/shared/Words';
+import { useBlock } from '@/hooks/useBlocks';
 import { useSendReport } from '@/hooks/useSendReport';
 import { confirm, toast } from '@/services/feedback';
 
@@ -17,12 +19,16 @@ const REASON_LINE_ROOM = 50;
 interface Props {
   targetType: ReportTarget;
   targetId: string;
+  /** Offers to block them too. That comes after the report, since a block hides what is reported. */
+  author?: NamedDriver;
   onClose(): void;
 }
 
-export function ReportSheet({ targetType, targetId, onClose }: Props): ReactElement {
+export function ReportSheet({ targetType, targetId, author, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const report = useSendReport();
+  const block = useBlock();
+  const [alsoBlock, setAlsoBlock] = useState(false);
   const [picked, setPicked] = useState<(typeof REASONS)[number]>();
   const [details, setDetails] = useState('');
   const [tried, setTried] = useState(false);
@@ -39,9 +45,16 @@ export function ReportSheet({ targetType, targetId, onClose }: Props): ReactElem
     if (!written || (await confirm(question))) onClose();
   }
 
-  function onSuccess(): void {
-    toast(t('safety.report.sent'));
+  function finish(news: string): void {
+    toast(news);
     onClose();
+  }
+
+  function onSuccess(): void {
+    if (!author || !alsoBlock) return finish(t('safety.report.sent'));
+    block.mutate(author.id, {
+      onSuccess: () => finish(t('safety.report.sentAndBlocked', { name: author.displayName })),
+    });
   }
 
   function send(): void {
@@ -71,11 +84,21 @@ export function ReportSheet({ targetType, targetId, onClose }: Props): ReactElem
         max={REASON_LENGTH.max - REASON_LINE_ROOM}
         error={detailsError}
       />
+      {author && (
+        <SettingRow
+          role="switch"
+          icon="ban"
+          title={t('safety.report.alsoBlock', { name: author.displayName })}
+          detail={alsoBlock ? t('safety.block.effect') : undefined}
+          checked={alsoBlock}
+          onPress={() => setAlsoBlock(!alsoBlock)}
+        />
+      )}
       <Words kind="caption" tone="muted">
         {t('safety.report.privacy')}
       </Words>
       {report.error && !detailsError && <Banner message={report.error.message} />}
-      <Button label={t('safety.report.send')} busy={report.isPending} onPress={send} />
+      <Button label={t('safety.report.send')} busy={report.isPending || block.isPending} onPress={send} />
     </Sheet>
   );
 }

@@ -29,8 +29,10 @@ export const safety = {
     pickReason: 'Pick a reason',
     details: 'Details (optional)',
     discardQuestion: 'Discard this report?',
+    alsoBlock: 'Also block {{name}}',
     send: 'Send report',
     sent: 'Report sent. Thank you',
+    sentAndBlocked: 'Report sent, and {{name}} is blocked',
   },
   moderation: {
     title: 'Moderation queue',
