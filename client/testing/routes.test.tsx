@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { DAY, FONTS } from '@/constants/theme';
 import { parkAtSample } from '@/services/location';
 import { preferences } from '@/services/preferences';
@@ -127,6 +127,15 @@ test.each([
   parkAtSample({ lat: 39.74, lng: -104.99 });
   await open(path, {}, true);
   expect(await find(text)).toBeOnTheScreen();
+});
+
+test('a long-press on a message opens its report, which offers to block the writer', async () => {
+  await open('/chat/one', {}, true);
+  await find('Any room?');
+  fireEvent(screen.getByHintText('Press and hold to report'), 'longPress');
+  fireEvent.press(await find('Also block Hank'));
+  expect(screen.getByRole('switch')).toBeChecked();
+  expect(await find(/They get no notice/)).toBeOnTheScreen();
 });
 
 test('classes give a phone the sizes, fonts and colours of the theme', async () => {
