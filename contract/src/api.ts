@@ -4,10 +4,15 @@ import { activityRefusals, activityRoutes, type ActivityPushes } from './routes/
 import { callEvents, callRefusals, type CallPushes } from './routes/calls';
 import { chatEvents, chatRefusals, chatRoutes, type ChatPushes } from './routes/chat';
 import { friendRefusals, friendRoutes, type FriendPushes } from './routes/friends';
+import { intentRefusals, intentRoutes } from './routes/intents';
+import { linkRoutes } from './routes/links';
 import { noticeRoutes, type NoticePushes } from './routes/notices';
+import { pageRoutes } from './routes/pages';
 import { peopleRoutes } from './routes/people';
 import { placeRoutes } from './routes/places';
-import { profileRefusals, profileRoutes } from './routes/profile';
+import { planRefusals, planRoutes } from './routes/plans';
+import { profileRefusals, profileRoutes, type ProfilePushes } from './routes/profile';
+import { replicaRoutes, type ReplicaPushes } from './routes/replica';
 import { safetyRefusals, safetyRoutes } from './routes/safety';
 import { serviceRoutes } from './routes/service';
 import { signInRefusals, signInRoutes } from './routes/sign-in';
@@ -23,6 +28,11 @@ export const routes = {
   ...chatRoutes,
   ...noticeRoutes,
   ...safetyRoutes,
+  ...linkRoutes,
+  ...planRoutes,
+  ...replicaRoutes,
+  ...intentRoutes,
+  ...pageRoutes,
 };
 export type RouteName = keyof typeof routes;
 
@@ -35,6 +45,8 @@ export const refusals = {
   ...chatRefusals,
   ...callRefusals,
   ...safetyRefusals,
+  ...planRefusals,
+  ...intentRefusals,
 };
 export type RefusalCode = keyof typeof refusals;
 
@@ -47,5 +59,11 @@ export type EventOutput<E extends EventName> = z.output<(typeof events)[E]['outp
 export type Acknowledgement<E extends EventName> = EventOutput<E> | { error: Problem };
 
 /** What the server sends on the socket, by event name. */
-export type Pushes = ActivityPushes & FriendPushes & ChatPushes & CallPushes & NoticePushes;
+export type Pushes = ActivityPushes &
+  FriendPushes &
+  ChatPushes &
+  CallPushes &
+  NoticePushes &
+  ProfilePushes &
+  ReplicaPushes;
 export type PushName = keyof Pushes;

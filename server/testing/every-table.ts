@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { seed } from '../src/admin/demo/seed';
 import { openServer } from '../src/admin/open';
 import { readSettings } from '../src/config/settings';
-import { saveLocation } from '../src/database/locations';
+import { saveLocation } from '../src/database/people/locations';
 
 const ask = async (db, text) => (await sql.raw<any>(text).execute(db.withoutPlugins())).rows;
 

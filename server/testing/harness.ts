@@ -3,7 +3,7 @@ import { afterAll, beforeAll, inject } from 'vitest';
 import { openServer } from '../src/admin/open';
 import { readSettings } from '../src/config/settings';
 import { openInMemory } from '../src/database/engine/embedded';
-import { openSession } from '../src/model/sign-in';
+import { openSession } from '../src/model/accounts/sign-in';
 import { createLogger } from '../src/utils/logger';
 import { newId } from '../src/utils/secrets';
 import { freshDatabase } from './postgres';

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Rate } from './rates';
 
 /**
  * Who may call a route. Each level includes the demands of the one before it.
@@ -12,6 +13,7 @@ export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   access: Access;
+  rate: Rate;
   summary: string;
   params?: z.ZodType;
   query?: z.ZodType;
@@ -42,6 +44,7 @@ export type ResponseOf<R> = R extends { response: infer S } ? z.output<S> : void
 
 /** An event that a client sends on the socket, and what the server acknowledges it with. */
 export interface SocketEvent {
+  rate: Rate;
   input: z.ZodType;
   output: z.ZodType;
 }

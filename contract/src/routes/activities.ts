@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { READS, WRITES } from '../core/rates';
 import type { Refusals, Route } from '../core/route';
 import { line, paragraph } from '../core/text';
 import { ById, ClientId, Id, Instant, Latitude, Longitude, optionalQuery, wholeNumber } from '../core/values';
@@ -112,6 +113,7 @@ export const activityRoutes = {
     method: 'GET',
     path: '/activities',
     access: 'driver',
+    rate: READS,
     summary: 'Open activities in a view: pins or clusters, or with view=list, pages by start time',
     query: ActivitySearch,
     response: z.object({
@@ -125,6 +127,7 @@ export const activityRoutes = {
     method: 'GET',
     path: '/me/activities',
     access: 'driver',
+    rate: READS,
     summary: 'The activities that you host or have joined',
     response: z.object({ activities: z.array(Activity) }),
   },
@@ -132,25 +135,34 @@ export const activityRoutes = {
     method: 'POST',
     path: '/activities',
     access: 'driver',
+    rate: WRITES,
     summary: 'Publish an activity and open its group chat',
     body: ActivityFields.extend({ clientId: ClientId.optional() }),
     response: ActivityDetail,
   },
-  getActivity: { ...onOne, method: 'GET', path: '/activities/:id', summary: 'One activity' },
+  getActivity: { ...onOne, method: 'GET', path: '/activities/:id', rate: READS, summary: 'One activity' },
   editActivity: {
     ...onOne,
     method: 'PATCH',
     path: '/activities/:id',
+    rate: WRITES,
     summary: 'Change the given fields (host only)',
     body: ActivityFields.partial(),
   },
-  joinActivity: { ...onOne, method: 'POST', path: '/activities/:id/join', summary: 'Join' },
-  leaveActivity: { ...onOne, method: 'POST', path: '/activities/:id/leave', summary: 'Leave' },
-  cancelActivity: { ...onOne, method: 'POST', path: '/activities/:id/cancel', summary: 'Cancel (host only)' },
+  joinActivity: { ...onOne, method: 'POST', path: '/activities/:id/join', rate: WRITES, summary: 'Join' },
+  leaveActivity: { ...onOne, method: 'POST', path: '/activities/:id/leave', rate: WRITES, summary: 'Leave' },
+  cancelActivity: {
+    ...onOne,
+    method: 'POST',
+    path: '/activities/:id/cancel',
+    rate: WRITES,
+    summary: 'Cancel (host only)',
+  },
   removeGuest: {
     ...onOne,
     method: 'DELETE',
     path: '/activities/:id/participants/:userId',
+    rate: WRITES,
     summary: 'Remove a guest, who cannot rejoin (host only)',
     params: z.object({ id: Id, userId: Id }),
   },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { READS } from '../core/rates';
 import type { Refusals, SocketEvent } from '../core/route';
 import { Id, Instant, SECOND } from '../core/values';
 import { NameCard } from './people';
@@ -57,13 +58,13 @@ const CallOnly = z.object({ call: Call });
 const CallWithSettings = CallOnly.extend({ rtc: RtcSettings });
 
 export const callEvents = {
-  'call:invite': { input: z.object({ calleeId: Id, media: CallMedia }), output: CallWithSettings },
-  'call:accept': { input: ByCallId, output: CallWithSettings },
-  'call:decline': { input: ByCallId, output: CallOnly },
-  'call:end': { input: ByCallId, output: CallOnly },
+  'call:invite': { rate: READS, input: z.object({ calleeId: Id, media: CallMedia }), output: CallWithSettings },
+  'call:accept': { rate: READS, input: ByCallId, output: CallWithSettings },
+  'call:decline': { rate: READS, input: ByCallId, output: CallOnly },
+  'call:end': { rate: READS, input: ByCallId, output: CallOnly },
   /** How a call stands after a cut. The device that is in it also gets fresh relay credentials. */
-  'call:check': { input: ByCallId, output: CallWithSettings.partial({ rtc: true }) },
-  'call:signal': { input: ByCallId.extend({ data: jsonWithin(MAX_SIGNAL_DEPTH) }), output: z.object({}) },
+  'call:check': { rate: READS, input: ByCallId, output: CallWithSettings.partial({ rtc: true }) },
+  'call:signal': { rate: READS, input: ByCallId.extend({ data: jsonWithin(MAX_SIGNAL_DEPTH) }), output: z.object({}) },
 } as const satisfies Record<string, SocketEvent>;
 
 export interface CallPushes {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { READS, WRITES } from '../core/rates';
 import type { Refusals, Route, SocketEvent } from '../core/route';
 import { paragraph } from '../core/text';
 import { ById, ClientId, HOUR, Id, Instant, optionalQuery, queryNumber } from '../core/values';
@@ -50,6 +51,7 @@ export const chatRoutes = {
     method: 'GET',
     path: '/conversations',
     access: 'driver',
+    rate: READS,
     summary: 'Your direct and activity conversations',
     response: z.object({ conversations: z.array(Conversation) }),
   },
@@ -57,6 +59,7 @@ export const chatRoutes = {
     method: 'GET',
     path: '/conversations/:id/messages',
     access: 'driver',
+    rate: READS,
     summary: 'A page of messages, oldest first: the first ones past `after`, or else the latest ones short of `before`',
     params: ById,
     query: z.object({ after: optionalQuery(queryNumber(Seq)), before: optionalQuery(queryNumber(Seq)) }),
@@ -66,6 +69,7 @@ export const chatRoutes = {
     method: 'POST',
     path: '/conversations/:id/read',
     access: 'driver',
+    rate: WRITES,
     summary: 'Mark messages up to `seq` as read',
     params: ById,
     body: z.object({ seq: Seq }),
@@ -74,6 +78,7 @@ export const chatRoutes = {
 
 export const chatEvents = {
   'message:send': {
+    rate: READS,
     input: z.object({ conversationId: Id, body: paragraph(MESSAGE_LENGTH), clientId: ClientId }),
     output: z.object({ message: Message }),
   },

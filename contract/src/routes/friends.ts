@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { READS, WRITES } from '../core/rates';
 import type { Refusals, Route } from '../core/route';
 import { ById, ByUserId, Id } from '../core/values';
 import { Person } from './people';
@@ -24,17 +25,24 @@ export const friendRoutes = {
     method: 'POST',
     path: '/friend-requests',
     access: 'driver',
+    rate: WRITES,
     summary: 'Ask to be friends. Crossed requests merge into a friendship',
     body: z.object({ toId: Id }),
     response: FriendRequest,
   },
-  acceptFriendRequest: { ...answer, path: '/friend-requests/:id/accept', summary: 'Accept a request' },
-  declineFriendRequest: { ...answer, path: '/friend-requests/:id/decline', summary: 'Decline a request' },
-  cancelFriendRequest: { ...answer, path: '/friend-requests/:id/cancel', summary: 'Take back your request' },
+  acceptFriendRequest: { ...answer, path: '/friend-requests/:id/accept', rate: WRITES, summary: 'Accept a request' },
+  declineFriendRequest: { ...answer, path: '/friend-requests/:id/decline', rate: WRITES, summary: 'Decline a request' },
+  cancelFriendRequest: {
+    ...answer,
+    path: '/friend-requests/:id/cancel',
+    rate: WRITES,
+    summary: 'Take back your request',
+  },
   friendRequests: {
     method: 'GET',
     path: '/friend-requests',
     access: 'driver',
+    rate: READS,
     summary: 'Pending requests',
     response: z.object({ incoming: z.array(PendingRequest), sent: z.array(PendingRequest) }),
   },
@@ -42,6 +50,7 @@ export const friendRoutes = {
     method: 'GET',
     path: '/friends',
     access: 'driver',
+    rate: READS,
     summary: 'Your friends',
     response: z.object({ friends: z.array(Person) }),
   },
@@ -49,6 +58,7 @@ export const friendRoutes = {
     method: 'DELETE',
     path: '/friends/:userId',
     access: 'driver',
+    rate: WRITES,
     summary: 'End a friendship',
     params: ByUserId,
     response: z.object({ friends: z.array(Person) }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { READS, WRITES } from '../core/rates';
 import type { Route } from '../core/route';
 import { Instant } from '../core/values';
 import { NameCard } from './people';
@@ -31,10 +32,17 @@ export const noticeRoutes = {
     method: 'GET',
     path: '/notices',
     access: 'driver',
+    rate: READS,
     summary: 'Your latest notices, newest first',
     response: z.object({ notices: z.array(Notice) }),
   },
-  readNotices: { method: 'POST', path: '/notices/read', access: 'driver', summary: 'Mark all notices as read' },
+  readNotices: {
+    method: 'POST',
+    path: '/notices/read',
+    access: 'driver',
+    rate: WRITES,
+    summary: 'Mark all notices as read',
+  },
 } as const satisfies Record<string, Route>;
 
 export interface NoticePushes {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { READS, WRITES } from '../core/rates';
 import type { Route } from '../core/route';
 import { ById, HOUR, optionalQuery, Point } from '../core/values';
 import { DISTANCE_FLOOR_KM } from '../rules/distance';
@@ -36,14 +37,22 @@ export const peopleRoutes = {
     method: 'POST',
     path: '/me/location',
     access: 'active',
+    rate: WRITES,
     summary: 'Replace your stored point. Blur it before sending',
     body: Point,
   },
-  withdrawLocation: { method: 'DELETE', path: '/me/location', access: 'account', summary: 'Erase your stored point' },
+  withdrawLocation: {
+    method: 'DELETE',
+    path: '/me/location',
+    access: 'account',
+    rate: WRITES,
+    summary: 'Erase your stored point',
+  },
   nearby: {
     method: 'GET',
     path: '/nearby',
     access: 'driver',
+    rate: READS,
     summary: 'The drivers whom you can find, by distance label',
     query: z.object({ interest: optionalQuery(Interest) }),
     response: z.object({ drivers: z.array(NearbyDriver), locationKnown: z.boolean() }),
@@ -52,6 +61,7 @@ export const peopleRoutes = {
     method: 'GET',
     path: '/users/:id',
     access: 'driver',
+    rate: READS,
     summary: 'A profile',
     params: ById,
     response: Person,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { READS } from '../core/rates';
 import type { Route } from '../core/route';
 import { line } from '../core/text';
 import { Latitude, Longitude, optionalQuery, Point, queryNumber } from '../core/values';
@@ -22,6 +23,7 @@ export const placeRoutes = {
     method: 'GET',
     path: '/geocode',
     access: 'active',
+    rate: READS,
     summary: 'Places that fit a typed name, ZIP code or pair of coordinates, best first',
     query: z.object({ q: line(SEARCH_LENGTH), near: optionalQuery(Near) }),
     response: z.object({ places: z.array(Place) }),
@@ -30,6 +32,7 @@ export const placeRoutes = {
     method: 'GET',
     path: '/reverse',
     access: 'active',
+    rate: READS,
     summary: 'The label and time zone of a point',
     query: z.object({ lat: queryNumber(Latitude), lng: queryNumber(Longitude) }),
     response: z.object({ label: z.string(), timeZone: z.string() }),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { PUBLIC_READS, READS, WRITES } from '../core/rates';
 import type { Refusals, Route } from '../core/route';
 import { line, paragraph } from '../core/text';
-import { ById, Instant, optionalQuery, wholeNumber } from '../core/values';
+import { ById, HOUR, Instant, optionalQuery, wholeNumber } from '../core/values';
 
 /** Only append: an interest's position is its bit in stored masks. */
 // prettier-ignore
@@ -84,11 +85,12 @@ export const profileRefusals = {
 } as const satisfies Refusals;
 
 export const profileRoutes = {
-  getMe: { method: 'GET', path: '/me', access: 'account', summary: 'Your own account', response: Me },
+  getMe: { method: 'GET', path: '/me', access: 'account', rate: READS, summary: 'Your own account', response: Me },
   updateMe: {
     method: 'PUT',
     path: '/me',
     access: 'active',
+    rate: WRITES,
     summary: 'Change the given fields of your profile and visibility',
     body: MeChanges,
     response: Me,
@@ -97,18 +99,32 @@ export const profileRoutes = {
     method: 'PUT',
     path: '/me/photo',
     access: 'active',
+    rate: { name: 'photo-uploads', count: 100, perMs: HOUR, reason: 'Too many photos' },
     summary: 'Set your photo',
     upload: 'photo',
     response: Me,
   },
-  removePhoto: { method: 'DELETE', path: '/me/photo', access: 'active', summary: 'Remove your photo', response: Me },
+  removePhoto: {
+    method: 'DELETE',
+    path: '/me/photo',
+    access: 'active',
+    rate: WRITES,
+    summary: 'Remove your photo',
+    response: Me,
+  },
   getPhoto: {
     method: 'GET',
     path: '/photos/:id',
     access: 'public',
+    rate: PUBLIC_READS,
     summary: 'A photo, at the unguessable address given in `photoUrl`',
     params: ById,
     query: z.object({ size: optionalQuery(PhotoSize) }),
     produces: 'image/jpeg',
   },
 } as const satisfies Record<string, Route>;
+
+export interface ProfilePushes {
+  /** To each of the driver's devices. */
+  'me:changed': Me;
+}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PUBLIC_READS } from '../core/rates';
 import type { Route } from '../core/route';
 
 export const ServerInfo = z.object({
@@ -17,6 +18,7 @@ export const serviceRoutes = {
     method: 'GET',
     path: '/health',
     access: 'public',
+    rate: PUBLIC_READS,
     summary: 'Whether the server and its database answer',
     response: z.object({ status: z.literal('ok') }),
   },
@@ -24,6 +26,7 @@ export const serviceRoutes = {
     method: 'GET',
     path: '/info',
     access: 'public',
+    rate: PUBLIC_READS,
     summary: 'What this server offers',
     response: ServerInfo,
   },

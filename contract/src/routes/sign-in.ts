@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PUBLIC_READS, WRITES } from '../core/rates';
 import type { Refusals, Route } from '../core/route';
 import { Me } from './profile';
 
@@ -69,6 +70,7 @@ export const signInRoutes = {
     method: 'POST',
     path: '/auth/email',
     access: 'public',
+    rate: PUBLIC_READS,
     summary: 'Mail a sign-in link and code, whether or not the address is known',
     body: z.object({ email: Email }),
     status: 202,
@@ -77,9 +79,10 @@ export const signInRoutes = {
     method: 'POST',
     path: '/auth/session',
     access: 'public',
+    rate: PUBLIC_READS,
     summary: 'Exchange a mailed link or code, or an ID token from Apple or Google, for a session',
     body: Proof,
     response: Session,
   },
-  signOut: { method: 'DELETE', path: '/auth/session', access: 'account', summary: 'End this session' },
+  signOut: { method: 'DELETE', path: '/auth/session', access: 'account', rate: WRITES, summary: 'End this session' },
 } as const satisfies Record<string, Route>;

@@ -14,7 +14,7 @@ import { readSettings } from '../config/settings';
 import { createFastify } from '../controllers/transport/fastify';
 import { openInMemory } from '../database/engine/embedded';
 import { smtpOptions } from '../gateways/mail';
-import { openSession } from '../model/sign-in';
+import { openSession } from '../model/accounts/sign-in';
 import { openServer } from './open';
 
 const folder = mkdtempSync(join(tmpdir(), 'tds-tls-'));

@@ -35,6 +35,9 @@ const Environment = z
       .optional(),
     SMTP_URL: address('smtp|smtps'),
     MAIL_FROM: z.string().optional(),
+    OPERATOR_NAME: z.string().optional(),
+    PAGES_DIR: z.string().refine(existsSync, 'names no folder').optional(),
+    BASEMAP_FILE: file,
     CONTACT_EMAIL: Email.optional(),
     MODERATOR_EMAILS: list.pipe(z.array(Email)),
     TURN_URL: list.pipe(z.array(z.string().regex(/^turns?:[^/\s]+$/, 'must be an address such as turn:host:3478'))),
@@ -43,6 +46,8 @@ const Environment = z
     APPLE_TEAM_ID: z.string().optional(),
     APPLE_KEY_ID: z.string().optional(),
     APPLE_KEY: file,
+    ANDROID_APP_ID: z.string().optional(),
+    ANDROID_CERT_SHA256: list,
     GOOGLE_CLIENT_IDS: list,
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   })

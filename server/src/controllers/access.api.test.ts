@@ -40,6 +40,8 @@ function rows({ host, third, activity, message, request, reports, call }: any = 
     requestSignInMail: [everybody(202), { body: { email: 'new@example.com' } }],
     signIn: [everybody(401), { body: { provider: 'email', token: 'wrong' } }],
     getPhoto: [everybody(404), { params: { id: 'nothing' } }],
+    catchUp: [accounts(200)],
+    settleIntent: [accounts(200), { body: { subject: 'me', number: 1 } }],
     getMe: [accounts(200)],
     updateMe: [active(200), { body: { bio: 'Hello' } }],
     setPhoto: [active(400), { body: new FormData() }],

@@ -6,15 +6,15 @@ import { cancelActivity, editActivity, publishActivity } from '../model/activiti
 import { findActivities, myActivities } from '../model/activities/search';
 import type { Controller } from './wiring';
 
-export const activitiesController: Controller = ({ world, route, job }) => {
-  route(routes.findActivities, ({ driver, query }) => findActivities(world, driver, query));
-  route(routes.myActivities, async ({ driver }) => ({ activities: await myActivities(world, driver) }));
-  route(routes.publishActivity, ({ driver, body }) => publishActivity(world, driver, body));
-  route(routes.getActivity, ({ driver, params }) => openActivity(world, driver, params.id));
-  route(routes.editActivity, ({ driver, params, body }) => editActivity(world, driver, params.id, body));
-  route(routes.cancelActivity, ({ driver, params }) => cancelActivity(world, driver, params.id));
-  route(routes.joinActivity, ({ driver, params }) => joinActivity(world, driver, params.id));
-  route(routes.leaveActivity, ({ driver, params }) => leaveActivity(world, driver, params.id));
-  route(routes.removeGuest, ({ driver, params }) => removeGuest(world, driver, params.id, params.userId));
-  job(() => tidyActivities(world));
+export const activitiesController: Controller = ({ route, job }) => {
+  route(routes.findActivities, ({ world, driver, query }) => findActivities(world, driver, query));
+  route(routes.myActivities, async ({ world, driver }) => ({ activities: await myActivities(world, driver) }));
+  route(routes.publishActivity, ({ world, driver, body }) => publishActivity(world, driver, body));
+  route(routes.getActivity, ({ world, driver, params }) => openActivity(world, driver, params.id));
+  route(routes.editActivity, ({ world, driver, params, body }) => editActivity(world, driver, params.id, body));
+  route(routes.cancelActivity, ({ world, driver, params }) => cancelActivity(world, driver, params.id));
+  route(routes.joinActivity, ({ world, driver, params }) => joinActivity(world, driver, params.id));
+  route(routes.leaveActivity, ({ world, driver, params }) => leaveActivity(world, driver, params.id));
+  route(routes.removeGuest, ({ world, driver, params }) => removeGuest(world, driver, params.id, params.userId));
+  job(tidyActivities);
 };

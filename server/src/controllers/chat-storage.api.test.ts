@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { expect, inject, test } from 'vitest';
 import { drivers, publish } from '../../testing/activities';
 import { testServer } from '../../testing/harness';
-import { appendMessage } from '../database/message-append';
+import { appendMessage } from '../database/chat/message-append';
 import { removeMember } from '../model/chat/membership';
 import { transaction } from '../model/world';
 import { newId } from '../utils/secrets';

@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { HOUR } from '@tds/contract';
 import { describe, expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
-import { updateUser } from '../database/users';
+import { updateUser } from '../database/accounts/users';
 import { newId } from '../utils/secrets';
 
 const server = testServer();

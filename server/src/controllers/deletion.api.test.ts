@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
 import { testProviders } from '../../testing/providers';
 import { befriend, findInTables, hostActivity, report, say, STOP } from '../../testing/safety';
-import { openSession } from '../model/sign-in';
+import { openSession } from '../model/accounts/sign-in';
 
 const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com,zebra@icloud.com' } });
 const providers = testProviders(server);

@@ -2,8 +2,8 @@ import { DAY } from '@tds/contract';
 import { beforeAll, expect, test } from 'vitest';
 import { httpClient, testServer } from '../../testing/harness';
 import { befriend, findInTables, hostActivity, idsOf, report, say, STOP } from '../../testing/safety';
-import { identityHash } from '../model/sessions';
-import { openSession } from '../model/sign-in';
+import { identityHash } from '../model/accounts/sessions';
+import { openSession } from '../model/accounts/sign-in';
 
 const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com' } });
 const drivers = (...names) => Promise.all(names.map((displayName) => server.driver({ displayName, at: STOP })));

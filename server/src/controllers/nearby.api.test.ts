@@ -2,7 +2,7 @@ import { DAY, HOUR, INTERESTS } from '@tds/contract';
 import { beforeEach, expect, test } from 'vitest';
 import { travel } from '../../testing/geography';
 import { testServer } from '../../testing/harness';
-import { forgetExpiredLocations } from '../model/location';
+import { forgetExpiredLocations } from '../model/people/location';
 
 const server = testServer();
 const STOP = { lat: 41.618273, lng: -90.781946 };

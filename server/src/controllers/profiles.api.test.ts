@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { travel } from '../../testing/geography';
 import { testServer } from '../../testing/harness';
-import { findableAmong } from '../model/people';
+import { findableAmong } from '../model/people/people';
 
 const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com' } });
 const STOP = { lat: 35.19, lng: -101.75 };

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
 import { testProviders } from '../../testing/providers';
 import { findInTables, report, STOP } from '../../testing/safety';
-import { openSession } from '../model/sign-in';
+import { openSession } from '../model/accounts/sign-in';
 
 const ADDRESSES = [
   ['google', 'ann@gmail.com', {}, true],

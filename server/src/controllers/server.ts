@@ -50,12 +50,14 @@ export async function startServer(
   const events = serveEvents(io, world);
   const drain = prepareDrain(app, io, events);
   const wiring: Wiring = {
-    world,
-    route: (route, handler) => serveRoute(app, world, route, handler),
+    settings,
+    log,
+    app,
+    route: (route, handler, readUpload) => serveRoute(app, world, route, handler, readUpload),
     event: events.add,
     connected: (handler) =>
-      void io.on('connection', ({ data }) => handler(data).catch((error: unknown) => toRefusal(error, log))),
-    job: jobs.add,
+      void io.on('connection', ({ data }) => handler(world, data).catch((error: unknown) => toRefusal(error, log))),
+    job: (work, everyMs) => jobs.add(() => work(world), everyMs),
   };
   serviceController(wiring, demo !== undefined);
   for (const controller of CONTROLLERS) controller(wiring);

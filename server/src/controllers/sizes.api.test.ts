@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
 import { noisyPhoto } from '../../testing/photos';
-import { updateUser } from '../database/users';
+import { updateUser } from '../database/accounts/users';
 import { newId } from '../utils/secrets';
 
 const MOST_BYTES = 10_000;

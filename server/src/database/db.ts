@@ -3,9 +3,23 @@ import type { AccountTables } from './tables/accounts';
 import type { ActivityTables } from './tables/activities';
 import type { LocationTables } from './tables/locations';
 import type { SafetyTables } from './tables/safety';
-import type { SocialTables } from './tables/social';
+import type { ChatTables } from './tables/chat';
+import type { FriendTables } from './tables/friends';
+import type { IntentTables } from './tables/intents';
+import type { PlanTables } from './tables/plans';
+import type { SignInTables } from './tables/sign-in';
+import type { StopTables } from './tables/stops';
 
-export type Tables = AccountTables & LocationTables & SocialTables & ActivityTables & SafetyTables;
+export type Tables = AccountTables &
+  SignInTables &
+  LocationTables &
+  ChatTables &
+  FriendTables &
+  IntentTables &
+  PlanTables &
+  StopTables &
+  ActivityTables &
+  SafetyTables;
 
 /** Names are snake_case in SQL and camelCase in the query builder and in rows. */
 export type Db = Kysely<Tables>;

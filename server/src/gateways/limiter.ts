@@ -1,31 +1,17 @@
-import { HOUR, MINUTE, SECOND } from '@tds/contract';
+import { HOUR, MINUTE, SECOND, type Allowance, type Rate } from '@tds/contract';
 import type { Redis } from 'ioredis';
 import { BurstyRateLimiter, RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from '../utils/refusal';
 import { digest } from '../utils/secrets';
 
-interface Allowance {
-  count: number;
-  perMs: number;
-}
-
-/** Declare each limit once, as a constant beside the rule that it guards. `burst` is spent once `count` is used up. */
-export interface RateLimit extends Allowance {
-  /** Limits of one name share one count, in this process and in Redis. */
-  name: string;
-  burst?: Allowance;
-  /** What the driver is told, ahead of how long to wait. */
-  reason?: string;
-}
-
 /** Counts one use by `key`, and refuses with `too_fast` past the limit. */
-export type Limiter = (limit: RateLimit, key: string) => Promise<void>;
+export type Limiter = (limit: Rate, key: string) => Promise<void>;
 
 type Store = (options: { keyPrefix: string; points: number; duration: number }) => RateLimiterMemory | RateLimiterRedis;
 
 type Counter = Pick<BurstyRateLimiter, 'consume'>;
 
-function counterFor(store: Store, { name, burst, ...steady }: RateLimit): Counter {
+function counterFor(store: Store, { name, burst, ...steady }: Rate): Counter {
   const counting = (keyPrefix: string, { count, perMs }: Allowance): ReturnType<Store> =>
     store({ keyPrefix, points: count, duration: perMs / SECOND });
   const usual = counting(`limit:${name}`, steady);
@@ -34,7 +20,7 @@ function counterFor(store: Store, { name, burst, ...steady }: RateLimit): Counte
 
 const WAITS = new Intl.RelativeTimeFormat('en');
 
-function refusalFor({ reason = 'Too many tries' }: RateLimit, waitMs: number): Refusal {
+function refusalFor({ reason = 'Too many tries' }: Rate, waitMs: number): Refusal {
   const count = (unitMs: number): number => Math.max(1, Math.ceil(waitMs / unitMs));
   const wait =
     waitMs > HOUR

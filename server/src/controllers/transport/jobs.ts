@@ -1,9 +1,8 @@
 import { MINUTE } from '@tds/contract';
 import type { Logger } from 'pino';
-import type { Wiring } from '../wiring';
 
 export interface Jobs {
-  add: Wiring['job'];
+  add(work: () => Promise<unknown>, everyMs?: number): void;
   runAll(): Promise<void>;
   start(): Promise<void>;
   /** Waits for the runs under way. */

@@ -1,6 +1,7 @@
 import { events, type EventName } from '@tds/contract';
 import type { Server, Socket } from 'socket.io';
-import { admit, type Driver } from '../../model/account';
+import type { Driver } from '../../model/accounts/account';
+import { admit } from '../../model/accounts/admission';
 import type { World } from '../../model/world';
 import { Refusal } from '../../utils/refusal';
 import { parseInput, toRefusal } from './failure';
@@ -65,9 +66,12 @@ export function serveEvents(io: Server, world: World): SocketEvents {
   io.on('connection', serve);
   return {
     add(name, handler) {
-      const { input, output } = events[name as EventName];
+      const { rate, input, output } = events[name as EventName];
       const workOn = (parsed: unknown): Work => {
-        return async (driver) => output.parse(await handler(driver, parsed as never));
+        return async (driver) => {
+          await world.limit(rate, driver.id);
+          return output.parse(await handler(world, driver, parsed as never));
+        };
       };
       readers.set(name, (payload) => workOn(parseInput(input, payload)));
     },

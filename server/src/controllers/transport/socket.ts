@@ -1,5 +1,5 @@
 import type { Server, Socket } from 'socket.io';
-import { admit } from '../../model/account';
+import { admit } from '../../model/accounts/admission';
 import type { World } from '../../model/world';
 import { digest } from '../../utils/secrets';
 import { toRefusal } from './failure';

@@ -5,9 +5,29 @@ import { locations } from '../migrations/0002-locations';
 import { social } from '../migrations/0003-social';
 import { activities } from '../migrations/0004-activities';
 import { safety } from '../migrations/0005-safety';
+import { intents } from '../migrations/0006-intents';
+import { privacy } from '../migrations/0007-privacy';
+import { audiences } from '../migrations/0008-audiences';
+import { stops } from '../migrations/0009-stops';
+import { plans } from '../migrations/0010-plans';
+import { notices } from '../migrations/0011-notices';
+import { moderation } from '../migrations/0012-moderation';
 
 /** A released migration never changes. Add a new one below. */
-const SCRIPTS = { '0001': accounts, '0002': locations, '0003': social, '0004': activities, '0005': safety };
+const SCRIPTS = {
+  '0001': accounts,
+  '0002': locations,
+  '0003': social,
+  '0004': activities,
+  '0005': safety,
+  '0006': intents,
+  '0007': privacy,
+  '0008': audiences,
+  '0009': stops,
+  '0010': plans,
+  '0011': notices,
+  '0012': moderation,
+};
 
 export const MIGRATIONS = Object.keys(SCRIPTS);
 

@@ -17,12 +17,6 @@ export interface AccountTables {
     createdAt: Date;
   };
   photos: { id: string; userId: string; small: Uint8Array; large: Uint8Array };
-  sessions: { id: string; userId: string; createdAt: Date };
-  signInMails: { tokenHash: string; email: string; codeHash: string; tries: Generated<number>; expiresAt: Date };
-  identities: { hash: string; userId: string };
-  identityKey: { secret: string };
-  spentNonces: { hash: string; uselessAt: Date };
-  appleTokens: { identityHash: string; userId: string; refreshToken: string; revokeAt: Date | null };
 }
 
 export type User = Selectable<AccountTables['users']>;

@@ -1,16 +1,7 @@
-import type { NoticeKind, ReportState, ReportTarget, Verdict } from '@tds/contract';
-import type { Generated } from 'kysely';
+import type { ReportState, ReportTarget, Verdict } from '@tds/contract';
 
 export interface SafetyTables {
-  notices: {
-    id: string;
-    userId: string;
-    kind: NoticeKind;
-    activityId: string | null;
-    personId: string | null;
-    read: Generated<boolean>;
-    createdAt: Date;
-  };
+  blocks: { blockerId: string; blockedId: string; createdAt: Date };
   reports: {
     id: string;
     reporterId: string;

@@ -5,8 +5,8 @@ import {
   lockJoinedActivities,
   unlistEndedActivities,
   updateActivity,
-} from '../../database/activities';
-import { deleteJoinsUpTo, listParticipantIds } from '../../database/activity-participants';
+} from '../../database/activities/activities';
+import { deleteJoinsUpTo, listParticipantIds } from '../../database/activities/participants';
 import type { StoredActivity } from '../../database/tables/activities';
 import { removeMember } from '../chat/membership';
 import { transaction, type World } from '../world';

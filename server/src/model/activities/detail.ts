@@ -1,11 +1,11 @@
 import { offsetMinutesAt, type Activity, type ActivityDetail } from '@tds/contract';
-import { findActivityFor, lockActivity } from '../../database/activities';
-import { listParticipantsFor } from '../../database/activity-participants';
+import { findActivityFor, lockActivity } from '../../database/activities/activities';
+import { listParticipantsFor } from '../../database/activities/participants';
 import type { ViewedActivity } from '../../database/tables/activities';
 import { Refusal } from '../../utils/refusal';
-import { nameCard, type Driver } from '../account';
-import { distanceLabeller } from '../location';
-import { findableAmong } from '../people';
+import { nameCard, type Driver } from '../accounts/account';
+import { distanceLabeller } from '../people/location';
+import { findableAmong } from '../people/people';
 import type { World } from '../world';
 import { durationOf, stateAt } from './schedule';
 

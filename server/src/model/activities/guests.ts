@@ -1,9 +1,14 @@
 import { DAY, MAX_JOINS_PER_DAY, SECOND, type ActivityDetail } from '@tds/contract';
-import { lockActiveDriver } from '../../database/activities';
-import { insertRemovedGuest, isRemovedGuest, listRecentJoins, recordJoin } from '../../database/activity-participants';
+import { lockActiveDriver } from '../../database/activities/activities';
+import {
+  insertRemovedGuest,
+  isRemovedGuest,
+  listRecentJoins,
+  recordJoin,
+} from '../../database/activities/participants';
 import { Refusal } from '../../utils/refusal';
-import type { Driver } from '../account';
-import { leaveNotice } from '../notices';
+import type { Driver } from '../accounts/account';
+import { leaveNotice } from '../notices/notices';
 import { transaction, type World } from '../world';
 import { lockOwnActivity, lockVisibleActivity, openActivity } from './detail';
 import { addParticipant, dropParticipant } from './roster';

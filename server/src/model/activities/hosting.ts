@@ -5,13 +5,13 @@ import {
   insertActivity,
   lockActiveDriver,
   updateActivity,
-} from '../../database/activities';
-import { insertParticipation } from '../../database/activity-participants';
+} from '../../database/activities/activities';
+import { insertParticipation } from '../../database/activities/participants';
 import type { StoredActivity } from '../../database/tables/activities';
 import { labelFor, timeZoneAt } from '../../places';
 import { invalidField, Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
-import type { Driver } from '../account';
+import type { Driver } from '../accounts/account';
 import { openGroupChat } from '../chat/membership';
 import { transaction, type World } from '../world';
 import { closeActivity } from './departures';

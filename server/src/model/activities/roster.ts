@@ -1,8 +1,8 @@
 import type { NoticeKind } from '@tds/contract';
-import { deleteParticipations, insertParticipation, listParticipantIds } from '../../database/activity-participants';
+import { deleteParticipations, insertParticipation, listParticipantIds } from '../../database/activities/participants';
 import type { StoredActivity } from '../../database/tables/activities';
 import { addMember, removeMember } from '../chat/membership';
-import { leaveNotice } from '../notices';
+import { leaveNotice } from '../notices/notices';
 import type { World } from '../world';
 
 // The participants and the group chat's members change together. Callers hold the activity's lock.

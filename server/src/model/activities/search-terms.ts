@@ -1,6 +1,6 @@
 import { DAY, Latitude, Longitude, MINUTE, NOW_GRACE_MIN, queryNumber } from '@tds/contract';
 import { z } from 'zod';
-import type { Bounds, MapFilter, PagePosition } from '../../database/activity-map';
+import type { Bounds, MapFilter, PagePosition } from '../../database/activities/map';
 import { invalidField } from '../../utils/refusal';
 import { isClockTime, readInstant } from './schedule';
 

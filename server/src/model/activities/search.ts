@@ -8,11 +8,11 @@ import {
   type ResponseOf,
   type routes,
 } from '@tds/contract';
-import { listJoinedActivities } from '../../database/activities';
-import { countMatches, heapsOf, readClusters } from '../../database/activity-clusters';
-import { matching, readPage, readPins, type MapFilter, type PagePosition } from '../../database/activity-map';
+import { listJoinedActivities } from '../../database/activities/activities';
+import { countMatches, heapsOf, readClusters } from '../../database/activities/clusters';
+import { matching, readPage, readPins, type MapFilter, type PagePosition } from '../../database/activities/map';
 import type { ViewedActivity } from '../../database/tables/activities';
-import type { Driver } from '../account';
+import type { Driver } from '../accounts/account';
 import type { World } from '../world';
 import { activityDescriber } from './detail';
 import { isOpen } from './schedule';

@@ -1,6 +1,6 @@
 import type { Call } from '@tds/contract';
-import { findActiveCall, findParties, type StoredCall } from '../../database/calls';
-import { nameCard } from '../account';
+import { findActiveCall, findParties, type StoredCall } from '../../database/calls/calls';
+import { nameCard } from '../accounts/account';
 import type { World } from '../world';
 
 export async function describeCall(world: World, call: StoredCall, viewerId: string): Promise<Call> {

@@ -7,8 +7,8 @@ import {
   lockOverdueCall,
   stampSeats,
   type StoredCall,
-} from '../../database/calls';
-import { leaveNotice } from '../notices';
+} from '../../database/calls/calls';
+import { leaveNotice } from '../notices/notices';
 import { transaction, type World } from '../world';
 import { announceCall } from './announcing';
 

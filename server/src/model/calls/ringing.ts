@@ -1,4 +1,4 @@
-import { MINUTE, type Call, type CallMedia, type EventOutput } from '@tds/contract';
+import { MINUTE, type Call, type CallMedia, type EventOutput, type Rate } from '@tds/contract';
 import {
   connectCall,
   findOwnCall,
@@ -7,23 +7,22 @@ import {
   lockAsFriends,
   lockOwnCall,
   type StoredCall,
-} from '../../database/calls';
-import { pairOf } from '../../database/friendships';
-import type { RateLimit } from '../../gateways/limiter';
+} from '../../database/calls/calls';
+import { pairOf } from '../../database/friends/friendships';
 import { rtcSettings } from '../../gateways/turn';
 import { Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
-import type { Driver } from '../account';
+import type { Driver } from '../accounts/account';
 import { transaction, type World } from '../world';
 import { announceCall, describeCall } from './announcing';
 import { finishCall, hasRungOut } from './ending';
 
-const INVITE_RATE: RateLimit = { name: 'call-invites', count: 30, perMs: 5 * MINUTE };
+const INVITE_RATE: Rate = { name: 'call-invites', count: 30, perMs: 5 * MINUTE };
 
 type Admission = EventOutput<'call:accept'>;
 
 /** Direct media would show each side the other's IP address, so only a local server may do without a relay. */
-export function offersCalls({ settings }: World): boolean {
+export function offersCalls({ settings }: Pick<World, 'settings'>): boolean {
   return !settings.PUBLIC_URL || settings.TURN_URL.length > 0;
 }
 

@@ -1,13 +1,12 @@
-import { MAX_SIGNAL_CHARACTERS, SECOND, type SignalData } from '@tds/contract';
-import { findOwnCall, findSeats } from '../../database/calls';
-import type { RateLimit } from '../../gateways/limiter';
+import { MAX_SIGNAL_CHARACTERS, SECOND, type SignalData, type Rate } from '@tds/contract';
+import { findOwnCall, findSeats } from '../../database/calls/calls';
 import { Refusal } from '../../utils/refusal';
-import type { Driver } from '../account';
+import type { Driver } from '../accounts/account';
 import type { World } from '../world';
 import { withoutAddresses } from './scrubbing';
 
 /** Setting up takes an offer and a candidate for each network and relay address, all within a second or two. */
-const SIGNAL_RATE: RateLimit = { name: 'call-signals', count: 200, perMs: 20 * SECOND };
+const SIGNAL_RATE: Rate = { name: 'call-signals', count: 200, perMs: 20 * SECOND };
 
 /** Passes only between the device that called and the device that answered. */
 export async function passSignal(world: World, driver: Driver, callId: string, sent: SignalData): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Conversation } from '@tds/contract';
-import { advanceReadMark, listConversations, mayRead } from '../../database/conversations';
+import { advanceReadMark, listConversations, mayRead } from '../../database/chat/conversations';
 import { Refusal } from '../../utils/refusal';
-import { nameCard, type Driver } from '../account';
+import { nameCard, type Driver } from '../accounts/account';
 import type { World } from '../world';
 
 export async function openConversation(world: World, viewer: Driver, id: string): Promise<void> {

@@ -5,8 +5,8 @@ import {
   insertMember,
   listAudiences,
   type Audience,
-} from '../../database/conversations';
-import type { Pair } from '../../database/friendships';
+} from '../../database/chat/conversations';
+import type { Pair } from '../../database/friends/friendships';
 import { newId } from '../../utils/secrets';
 import { transaction, type World } from '../world';
 

@@ -1,14 +1,19 @@
-import { MESSAGE_PAGE, MINUTE, SECOND, type Message, type ParsedEventInput } from '@tds/contract';
-import { appendMessage } from '../../database/message-append';
-import { findMessage, findSentMessage, listMessages, type NamedMessage, type SeqRange } from '../../database/messages';
-import type { RateLimit } from '../../gateways/limiter';
+import { MESSAGE_PAGE, MINUTE, SECOND, type Message, type ParsedEventInput, type Rate } from '@tds/contract';
+import { appendMessage } from '../../database/chat/message-append';
+import {
+  findMessage,
+  findSentMessage,
+  listMessages,
+  type NamedMessage,
+  type SeqRange,
+} from '../../database/chat/messages';
 import { Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
-import type { Driver } from '../account';
+import type { Driver } from '../accounts/account';
 import type { World } from '../world';
 import { openConversation } from './conversations';
 
-const MESSAGE_RATE: RateLimit = {
+const MESSAGE_RATE: Rate = {
   name: 'messages',
   count: 2,
   perMs: SECOND,

@@ -1,16 +1,15 @@
-import { HOUR, type NamedDriver } from '@tds/contract';
-import { addBlock, deleteBlock, findBlockedBy } from '../../database/blocks';
-import { findReadersOf } from '../../database/moderation';
-import type { RateLimit } from '../../gateways/limiter';
+import { HOUR, type NamedDriver, type Rate } from '@tds/contract';
+import { addBlock, deleteBlock, findBlockedBy } from '../../database/safety/blocks';
+import { findReadersOf } from '../../database/safety/moderation';
 import { invalidField, Refusal } from '../../utils/refusal';
-import type { Driver } from '../account';
+import type { Driver } from '../accounts/account';
 import { separateInActivities } from '../activities/departures';
-import { severFriendship } from '../friends';
-import { describePeople, openPerson } from '../people';
+import { severFriendship } from '../friends/friends';
+import { describePeople, openPerson } from '../people/people';
 import { transaction, type World } from '../world';
 import { refreshMessagesBetween } from './transcripts';
 
-const BLOCKS_PER_DRIVER: RateLimit = { name: 'blocks', count: 200, perMs: HOUR };
+const BLOCKS_PER_DRIVER: Rate = { name: 'blocks', count: 200, perMs: HOUR };
 
 export async function listBlocked(world: World, driver: Driver): Promise<{ blocked: NamedDriver[] }> {
   return { blocked: await findBlockedBy(world.db, driver.id) };

@@ -1,15 +1,15 @@
 import { DAY, ERASURE_DAYS } from '@tds/contract';
-import { scheduleRevocation } from '../../database/apple-tokens';
+import { scheduleRevocation } from '../../database/accounts/apple-tokens';
 import {
   addDeletionRequest,
   claimDueDeletion,
   deleteRelations,
   deleteSignIns,
   eraseUser,
-} from '../../database/deletions';
-import { replacePhoto, updateUser } from '../../database/users';
-import type { Driver } from '../account';
-import { revokeDueAppleTokens } from '../apple-tokens';
+} from '../../database/safety/deletions';
+import { replacePhoto, updateUser } from '../../database/accounts/users';
+import type { Driver } from '../accounts/account';
+import { revokeDueAppleTokens } from '../accounts/apple-tokens';
 import { transaction, type World } from '../world';
 import { refreshMessagesOf } from './transcripts';
 import { withdrawDriver } from './withdrawal';

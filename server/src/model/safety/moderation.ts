@@ -1,11 +1,11 @@
 import type { NamedDriver, Report, ReportTarget, Ruling, Verdict } from '@tds/contract';
-import { addModerationAction, deleteMessage } from '../../database/moderation';
-import { findOpenReports, lockReport, setReportState } from '../../database/reports';
-import { changeStatus, deleteSuspensions, findSuspended } from '../../database/suspensions';
-import { replacePhoto, updateUser } from '../../database/users';
+import { addModerationAction, deleteMessage } from '../../database/safety/moderation';
+import { findOpenReports, lockReport, setReportState } from '../../database/safety/reports';
+import { changeStatus, deleteSuspensions, findSuspended } from '../../database/safety/suspensions';
+import { replacePhoto, updateUser } from '../../database/accounts/users';
 import { Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
-import type { Driver } from '../account';
+import type { Driver } from '../accounts/account';
 import { removeActivity } from '../activities/departures';
 import { transaction, type World } from '../world';
 import { suspendDriver } from './suspension';

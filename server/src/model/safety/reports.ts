@@ -1,16 +1,15 @@
-import { HOUR, type NewReport, type ReportTarget } from '@tds/contract';
-import { addReport, findSameOpenReport } from '../../database/reports';
-import type { RateLimit } from '../../gateways/limiter';
+import { HOUR, type NewReport, type ReportTarget, type Rate } from '@tds/contract';
+import { addReport, findSameOpenReport } from '../../database/safety/reports';
 import { invalidField, Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
-import type { Driver } from '../account';
+import type { Driver } from '../accounts/account';
 import { openActivity } from '../activities/detail';
 import { openMessage } from '../chat/messages';
-import { openPerson } from '../people';
+import { openPerson } from '../people/people';
 import type { World } from '../world';
 import { findOwnBlock } from './blocks';
 
-const REPORTS_PER_DRIVER: RateLimit = { name: 'reports', count: 30, perMs: HOUR };
+const REPORTS_PER_DRIVER: Rate = { name: 'reports', count: 30, perMs: HOUR };
 
 type Witness = (world: World, viewer: Driver, id: string) => Promise<{ authorId: string; texts: string[] }>;
 

@@ -1,5 +1,5 @@
-import { findLinkedUserIds } from '../../database/identities';
-import { addSuspensions, changeStatus, findSuspensionCase } from '../../database/suspensions';
+import { findLinkedUserIds } from '../../database/accounts/identities';
+import { addSuspensions, changeStatus, findSuspensionCase } from '../../database/safety/suspensions';
 import type { User } from '../../database/tables/accounts';
 import { Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';

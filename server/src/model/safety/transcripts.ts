@@ -1,4 +1,4 @@
-import { findReadersOf, type Reader } from '../../database/moderation';
+import { findReadersOf, type Reader } from '../../database/safety/moderation';
 import type { World } from '../world';
 
 export function tellReaders(world: World, readers: Reader[]): void {

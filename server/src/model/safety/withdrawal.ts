@@ -1,7 +1,7 @@
-import { findRelatedIds } from '../../database/deletions';
+import { findRelatedIds } from '../../database/safety/deletions';
 import { cancelHostedActivities, leaveAllActivities } from '../activities/departures';
 import { cutCall } from '../calls/ending';
-import { forgetLocation } from '../location';
+import { forgetLocation } from '../people/location';
 import type { World } from '../world';
 
 /** What a suspension and a deletion both do at once. */

@@ -1,0 +1,3 @@
+import type { Route } from '../core/route';
+
+export const pageRoutes = {} as const satisfies Record<string, Route>;

@@ -1,0 +1,3 @@
+import type { Controller } from './wiring';
+
+export const plansController: Controller = () => {};

@@ -1,0 +1,3 @@
+export const audiences = `
+select 1;
+`;

@@ -1,0 +1,3 @@
+export const stops = `
+select 1;
+`;

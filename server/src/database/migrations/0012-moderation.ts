@@ -1,0 +1,3 @@
+export const moderation = `
+select 1;
+`;

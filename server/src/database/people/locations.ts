@@ -1,0 +1,121 @@
+// The only file that reads or writes the location table. Of another driver it gives out a label, never a point.
+import {
+  DISTANCE_FLOOR_KM,
+  DISTANCE_TOLERANCE_KM,
+  EARTH_RADIUS_KM,
+  INTERESTS,
+  LOCATION_LIFETIME,
+  NEARBY_LIMIT,
+  NEARBY_RANGE_KM,
+  radians,
+  type Interest,
+  type Point,
+} from '@tds/contract';
+import { sql, type RawBuilder } from 'kysely';
+import { blockedWith } from '../safety/blocked';
+import type { Db } from '../db';
+import { ringsAround } from './nearby-rings';
+
+/** Who looks, from where and when. */
+export interface Viewpoint {
+  viewerId: string;
+  point: Point;
+  now: Date;
+}
+
+/** A subquery with the columns `user_id` and `km`, the shown label. */
+export type Labels = RawBuilder<unknown>;
+
+function expiryAt(now: Date): Date {
+  return new Date(now.getTime() - LOCATION_LIFETIME);
+}
+
+export async function saveLocation(db: Db, userId: string, { lat, lng }: Point, updatedAt: Date): Promise<void> {
+  await db
+    .insertInto('locations')
+    .values({ userId, lat, lng, updatedAt })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ lat, lng, updatedAt }))
+    .execute();
+}
+
+export async function deleteLocation(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('locations').where('userId', '=', userId).execute();
+}
+
+export async function deleteExpiredLocations(db: Db, now: Date): Promise<void> {
+  await db.deleteFrom('locations').where('updatedAt', '<=', expiryAt(now)).execute();
+}
+
+export async function findViewpoint(db: Db, viewerId: string, now: Date): Promise<Viewpoint | undefined> {
+  const point = await db
+    .selectFrom('locations')
+    .select(['lat', 'lng'])
+    .where('userId', '=', viewerId)
+    .where('updatedAt', '>', expiryAt(now))
+    .executeTakeFirst();
+  return point && { viewerId, point, now };
+}
+
+/** `shownKm(haversineKm(…))` in SQL. The haversine of an angle is the square of half its chord. */
+function labelFrom({ lat, lng }: Point): RawBuilder<number> {
+  const x = Math.cos(radians(lat)) * Math.cos(radians(lng));
+  const y = Math.cos(radians(lat)) * Math.sin(radians(lng));
+  const z = Math.sin(radians(lat));
+  const chord = sql`sqrt((x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}))`;
+  const km = sql`${2 * EARTH_RADIUS_KM} * asin(least(1, ${chord} / 2))`;
+  return sql`greatest(${DISTANCE_FLOOR_KM}, ceil(${km} - ${DISTANCE_TOLERANCE_KM})::integer)`;
+}
+
+/**
+ * The visibility rule: those of the `candidates` whom the viewer can find, each with their label.
+ * `offset 0` keeps PostgreSQL from working the label out again for each use.
+ */
+function findable({ viewerId, point, now }: Viewpoint, candidates: RawBuilder<unknown>): Labels {
+  return sql`(
+    select user_id, interest_mask, km from (
+      select user_id, interest_mask, reach_km, ${labelFrom(point)} as km from locations
+      where ${candidates}
+        and reach_km is distinct from 0
+        and updated_at > ${expiryAt(now)}
+        and (visible_until is null or visible_until > ${now})
+      offset 0
+    ) located
+    where km <= least(reach_km, ${NEARBY_RANGE_KM})
+      and user_id <> ${viewerId}
+      and user_id not in ${blockedWith(viewerId)}
+  )`;
+}
+
+export function labelsOf(viewpoint: Viewpoint | undefined, ids: readonly string[]): Labels {
+  if (!viewpoint) return sql`(select null::text as user_id, null::integer as km where false)`;
+  return findable(viewpoint, sql`user_id = any(${ids}::text[])`);
+}
+
+function maskOf(interests: readonly Interest[]): number {
+  return interests.reduce((mask, interest) => mask | (1 << INTERESTS.indexOf(interest)), 0);
+}
+
+/**
+ * The first drivers of Nearby, with the count of `shared` interests as well. A lateral join takes the rings in their
+ * order, so the outer limit ends the search at the first ring that fills the list.
+ */
+export function nearestLabels(viewpoint: Viewpoint, viewerInterests: readonly Interest[], filter?: Interest): Labels {
+  // The filter is a literal, since a kept plan could not tell from a parameter which interest's index to read.
+  const inBox = sql`band = any(array(select generate_series("southBand", "northBand")))
+    and lng between span.west and span.east
+    ${filter ? sql`and interest_mask & ${sql.lit(maskOf([filter]))} <> 0` : sql``}`;
+  return sql`(
+    select found.* from json_to_recordset(${JSON.stringify(ringsAround(viewpoint.point))}::text::json) as ring(
+      "innerKm" integer, "outerKm" integer, "southBand" integer, "northBand" integer,
+      west float8, east float8, "wrappedWest" float8, "wrappedEast" float8)
+    cross join lateral (
+      select user_id, km, bit_count((interest_mask & ${maskOf(viewerInterests)})::bit(32)) as shared
+      from (values (ring.west, ring.east), ("wrappedWest", "wrappedEast")) span(west, east)
+      cross join lateral ${findable(viewpoint, inBox)} findable
+      where km > "innerKm" and km <= "outerKm"
+      order by km, shared desc, user_id
+      limit ${sql.lit(NEARBY_LIMIT)}
+    ) found
+    limit ${sql.lit(NEARBY_LIMIT)}
+  )`;
+}

@@ -1,0 +1,58 @@
+import type { NamedDriver } from '@tds/contract';
+import type { Db } from '../db';
+import type { User } from '../tables/accounts';
+
+function casesOf(db: Db, userIds: string[]) {
+  return db
+    .selectFrom('suspensions')
+    .innerJoin('identities', 'identities.hash', 'suspensions.identityHash')
+    .select('suspensions.caseId')
+    .where('identities.userId', 'in', userIds);
+}
+
+export async function findSuspensionCase(db: Db, userIds: string[]): Promise<string | undefined> {
+  return (await casesOf(db, userIds).executeTakeFirst())?.caseId;
+}
+
+/** Files every identity of these accounts under one case. */
+export async function addSuspensions(db: Db, userIds: string[], caseId: string): Promise<void> {
+  await db
+    .insertInto('suspensions')
+    .columns(['identityHash', 'caseId'])
+    .expression(
+      db
+        .selectFrom('identities')
+        .select((eb) => ['hash', eb.val(caseId).as('caseId')])
+        .where('userId', 'in', userIds),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteSuspensions(db: Db, userId: string): Promise<void> {
+  await db
+    .deleteFrom('suspensions')
+    .where('caseId', 'in', casesOf(db, [userId]))
+    .execute();
+}
+
+/** Gives false, and changes nothing, unless the driver's status is `from`. */
+export async function changeStatus(db: Db, id: string, from: User['status'], to: User['status']): Promise<boolean> {
+  const changed = await db
+    .updateTable('users')
+    .set({ status: to })
+    .where('id', '=', id)
+    .where('status', '=', from)
+    .returning('id')
+    .execute();
+  return changed.length > 0;
+}
+
+export function findSuspended(db: Db): Promise<NamedDriver[]> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'displayName'])
+    .where('status', '=', 'suspended')
+    .orderBy('displayName')
+    .execute();
+}

@@ -1,0 +1,6 @@
+import type { RequestState } from '@tds/contract';
+
+export interface FriendTables {
+  friendRequests: { id: string; fromId: string; toId: string; state: RequestState; createdAt: Date };
+  friendships: { userA: string; userB: string; since: Date };
+}

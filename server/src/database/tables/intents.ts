@@ -1,0 +1,3 @@
+export interface IntentTables {
+  intents: { sessionId: string; subject: string; number: number; applied: boolean };
+}
