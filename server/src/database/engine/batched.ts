@@ -1,30 +1,19 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import DataLoader from 'dataloader';
 import type { Db } from '../db';
 
-const MOST_IN_BATCH = 200;
+// Requests arrive in separate callbacks, so the library's own schedule, the end of the present one, would join none.
+const OPTIONS = { cache: false, maxBatchSize: 200, batchScheduleFn: (run: () => void) => setImmediate(run) };
 
 /**
- * Lets the calls made in one turn of the event loop share a statement. An idle server runs each by itself, and a busy
- * one saves most of its round trips. `runAll` gives its results in the order of its inputs.
+ * A DataLoader for each connection or transaction: the calls made in one turn of the event loop share a statement.
+ * `runAll` gives its results in the order of its inputs.
  */
 export function batched<In, Out>(
   runAll: (db: Db, inputs: In[]) => Promise<Out[]>,
 ): (db: Db, input: In) => Promise<Out> {
-  const gathering = new WeakMap<Db, { inputs: In[]; results: Promise<Out[]> }>();
-
-  async function runNextTurn(db: Db, inputs: In[]): Promise<Out[]> {
-    await nextTurn();
-    gathering.delete(db);
-    return runAll(db, inputs);
-  }
-
-  return async (db, input) => {
-    let batch = gathering.get(db);
-    if (!batch || batch.inputs.length === MOST_IN_BATCH) {
-      const inputs: In[] = [];
-      gathering.set(db, (batch = { inputs, results: runNextTurn(db, inputs) }));
-    }
-    const place = batch.inputs.push(input) - 1;
-    return (await batch.results)[place] as Out;
+  const loaders = new WeakMap<Db, DataLoader<In, Out>>();
+  return (db, input) => {
+    if (!loaders.has(db)) loaders.set(db, new DataLoader((inputs) => runAll(db, [...inputs]), OPTIONS));
+    return loaders.get(db)!.load(input);
   };
 }
