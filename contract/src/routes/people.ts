@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { READS, WRITES } from '../core/rates';
 import type { Route } from '../core/route';
-import { ById, HOUR, optionalQuery, Point } from '../core/values';
+import { ById, HOUR, Instant, optionalQuery, Point } from '../core/values';
 import { DISTANCE_FLOOR_KM } from '../rules/distance';
 import { Interest, TruckType } from './profile';
+
+export * from '../rules/visibility';
 
 export const NEARBY_RANGE_KM = 500;
 export const NEARBY_LIMIT = 100;
@@ -32,6 +34,14 @@ export type Person = z.infer<typeof Person>;
 export const NearbyDriver = Person.omit({ bio: true });
 export type NearbyDriver = z.infer<typeof NearbyDriver>;
 
+export const Nearby = z.object({
+  drivers: z.array(NearbyDriver),
+  locationKnown: z.boolean(),
+  /** When the viewer's own point arrived, from which the distances are measured. */
+  locatedAt: Instant.nullable(),
+});
+export type Nearby = z.infer<typeof Nearby>;
+
 export const peopleRoutes = {
   reportLocation: {
     method: 'POST',
@@ -55,7 +65,7 @@ export const peopleRoutes = {
     rate: READS,
     summary: 'The drivers whom you can find, by distance label',
     query: z.object({ interest: optionalQuery(Interest) }),
-    response: z.object({ drivers: z.array(NearbyDriver), locationKnown: z.boolean() }),
+    response: Nearby,
   },
   getPerson: {
     method: 'GET',

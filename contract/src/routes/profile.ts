@@ -25,14 +25,25 @@ export type TruckType = z.infer<typeof TruckType>;
 export const Visibility = z.enum(['hidden', 'radius', 'all'], 'Choose hidden, radius or all');
 export type Visibility = z.infer<typeof Visibility>;
 
+export const Units = z.enum(['km', 'mi'], 'Choose km or mi');
+export type Units = z.infer<typeof Units>;
+
+const Switch = z.boolean('Give true or false');
+
+export const NotificationSwitches = z.object({ messages: Switch, friends: Switch, activities: Switch });
+export type NotificationSwitches = z.infer<typeof NotificationSwitches>;
+
 export const NAME_LENGTH = { min: 2, max: 30 } as const;
 export const BIO_LENGTH = { min: 0, max: 300 } as const;
 export const INTEREST_COUNT = { min: 1, max: 10 } as const;
 export const RADIUS_KM = { min: 3, max: 50 } as const;
+export const VISIBLE_FOR_MIN = { min: 1, max: 30 * 24 * 60 } as const;
 export const PHOTO_LIMIT = { bytes: 15 * 1024 * 1024, pixels: 110_000_000 } as const;
 
 export const Me = z.object({
   id: z.string(),
+  /** Rises with each change, `located` included. A timer that runs out is the exception: see `exposureAt`. */
+  revision: z.int(),
   email: z.string().nullable(),
   displayName: z.string(),
   photoUrl: z.string().nullable(),
@@ -42,6 +53,16 @@ export const Me = z.object({
   visibility: Visibility,
   radiusKm: z.int(),
   visibleUntil: Instant.nullable(),
+  hideOnDeparture: z.boolean(),
+  /** The server holds a fresh point. */
+  located: z.boolean(),
+  wideBlur: z.boolean(),
+  hasPrivatePlaces: z.boolean(),
+  /** Rises when a private place is added, so that another device can tell that it lacks one. */
+  privatePlacesAdded: z.int(),
+  units: Units,
+  mailNotices: z.boolean(),
+  notifications: NotificationSwitches,
   role: z.enum(['driver', 'moderator']),
   status: z.enum(['active', 'suspended', 'deleting']),
   profileComplete: z.boolean(),
@@ -70,6 +91,16 @@ export const MeChanges = ProfileFields.extend({
     .datetime({ offset: true, message: 'Give a time with its offset' })
     .refine((time) => new Date(time).getUTCFullYear() <= 9999, 'Choose an earlier time')
     .nullable(),
+  visibleForMin: wholeNumber(VISIBLE_FOR_MIN, `Choose ${VISIBLE_FOR_MIN.min} to ${VISIBLE_FOR_MIN.max} whole minutes`)
+    .nullable()
+    .describe("Sets `visibleUntil` from the server's clock. Null ends the timer"),
+  hideOnDeparture: Switch,
+  wideBlur: Switch,
+  hasPrivatePlaces: Switch,
+  privatePlaceAdded: Switch.describe('True adds one to `privatePlacesAdded`, and sets `hasPrivatePlaces`'),
+  units: Units,
+  mailNotices: Switch,
+  notifications: NotificationSwitches.partial(),
 }).partial();
 export type MeChanges = z.infer<typeof MeChanges>;
 
@@ -77,6 +108,7 @@ export const PhotoSize = z.enum(['small', 'large']);
 export type PhotoSize = z.infer<typeof PhotoSize>;
 
 export const profileRefusals = {
+  not_located: [409, '"Only at this stop" needs your location first'],
   photo_unreadable: [400, 'That file is not a photo that we can read. Use a JPEG, PNG or WebP'],
   photo_too_large: [
     413,
@@ -91,7 +123,7 @@ export const profileRoutes = {
     path: '/me',
     access: 'active',
     rate: WRITES,
-    summary: 'Change the given fields of your profile and visibility',
+    summary: 'Change the given fields of your profile, visibility and settings',
     body: MeChanges,
     response: Me,
   },

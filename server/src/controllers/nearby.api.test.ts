@@ -67,7 +67,7 @@ test('answers hold only the listed fields and are not stored, and logs hold no c
     distanceKm: 3,
     relation: 'none',
   };
-  expect(nearby.body).toEqual({ drivers: [listed], locationKnown: true });
+  expect(nearby.body).toEqual({ drivers: [listed], locationKnown: true, locatedAt: server.time.toISOString() });
   expect(profile.body).toEqual({ ...listed, bio: 'Hello' });
   for (const answer of [nearby, profile]) expect(answer.headers.get('cache-control')).toBe('no-store');
   const logs = server.logs.join('');
@@ -115,7 +115,7 @@ test('a location counts as unknown at 24 hours and is erased, and editing a prof
   expect(await labels(a)).toEqual([[b.id, 3]]);
   server.advance(1);
   expect(await labels(a)).toEqual([]);
-  expect((await b.get('/nearby')).body).toEqual({ drivers: [], locationKnown: false });
+  expect((await b.get('/nearby')).body).toEqual({ drivers: [], locationKnown: false, locatedAt: null });
   await forgetExpiredLocations(server.world);
   expect(await server.world.db.selectFrom('locations').select('userId').execute()).toEqual([{ userId: a.id }]);
 });

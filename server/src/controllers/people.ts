@@ -17,7 +17,7 @@ export const peopleController: Controller = ({ route, job }) => {
     await reportLocation(world, driver, body);
   });
   // Never limited: withdrawing must always work.
-  route(routes.withdrawLocation, ({ world, driver }) => forgetLocation(world, driver.id));
+  route(routes.withdrawLocation, async ({ world, driver }) => void (await forgetLocation(world, driver.id)));
   route(routes.nearby, async ({ world, driver, query }) => {
     await world.limit(PEOPLE_READS, driver.id);
     return nearbyDrivers(world, driver, query.interest);

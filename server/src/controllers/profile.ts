@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { PHOTO_LIMIT, routes, type PhotoSize } from '@tds/contract';
 import type { FastifyRequest } from 'fastify';
 import { findPhoto } from '../database/accounts/users';
-import { describeMe } from '../model/accounts/account';
+import { readMe } from '../model/accounts/account';
 import { photoSizes, setPhoto } from '../model/accounts/photo';
 import { changeMe } from '../model/accounts/profile';
 import { invalidField, Refusal } from '../utils/refusal';
@@ -23,7 +23,7 @@ async function readPhoto(request: FastifyRequest): Promise<Record<PhotoSize, Buf
 }
 
 export const profileController: Controller = ({ route }) => {
-  route(routes.getMe, async ({ world, driver }) => describeMe(world, driver));
+  route(routes.getMe, ({ world, driver }) => readMe(world, driver));
   route(routes.updateMe, ({ world, driver, body }) => changeMe(world, driver, body));
   route(routes.setPhoto, ({ world, driver, upload }) => setPhoto(world, driver, upload), readPhoto);
   route(routes.removePhoto, ({ world, driver }) => setPhoto(world, driver));

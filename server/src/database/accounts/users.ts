@@ -1,5 +1,5 @@
 import type { PhotoSize } from '@tds/contract';
-import { sql, type Updateable } from 'kysely';
+import { sql } from 'kysely';
 import type { Db, Tables } from '../db';
 import type { User } from '../tables/accounts';
 
@@ -13,14 +13,29 @@ export function findOrCreateUser(db: Db, fresh: Pick<User, 'id' | 'email' | 'cre
     .executeTakeFirstOrThrow();
 }
 
-export function updateUser(db: Db, id: string, changes: Updateable<Tables['users']>): Promise<User> {
-  // Setting the id keeps the statement valid when nothing else changes.
+/** Held until the transaction ends. Whatever changes a driver or their location takes this lock first. */
+export function lockUser(db: Db, id: string): Promise<User> {
+  return db.selectFrom('users').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirstOrThrow();
+}
+
+export type UserChanges = Partial<Omit<User, 'id' | 'revision'>>;
+
+export function updateUser(db: Db, id: string, changes: UserChanges): Promise<User> {
   return db
     .updateTable('users')
-    .set({ ...changes, id })
+    .set({ ...changes, revision: sql`revision + 1` })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export function raiseRevisions(db: Db, ids: string[]): Promise<User[]> {
+  return db
+    .updateTable('users')
+    .set({ revision: sql`revision + 1` })
+    .where(sql<boolean>`id = any(${ids}::text[])`)
+    .returningAll()
+    .execute();
 }
 
 export async function replacePhoto(db: Db, userId: string, photo?: Omit<Tables['photos'], 'userId'>): Promise<void> {

@@ -5,6 +5,7 @@ import {
   EARTH_RADIUS_KM,
   INTERESTS,
   LOCATION_LIFETIME,
+  MINUTE,
   NEARBY_LIMIT,
   NEARBY_RANGE_KM,
   radians,
@@ -13,7 +14,7 @@ import {
 } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { blockedWith } from '../safety/blocked';
-import type { Db } from '../db';
+import type { Db, Tables } from '../db';
 import { ringsAround } from './nearby-rings';
 
 /** Who looks, from where and when. */
@@ -22,6 +23,17 @@ export interface Viewpoint {
   point: Point;
   now: Date;
 }
+
+/** A driver's fresh point, for the rules that act on their own behalf. */
+export interface OwnLocation {
+  point: Point;
+  /** Where "Only at this stop" was turned on. */
+  stop: Point | null;
+  updatedAt: Date;
+}
+
+/** How far the clocks of two processes may differ. */
+const CLOCK_DRIFT = MINUTE;
 
 /** A subquery with the columns `user_id` and `km`, the shown label. */
 export type Labels = RawBuilder<unknown>;
@@ -38,22 +50,48 @@ export async function saveLocation(db: Db, userId: string, { lat, lng }: Point, 
     .execute();
 }
 
-export async function deleteLocation(db: Db, userId: string): Promise<void> {
-  await db.deleteFrom('locations').where('userId', '=', userId).execute();
+/** Changes what is held, without making it any fresher. */
+export async function amendLocation(db: Db, userId: string, { point, stop }: OwnLocation): Promise<void> {
+  await db
+    .updateTable('locations')
+    .set({ ...point, stopLat: stop?.lat ?? null, stopLng: stop?.lng ?? null })
+    .where('userId', '=', userId)
+    .execute();
 }
 
-export async function deleteExpiredLocations(db: Db, now: Date): Promise<void> {
-  await db.deleteFrom('locations').where('updatedAt', '<=', expiryAt(now)).execute();
+/** Says whether there was one. */
+export async function deleteLocation(db: Db, userId: string): Promise<boolean> {
+  const deleted = await db.deleteFrom('locations').where('userId', '=', userId).returning('userId').execute();
+  return deleted.length > 0;
+}
+
+/**
+ * Erases up to `limit` points, locks their owners and gives their ids. A point from the future was stamped by a wrong
+ * clock, so its age is unknown and it goes too.
+ */
+export async function deleteExpiredLocations(db: Db, now: Date, limit: number): Promise<string[]> {
+  const expired = sql`(updated_at <= ${expiryAt(now)} or updated_at > ${new Date(now.getTime() + CLOCK_DRIFT)})`;
+  const { rows } = await sql<{ userId: string }>`
+    delete from locations where ${expired} and user_id = any(array(
+      select id from users where id = any(array(select user_id from locations where ${expired} limit ${limit}))
+      for no key update skip locked))
+    returning user_id`.execute(db);
+  return rows.map(({ userId }) => userId);
+}
+
+export async function findOwnLocation(db: Db, userId: string, now: Date): Promise<OwnLocation | undefined> {
+  const { rows } = await sql<Omit<Tables['locations'], 'userId'>>`
+    select lat, lng, updated_at, stop_lat, stop_lng from locations
+    where user_id = ${userId} and updated_at > ${expiryAt(now)}`.execute(db);
+  if (!rows[0]) return undefined;
+  const { lat, lng, updatedAt, stopLat, stopLng } = rows[0];
+  const stop = stopLat === null || stopLng === null ? null : { lat: stopLat, lng: stopLng };
+  return { point: { lat, lng }, stop, updatedAt };
 }
 
 export async function findViewpoint(db: Db, viewerId: string, now: Date): Promise<Viewpoint | undefined> {
-  const point = await db
-    .selectFrom('locations')
-    .select(['lat', 'lng'])
-    .where('userId', '=', viewerId)
-    .where('updatedAt', '>', expiryAt(now))
-    .executeTakeFirst();
-  return point && { viewerId, point, now };
+  const own = await findOwnLocation(db, viewerId, now);
+  return own && { viewerId, point: own.point, now };
 }
 
 /** `shownKm(haversineKm(…))` in SQL. The haversine of an angle is the square of half its chord. */

@@ -1,9 +1,10 @@
-import type { Interest, Me, TruckType, Visibility } from '@tds/contract';
+import type { Interest, Me, TruckType, Units, Visibility } from '@tds/contract';
 import type { Generated, Selectable } from 'kysely';
 
 export interface AccountTables {
   users: {
     id: string;
+    revision: Generated<number>;
     email: string | null;
     displayName: Generated<string>;
     photoId: string | null;
@@ -13,6 +14,15 @@ export interface AccountTables {
     visibility: Generated<Visibility>;
     radiusKm: Generated<number>;
     visibleUntil: Date | null;
+    hideOnDeparture: Generated<boolean>;
+    wideBlur: Generated<boolean>;
+    hasPrivatePlaces: Generated<boolean>;
+    privatePlacesAdded: Generated<number>;
+    units: Generated<Units>;
+    mailNotices: Generated<boolean>;
+    notifyMessages: Generated<boolean>;
+    notifyFriends: Generated<boolean>;
+    notifyActivities: Generated<boolean>;
     status: Generated<Me['status']>;
     createdAt: Date;
   };

@@ -1,9 +1,9 @@
 import { PHOTO_LIMIT, type Me, type PhotoSize } from '@tds/contract';
 import sharp from 'sharp';
-import { replacePhoto, updateUser } from '../../database/accounts/users';
+import { replacePhoto } from '../../database/accounts/users';
 import { Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
-import { describeMe, type Driver } from './account';
+import { changeUser, type Driver } from './account';
 import { transaction, type World } from '../world';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
@@ -40,8 +40,8 @@ export function photoSizes(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
 export function setPhoto(world: World, driver: Driver, sizes?: Record<PhotoSize, Buffer>): Promise<Me> {
   const photo = sizes && { id: newId(), ...sizes };
   return transaction(world, async (world) => {
-    const user = await updateUser(world.db, driver.id, { photoId: photo?.id ?? null });
+    const me = await changeUser(world, driver.id, { photoId: photo?.id ?? null });
     await replacePhoto(world.db, driver.id, photo);
-    return describeMe(world, user);
+    return me;
   });
 }

@@ -1,8 +1,15 @@
-import type { Interest, NearbyDriver, Person } from '@tds/contract';
-import { findViewpoint, labelsOf, nearestLabels } from '../../database/people/locations';
+import {
+  hasVisibilityLapsed,
+  isProfileComplete,
+  type Interest,
+  type Nearby,
+  type NearbyDriver,
+  type Person,
+} from '@tds/contract';
+import { findOwnLocation, findViewpoint, labelsOf, nearestLabels } from '../../database/people/locations';
 import { findProfiles, isKnownTo, listNearest, type ListedRow, type ProfileRow } from '../../database/people/people';
 import { Refusal } from '../../utils/refusal';
-import { isModerator, isProfileComplete, nameCard, type Driver } from '../accounts/account';
+import { isModerator, nameCard, type Driver } from '../accounts/account';
 import type { World } from '../world';
 
 /** The one place where a driver is shaped for a viewer. Fields are named one by one, so a new column never leaks. */
@@ -32,19 +39,20 @@ async function readProfiles(world: World, viewer: Driver, ids: readonly string[]
 
 /** A driver who is visible to all can be found from anywhere, though only Nearby's rule gives a distance. */
 function canBeFound(world: World, row: ProfileRow): boolean {
-  const lapsed = row.visibleUntil !== null && row.visibleUntil <= world.now();
+  const lapsed = hasVisibilityLapsed(row, world.now());
   return row.km !== null || (row.visibility === 'all' && !lapsed && isProfileComplete(row));
 }
 
-export async function nearbyDrivers(
-  world: World,
-  viewer: Driver,
-  interest?: Interest,
-): Promise<{ drivers: NearbyDriver[]; locationKnown: boolean }> {
-  const viewpoint = await findViewpoint(world.db, viewer.id, world.now());
-  if (!viewpoint) return { drivers: [], locationKnown: false };
+export async function nearbyDrivers(world: World, viewer: Driver, interest?: Interest): Promise<Nearby> {
+  const own = await findOwnLocation(world.db, viewer.id, world.now());
+  if (!own) return { drivers: [], locationKnown: false, locatedAt: null };
+  const viewpoint = { viewerId: viewer.id, point: own.point, now: world.now() };
   const rows = await listNearest(world.db, viewer.id, nearestLabels(viewpoint, viewer.interests, interest));
-  return { drivers: rows.map((row) => shape(world, viewer, row)), locationKnown: true };
+  return {
+    drivers: rows.map((row) => shape(world, viewer, row)),
+    locationKnown: true,
+    locatedAt: own.updatedAt.toISOString(),
+  };
 }
 
 /** For drivers whom the viewer already knows of, in the given order. The inactive and the blocked are left out. */
