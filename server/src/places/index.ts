@@ -1,3 +1,3 @@
-export { labelFor } from './label';
+export { labelFor, townNear } from './label';
 export { searchPlaces } from './search';
 export { timeZoneAt } from './time-zone';

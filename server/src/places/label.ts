@@ -57,3 +57,8 @@ export function labelFor(point: Point): string {
   const km = haversineKm(town, point);
   return km <= reachKm(town) ? name : `${Math.round(km)} km ${direction(town, point)} of ${name}`;
 }
+
+export function townNear(point: Point): (Point & { label: string }) | null {
+  const town = nearestTown(point);
+  return town ? { label: `${town.name}, ${regionOf(town).short}`, lat: town.lat, lng: town.lng } : null;
+}

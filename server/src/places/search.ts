@@ -1,7 +1,8 @@
 import { haversineKm, type Place, type Point } from '@tds/contract';
 import { readCoordinates } from './coordinates';
 import { gazetteer, regionOf, townAt, type Region, type Town } from './gazetteer';
-import { labelFor } from './label';
+import { boxAround } from './geometry';
+import { labelFor, reachKm } from './label';
 import { keyOf, oneTypoFrom, wordsOf } from './spelling';
 
 const MOST_PLACES = 8;
@@ -89,7 +90,8 @@ function best(matches: Match[], near?: Point): Place[] {
   const places = new Map<string, Place>();
   for (const { town } of ranked) {
     const label = `${town.name}, ${regionOf(town).long}`;
-    if (!places.has(label)) places.set(label, { label, lat: town.lat, lng: town.lng });
+    if (!places.has(label))
+      places.set(label, { label, lat: town.lat, lng: town.lng, kind: 'town', bbox: boxAround(town, reachKm(town)) });
     if (places.size === MOST_PLACES) break;
   }
   return [...places.values()];
@@ -101,13 +103,19 @@ function zipCodePlace(text: string): Place | undefined {
   if (!entry) return undefined;
   const [at, lat, lng] = entry;
   const town = townAt(at);
-  return { label: `${town.name}, ${regionOf(town).long} ${code}`, lat, lng };
+  return {
+    label: `${town.name}, ${regionOf(town).long} ${code}`,
+    lat,
+    lng,
+    kind: 'postcode',
+    bbox: boxAround({ lat, lng }, reachKm(town)),
+  };
 }
 
 /** Best first: by how well the name fits, by size, and by nearness to `near`. */
 export function searchPlaces(q: string, near?: Point): Place[] {
   const point = readCoordinates(q);
-  if (point) return [{ label: labelFor(point), ...point }];
+  if (point) return [{ label: labelFor(point), ...point, kind: 'point', bbox: boxAround(point, 1) }];
   const byZipCode = zipCodePlace(q);
   if (byZipCode) return [byZipCode];
   const readings = readingsOf(wordsOf(q));

@@ -1,0 +1,76 @@
+import { MOST_STOPS, radians, StopKind, type Point, type Stop } from '@tds/contract';
+import { around } from 'geokdbush';
+import type KDBush from 'kdbush';
+import { treeOf, type Box } from '../geometry';
+import { wordsOf } from '../spelling';
+import { mergeStops } from './merge';
+import { roadKeys } from './road-names';
+import { isChain, signWords } from './signs';
+import { KIND_NAMES, shapeStop, type StoredStop } from './stop';
+import { indexWords, type WordIndex } from './word-index';
+
+/** Records with what is needed to find the nearest of many: x, y and z on a globe of radius 1, three numbers each. */
+export interface Layer {
+  records: StoredStop[];
+  globe: Float64Array;
+}
+
+/** The merged stops and exits of all sources, held in memory. */
+export interface Atlas {
+  credits: string[];
+  /** The most useful first: chains, then in the order of `StopKind`. */
+  stops: Layer & { tree: KDBush; bySign: WordIndex; byTown: WordIndex };
+  exits: Layer & { byNumber: WordIndex };
+}
+
+export function onGlobe({ lat, lng }: Point): [x: number, y: number, z: number] {
+  const width = Math.cos(radians(lat));
+  return [width * Math.cos(radians(lng)), width * Math.sin(radians(lng)), Math.sin(radians(lat))];
+}
+
+function layerOf(records: StoredStop[]): Layer {
+  const globe = new Float64Array(3 * records.length);
+  records.forEach((record, at) => globe.set(onGlobe(record), 3 * at));
+  return { records, globe };
+}
+
+function wordsOnSign({ name, brand, ref, kind, road }: StoredStop): string[] {
+  return [...signWords([name, brand, ref, KIND_NAMES[kind]].join(' ')), ...roadKeys(road)];
+}
+
+/** Exit 48A of I-83 is found by "48a" and "48", each with the road "i83", with "83" and with none. */
+function exitNumbers({ ref, road }: StoredStop): string[] {
+  const numbers = (ref ?? '').toLowerCase().match(/\d+[a-z]?/g) ?? [];
+  const roads = ['', ...roadKeys(road).flatMap((key) => [key, key.replace(/\D+/, '')])];
+  return roads.flatMap((key) => numbers.flatMap((number) => [`${key} ${number}`, `${key} ${parseInt(number)}`]));
+}
+
+export async function buildAtlas(records: StoredStop[], credits: string[]): Promise<Atlas> {
+  const merged = await mergeStops(records);
+  const exits = merged.filter(({ kind }) => kind === 'exit');
+  const rank = ({ brand, kind }: StoredStop): string => (kind !== 'exit' && isChain(brand) ? 'chain' : kind);
+  const stops = ['chain', ...StopKind.options].flatMap((next) => merged.filter((record) => rank(record) === next));
+  return {
+    credits,
+    stops: {
+      ...layerOf(stops),
+      bySign: await indexWords(stops, wordsOnSign),
+      tree: treeOf(stops),
+      byTown: await indexWords(stops, ({ town, region }) => wordsOf([town, region].join(' '))),
+    },
+    exits: { ...layerOf(exits), byNumber: await indexWords(exits, exitNumbers) },
+  };
+}
+
+export function nearestStop({ stops }: Atlas, { lat, lng }: Point, km: number): Stop | null {
+  const [at] = around(stops.tree, lng, lat, 1, km);
+  return at === undefined ? null : shapeStop(stops.records[at]!);
+}
+
+export function stopsIn({ stops: { tree, records } }: Atlas, [west, south, east, north]: Box): Stop[] {
+  const found =
+    west <= east
+      ? tree.range(west, south, east, north)
+      : tree.range(west, south, 180, north).concat(tree.range(-180, south, east, north));
+  return Array.from(Int32Array.from(found).sort().subarray(0, MOST_STOPS), (at) => shapeStop(records[at]!));
+}

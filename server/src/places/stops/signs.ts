@@ -1,0 +1,51 @@
+import { wordsOf } from '../spelling';
+
+/** Model-written: brands whose every site serves trucks. */
+// prettier-ignore
+const CHAINS = [
+  "Love's", 'Pilot Flying J', 'Pilot', 'Flying J', 'TA Petro', 'TA', 'Petro-Pass', 'Petro', 'Sapp Bros', 'Road Ranger',
+  'ONE9', 'AMBEST', "Roady's", 'Mr. Fuel', 'Bosselman', 'Big Stop', 'AS 24',
+];
+
+const OTHER_SPELLINGS: [RegExp, string][] = [
+  [/\b(ta )?travel ?cent(er|re)s? of america\b|\bt a\b/, 'ta'],
+  [/\bflying ?j(s|ay)?\b|\bfj\b/, 'flying j'],
+  [/\blove( s)?\b/, 'loves'],
+  [/\bsapp brothers\b/, 'sapp bros'],
+  [/\bone (9|nine)\b/, 'one9'],
+  [/\ba ?m best\b/, 'ambest'],
+];
+
+/** Drivers and lists add or leave out these words as they please. */
+// prettier-ignore
+export const FILLERS = new Set([
+  'travel', 'truck', 'trucks', 'truckstop', 'travelcenter', 'stop', 'stops', 'stopping', 'center', 'centers', 'centre',
+  'plaza', 'station', 'store', 'country', 'express', 'dealer', 'diesel', 'gas', 'fuel', 'the', 'at', 'near', 'number',
+]);
+
+export const withoutFillers = (words: string[]): string[] => words.filter((word) => !FILLERS.has(word));
+
+/** The words of a stop's name, with each chain spelled one way. */
+export function signWords(text: string): string[] {
+  const plain = OTHER_SPELLINGS.reduce((name, [other, usual]) => name.replace(other, usual), wordsOf(text).join(' '));
+  return plain ? plain.split(' ') : [];
+}
+
+/** The same for "Pilot Travel Center" and "PILOT". */
+export const signKey = (name: string): string => withoutFillers(signWords(name)).join(' ');
+
+const CHAINS_BY_KEY = new Map(CHAINS.map((chain) => [signKey(chain), chain]));
+const CHAIN_NAMES = new Set<string | null>(CHAINS);
+
+export const isChain = (brand: string | null): boolean => CHAIN_NAMES.has(brand);
+
+/** The chain that a name is and no more: not "Petro-Canada", nor "Pilot Knob Market". */
+export const chainCalled = (name: string): string | undefined => CHAINS_BY_KEY.get(signKey(name));
+
+/** The chain that the words mention, and the words around it. */
+export function chainAmong(words: string[]): { chain: string; others: string[] } | undefined {
+  const text = ` ${words.join(' ')} `;
+  for (const [key, chain] of CHAINS_BY_KEY)
+    if (text.includes(` ${key} `)) return { chain, others: text.replace(` ${key} `, ' ').split(' ').filter(Boolean) };
+  return undefined;
+}
