@@ -1,81 +1,36 @@
 import { z } from 'zod';
-import { READS, WRITES } from '../core/rates';
+import { NextCursor, PageQuery } from '../core/paging';
+import { READS, type Rate } from '../core/rates';
 import type { Refusals, Route } from '../core/route';
-import { line, paragraph } from '../core/text';
-import { ById, ClientId, Id, Instant, Latitude, Longitude, optionalQuery, wholeNumber } from '../core/values';
-import { DistanceKm, NameCard } from './people';
+import { paragraph } from '../core/text';
+import { ById, ClientId, HOUR, Id, optionalQuery } from '../core/values';
+import {
+  Activity,
+  ActivityDetail,
+  ActivityFields,
+  CANCEL_REASON_LENGTH,
+  CAP,
+  Category,
+  MAX_OPEN_ACTIVITIES,
+  type ActivityNews,
+} from './activity-shapes';
+import { LinkKey } from './links';
 
-// prettier-ignore
-export const CATEGORIES = [
-  'meal', 'coffee', 'walk', 'workout', 'games', 'watch-party', 'cookout', 'help', 'other',
-] as const;
-export const Category = z.enum(CATEGORIES, 'Pick a category');
-export type Category = z.infer<typeof Category>;
+export * from '../rules/activity-audience';
+export * from '../rules/activity-state';
+export * from './activity-shapes';
 
-export const TITLE_LENGTH = { min: 3, max: 60 } as const;
-export const DESCRIPTION_LENGTH = { min: 0, max: 500 } as const;
-export const PLACE_LABEL_LENGTH = { min: 0, max: 100 } as const;
-export const DURATION_MIN = { min: 15, max: 12 * 60 } as const;
-export const CAP = { min: 2, max: 50 } as const;
-export const MAX_DAYS_AHEAD = 90;
-export const MAX_OPEN_ACTIVITIES = 20;
-export const MAX_MAP_PINS = 200;
-export const ACTIVITY_PAGE_SIZE = 50;
-/** Participants see each other, so without a limit, joining would be a way to read every list. */
-export const MAX_JOINS_PER_DAY = 30;
-/** How far a slow link or a slow clock may put "now" behind the server's. */
-export const NOW_GRACE_MIN = 5;
-/** How long "My activities" keeps one after its end. */
-export const PAST_ACTIVITY_DAYS = 30;
-
-export const ActivityState = z.enum(['scheduled', 'live', 'ended', 'cancelled', 'removed']);
-export type ActivityState = z.infer<typeof ActivityState>;
-
-export const Activity = z.object({
-  id: z.string(),
-  title: z.string(),
-  description: z.string(),
-  category: Category,
-  lat: z.number(),
-  lng: z.number(),
-  placeLabel: z.string(),
-  timeZone: z.string(),
-  /** Minutes east of UTC at the pin, at the start and at the end, for a phone that does not know the zone. */
-  startOffsetMin: z.int(),
-  endOffsetMin: z.int(),
-  startAt: Instant,
-  endAt: Instant,
-  durationMin: z.int(),
-  cap: z.int().nullable(),
-  state: ActivityState,
-  participantCount: z.int(),
-  joined: z.boolean(),
-  hosting: z.boolean(),
-  distanceKm: DistanceKm,
+export const NewActivity = ActivityFields.extend({
+  clientId: ClientId.optional(),
+  /** A cancelled activity that you were a guest of. Its other guests are invited. */
+  fromActivityId: Id.optional(),
 });
-export type Activity = z.infer<typeof Activity>;
+export type NewActivity = z.infer<typeof NewActivity>;
 
-export const ActivityDetail = Activity.extend({
-  /** Null once the host has deleted their account. */
-  host: NameCard.nullable(),
-  participants: z.array(NameCard),
-  chatGroupId: z.string().optional(),
+export const ActivityEdit = ActivityFields.partial().extend({
+  revision: z.int('Give the revision that you last saw').optional(),
 });
-export type ActivityDetail = z.infer<typeof ActivityDetail>;
-
-export const ActivityFields = z.object({
-  title: line(TITLE_LENGTH),
-  category: Category,
-  lat: Latitude,
-  lng: Longitude,
-  /** An instant with an offset, a clock time without one (read at the pin), or "now". */
-  startAt: z.string('Choose a start time').trim().max(40),
-  durationMin: wholeNumber(DURATION_MIN, `Choose ${DURATION_MIN.min} minutes to ${DURATION_MIN.max / 60} hours`),
-  description: paragraph(DESCRIPTION_LENGTH).optional(),
-  cap: wholeNumber(CAP, `Allow ${CAP.min} to ${CAP.max} drivers`).nullish(),
-  placeLabel: line(PLACE_LABEL_LENGTH).optional(),
-});
-export type ActivityFields = z.infer<typeof ActivityFields>;
+export type ActivityEdit = z.infer<typeof ActivityEdit>;
 
 export const Cluster = z.object({
   lat: z.number(),
@@ -102,11 +57,25 @@ export const activityRefusals = {
   too_many_activities: [409, `You can host ${MAX_OPEN_ACTIVITIES} open activities at a time. Cancel one first`],
   cap_below_count: [409, 'More drivers than that have already joined'],
   host_cannot_leave: [409, 'The host cannot leave. Cancel the activity instead'],
+  edit_conflict: [409, 'This activity has changed since you opened it'],
+  publication_withdrawn: [409, 'This draft was discarded'],
+  ask_declined: [409, 'The host cannot take you this time'],
+  cannot_host_instead: [409, 'You cannot take over this activity. Create a new one instead'],
   time_does_not_exist: [400, 'That time does not exist at this place: the clocks go forward then'],
   time_ambiguous: [400, 'That time happens twice at this place: the clocks go back then'],
 } as const satisfies Refusals;
 
+const hourly = (name: string, count: number, reason?: string): Rate => ({ name, count, perMs: HOUR, reason });
+const ANSWERS = hourly('ask-answers', 600);
+
 const onOne = { access: 'driver', params: ById, response: ActivityDetail } as const;
+const onGuest = { ...onOne, params: z.object({ id: Id, userId: Id }) } as const;
+const onPublication = {
+  access: 'driver',
+  path: '/me/publications/:clientId',
+  params: z.object({ clientId: ClientId }),
+} as const;
+const INVITEES = `Pick 1 to ${CAP.max} friends`;
 
 export const activityRoutes = {
   findActivities: {
@@ -128,47 +97,99 @@ export const activityRoutes = {
     path: '/me/activities',
     access: 'driver',
     rate: READS,
-    summary: 'The activities that you host or have joined',
-    response: z.object({ activities: z.array(Activity) }),
+    summary: 'The activities that you host, have joined or have asked to join',
+    query: PageQuery,
+    response: z.object({ activities: z.array(Activity), nextCursor: NextCursor }),
   },
   publishActivity: {
     method: 'POST',
     path: '/activities',
     access: 'driver',
-    rate: WRITES,
+    rate: hourly('publishes', 80, 'That is a lot of new activities'),
     summary: 'Publish an activity and open its group chat',
-    body: ActivityFields.extend({ clientId: ClientId.optional() }),
+    body: NewActivity,
     response: ActivityDetail,
+  },
+  getPublication: {
+    ...onPublication,
+    method: 'GET',
+    rate: READS,
+    summary: 'The activity that you published with this clientId',
+    response: ActivityDetail,
+  },
+  withdrawPublication: {
+    ...onPublication,
+    method: 'DELETE',
+    rate: hourly('discards', 200),
+    summary: 'Cancel the activity of this clientId or, if it has not arrived, refuse it from now on',
   },
   getActivity: { ...onOne, method: 'GET', path: '/activities/:id', rate: READS, summary: 'One activity' },
   editActivity: {
     ...onOne,
     method: 'PATCH',
     path: '/activities/:id',
-    rate: WRITES,
+    rate: hourly('activity-edits', 80, 'That is a lot of changes'),
     summary: 'Change the given fields (host only)',
-    body: ActivityFields.partial(),
+    body: ActivityEdit,
   },
-  joinActivity: { ...onOne, method: 'POST', path: '/activities/:id/join', rate: WRITES, summary: 'Join' },
-  leaveActivity: { ...onOne, method: 'POST', path: '/activities/:id/leave', rate: WRITES, summary: 'Leave' },
+  joinActivity: {
+    ...onOne,
+    method: 'POST',
+    path: '/activities/:id/join',
+    rate: hourly('joins', 80, 'That is a lot of joining'),
+    summary: 'Join, or ask to',
+    body: z.object({ key: LinkKey.optional() }),
+  },
+  leaveActivity: {
+    ...onOne,
+    method: 'POST',
+    path: '/activities/:id/leave',
+    rate: hourly('leaves', 600),
+    summary: 'Leave, or take back an ask',
+  },
   cancelActivity: {
     ...onOne,
     method: 'POST',
     path: '/activities/:id/cancel',
-    rate: WRITES,
+    rate: hourly('cancellations', 600),
     summary: 'Cancel (host only)',
+    body: z.object({ reason: paragraph(CANCEL_REASON_LENGTH).optional() }),
   },
   removeGuest: {
-    ...onOne,
+    ...onGuest,
     method: 'DELETE',
     path: '/activities/:id/participants/:userId',
-    rate: WRITES,
-    summary: 'Remove a guest, who cannot rejoin (host only)',
-    params: z.object({ id: Id, userId: Id }),
+    rate: hourly('guest-removals', 600),
+    summary: 'Remove a guest, or one who has left, who then cannot rejoin (host only)',
+  },
+  acceptAsker: {
+    ...onGuest,
+    method: 'POST',
+    path: '/activities/:id/askers/:userId/accept',
+    rate: ANSWERS,
+    summary: 'Let in a driver who has asked (host only)',
+  },
+  declineAsker: {
+    ...onGuest,
+    method: 'POST',
+    path: '/activities/:id/askers/:userId/decline',
+    rate: ANSWERS,
+    summary: 'Decline a driver, who cannot ask again (host only)',
+  },
+  inviteFriends: {
+    ...onOne,
+    method: 'POST',
+    path: '/activities/:id/invitations',
+    rate: hourly('invitations', 60, 'That is a lot of invitations'),
+    summary: 'Invite friends of yours, who can then join at once',
+    body: z.object({ userIds: z.array(Id, INVITEES).min(1, INVITEES).max(CAP.max, INVITEES) }),
   },
 } as const satisfies Record<string, Route>;
 
 export interface ActivityPushes {
-  /** To participants: something that Activity Detail shows has changed. */
-  'activity:changed': { activityId: string };
+  /**
+   * To participants and askers: something that Activity Detail shows has changed. After an edit or a cancellation,
+   * participants also get the `news`, so that they hold the new pin and time even if the signal then drops.
+   */
+  'activity:changed': { activityId: string; news?: ActivityNews };
 }

@@ -8,7 +8,10 @@ import type { Controller } from './wiring';
 
 export const activitiesController: Controller = ({ route, job }) => {
   route(routes.findActivities, ({ world, driver, query }) => findActivities(world, driver, query));
-  route(routes.myActivities, async ({ world, driver }) => ({ activities: await myActivities(world, driver) }));
+  route(routes.myActivities, async ({ world, driver }) => ({
+    activities: await myActivities(world, driver),
+    nextCursor: null,
+  }));
   route(routes.publishActivity, ({ world, driver, body }) => publishActivity(world, driver, body));
   route(routes.getActivity, ({ world, driver, params }) => openActivity(world, driver, params.id));
   route(routes.editActivity, ({ world, driver, params, body }) => editActivity(world, driver, params.id, body));

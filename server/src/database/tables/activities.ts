@@ -1,4 +1,4 @@
-import type { Category } from '@tds/contract';
+import type { Audience, Category } from '@tds/contract';
 import type { Generated, Selectable } from 'kysely';
 
 export interface ActivityTables {
@@ -11,12 +11,19 @@ export interface ActivityTables {
     lat: number;
     lng: number;
     placeLabel: string;
+    ownLabel: boolean | null;
     timeZone: string;
     startAt: Date;
     endAt: Date;
     cap: number | null;
+    audience: Generated<Audience>;
+    publicUntil: Date | null;
+    meetingNote: Generated<string>;
+    revision: Generated<number>;
     closedAs: 'cancelled' | 'removed' | null;
     closedAt: Date | null;
+    cancelReason: Generated<string>;
+    cancelledByHost: Generated<boolean>;
     chatGroupId: string;
     createdAt: Date;
     clientId: string | null;
@@ -27,9 +34,23 @@ export interface ActivityTables {
   participations: { activityId: string; userId: string; joinedAt: Date };
   removedGuests: { activityId: string; userId: string };
   recentJoins: { userId: string; activityId: string; joinedAt: Date };
+  activityStandings: {
+    activityId: string;
+    userId: string;
+    knowsHost: Generated<boolean>;
+    hasJoined: Generated<boolean>;
+    hostedInstead: Generated<boolean>;
+    ask: 'waiting' | 'unheard' | 'declined' | null;
+    askedAt: Date | null;
+    invitedBy: 'host' | 'guest' | null;
+  };
+  links: { key: string; activityId: string | null; ownerId: string | null };
+  linkHolders: { key: string; userId: string };
+  withdrawnPublications: { hostId: string; clientId: string };
 }
 
 export type StoredActivity = Selectable<ActivityTables['activities']>;
+export type Standing = Selectable<ActivityTables['activityStandings']>;
 
 /** An activity as read for one viewer. */
 export interface ViewedActivity extends StoredActivity {

@@ -33,6 +33,9 @@ export async function activityDescriber(world: World, viewer: Driver): Promise<(
     joined: row.joined,
     hosting: row.hostId === viewer.id,
     distanceKm: distanceTo(row),
+    revision: row.revision,
+    audience: row.audience,
+    asked: false,
   });
 }
 
@@ -67,6 +70,9 @@ export async function openActivity(world: World, viewer: Driver, id: string): Pr
   return {
     ...describe(activity),
     host,
+    removed: false,
+    declined: false,
+    canHostInstead: false,
     participants: [...(host ? [host] : []), ...guests.filter((guest) => named.has(guest.id))],
     ...(activity.joined && { chatGroupId: activity.chatGroupId }),
   };
