@@ -1,7 +1,8 @@
 import type { NamedDriver } from '@tds/contract';
+import type { Insertable } from 'kysely';
 import type { Db, Tables } from '../db';
 
-export async function addBlock(db: Db, block: Tables['blocks']): Promise<void> {
+export async function addBlock(db: Db, block: Insertable<Tables['blocks']>): Promise<void> {
   await db
     .insertInto('blocks')
     .values(block)

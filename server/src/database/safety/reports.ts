@@ -1,7 +1,7 @@
-import { QUEUE_PAGE, type NewReport, type ReportState } from '@tds/contract';
+import { type NewReport, type ReportState } from '@tds/contract';
 import type { Db, Tables } from '../db';
 
-export type StoredReport = Tables['reports'];
+export type StoredReport = Omit<Tables['reports'], 'verdicts'>;
 
 export async function addReport(db: Db, report: StoredReport): Promise<void> {
   await db.insertInto('reports').values(report).execute();
@@ -28,7 +28,6 @@ export function findOpenReports(db: Db): Promise<(StoredReport & { reporterName:
     .where('reports.state', '=', 'open')
     .orderBy('reports.createdAt')
     .orderBy('reports.id')
-    .limit(QUEUE_PAGE)
     .execute();
 }
 

@@ -20,14 +20,14 @@ const REMOVERS: Record<ReportTarget, (world: World, id: string) => Promise<unkno
   message: async (world, id) => tellReaders(world, await deleteMessage(world.db, id)),
 };
 
-export async function listOpenReports(world: World): Promise<{ reports: Report[] }> {
+export async function listOpenReports(world: World): Promise<{ reports: Report[]; nextCursor: null }> {
   const reports = (await findOpenReports(world.db)).map((row) => ({
     ...row,
     reporter: { id: row.reporterId, displayName: row.reporterName },
     author: { id: row.authorId, displayName: row.authorName },
     createdAt: row.createdAt.toISOString(),
   }));
-  return { reports };
+  return { reports, nextCursor: null };
 }
 
 export function ruleOnReport(world: World, moderator: Driver, id: string, action: Verdict): Promise<Ruling> {
@@ -41,7 +41,7 @@ export function ruleOnReport(world: World, moderator: Driver, id: string, action
     await setReportState(world.db, id, state);
     const entry = { action, moderatorId: moderator.id, subjectId: report.authorId, reportId: id };
     await addModerationAction(world.db, { ...entry, id: newId(), createdAt: world.now() });
-    return { id, state };
+    return { id, state, verdicts: [action] };
   });
 }
 

@@ -23,7 +23,7 @@ const WITNESSES: Record<ReportTarget, Witness> = {
   },
   async activity(world, viewer, id) {
     const { host, title, description } = await openActivity(world, viewer, id);
-    if (!host) throw new Refusal('account_deleted');
+    if (!host) throw new Refusal('not_found');
     return { authorId: host.id, texts: [title, description] };
   },
   async message(world, viewer, id) {

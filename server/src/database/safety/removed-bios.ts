@@ -1,0 +1,17 @@
+import type { Db, Tables } from '../db';
+
+export async function addRemovedBio(db: Db, bio: Tables['removedBios']): Promise<void> {
+  await db
+    .insertInto('removedBios')
+    .values(bio)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function isRemovedBio(db: Db, bio: Tables['removedBios']): Promise<boolean> {
+  const found = db
+    .selectFrom('removedBios')
+    .select('hash')
+    .where((where) => where.and(bio));
+  return (await found.executeTakeFirst()) !== undefined;
+}

@@ -1,0 +1,29 @@
+import { CLOSED_CHAT_DAYS, DAY, MOST_CLOSED_CHATS, type ClosedChat } from '@tds/contract';
+import { addClosedChats, findClosedChat, listClosedChats } from '../../database/safety/closed-chats';
+import { Refusal } from '../../utils/refusal';
+import type { World } from '../world';
+
+export function reportableSince(world: World): Date {
+  return new Date(world.now().getTime() - CLOSED_CHAT_DAYS * DAY);
+}
+
+/**
+ * Call this just before a driver goes out of sight, for one reader or for all. Whoever could read them in a chat can
+ * then still report and block them.
+ */
+export function keepReportable(world: World, driverId: string, readerId?: string): Promise<void> {
+  const times = { since: reportableSince(world), now: world.now() };
+  return addClosedChats(world.db, { otherId: driverId, userId: readerId, ...times });
+}
+
+/** By date alone, and alike after a block, a removal, a suspension and a deletion. */
+export async function closedChatsOf(world: World, userId: string): Promise<{ chats: ClosedChat[] }> {
+  const rows = await listClosedChats(world.db, userId, reportableSince(world), MOST_CLOSED_CHATS);
+  return { chats: rows.map(({ id, closedAt }) => ({ id, closedAt: closedAt.toISOString() })) };
+}
+
+export async function otherInClosedChat(world: World, userId: string, id: string): Promise<string> {
+  const chat = await findClosedChat(world.db, { userId, id }, reportableSince(world));
+  if (!chat) throw new Refusal('not_found');
+  return chat.otherId;
+}
