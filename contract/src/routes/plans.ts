@@ -4,6 +4,8 @@ import type { Refusals, Route } from '../core/route';
 import { ById, DAY, HOUR, MINUTE, Point } from '../core/values';
 import { Activity } from './activities';
 
+export * from '../rules/plan-roads';
+
 export const MAX_PLANS = 5;
 export const PLAN_PLACES = { min: 1, max: 10 } as const;
 /** Counting the first day and the last. */

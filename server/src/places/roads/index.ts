@@ -1,0 +1,1 @@
+export { findRoads, roadAt } from './highways';
