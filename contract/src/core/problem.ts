@@ -6,7 +6,7 @@ export const Problem = z.object({
   code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
-  /** With `too_fast`: the seconds to wait, as in the `Retry-After` header. */
+  /** With `too_fast` and `unavailable`: the seconds to wait, as in the `Retry-After` header. */
   retryAfter: z.int().optional(),
 });
 export type Problem = z.infer<typeof Problem>;

@@ -14,12 +14,16 @@ export interface Route {
   path: string;
   access: Access;
   rate: Rate;
+  /** The handler counts the rate itself, because only the body shows whether the request protects the driver. */
+  countedByHandler?: true;
   summary: string;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
   /** The multipart field that holds a file, for a route that takes one in place of JSON. */
   upload?: string;
+  /** Sent by an HTML form or a mail program. Its body is not JSON, and is ignored. */
+  form?: true;
   /** The media type of an answer that is bytes, not JSON. */
   produces?: string;
   /** Closed: whatever it does not list is dropped before the answer leaves the server. */

@@ -19,6 +19,13 @@ const list = z
       .filter(Boolean),
   );
 
+/** As `keytool` prints it, however it was pasted. */
+const fingerprint = z
+  .string()
+  .overwrite((text) => text.replace(/^SHA-?256|[:\s]/gi, '').toUpperCase())
+  .regex(/^[\dA-F]{64}$/, 'must list SHA-256 fingerprints, each of 32 pairs of hex digits')
+  .transform((digits) => digits.match(/../g)!.join(':'));
+
 const Environment = z
   .object({
     HOST: z.string().default('127.0.0.1'),
@@ -47,7 +54,7 @@ const Environment = z
     APPLE_KEY_ID: z.string().optional(),
     APPLE_KEY: file,
     ANDROID_APP_ID: z.string().optional(),
-    ANDROID_CERT_SHA256: list,
+    ANDROID_CERT_SHA256: list.pipe(z.array(fingerprint)),
     GOOGLE_CLIENT_IDS: list,
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   })
@@ -67,6 +74,11 @@ const Environment = z
       'needs DATABASE_URL: processes cannot share the embedded one',
     );
     demand('TURN_SECRET', !env.TURN_URL.length === !env.TURN_SECRET, 'and TURN_URL must be set together');
+    demand(
+      'ANDROID_CERT_SHA256',
+      !env.ANDROID_CERT_SHA256.length === !env.ANDROID_APP_ID,
+      'and ANDROID_APP_ID must be set together',
+    );
     for (const name of ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_KEY'] as const)
       demand(name, !env[name] === !env.APPLE_CLIENT_ID, 'and APPLE_CLIENT_ID must be set together');
   });

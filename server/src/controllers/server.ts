@@ -10,7 +10,7 @@ import { serveBrowserApp } from './transport/browser-app';
 import { prepareDrain } from './transport/drain';
 import { toRefusal } from './transport/failure';
 import { createFastify } from './transport/fastify';
-import { serveRoute } from './transport/http';
+import { serveRoutes } from './transport/http';
 import { createJobs } from './transport/jobs';
 import { serviceController } from './service';
 import { admitSockets } from './transport/socket';
@@ -24,6 +24,9 @@ const SOCKET_OPTIONS = {
   pingInterval: 10 * SECOND,
   pingTimeout: 15 * SECOND,
 };
+
+/** After a restart, every phone connects within seconds. Past Node's usual 511, each waits a second to try again. */
+const WAITING_CONNECTIONS = 4096;
 
 export interface RunningServer {
   world: World;
@@ -53,7 +56,7 @@ export async function startServer(
     settings,
     log,
     app,
-    route: (route, handler, readUpload) => serveRoute(app, world, route, handler, readUpload),
+    route: serveRoutes(app, world),
     event: events.add,
     connected: (handler) =>
       void io.on('connection', ({ data }) => handler(world, data).catch((error: unknown) => toRefusal(error, log))),
@@ -64,7 +67,7 @@ export async function startServer(
   demo?.(wiring);
   await serveBrowserApp(app);
 
-  await app.listen({ host: settings.HOST, port: settings.PORT });
+  await app.listen({ host: settings.HOST, port: settings.PORT, backlog: WAITING_CONNECTIONS });
   const host = settings.HOST.includes(':') ? `[${settings.HOST}]` : settings.HOST;
   const local = `${settings.TLS_CERT ? 'https' : 'http'}://${host}:${(app.server.address() as AddressInfo).port}`;
   url = new URL(settings.PUBLIC_URL ?? local).origin;

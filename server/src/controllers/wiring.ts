@@ -8,7 +8,7 @@ export type RouteHandler<R, Upload = undefined> = (
   call: ParsedRequestOf<R> & { world: World; request: FastifyRequest; upload: Upload } & (R extends { access: 'public' }
       ? unknown
       : { driver: Driver }),
-) => Promise<R extends { produces: string } ? Uint8Array : ResponseOf<R>>;
+) => Promise<R extends { produces: string } ? Uint8Array | string : ResponseOf<R>>;
 
 /** Runs ahead of the handler, since a slow upload must not hold a transaction open. */
 export type UploadReader<Upload> = (request: FastifyRequest) => Promise<Upload>;

@@ -3,7 +3,7 @@ import type { Server } from 'socket.io';
 
 /** Sockets are grouped by driver and session only, so who may hear an event is decided each time it is sent. */
 export interface Fanout {
-  send<E extends PushName>(userIds: string[], event: E, payload: Pushes[E]): void;
+  send<E extends PushName>(userIds: string[], event: E, payload: Pushes[E], exceptSessionId?: string): void;
   /** Closes every socket of a driver or of one session. */
   disconnect(userOrSessionId: string): void;
   /** Whether this very process holds a socket of the driver or session. */
@@ -12,9 +12,12 @@ export interface Fanout {
 
 export function socketFanout(io: Server): Fanout {
   return {
-    send(userIds, event, payload) {
+    send(userIds, event, payload, exceptSessionId) {
       // To Socket.IO, no room means everybody.
-      if (userIds.length > 0) io.to(userIds).emit<string>(event, payload);
+      if (userIds.length > 0)
+        io.to(userIds)
+          .except(exceptSessionId ?? [])
+          .emit<string>(event, payload);
     },
     disconnect(id) {
       // The Redis adapter reaches even this process's sockets by way of Redis, which may be away.
@@ -29,7 +32,7 @@ export function socketFanout(io: Server): Fanout {
 export function heldFanout(target: Fanout): Fanout & { release(): void } {
   const held: (() => void)[] = [];
   return {
-    send: (userIds, event, payload) => void held.push(() => target.send(userIds, event, payload)),
+    send: (...push) => void held.push(() => target.send(...push)),
     disconnect: (id) => void held.push(() => target.disconnect(id)),
     holds: target.holds,
     release: () => held.forEach((act) => act()),

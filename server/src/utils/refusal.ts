@@ -13,6 +13,11 @@ export class Refusal extends Error {
   }
 }
 
+/** A fault that passes by itself. Callers add a random part to the wait, so that they do not all return together. */
+export function unavailable(message: string = refusals.unavailable[1]): Refusal {
+  return new Refusal('unavailable', { message, retryAfter: 2 });
+}
+
 export function invalidField(field: string, message: string): Refusal {
   return new Refusal('invalid_input', { message, fields: { [field]: message } });
 }

@@ -1,10 +1,13 @@
 import { fieldErrors } from '@tds/contract';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
-import { Refusal } from '../../utils/refusal';
+import { Refusal, unavailable } from '../../utils/refusal';
 
-/** PostgreSQL's codes for lost connections, exhausted resources, shutdown and time-outs, and for a deadlock's loser. */
-const PASSING_FAULT = /^(08|53|57|40P01)/;
+/**
+ * PostgreSQL's codes for lost connections, exhausted resources, shutdown and time-outs, a failing disk, a deadlock's
+ * loser, and a write while it only reads.
+ */
+const PASSING_FAULT = /^(08|53|57|58|40P01|25006)/;
 
 export function parseInput<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
   const parsed = schema.safeParse(input);
@@ -21,5 +24,5 @@ export function toRefusal(error: unknown, log: Logger): Refusal {
   if (statusCode === 404) return new Refusal('not_found');
   if (statusCode < 500) return new Refusal('invalid_input', { message: 'The request could not be read' });
   log.error({ err: error }, 'request failed');
-  return new Refusal(PASSING_FAULT.test(code) ? 'unavailable' : 'internal');
+  return PASSING_FAULT.test(code) ? unavailable() : new Refusal('internal');
 }

@@ -1,21 +1,35 @@
 import { readFileSync } from 'node:fs';
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import swagger from '@fastify/swagger';
-import { MAX_BODY_BYTES, MINUTE } from '@tds/contract';
+import { MAX_BODY_BYTES, MINUTE, type Route } from '@tds/contract';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
 import type { Settings } from '../../config/settings';
 import { toRefusal } from './failure';
+import { serveOpenApi } from './openapi';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Files, which are not routes of the contract, have none. */
+    route?: Route;
+  }
+}
+
+/** At these levels a full map takes a quarter of a millisecond, which is less than a trip to the thread pool. */
+const COMPRESSION = {
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 3 } },
+  zlibOptions: { level: 4 },
+  syncThreshold: 256 * 1024,
+};
 
 /** A POST that needs no body is accepted without one, whatever content type it names. */
 function parseBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, text, done) =>
-    text === '' ? done(null) : void parseJson(request, text, done),
+    text === '' || request.routeOptions.config.route?.form ? done(null) : void parseJson(request, text, done),
   );
 }
 
@@ -31,6 +45,8 @@ export async function createFastify(settings: Settings, log: Logger): Promise<Fa
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: TRUST_PROXY ?? false,
     frameworkErrors: refuse,
+    // The longest client id, with every character percent-encoded.
+    routerOptions: { maxParamLength: 400 },
     // Long enough for the largest photo on a weak signal. Fastify's default is for ever.
     requestTimeout: 5 * MINUTE,
     // A request that slips in during a shutdown is answered like any other, and not in Fastify's own words.
@@ -38,7 +54,7 @@ export async function createFastify(settings: Settings, log: Logger): Promise<Fa
     ...(tls as object),
   });
   app.setErrorHandler(refuse);
-  // Route schemas feed the OpenAPI document. `serveRoute` applies them, so that socket and HTTP errors match.
+  // Route schemas feed the OpenAPI document. `serveRoutes` applies them, so that socket and HTTP errors match.
   app.setValidatorCompiler(() => () => true);
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   // The route's template only: a path or a query string can hold an id or a place.
@@ -47,7 +63,7 @@ export async function createFastify(settings: Settings, log: Logger): Promise<Fa
   });
   parseBodies(app);
   await app.register(multipart);
-  await app.register(compress);
+  await app.register(compress, COMPRESSION);
   await app.register(helmet, {
     hsts: Boolean(PUBLIC_URL),
     crossOriginResourcePolicy: { policy: 'cross-origin' },
@@ -62,14 +78,6 @@ export async function createFastify(settings: Settings, log: Logger): Promise<Fa
       },
     },
   });
-  await app.register(swagger, {
-    transform: jsonSchemaTransform,
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Truck Driver Social', version: '1' },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
-    },
-  });
-  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+  await serveOpenApi(app);
   return app;
 }

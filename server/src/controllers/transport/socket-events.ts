@@ -1,10 +1,12 @@
 import { events, type EventName } from '@tds/contract';
 import type { Server, Socket } from 'socket.io';
+import { z } from 'zod';
 import type { Driver } from '../../model/accounts/account';
 import { admit } from '../../model/accounts/admission';
 import type { World } from '../../model/world';
-import { Refusal } from '../../utils/refusal';
+import { Refusal, unavailable } from '../../utils/refusal';
 import { parseInput, toRefusal } from './failure';
+import { unlessAbandoned } from './gate';
 import type { Wiring } from '../wiring';
 
 /** How many events of one socket may wait for their turn. The app sends its messages one at a time. */
@@ -42,8 +44,9 @@ export function serveEvents(io: Server, world: World): SocketEvents {
 
     function enqueue(work: Work, acknowledge: (result: unknown) => void): void {
       waiting++;
+      const admitSender = (): Promise<Driver> => admit(world, socket.data.sessionId, 'driver');
       const turn: Promise<void> = queue
-        .then(() => admit(world, socket.data.sessionId, 'driver'))
+        .then(unlessAbandoned(admitSender, () => socket.disconnected))
         .then(work)
         .then(acknowledge)
         .catch((error: unknown) => acknowledge(refusalOf(error)))
@@ -57,7 +60,7 @@ export function serveEvents(io: Server, world: World): SocketEvents {
     socket.onAny((name: unknown, ...args: unknown[]) => {
       const last = args.at(-1);
       const acknowledge = typeof last === 'function' ? (last as (result: unknown) => void) : ignore;
-      if (draining) acknowledge(refusalOf(new Refusal('unavailable')));
+      if (draining) acknowledge(refusalOf(unavailable()));
       else if (waiting >= MAX_WAITING_EVENTS) acknowledge(refusalOf(new Refusal('too_fast', { retryAfter: 1 })));
       else enqueue(prepare(name, args[0]), acknowledge);
     });
@@ -67,10 +70,11 @@ export function serveEvents(io: Server, world: World): SocketEvents {
   return {
     add(name, handler) {
       const { rate, input, output } = events[name as EventName];
+      const closed = z.compile(output);
       const workOn = (parsed: unknown): Work => {
         return async (driver) => {
           await world.limit(rate, driver.id);
-          return output.parse(await handler(world, driver, parsed as never));
+          return closed.parse(await handler(world, driver, parsed as never));
         };
       };
       readers.set(name, (payload) => workOn(parseInput(input, payload)));

@@ -1,3 +1,4 @@
+import { CONNECTS } from '@tds/contract';
 import type { Server, Socket } from 'socket.io';
 import { admit } from '../../model/accounts/admission';
 import type { World } from '../../model/world';
@@ -24,6 +25,7 @@ export function admitSockets(io: Server, world: World): void {
     const { headers, auth } = socket.handshake;
     const token = bearerToken(headers.authorization) || (typeof auth.token === 'string' ? auth.token : '');
     admit(world, digest(token), 'active')
+      .then((driver) => world.limit(CONNECTS, driver.id).then(() => driver))
       .finally(() => greeting.delete(socket.conn))
       .then(
         ({ id, sessionId }) => {
