@@ -1,8 +1,10 @@
 import { z } from 'zod';
-import { READS, WRITES } from '../core/rates';
+import { NextCursor, PageQuery } from '../core/paging';
+import { READS, type Rate } from '../core/rates';
 import type { Refusals, Route, SocketEvent } from '../core/route';
 import { paragraph } from '../core/text';
-import { ById, ClientId, HOUR, Id, Instant, optionalQuery, queryNumber } from '../core/values';
+import { ById, ClientId, HOUR, Id, Instant, MINUTE, optionalQuery, queryNumber, SECOND } from '../core/values';
+import { Activity } from './activities';
 import { NameCard } from './people';
 
 export const MESSAGE_LENGTH = { min: 1, max: 2000 } as const;
@@ -11,6 +13,11 @@ export const MESSAGE_PAGE = 100;
 export const MAX_UNREAD = 1000;
 /** How long an activity's chat takes messages after the activity ends or is cancelled. */
 export const CHAT_AFTERLIFE = 24 * HOUR;
+/** The app sends an open chat's read mark at most this often, and once more on leaving it. */
+export const READ_MARK_INTERVAL = 3 * SECOND;
+
+const MESSAGES: Rate = { name: 'messages', count: 2, perMs: SECOND, burst: { count: 120, perMs: 10 * MINUTE } };
+const READ_MARKS: Rate = { name: 'read-marks', count: 300, perMs: MINUTE };
 
 export const Message = z.object({
   id: z.string(),
@@ -22,6 +29,8 @@ export const Message = z.object({
   clientId: z.string(),
   /** Rises within a conversation. Removed and hidden messages leave holes. */
   seq: z.int(),
+  /** A line that the server wrote about a change to the activity. Its sender is the host. */
+  system: z.boolean(),
 });
 export type Message = z.infer<typeof Message>;
 
@@ -32,7 +41,19 @@ export const Conversation = z.object({
   activityId: z.string().nullable(),
   lastMessageAt: Instant.nullable(),
   lastMessageBody: z.string().nullable(),
+  /** Of the last message that this driver may see, or 0. */
+  lastSeq: z.int(),
+  readSeq: z.int(),
   unread: z.int(),
+  activity: Activity.pick({
+    category: true,
+    startAt: true,
+    endAt: true,
+    timeZone: true,
+    startOffsetMin: true,
+    placeLabel: true,
+    state: true,
+  }).nullable(),
   /** The other driver of a direct conversation. */
   person: NameCard.nullable(),
   /** False once the friendship has ended or the activity's chat has closed. */
@@ -41,6 +62,8 @@ export const Conversation = z.object({
 export type Conversation = z.infer<typeof Conversation>;
 
 const Seq = z.int32().min(0);
+const ReadMark = z.object({ conversationId: Id, seq: Seq });
+export type ReadMark = z.infer<typeof ReadMark>;
 
 export const chatRefusals = {
   chat_closed: [409, 'This chat has closed'],
@@ -52,8 +75,9 @@ export const chatRoutes = {
     path: '/conversations',
     access: 'driver',
     rate: READS,
-    summary: 'Your direct and activity conversations',
-    response: z.object({ conversations: z.array(Conversation) }),
+    summary: 'Your direct and activity conversations, the one with the latest message first',
+    query: PageQuery,
+    response: z.object({ conversations: z.array(Conversation), nextCursor: NextCursor }),
   },
   messages: {
     method: 'GET',
@@ -69,7 +93,7 @@ export const chatRoutes = {
     method: 'POST',
     path: '/conversations/:id/read',
     access: 'driver',
-    rate: WRITES,
+    rate: READ_MARKS,
     summary: 'Mark messages up to `seq` as read',
     params: ById,
     body: z.object({ seq: Seq }),
@@ -78,10 +102,11 @@ export const chatRoutes = {
 
 export const chatEvents = {
   'message:send': {
-    rate: READS,
+    rate: MESSAGES,
     input: z.object({ conversationId: Id, body: paragraph(MESSAGE_LENGTH), clientId: ClientId }),
     output: z.object({ message: Message }),
   },
+  'conversation:read': { rate: READ_MARKS, input: ReadMark, output: z.object({}) },
 } as const satisfies Record<string, SocketEvent>;
 
 export interface ChatPushes {
@@ -91,4 +116,6 @@ export interface ChatPushes {
   /** A message may have been stored without its push: fetch what is new. */
   'conversation:behind': { conversationId: string };
   'conversation:members': { conversationId: string };
+  /** To the reader's other devices. */
+  'conversation:read': ReadMark;
 }

@@ -21,6 +21,7 @@ function append({ id: senderId }, conversationId, clientId = newId()) {
     clientId,
     body: '"\\',
     sentAt: server.time,
+    system: false,
   });
 }
 

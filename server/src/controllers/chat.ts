@@ -1,11 +1,17 @@
 import { routes } from '@tds/contract';
-import { conversationsOf, markRead } from '../model/chat/conversations';
+import { markRead, pageOfConversations } from '../model/chat/conversations';
 import { pageOfMessages, sendMessage } from '../model/chat/messages';
 import type { Controller } from './wiring';
 
 export const chatController: Controller = ({ route, event }) => {
-  route(routes.conversations, async ({ world, driver }) => ({ conversations: await conversationsOf(world, driver) }));
+  route(routes.conversations, ({ world, driver, query }) => pageOfConversations(world, driver, query));
   route(routes.messages, ({ world, driver, params, query }) => pageOfMessages(world, driver, params.id, query));
-  route(routes.markRead, ({ world, driver, params, body }) => markRead(world, driver, params.id, body.seq));
+  route(routes.markRead, ({ world, driver, params, body }) =>
+    markRead(world, driver, { conversationId: params.id, ...body }),
+  );
   event('message:send', async (world, driver, draft) => ({ message: await sendMessage(world, driver, draft) }));
+  event('conversation:read', async (world, driver, mark) => {
+    await markRead(world, driver, mark);
+    return {};
+  });
 };

@@ -1,14 +1,8 @@
-import { CHAT_AFTERLIFE, MAX_UNREAD, type Conversation } from '@tds/contract';
+import { CHAT_AFTERLIFE } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { blockedBetween, blockedWith, type Operand } from '../safety/blocked';
+import { blockedBetween, blockedFrom, blockedWith, type Operand } from '../safety/blocked';
 import type { Db } from '../db';
 import type { Pair } from '../friends/friendships';
-
-export interface ListedConversation extends Omit<Conversation, 'lastMessageAt' | 'person'> {
-  lastMessageAt: Date | null;
-  personId: string | null;
-  photoId: string | null;
-}
 
 /** The tables and conditions of the conversations that a driver may read. More conditions may follow. */
 export function openTo(userId: Operand<string>): RawBuilder<unknown> {
@@ -29,34 +23,22 @@ export function canSend(now: Operand<Date>): RawBuilder<boolean> {
     exists (select from friendships f where f.user_a = c.user_a and f.user_b = c.user_b))`;
 }
 
-/** A query for the members who may hear of what `actorId` does. */
-export function audienceOf(conversationId: Operand<string>, actorId: Operand<string>): RawBuilder<{ userId: string }> {
-  return sql`select user_id from conversation_members
-    where conversation_id = ${conversationId} and user_id not in ${blockedWith(actorId)}`;
+/** The table and conditions of the members who may hear of what `actorId` does. */
+export function audienceOf(conversationId: Operand<string>, actorId: Operand<string>): RawBuilder<unknown> {
+  return sql`from conversation_members
+    where conversation_id = ${conversationId} and user_id not in ${blockedFrom(actorId)}`;
+}
+
+/** The tables and conditions of a conversation's messages `m` that a driver may see. More conditions may follow. */
+export function messagesShown(conversationId: Operand<string>, viewerId: Operand<string>): RawBuilder<unknown> {
+  return sql`from messages m join users sender on sender.id = m.sender_id
+    where m.conversation_id = ${conversationId} and sender.status = 'active'
+      and m.sender_id not in ${blockedWith(viewerId)}`;
 }
 
 export async function mayRead(db: Db, userId: string, id: string): Promise<boolean> {
   const { rows } = await sql`select c.id ${openTo(userId)} and c.id = ${id}`.execute(db);
   return rows.length > 0;
-}
-
-/** The preview, its time and the count come only from messages that this member may see. */
-export async function listConversations(db: Db, userId: string, now: Date): Promise<ListedConversation[]> {
-  const shown = sql`from messages m join users sender on sender.id = m.sender_id
-    where m.conversation_id = chat.id and sender.status = 'active' and m.sender_id not in ${blockedWith(userId)}`;
-  const { rows } = await sql<ListedConversation>`
-    select chat.id, kind, title, activity_id, person_id, photo_id, can_send,
-      latest.sent_at as last_message_at, latest.body as last_message_body,
-      case when read_seq < last_seq then (select count(*)::int from (
-        select ${shown} and m.seq > read_seq and m.sender_id <> ${userId} order by m.seq limit ${sql.lit(MAX_UNREAD)}
-      ) unread) else 0 end as unread
-    from (
-      select c.id, c.kind, c.last_seq, member.read_seq, coalesce(a.title, person.display_name) as title,
-        a.id as activity_id, person.id as person_id, person.photo_id, ${canSend(now)} as can_send ${openTo(userId)}
-    ) chat
-    left join lateral (select m.sent_at, m.body ${shown} order by m.seq desc limit 1) latest on true
-    order by latest.sent_at desc nulls last, chat.title, chat.id`.execute(db);
-  return rows;
 }
 
 /** Waits for a message that is being stored, and makes one that is about to be start again: see message-append.ts. */
@@ -98,13 +80,7 @@ export interface Audience {
 
 export async function listAudiences(db: Db, ids: string[], actorId: string): Promise<Audience[]> {
   const { rows } = await sql<Audience>`
-    select chat as conversation_id, to_json(array(${audienceOf(sql`chat`, actorId)})) as user_ids
+    select chat as conversation_id, to_json(array(select user_id ${audienceOf(sql`chat`, actorId)})) as user_ids
     from unnest(${ids}::text[]) chat`.execute(db);
   return rows;
-}
-
-/** The mark never moves back, nor past the last message. */
-export async function advanceReadMark(db: Db, conversationId: string, userId: string, seq: number): Promise<void> {
-  await sql`update conversation_members set read_seq = greatest(read_seq, least(${seq}::int, c.last_seq))
-    from conversations c where c.id = conversation_id and c.id = ${conversationId} and user_id = ${userId}`.execute(db);
 }

@@ -1,12 +1,12 @@
 import type { Conversation } from '@tds/contract';
-import { sql } from 'kysely';
-import { batched } from '../engine/batched';
-import { audienceOf, canSend, openTo } from './conversations';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db, Tables } from '../db';
+import { audienceOf, canSend, openTo } from './conversations';
+import { sharingStatements, type Attempt, type LockWait } from './shared-statements';
 
-type Draft = Omit<Tables['messages'], 'seq'>;
+export type Draft = Omit<Tables['messages'], 'seq'>;
 
-export interface Appended {
+export interface Appended extends Attempt {
   kind: Conversation['kind'];
   canSend: boolean;
   /** Null when nothing was stored, as when the sender has used the `clientId` before. */
@@ -14,57 +14,76 @@ export interface Appended {
   audience: string[];
 }
 
-interface Attempt extends Appended {
-  id: string;
-  /** Its conversation was locked, or a member has just left it. Nothing was stored. */
-  mustRepeat: boolean;
-}
+// The parts of one statement. `offset 0` and the lateral joins keep it to index look-ups, whatever the planner expects.
 
 const [CONVERSATION, SENDER] = [sql`draft."conversationId"`, sql`draft."senderId"`];
+const MINUTE_SENT = sql`date_trunc('minute', draft."sentAt")`;
+
+function given(drafts: Draft[]): RawBuilder<unknown> {
+  const placed = drafts.map((draft, index) => ({ place: index + 1, ...draft }));
+  return sql`select * from json_to_recordset(${JSON.stringify(placed)}::text::json) as draft(place int, id text,
+    "conversationId" text, "senderId" text collate "C", "clientId" text, body text, "sentAt" timestamptz, system boolean)`;
+}
+
+/** The drafts whose senders may read their conversation. */
+const allowed = sql`
+  select draft.*, chat.* from given draft cross join lateral (
+    select c.kind, c.departures, ${canSend(sql`draft."sentAt"`)} as can_send
+    ${openTo(SENDER)} and c.id = ${CONVERSATION} offset 0) chat`;
 
 /**
- * Checks each sender's right, stores each message under the next `seq` and names its audience, all in one statement.
- * Members are read as they were when it began, and an unchanged count of departures shows that they all still are.
- * `offset 0` and the lateral joins keep it to index look-ups, however many drafts the planner expects.
+ * Locks each conversation and gives out its next numbers. Members are read as they were when the statement began, and
+ * an unchanged count of departures shows that they all still are.
  */
-async function attempt(db: Db, drafts: Draft[], whenLocked: 'wait' | 'skip'): Promise<(Attempt | undefined)[]> {
-  const locked = whenLocked === 'skip' ? sql`skip locked` : sql``;
-  const { rows } = await sql<Attempt>`
-    with checked as materialized (
-      select draft.*, chat.* from json_to_recordset(${JSON.stringify(drafts)}::text::json) as draft(
-        id text, "conversationId" text, "senderId" text collate "C", "clientId" text, body text, "sentAt" timestamptz)
-      cross join lateral (
-        select c.kind, c.departures, ${canSend(sql`draft."sentAt"`)} as can_send
-        ${openTo(SENDER)} and c.id = ${CONVERSATION} offset 0) chat
-    ), numbered as (
-      select draft.*, last_seq + row_number() over (partition by ${CONVERSATION} order by "sentAt") as seq
-      from checked draft cross join lateral (
-        select last_seq from conversations c, users sender
-        where can_send and c.id = ${CONVERSATION} and c.departures = draft.departures and sender.id = ${SENDER}
-        for key share of sender ${locked} for no key update of c ${locked}) counter
-    ), counted as (
-      update conversations c
-      set (last_seq, last_message_at) = (select max(seq), max("sentAt") from numbered where "conversationId" = c.id)
-      where id = any (array(select "conversationId" from numbered))
-    ), stored as (
-      insert into messages (id, conversation_id, seq, sender_id, client_id, body, sent_at)
-      select id, "conversationId", seq, "senderId", "clientId", body, "sentAt" from numbered
-      order by "senderId", "clientId", seq
-      on conflict (sender_id, client_id) do nothing
-      returning id, seq
-    )
-    select id, kind, can_send, seq, can_send and id not in (select id from numbered) as must_repeat,
-      to_json(array(${audienceOf(CONVERSATION, SENDER)})) as audience
-    from checked draft left join stored using (id)`.execute(db);
-  return drafts.map(({ id }) => rows.find((row) => row.id === id));
+function numbered(locked: LockWait): RawBuilder<unknown> {
+  return sql`
+    select draft.*, last_seq + row_number() over (partition by ${CONVERSATION} order by place) as seq
+    from allowed draft cross join lateral (
+      select last_seq from conversations c, users sender
+      where can_send and c.id = ${CONVERSATION} and c.departures = draft.departures and sender.id = ${SENDER}
+      for key share of sender ${locked} for no key update of c ${locked}) counter`;
 }
 
-/** A batch waits for no lock, so one busy conversation neither holds up the others nor deadlocks with them. */
-const attemptTogether = batched((db: Db, drafts: Draft[]) => attempt(db, drafts, 'skip'));
+const counted = sql`
+  update conversations c
+  set (last_seq, last_message_at) = (select max(seq), max("sentAt") from numbered where "conversationId" = c.id)
+  where id = any (array(select "conversationId" from numbered))`;
+
+/** In the order of the unique key, so that two batches with the same repeats cannot deadlock. */
+const stored = sql`
+  insert into messages (id, conversation_id, seq, sender_id, client_id, body, sent_at, system)
+  select id, "conversationId", seq, "senderId", "clientId", body, "sentAt", system from numbered
+  order by "senderId", "clientId", seq
+  on conflict (sender_id, client_id) do nothing
+  returning id, seq`;
+
+/** Of a member: the message is one to be mailed about if it stays unread. */
+const IS_MAILABLE = sql`user_id <> ${SENDER} and not draft.system`;
+
+/** Who hears each message, and whose rows among them are behind: most messages of a lively chat change none. */
+const heard = sql`
+  select draft.*, seq, members.* from allowed draft left join stored using (id) cross join lateral (
+    select json_agg(user_id) as audience,
+      array_agg(user_id) filter (where active_at <> ${MINUTE_SENT} or (mail_at is null and ${IS_MAILABLE})) as behind
+    ${audienceOf(CONVERSATION, SENDER)}) members`;
+
+/** Moves the conversation up its members' lists, and queues it for their digests. */
+const raised = sql`
+  update conversation_members set active_at = ${MINUTE_SENT},
+    mail_at = coalesce(mail_at, case when ${IS_MAILABLE} or draft.crossed then draft."sentAt" end)
+  from (select *, count(*) over (partition by "conversationId") > 1 as crossed
+    from heard where seq is not null and behind is not null) draft
+  where conversation_id = any (array(select "conversationId" from heard where behind is not null))
+    and conversation_id = ${CONVERSATION} and user_id = any (draft.behind)`;
+
+async function attempt(db: Db, drafts: Draft[], locked: LockWait): Promise<Appended[]> {
+  const { rows } = await sql<Appended>`
+    with given as (${given(drafts)}), allowed as materialized (${allowed}), numbered as (${numbered(locked)}),
+      counted as (${counted}), stored as (${stored}), heard as (${heard}), raised as (${raised})
+    select place, kind, can_send, seq, audience, can_send and id not in (select id from numbered) as must_repeat
+    from heard`.execute(db);
+  return rows;
+}
 
 /** Gives nothing if the sender may not read the conversation. */
-export async function appendMessage(db: Db, draft: Draft): Promise<Appended | undefined> {
-  let outcome = await attemptTogether(db, draft);
-  while (outcome?.mustRepeat) [outcome] = await attempt(db, [draft], 'wait');
-  return outcome;
-}
+export const appendMessage = sharingStatements(attempt);

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { blockedWith } from '../safety/blocked';
 import type { Db, Tables } from '../db';
+import { hiddenFromPlanner } from '../engine/prepared';
+import { messagesShown } from './conversations';
 
 export type NamedMessage = Tables['messages'] & { senderName: string };
 
@@ -40,4 +42,26 @@ export function listMessages(
     .orderBy('seq', after === undefined ? 'desc' : 'asc')
     .limit(limit)
     .execute();
+}
+
+/** The last `limit` messages of each conversation, oldest first. The caller has checked that the viewer may read them. */
+export async function listLatestMessages(
+  db: Db,
+  viewerId: string,
+  conversationIds: string[],
+  limit: number,
+): Promise<NamedMessage[]> {
+  if (conversationIds.length === 0) return [];
+  const { rows } = await sql<NamedMessage>`
+    select latest.* from unnest(${hiddenFromPlanner(conversationIds, 'text[]')}) chat cross join lateral (
+      select m.*, sender.display_name as sender_name ${messagesShown(sql`chat`, viewerId)}
+      order by m.seq desc limit ${sql.lit(limit)}) latest
+    order by seq`.execute(db);
+  return rows;
+}
+
+/** Nothing for a suspended or deleted driver, whose messages nobody is shown. */
+export async function findSenderName(db: Db, id: string): Promise<string | undefined> {
+  const active = db.selectFrom('users').select('displayName').where('status', '=', 'active');
+  return (await active.where('id', '=', id).executeTakeFirst())?.displayName;
 }

@@ -1,8 +1,10 @@
-import { HELD, type Replica } from '@tds/contract';
+import { HELD, LIST_PAGE, type Message, type Replica } from '@tds/contract';
+import { findConversations } from '../../database/chat/conversation-list';
+import { listLatestMessages } from '../../database/chat/messages';
 import type { Driver } from '../accounts/account';
 import type { World } from '../world';
-import { conversationsOf } from './conversations';
-import { pageOfMessages } from './messages';
+import { describeConversation, pageOfConversations } from './conversations';
+import { describeMessage } from './messages';
 
 /** The first page of chats and the latest ones' messages, and both for those of `alsoIds` that the driver may read. */
 export async function heldChats(
@@ -10,11 +12,19 @@ export async function heldChats(
   driver: Driver,
   alsoIds: string[],
 ): Promise<Pick<Replica, 'chats' | 'transcripts'>> {
-  const conversations = await conversationsOf(world, driver);
+  const { conversations: page, nextCursor } = await pageOfConversations(world, driver, { limit: LIST_PAGE });
+  const furtherIds = nextCursor ? alsoIds.filter((id) => !page.some((chat) => chat.id === id)) : [];
+  const further = await findConversations(world.db, driver.id, world.now(), furtherIds);
+  const conversations = [...page, ...further.map((row) => describeConversation(world, row))];
+
+  const held = conversations.filter(({ id }, place) => place < HELD.chats || alsoIds.includes(id));
+  const spokenIds = held.filter(({ lastSeq }) => lastSeq > 0).map(({ id }) => id);
+  const found = new Map(held.map(({ id }): [string, Message[]] => [id, []]));
+  for (const message of await listLatestMessages(world.db, driver.id, spokenIds, HELD.messages + 1))
+    found.get(message.conversationId)!.push(describeMessage(message));
+
   const transcripts: Replica['transcripts'] = {};
-  for (const { id } of conversations.filter(({ id }, place) => place < HELD.chats || alsoIds.includes(id))) {
-    const { messages } = await pageOfMessages(world, driver, id, {});
+  for (const [id, messages] of found)
     transcripts[id] = { messages: messages.slice(-HELD.messages), hasOlder: messages.length > HELD.messages };
-  }
-  return { chats: { conversations, nextCursor: null }, transcripts };
+  return { chats: { conversations, nextCursor }, transcripts };
 }

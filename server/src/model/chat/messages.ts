@@ -1,7 +1,8 @@
-import { MESSAGE_PAGE, MINUTE, SECOND, type Message, type ParsedEventInput, type Rate } from '@tds/contract';
-import { appendMessage } from '../../database/chat/message-append';
+import { MESSAGE_PAGE, type Message, type ParsedEventInput } from '@tds/contract';
+import { appendMessage, type Draft } from '../../database/chat/message-append';
 import {
   findMessage,
+  findSenderName,
   findSentMessage,
   listMessages,
   type NamedMessage,
@@ -13,40 +14,53 @@ import type { Driver } from '../accounts/account';
 import type { World } from '../world';
 import { openConversation } from './conversations';
 
-const MESSAGE_RATE: Rate = {
-  name: 'messages',
-  count: 2,
-  perMs: SECOND,
-  burst: { count: 120, perMs: 10 * MINUTE },
-};
 const READ_ONLY = { direct: 'not_friends', activity: 'chat_closed' } as const;
 
-function describeMessage(message: NamedMessage): Message {
-  const { id, conversationId, senderId, senderName, body, clientId, seq } = message;
-  return { id, conversationId, senderId, senderName, body, clientId, seq, sentAt: message.sentAt.toISOString() };
+export function describeMessage(message: NamedMessage): Message {
+  const { id, conversationId, senderId, senderName, body, clientId, seq, system } = message;
+  const sentAt = message.sentAt.toISOString();
+  return { id, conversationId, senderId, senderName, body, clientId, seq, system, sentAt };
+}
+
+function announce(world: World, audience: string[], stored: NamedMessage): Message {
+  const message = describeMessage(stored);
+  world.fanout.send(audience, 'message:new', message);
+  return message;
 }
 
 /** A repeated `clientId` gives the first message back, even if the chat has closed since: its answer may have been lost. */
 export async function sendMessage(
   world: World,
   sender: Driver,
-  draft: ParsedEventInput<'message:send'>,
+  { conversationId, body, clientId }: ParsedEventInput<'message:send'>,
 ): Promise<Message> {
-  await world.limit(MESSAGE_RATE, sender.id);
-  const fresh = { id: newId(), senderId: sender.id, sentAt: world.now(), ...draft };
-  const appended = await appendMessage(world.db, fresh);
+  const [id, sentAt] = [newId(), world.now()];
+  const draft: Draft = { id, conversationId, senderId: sender.id, clientId, body, sentAt, system: false };
+  const appended = await appendMessage(world.db, draft);
   if (!appended) throw new Refusal('not_found');
-  if (appended.seq === null) {
-    const earlier = await findSentMessage(world.db, sender.id, draft.clientId);
-    if (!earlier) throw new Refusal(appended.canSend ? 'not_found' : READ_ONLY[appended.kind]);
-    // The first try may have died between its commit and its push.
-    if (appended.canSend && earlier.conversationId === draft.conversationId)
-      world.fanout.send(appended.audience, 'conversation:behind', { conversationId: draft.conversationId });
-    return describeMessage(earlier);
-  }
-  const message = describeMessage({ seq: appended.seq, senderName: sender.displayName, ...fresh });
-  world.fanout.send(appended.audience, 'message:new', message);
-  return message;
+  const { seq, audience, canSend, kind } = appended;
+  if (seq !== null) return announce(world, audience, { seq, senderName: sender.displayName, ...draft });
+  const earlier = await findSentMessage(world.db, sender.id, clientId);
+  if (!earlier) throw new Refusal(canSend ? 'not_found' : READ_ONLY[kind]);
+  // The first try may have died between its commit and its push.
+  if (canSend && earlier.conversationId === conversationId)
+    world.fanout.send(audience, 'conversation:behind', { conversationId });
+  return describeMessage(earlier);
+}
+
+/** Writes a line about a change in a group chat, unless the chat has closed or its host is gone. */
+export async function postSystemLine(
+  world: World,
+  conversationId: string,
+  hostId: string | null,
+  body: string,
+): Promise<void> {
+  const senderName = hostId && (await findSenderName(world.db, hostId));
+  if (!senderName) return;
+  const id = newId();
+  const draft: Draft = { id, conversationId, senderId: hostId, clientId: id, body, sentAt: world.now(), system: true };
+  const appended = await appendMessage(world.db, draft);
+  if (appended?.seq) announce(world, appended.audience, { seq: appended.seq, senderName, ...draft });
 }
 
 export async function pageOfMessages(

@@ -1,0 +1,76 @@
+import { MAX_UNREAD, type Conversation } from '@tds/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../db';
+import { hiddenFromPlanner } from '../engine/prepared';
+import type { StoredActivity } from '../tables/activities';
+import { canSend, messagesShown, openTo } from './conversations';
+
+type OfActivity = Pick<StoredActivity, 'category' | 'startAt' | 'endAt' | 'timeZone' | 'placeLabel' | 'closedAs'>;
+
+/** The activity's fields are null for a direct conversation. */
+export interface ListedConversation extends Omit<Conversation, 'lastMessageAt' | 'person' | 'activity'>, OfActivity {
+  lastMessageAt: Date | null;
+  activeAt: Date;
+  personId: string | null;
+  photoId: string | null;
+}
+
+/** What the list is sorted by. A conversation without messages has the start of 1970 for its times. */
+export type ListPosition = [activeAt: Date, lastMessageAt: Date, title: string, id: string];
+
+const SENT_AT = sql`date_trunc('milliseconds', coalesce(latest.sent_at, 'epoch'))`;
+
+/** The driver's conversations, each with the last message that they may see. */
+function withPreviews(userId: string, now: Date, narrowing: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
+    select chat.*, coalesce(latest.seq, 0) as last_seq, latest.sent_at as last_message_at,
+      latest.body as last_message_body
+    from (
+      select c.id, c.kind, member.read_seq, member.active_at, coalesce(a.title, person.display_name) as title,
+        person.id as person_id, person.photo_id, ${canSend(now)} as can_send,
+        a.id as activity_id, a.category, a.start_at, a.end_at, a.time_zone, a.place_label, a.closed_as
+      ${openTo(userId)} ${narrowing}
+    ) chat
+    left join lateral (
+      select m.seq, m.sent_at, m.body ${messagesShown(sql`chat.id`, userId)} order by m.seq desc limit 1
+    ) latest on true`;
+}
+
+async function withUnread(db: Db, userId: string, page: RawBuilder<unknown>): Promise<ListedConversation[]> {
+  const unread = sql`select ${messagesShown(sql`page.id`, userId)}
+    and m.seq > page.read_seq and m.sender_id <> ${userId} order by m.seq limit ${sql.lit(MAX_UNREAD)}`;
+  const { rows } = await sql<ListedConversation>`
+    select page.*, case when read_seq < last_seq then (select count(*)::int from (${unread}) unread) else 0 end as unread
+    from (${page}) page order by active_at desc, last_message_at desc nulls last, title, id`.execute(db);
+  return rows;
+}
+
+/** The index gives the rows by their minute, so only the last minute of a page is read beyond its end. */
+export function listConversations(
+  db: Db,
+  userId: string,
+  now: Date,
+  { limit, after }: { limit?: number; after?: ListPosition },
+): Promise<ListedConversation[]> {
+  const [activeAt, sentAt, title, id] = after ?? [];
+  const times = sql`(${activeAt}::timestamptz, ${sentAt}::timestamptz)`;
+  const noLater = after ? sql`and member.active_at <= ${activeAt}` : sql``;
+  const pastCursor = after
+    ? sql`where (active_at, ${SENT_AT}) < ${times}
+        or ((active_at, ${SENT_AT}) = ${times} and (title, id) > (${title}, ${id}))`
+    : sql``;
+  const page = sql`${withPreviews(userId, now, sql`${noLater} order by member.active_at desc offset 0`)} ${pastCursor}
+    order by active_at desc, ${SENT_AT} desc, title, id limit (select ${limit ?? null}::int)`;
+  return withUnread(db, userId, page);
+}
+
+/** Those of the ids that the driver may read. */
+export async function findConversations(
+  db: Db,
+  userId: string,
+  now: Date,
+  ids: string[],
+): Promise<ListedConversation[]> {
+  if (ids.length === 0) return [];
+  return withUnread(db, userId, withPreviews(userId, now, sql`and c.id = any (${hiddenFromPlanner(ids, 'text[]')})`));
+}
