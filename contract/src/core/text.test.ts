@@ -22,3 +22,23 @@ test('whatever is accepted can be stored, and reads the same a second time', () 
     { seed: 1, numRuns: 500 },
   );
 });
+
+const NAME = line({ min: 2, max: 30 });
+
+test.each(['श्री', 'ಶ್ರೀ', 'Bo', '李明', 'علي', '🚚🚚'])('%s is a name', (name) => {
+  expect(NAME.parse(name)).toBe(name);
+});
+
+test.each([
+  '\uFE0F \uFE0F',
+  '\uFE0F ',
+  '\u0301 \u0301',
+  '\u3164\u3164',
+  '\u{E0100} \u{E0100}',
+  'a\u200B',
+  'a \uFE0F',
+  'é',
+  '👨‍👩‍👧',
+])('%j shows too little to be a name', (name) => {
+  expect(NAME.safeParse(name).error.issues[0].message).toBe('Use 2 to 30 characters');
+});

@@ -1,8 +1,21 @@
 import { z } from 'zod';
-import { READS, WRITES } from '../core/rates';
+import { NextCursor, PageQuery } from '../core/paging';
+import { WRITES, type Rate } from '../core/rates';
 import type { Refusals, Route } from '../core/route';
-import { ById, ByUserId, Id } from '../core/values';
-import { Person } from './people';
+import { ById, ByUserId, DAY, Id } from '../core/values';
+import { PEOPLE_READS, Person } from './people';
+
+/** After this many declines or cancellations, a driver must wait before asking the same driver again. */
+export const ASK_AGAIN = { declined: 2, cancelled: 5, waitMs: 30 * DAY } as const;
+
+/** Counts new requests, and not the repeats of one that is pending. */
+export const NEW_FRIEND_REQUESTS: Rate = {
+  name: 'friend-requests',
+  count: 100,
+  perMs: DAY,
+  reason: 'That is all the friend requests for one day',
+};
+const PARTINGS: Rate = { ...WRITES, name: 'partings' };
 
 export const RequestState = z.enum(['pending', 'accepted', 'declined', 'cancelled']);
 export type RequestState = z.infer<typeof RequestState>;
@@ -12,6 +25,12 @@ export type FriendRequest = z.infer<typeof FriendRequest>;
 
 export const PendingRequest = z.object({ id: z.string(), person: Person });
 export type PendingRequest = z.infer<typeof PendingRequest>;
+
+export const PendingRequests = z.object({ incoming: z.array(PendingRequest), sent: z.array(PendingRequest) });
+export type PendingRequests = z.infer<typeof PendingRequests>;
+
+export const FriendList = z.object({ friends: z.array(Person), nextCursor: NextCursor });
+export type FriendList = z.infer<typeof FriendList>;
 
 export const friendRefusals = {
   not_friends: [403, 'You can only message friends'],
@@ -31,34 +50,40 @@ export const friendRoutes = {
     response: FriendRequest,
   },
   acceptFriendRequest: { ...answer, path: '/friend-requests/:id/accept', rate: WRITES, summary: 'Accept a request' },
-  declineFriendRequest: { ...answer, path: '/friend-requests/:id/decline', rate: WRITES, summary: 'Decline a request' },
+  declineFriendRequest: {
+    ...answer,
+    path: '/friend-requests/:id/decline',
+    rate: PARTINGS,
+    summary: 'Decline a request',
+  },
   cancelFriendRequest: {
     ...answer,
     path: '/friend-requests/:id/cancel',
-    rate: WRITES,
+    rate: PARTINGS,
     summary: 'Take back your request',
   },
   friendRequests: {
     method: 'GET',
     path: '/friend-requests',
     access: 'driver',
-    rate: READS,
+    rate: PEOPLE_READS,
     summary: 'Pending requests',
-    response: z.object({ incoming: z.array(PendingRequest), sent: z.array(PendingRequest) }),
+    response: PendingRequests,
   },
   friends: {
     method: 'GET',
     path: '/friends',
     access: 'driver',
-    rate: READS,
-    summary: 'Your friends',
-    response: z.object({ friends: z.array(Person) }),
+    rate: PEOPLE_READS,
+    summary: 'Your friends, by name',
+    query: PageQuery,
+    response: FriendList,
   },
   removeFriend: {
     method: 'DELETE',
     path: '/friends/:userId',
     access: 'driver',
-    rate: WRITES,
+    rate: PARTINGS,
     summary: 'End a friendship',
     params: ByUserId,
     response: z.object({ friends: z.array(Person) }),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { READS, WRITES } from '../core/rates';
+import type { Rate } from '../core/rates';
 import type { Route } from '../core/route';
-import { ById, HOUR, Instant, optionalQuery, Point } from '../core/values';
+import { ById, HOUR, Instant, MINUTE, optionalQuery, Point } from '../core/values';
 import { DISTANCE_FLOOR_KM } from '../rules/distance';
 import { Interest, TruckType } from './profile';
 
@@ -10,6 +10,16 @@ export * from '../rules/visibility';
 export const NEARBY_RANGE_KM = 500;
 export const NEARBY_LIMIT = 100;
 export const LOCATION_LIFETIME = 24 * HOUR;
+
+/** Counts the points that were stored. It has room for two devices that each report every 5 minutes. */
+export const STORED_LOCATIONS: Rate = {
+  name: 'stored-locations',
+  count: 2,
+  perMs: 4 * MINUTE,
+  burst: { count: 3, perMs: HOUR },
+};
+/** Shared by the routes that give distances to drivers. */
+export const PEOPLE_READS: Rate = { name: 'people-reads', count: 300, perMs: MINUTE };
 
 export const DistanceKm = z.int().min(DISTANCE_FLOOR_KM).nullable();
 
@@ -47,7 +57,7 @@ export const peopleRoutes = {
     method: 'POST',
     path: '/me/location',
     access: 'active',
-    rate: WRITES,
+    rate: { name: 'location-reports', count: 30, perMs: MINUTE },
     summary: 'Replace your stored point. Blur it before sending',
     body: Point,
   },
@@ -55,14 +65,15 @@ export const peopleRoutes = {
     method: 'DELETE',
     path: '/me/location',
     access: 'account',
-    rate: WRITES,
+    rate: { name: 'idle-withdrawals', count: 600, perMs: MINUTE },
+    countedByHandler: true,
     summary: 'Erase your stored point',
   },
   nearby: {
     method: 'GET',
     path: '/nearby',
     access: 'driver',
-    rate: READS,
+    rate: PEOPLE_READS,
     summary: 'The drivers whom you can find, by distance label',
     query: z.object({ interest: optionalQuery(Interest) }),
     response: Nearby,
@@ -71,8 +82,8 @@ export const peopleRoutes = {
     method: 'GET',
     path: '/users/:id',
     access: 'driver',
-    rate: READS,
-    summary: 'A profile',
+    rate: PEOPLE_READS,
+    summary: 'A profile. Of a driver whom you knew but can no longer find, only the name',
     params: ById,
     response: Person,
   },

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { PUBLIC_READS, READS, WRITES } from '../core/rates';
+import { PUBLIC_READS, READS, WRITES, type Rate } from '../core/rates';
 import type { Refusals, Route } from '../core/route';
 import { line, paragraph } from '../core/text';
-import { ById, HOUR, Instant, optionalQuery, wholeNumber } from '../core/values';
+import { ById, HOUR, Instant, MINUTE, optionalQuery, wholeNumber } from '../core/values';
 
 /** Only append: an interest's position is its bit in stored masks. */
 // prettier-ignore
@@ -38,7 +38,17 @@ export const BIO_LENGTH = { min: 0, max: 300 } as const;
 export const INTEREST_COUNT = { min: 1, max: 10 } as const;
 export const RADIUS_KM = { min: 3, max: 50 } as const;
 export const VISIBLE_FOR_MIN = { min: 1, max: 30 * 24 * 60 } as const;
-export const PHOTO_LIMIT = { bytes: 15 * 1024 * 1024, pixels: 110_000_000 } as const;
+export const PHOTO_LIMIT = {
+  bytes: 15 * 1024 * 1024,
+  pixels: 110_000_000,
+  /** A progressive JPEG or an interlaced PNG has to be held in memory whole. */
+  progressivePixels: 50_000_000,
+  /** The long side over the short one. */
+  aspect: 50,
+} as const;
+
+/** Changes that only protect a driver have a count of their own, and hiding has none. */
+export const SAFEGUARD_CHANGES: Rate = { name: 'safeguard-changes', count: 60, perMs: MINUTE };
 
 export const Me = z.object({
   id: z.string(),
@@ -122,7 +132,8 @@ export const profileRoutes = {
     method: 'PUT',
     path: '/me',
     access: 'active',
-    rate: WRITES,
+    rate: { name: 'profile-changes', count: 60, perMs: MINUTE, reason: 'Too many changes' },
+    countedByHandler: true,
     summary: 'Change the given fields of your profile, visibility and settings',
     body: MeChanges,
     response: Me,
@@ -140,7 +151,7 @@ export const profileRoutes = {
     method: 'DELETE',
     path: '/me/photo',
     access: 'active',
-    rate: WRITES,
+    rate: { ...WRITES, name: 'photo-removals' },
     summary: 'Remove your photo',
     response: Me,
   },

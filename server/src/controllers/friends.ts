@@ -1,5 +1,6 @@
 import { routes } from '@tds/contract';
-import { answerRequest, askFriendship, friendsOf, pendingRequestsOf, severFriendship } from '../model/friends/friends';
+import { answerRequest, askFriendship, severFriendship } from '../model/friends/friends';
+import { friendsOf, pendingRequestsOf } from '../model/friends/lists';
 import type { Controller } from './wiring';
 
 export const friendsController: Controller = ({ route }) => {
@@ -12,9 +13,9 @@ export const friendsController: Controller = ({ route }) => {
     answerRequest(world, driver, params.id, 'cancelled'),
   );
   route(routes.friendRequests, ({ world, driver }) => pendingRequestsOf(world, driver));
-  route(routes.friends, async ({ world, driver }) => ({ friends: await friendsOf(world, driver) }));
+  route(routes.friends, ({ world, driver, query }) => friendsOf(world, driver, query));
   route(routes.removeFriend, async ({ world, driver, params }) => {
     await severFriendship(world, driver.id, params.userId);
-    return { friends: await friendsOf(world, driver) };
+    return friendsOf(world, driver);
   });
 };

@@ -1,3 +1,4 @@
+import { DAY, HOUR } from '@tds/contract';
 import { expect, test } from 'vitest';
 import { travel } from '../../testing/geography';
 import { testServer } from '../../testing/harness';
@@ -92,4 +93,104 @@ test('of a list of guests, a viewer can find those visible to all and those whos
   ];
   const ids = (drivers) => drivers.map((driver) => driver.id);
   expect(await findableAmong(server.world, viewer, ids([...named, ...counted]))).toEqual(new Set(ids(named)));
+});
+
+const FULL = { displayName: 'Rosa', bio: 'Reefer out of Laredo', interests: ['coffee'], truckType: 'reefer' };
+
+async function withPhoto(profile = {}) {
+  const driver = await server.driver({ at: STOP, ...FULL, ...profile });
+  await server.world.db.updateTable('users').set({ photoId: 'face' }).where('id', '=', driver.id).execute();
+  return driver;
+}
+
+const publish = async (host, more = {}) => (await host.post('/activities', { ...MEAL, startAt: 'now', ...more })).body;
+
+/** How much of a profile made by `withPhoto` the viewer reads. */
+async function extent(viewer, driver) {
+  const { status, body } = await viewer.get(`/users/${driver.id}`);
+  if (status === 404) return 'closed';
+  const empty = { displayName: 'Rosa', bio: '', interests: [], sharedInterests: [], truckType: null, photoUrl: null };
+  expect(body).toMatchObject({ distanceKm: null, ...(body.photoUrl ? FULL : empty) });
+  return body.photoUrl ? 'whole' : 'name';
+}
+
+test('a stranger who once asked a driver who is now hidden gets only the name, in every list too', async () => {
+  const [stranger, driver] = [await server.driver({ at: STOP }), await withPhoto()];
+  const request = await stranger.post('/friend-requests', { toId: driver.id });
+  await hide(driver);
+  expect(await extent(stranger, driver)).toBe('name');
+  const sent = [{ id: request.body.id, person: (await stranger.get(`/users/${driver.id}`)).body }];
+  expect((await stranger.get('/friend-requests')).body.sent).toEqual(sent);
+  expect((await stranger.get('/me/replica')).body.changed.requests.sent).toEqual(sent);
+  await driver.post(`/friend-requests/${request.body.id}/decline`);
+  expect(await extent(stranger, driver)).toBe('name');
+});
+
+test('a hidden driver is whole to those whom they are asking and to friends, and no longer', async () => {
+  const [viewer, driver] = [await server.driver({ at: STOP }), await withPhoto({ visibility: 'hidden' })];
+  const request = await driver.post('/friend-requests', { toId: viewer.id });
+  expect(await extent(viewer, driver)).toBe('whole');
+  await viewer.post(`/friend-requests/${request.body.id}/accept`);
+  expect(await extent(viewer, driver)).toBe('whole');
+  await driver.delete(`/friends/${viewer.id}`);
+  expect(await extent(viewer, driver)).toBe('name');
+});
+
+test('a hidden host is whole while the activity is open, and to guests while its chat is', async () => {
+  const [host, guest, stranger] = [
+    await withPhoto({ visibility: 'hidden' }),
+    await server.driver(),
+    await server.driver(),
+  ];
+  await guest.post(`/activities/${(await publish(host)).id}/join`);
+  const extents = async () => [await extent(guest, host), await extent(stranger, host)];
+  expect(await extents()).toEqual(['whole', 'whole']);
+  server.advance(HOUR);
+  expect(await extents()).toEqual(['whole', 'name']);
+  server.advance(DAY);
+  expect(await extents()).toEqual(['name', 'name']);
+});
+
+test.each(['ask', 'friends'])('an activity for "%s" never opens its host to a stranger', async (audience) => {
+  const [host, stranger] = [await withPhoto({ visibility: 'hidden' }), await server.driver({ at: STOP })];
+  const activity = await publish(host, { audience });
+  expect(activity.audience).toBe(audience);
+  await stranger.post(`/activities/${activity.id}/join`);
+  expect(await seen(stranger, host)).toBe('closed');
+  server.advance(2 * HOUR);
+  expect(await seen(stranger, host)).toBe('closed');
+});
+
+test('asking to join opens a hidden profile to the host alone, while the ask waits', async () => {
+  const [host, other, asker] = [
+    await server.driver({ at: STOP }),
+    await server.driver(),
+    await withPhoto({ visibility: 'hidden' }),
+  ];
+  const { id } = await publish(host, { audience: 'ask' });
+  await asker.post(`/activities/${id}/join`);
+  expect([await extent(host, asker), await extent(other, asker)]).toEqual(['whole', 'closed']);
+  await asker.post(`/activities/${id}/leave`);
+  expect(await extent(host, asker)).toBe('closed');
+});
+
+test('a moderator reads a reported driver who has blocked them or is suspended, but cannot ask them', async () => {
+  const [moderator, reporter, driver] = [
+    await server.driver({ email: 'mod@example.com' }),
+    await server.driver(),
+    await withPhoto(),
+  ];
+  await driver.post('/blocks', { userId: moderator.id });
+  expect(await extent(moderator, driver)).toBe('closed');
+  await reporter.post('/reports', { targetType: 'user', targetId: driver.id, reason: 'Rude' });
+  expect(await extent(moderator, driver)).toBe('whole');
+  expect((await moderator.post('/friend-requests', { toId: driver.id })).status).toBe(404);
+  await server.world.db.updateTable('users').set({ status: 'suspended' }).where('id', '=', driver.id).execute();
+  expect([await extent(moderator, driver), await extent(reporter, driver)]).toEqual(['whole', 'closed']);
+});
+
+test.each(['displayName', 'bio'])('a slur is refused in %s, and a real name is not', async (field) => {
+  const driver = await server.driver();
+  expect(Object.keys((await driver.put('/me', { [field]: 'Big faggot' })).body.fields)).toEqual([field]);
+  expect((await driver.put('/me', { [field]: 'Dick Cumming' })).body[field]).toBe('Dick Cumming');
 });

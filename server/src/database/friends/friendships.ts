@@ -1,8 +1,15 @@
 import type { FriendRequest, RequestState } from '@tds/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db, Tables } from '../db';
+import type { Operand } from '../safety/blocked';
 
 export type StoredRequest = Tables['friendRequests'];
+
+interface Failures {
+  state: 'declined' | 'cancelled';
+  count: number;
+  lastAt: Date;
+}
 
 /** Two drivers in the order in which they are stored. */
 export interface Pair {
@@ -12,6 +19,11 @@ export interface Pair {
 
 export function pairOf(a: string, b: string): Pair {
   return a < b ? { userA: a, userB: b } : { userA: b, userB: a };
+}
+
+export function friendIdsOf(userId: Operand<string>): RawBuilder<unknown> {
+  return sql`(select user_b from friendships where user_a = ${userId}
+    union all select user_a from friendships where user_b = ${userId})`;
 }
 
 /** Held until the transaction ends. A pair may have no row to lock yet, hence an advisory lock. */
@@ -35,13 +47,15 @@ export function findPairRequest(db: Db, pair: Pair, state: RequestState): Promis
     .executeTakeFirst();
 }
 
-export function listPendingRequests(db: Db, userId: string): Promise<StoredRequest[]> {
+/** How many of one driver's requests to another were declined and cancelled, and when the last of each was. */
+export function countFailedRequests(db: Db, fromId: string, toId: string): Promise<Failures[]> {
   return db
     .selectFrom('friendRequests')
-    .selectAll()
-    .where((eb) => eb('fromId', '=', userId).or('toId', '=', userId))
-    .where('state', '=', 'pending')
-    .orderBy('createdAt', 'desc')
+    .select(['state', sql<number>`count(*)::integer`.as('count'), sql<Date>`max(settled_at)`.as('lastAt')])
+    .where((eb) => eb.and({ fromId, toId }))
+    .where('state', 'in', ['declined', 'cancelled'])
+    .groupBy('state')
+    .$narrowType<Pick<Failures, 'state'>>()
     .execute();
 }
 
@@ -49,10 +63,10 @@ export async function insertRequest(db: Db, request: StoredRequest): Promise<voi
   await db.insertInto('friendRequests').values(request).execute();
 }
 
-export function setRequestState(db: Db, id: string, state: RequestState): Promise<FriendRequest> {
+export function setRequestState(db: Db, id: string, state: RequestState, settledAt: Date): Promise<FriendRequest> {
   return db
     .updateTable('friendRequests')
-    .set({ state })
+    .set({ state, settledAt })
     .where('id', '=', id)
     .returning(['id', 'state'])
     .executeTakeFirstOrThrow();
@@ -74,13 +88,4 @@ export async function deleteFriendship(db: Db, pair: Pair): Promise<boolean> {
     .returning('since')
     .execute();
   return deleted.length > 0;
-}
-
-export async function listFriendIds(db: Db, userId: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('friendships')
-    .select(['userA', 'userB'])
-    .where((eb) => eb('userA', '=', userId).or('userB', '=', userId))
-    .execute();
-  return rows.map(({ userA, userB }) => (userA === userId ? userB : userA));
 }

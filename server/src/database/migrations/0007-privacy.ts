@@ -14,4 +14,36 @@ alter table users
 
 -- Where "Only at this stop" was turned on. Kept here, it is erased with the point and stays out of backups.
 alter table locations add stop_lat double precision, add stop_lng double precision;
+
+alter table friend_requests add settled_at timestamptz;
+update friend_requests set settled_at = created_at where state in ('declined', 'cancelled');
+create index on friend_requests (from_id, created_at) where state = 'pending';
+create index on friend_requests (to_id, created_at) where state = 'pending';
+
+-- Sorts without regard to case and accents. The embedded database has no collation that does.
+create function sort_name(name text) returns text language sql immutable
+  return left(lower(regexp_replace(normalize(name, nfkd), '[\\u0300-\\u036f]', '', 'g')), 60);
+
+-- Copied from users by the triggers below, so that a page of friends reads only that page's profiles.
+alter table friendships add name_a text collate "C" not null default '', add name_b text collate "C" not null default '';
+
+create function name_friends() returns trigger language plpgsql as $$
+begin
+  select sort_name(display_name) into new.name_a from users where id = new.user_a;
+  select sort_name(display_name) into new.name_b from users where id = new.user_b;
+  return new;
+end $$;
+create trigger name_friends before insert or update on friendships for each row execute function name_friends();
+
+create function refresh_friendships() returns trigger language plpgsql as $$
+begin
+  update friendships set since = since where user_a = new.id or user_b = new.id;
+  return null;
+end $$;
+create trigger refresh_friendships after update of display_name on users
+  for each row when (old.display_name <> new.display_name) execute function refresh_friendships();
+
+update friendships set since = since;
+create index on friendships (user_a, name_b, user_b);
+create index on friendships (user_b, name_a, user_a);
 `;

@@ -13,7 +13,7 @@ import {
   type Point,
 } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { blockedWith } from '../safety/blocked';
+import { blockedWith, type Operand } from '../safety/blocked';
 import type { Db, Tables } from '../db';
 import { ringsAround } from './nearby-rings';
 
@@ -42,20 +42,18 @@ function expiryAt(now: Date): Date {
   return new Date(now.getTime() - LOCATION_LIFETIME);
 }
 
-export async function saveLocation(db: Db, userId: string, { lat, lng }: Point, updatedAt: Date): Promise<void> {
+export async function saveLocation(
+  db: Db,
+  userId: string,
+  { lat, lng }: Point,
+  updatedAt: Date,
+  stop?: Point | null,
+): Promise<void> {
+  const location = { lat, lng, updatedAt, stopLat: stop?.lat ?? null, stopLng: stop?.lng ?? null };
   await db
     .insertInto('locations')
-    .values({ userId, lat, lng, updatedAt })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ lat, lng, updatedAt }))
-    .execute();
-}
-
-/** Changes what is held, without making it any fresher. */
-export async function amendLocation(db: Db, userId: string, { point, stop }: OwnLocation): Promise<void> {
-  await db
-    .updateTable('locations')
-    .set({ ...point, stopLat: stop?.lat ?? null, stopLng: stop?.lng ?? null })
-    .where('userId', '=', userId)
+    .values({ userId, ...location })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(location))
     .execute();
 }
 
@@ -89,16 +87,15 @@ export async function findOwnLocation(db: Db, userId: string, now: Date): Promis
   return { point: { lat, lng }, stop, updatedAt };
 }
 
-export async function findViewpoint(db: Db, viewerId: string, now: Date): Promise<Viewpoint | undefined> {
-  const own = await findOwnLocation(db, viewerId, now);
-  return own && { viewerId, point: own.point, now };
+type UnitVector = Record<'x' | 'y' | 'z', Operand<number>>;
+
+function unitVector({ lat, lng }: Point): UnitVector {
+  const [north, east] = [radians(lat), radians(lng)];
+  return { x: Math.cos(north) * Math.cos(east), y: Math.cos(north) * Math.sin(east), z: Math.sin(north) };
 }
 
 /** `shownKm(haversineKm(…))` in SQL. The haversine of an angle is the square of half its chord. */
-function labelFrom({ lat, lng }: Point): RawBuilder<number> {
-  const x = Math.cos(radians(lat)) * Math.cos(radians(lng));
-  const y = Math.cos(radians(lat)) * Math.sin(radians(lng));
-  const z = Math.sin(radians(lat));
+function labelFrom({ x, y, z }: UnitVector): RawBuilder<number> {
   const chord = sql`sqrt((x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}))`;
   const km = sql`${2 * EARTH_RADIUS_KM} * asin(least(1, ${chord} / 2))`;
   return sql`greatest(${DISTANCE_FLOOR_KM}, ceil(${km} - ${DISTANCE_TOLERANCE_KM})::integer)`;
@@ -108,10 +105,10 @@ function labelFrom({ lat, lng }: Point): RawBuilder<number> {
  * The visibility rule: those of the `candidates` whom the viewer can find, each with their label.
  * `offset 0` keeps PostgreSQL from working the label out again for each use.
  */
-function findable({ viewerId, point, now }: Viewpoint, candidates: RawBuilder<unknown>): Labels {
+function findable(viewerId: string, from: UnitVector, now: Date, candidates: RawBuilder<unknown>): Labels {
   return sql`(
     select user_id, interest_mask, km from (
-      select user_id, interest_mask, reach_km, ${labelFrom(point)} as km from locations
+      select user_id, interest_mask, reach_km, ${labelFrom(from)} as km from locations
       where ${candidates}
         and reach_km is distinct from 0
         and updated_at > ${expiryAt(now)}
@@ -124,9 +121,13 @@ function findable({ viewerId, point, now }: Viewpoint, candidates: RawBuilder<un
   )`;
 }
 
-export function labelsOf(viewpoint: Viewpoint | undefined, ids: readonly string[]): Labels {
-  if (!viewpoint) return sql`(select null::text as user_id, null::integer as km where false)`;
-  return findable(viewpoint, sql`user_id = any(${ids}::text[])`);
+/** The viewer's label for the query's row of `users`, or null if the viewer cannot find that driver. */
+export function labelOf(viewerId: string, now: Date): RawBuilder<number | null> {
+  const own = { x: sql`own_x`, y: sql`own_y`, z: sql`own_z` };
+  return sql`(select km
+    from (select x, y, z from locations where user_id = ${viewerId} and updated_at > ${expiryAt(now)})
+      own(own_x, own_y, own_z)
+    cross join lateral ${findable(viewerId, own, now, sql`user_id = users.id`)} found)`;
 }
 
 function maskOf(interests: readonly Interest[]): number {
@@ -149,7 +150,7 @@ export function nearestLabels(viewpoint: Viewpoint, viewerInterests: readonly In
     cross join lateral (
       select user_id, km, bit_count((interest_mask & ${maskOf(viewerInterests)})::bit(32)) as shared
       from (values (ring.west, ring.east), ("wrappedWest", "wrappedEast")) span(west, east)
-      cross join lateral ${findable(viewpoint, inBox)} findable
+      cross join lateral ${findable(viewpoint.viewerId, unitVector(viewpoint.point), viewpoint.now, inBox)} findable
       where km > "innerKm" and km <= "outerKm"
       order by km, shared desc, user_id
       limit ${sql.lit(NEARBY_LIMIT)}

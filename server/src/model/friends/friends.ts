@@ -1,19 +1,18 @@
-import { DAY, type FriendRequest, type PendingRequest, type Person, type RequestState, type Rate } from '@tds/contract';
+import { ASK_AGAIN, DAY, NEW_FRIEND_REQUESTS, SECOND, type FriendRequest, type RequestState } from '@tds/contract';
 import {
+  countFailedRequests,
   deleteFriendship,
   findPairRequest,
   findRequest,
   insertFriendship,
   insertRequest,
-  listFriendIds,
-  listPendingRequests,
   lockPair,
   pairOf,
   setRequestState,
-  type Pair,
   type StoredRequest,
 } from '../../database/friends/friendships';
 import { deleteRequestNotice } from '../../database/notices/notices';
+import { findProfiles } from '../../database/people/people';
 import { invalidField, Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
 import type { Driver } from '../accounts/account';
@@ -23,22 +22,26 @@ import { leaveNotice } from '../notices/notices';
 import { describePeople, openPerson } from '../people/people';
 import { transaction, type World } from '../world';
 
-const REQUEST_RATE: Rate = {
-  name: 'friend-requests',
-  count: 100,
-  perMs: DAY,
-  reason: 'That is all the friend requests for one day',
-};
-
 type Outcome = Exclude<RequestState, 'pending'>;
 
-function announceChange(world: World, { userA, userB }: Pair): void {
-  world.fanout.send([userA], 'relation:changed', { userId: userB });
-  world.fanout.send([userB], 'relation:changed', { userId: userA });
+/** `unseen` keeps it from the second driver. */
+function announceChange(world: World, firstId: string, secondId: string, unseen = false): void {
+  world.fanout.send([firstId], 'relation:changed', { userId: secondId });
+  if (!unseen) world.fanout.send([secondId], 'relation:changed', { userId: firstId });
+}
+
+/** A request to an account that has inherited the sender's block looks sent, and never arrives. */
+async function goesUnseen(world: World, { fromId, toId }: StoredRequest): Promise<boolean> {
+  return (await findProfiles(world.db, toId, [fromId], world.now())).length === 0;
 }
 
 /** The caller holds the pair's lock. */
-async function settle(world: World, { id, fromId, toId }: StoredRequest, outcome: Outcome): Promise<FriendRequest> {
+async function settle(
+  world: World,
+  { id, fromId, toId }: StoredRequest,
+  outcome: Outcome,
+  unseen = false,
+): Promise<FriendRequest> {
   const pair = pairOf(fromId, toId);
   if (outcome === 'accepted') {
     await insertFriendship(world.db, pair, world.now());
@@ -46,8 +49,20 @@ async function settle(world: World, { id, fromId, toId }: StoredRequest, outcome
     await leaveNotice(world, [fromId], { kind: 'friend_accepted', personId: toId });
   }
   await deleteRequestNotice(world.db, toId, fromId);
-  announceChange(world, pair);
-  return setRequestState(world.db, id, outcome);
+  announceChange(world, fromId, toId, unseen);
+  return setRequestState(world.db, id, outcome, world.now());
+}
+
+/** The count is never reset: after the wait, one more failure starts another. */
+async function refusePestering(world: World, fromId: string, toId: string): Promise<void> {
+  const waits = (await countFailedRequests(world.db, fromId, toId))
+    .filter(({ state, count }) => count >= ASK_AGAIN[state])
+    .map(({ lastAt }) => lastAt.getTime() + ASK_AGAIN.waitMs - world.now().getTime());
+  const waitMs = Math.max(0, ...waits);
+  if (waitMs === 0) return;
+  const when = new Intl.RelativeTimeFormat('en').format(Math.ceil(waitMs / DAY), 'day');
+  const message = `You have asked this driver several times. You can ask again ${when}`;
+  throw new Refusal('too_fast', { message, retryAfter: Math.ceil(waitMs / SECOND) });
 }
 
 /** Asking twice is not an error: the first answer may have been lost on a weak signal. */
@@ -59,11 +74,20 @@ export async function askFriendship(world: World, driver: Driver, toId: string):
     const { relation } = await openPerson(world, driver, toId);
     const earlier = await findPairRequest(world.db, pair, relation === 'friends' ? 'accepted' : 'pending');
     if (earlier) return relation === 'received' ? settle(world, earlier, 'accepted') : earlier;
-    await world.limit(REQUEST_RATE, driver.id);
-    const request: StoredRequest = { id: newId(), fromId: driver.id, toId, state: 'pending', createdAt: world.now() };
+    await refusePestering(world, driver.id, toId);
+    await world.limit(NEW_FRIEND_REQUESTS, driver.id);
+    const request: StoredRequest = {
+      id: newId(),
+      fromId: driver.id,
+      toId,
+      state: 'pending',
+      createdAt: world.now(),
+      settledAt: null,
+    };
     await insertRequest(world.db, request);
-    await leaveNotice(world, [toId], { kind: 'friend_request', personId: driver.id });
-    announceChange(world, pair);
+    const unseen = await goesUnseen(world, request);
+    if (!unseen) await leaveNotice(world, [toId], { kind: 'friend_request', personId: driver.id });
+    announceChange(world, driver.id, toId, unseen);
     return request;
   });
 }
@@ -80,7 +104,7 @@ export function answerRequest(world: World, driver: Driver, id: string, outcome:
     if (!request || !other) throw new Refusal('not_found');
     if (request.state === outcome) return request;
     if (request.state !== 'pending') throw new Refusal('request_closed');
-    return settle(world, request, outcome);
+    return settle(world, request, outcome, outcome === 'cancelled' && (await goesUnseen(world, request)));
   });
 }
 
@@ -91,28 +115,7 @@ export function severFriendship(world: World, aId: string, bId: string): Promise
     await lockPair(world.db, pair);
     const pending = await findPairRequest(world.db, pair, 'pending');
     if (pending) await settle(world, pending, 'cancelled');
-    if (await deleteFriendship(world.db, pair)) announceChange(world, pair);
+    if (await deleteFriendship(world.db, pair)) announceChange(world, aId, bId);
     await cutCall(world, aId, bId);
   });
-}
-
-export async function friendsOf(world: World, driver: Driver): Promise<Person[]> {
-  const friends = await describePeople(world, driver, await listFriendIds(world.db, driver.id));
-  return friends.sort((a, b) => a.displayName.localeCompare(b.displayName));
-}
-
-export async function pendingRequestsOf(
-  world: World,
-  driver: Driver,
-): Promise<Record<'incoming' | 'sent', PendingRequest[]>> {
-  const requests = await listPendingRequests(world.db, driver.id);
-  const byPerson = new Map(requests.map(({ id, fromId, toId }) => [fromId === driver.id ? toId : fromId, id]));
-  const pending = (await describePeople(world, driver, [...byPerson.keys()])).flatMap((person) => {
-    const id = byPerson.get(person.id);
-    return id ? [{ id, person }] : [];
-  });
-  return {
-    incoming: pending.filter(({ person }) => person.relation === 'received'),
-    sent: pending.filter(({ person }) => person.relation === 'sent'),
-  };
 }

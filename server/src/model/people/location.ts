@@ -9,13 +9,7 @@ import {
   type Point,
 } from '@tds/contract';
 import { lockUser, raiseRevisions } from '../../database/accounts/users';
-import {
-  amendLocation,
-  deleteExpiredLocations,
-  deleteLocation,
-  findOwnLocation,
-  saveLocation,
-} from '../../database/people/locations';
+import { deleteExpiredLocations, deleteLocation, findOwnLocation, saveLocation } from '../../database/people/locations';
 import type { User } from '../../database/tables/accounts';
 import { Refusal } from '../../utils/refusal';
 import { changeUser, describeMe, type Driver } from '../accounts/account';
@@ -29,17 +23,16 @@ function blurred(point: Point, { wideBlur }: Safeguards): Point {
   return wideBlur ? snapToGrid(point, SQUARE_KM.wide) : point;
 }
 
-/** The point arrives blurred by the phone, and replaces the one before it. */
-export function reportLocation(world: World, driver: Pick<Driver, 'id'>, sent: Point): Promise<void> {
+/** The point arrives blurred by the phone, and replaces the one before it. A driver who has `departed` is now hidden. */
+export function reportLocation(world: World, driver: Pick<Driver, 'id'>, sent: Point): Promise<{ departed: boolean }> {
   return transaction(world, async (world) => {
     const user = await lockUser(world.db, driver.id);
     const held = await findOwnLocation(world.db, user.id, world.now());
     const point = blurred(sent, user);
-    // An expired row may not have been erased yet, and its stop must not come back to life.
-    if (!held) await deleteLocation(world.db, user.id);
-    await saveLocation(world.db, user.id, point, world.now());
     const departed = user.hideOnDeparture && (!held?.stop || haversineKm(held.stop, point) > DEPARTURE_KM);
+    await saveLocation(world.db, user.id, point, world.now(), departed ? null : held?.stop);
     if (departed || !held) await changeUser(world, user.id, departed ? HIDDEN : {});
+    return { departed };
   });
 }
 
@@ -51,11 +44,8 @@ export async function applySafeguards(world: World, user: User, next: Safeguards
   if (!held && startsStop) throw new Refusal('not_located');
   if (!held) return;
   const stop = startsStop ? held.point : held.stop;
-  await amendLocation(world.db, user.id, {
-    ...held,
-    point: blurred(held.point, next),
-    stop: stop && next.hideOnDeparture ? blurred(stop, next) : null,
-  });
+  const keptStop = stop && next.hideOnDeparture ? blurred(stop, next) : null;
+  await saveLocation(world.db, user.id, blurred(held.point, next), held.updatedAt, keptStop);
 }
 
 /** Says whether there was a point to forget. */

@@ -1,0 +1,45 @@
+import { Id, type FriendList, type PageQuery, type PendingRequests, type Relation } from '@tds/contract';
+import { z } from 'zod';
+import { listRelated, type RelatedList } from '../../database/friends/lists';
+import { pageOf, readCursor } from '../../utils/cursor';
+import type { Driver } from '../accounts/account';
+import { shaperFor } from '../people/people';
+import type { World } from '../world';
+
+const FriendPosition = z.tuple([z.string().regex(/^[^\p{Cc}\p{Cs}]*$/u), Id]);
+
+/** Lists that were not asked for come empty. The friends' list must be one longer than `pageSize`. */
+export async function readLists(
+  world: World,
+  driver: Driver,
+  lists: RelatedList[],
+  pageSize?: number,
+): Promise<{ friends: FriendList; requests: PendingRequests }> {
+  const related = await listRelated(world.db, driver.id, lists, world.now());
+  const shape = await shaperFor(world, driver, related);
+  const being = (wanted: Relation): typeof related => related.filter(({ relation }) => relation === wanted);
+  const requests = (relation: Relation): PendingRequests['sent'] =>
+    being(relation).map((row) => ({ id: row.key, person: shape(row) }));
+  const { rows, nextCursor } = pageOf(being('friends'), pageSize, ({ key, id }) => [key, id]);
+  return {
+    friends: { friends: rows.map(shape), nextCursor },
+    requests: { incoming: requests('received'), sent: requests('sent') },
+  };
+}
+
+export async function friendsOf(
+  world: World,
+  driver: Driver,
+  { limit, cursor }: Partial<PageQuery> = {},
+): Promise<FriendList> {
+  const list: RelatedList = {
+    relation: 'friends',
+    limit: limit && limit + 1,
+    after: readCursor(FriendPosition, cursor),
+  };
+  return (await readLists(world, driver, [list], limit)).friends;
+}
+
+export async function pendingRequestsOf(world: World, driver: Driver): Promise<PendingRequests> {
+  return (await readLists(world, driver, [{ relation: 'received' }, { relation: 'sent' }])).requests;
+}
