@@ -10,7 +10,11 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/testing'],
     testMatch: ['**/*.test.ts?(x)'],
-    setupFilesAfterEnv: ['<rootDir>/testing/setup.js', '<rootDir>/testing/styles.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/testing/setup.js',
+      '<rootDir>/testing/styles.js',
+      '<rootDir>/scripts/jest-layout.js',
+    ],
     moduleNameMapper: { '\\.css$': '<rootDir>/testing/empty.js', '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`, '/node_modules/react-native-reanimated/plugin/'],
   })),

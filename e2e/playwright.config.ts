@@ -1,10 +1,14 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findProgram } from '../scripts/programs.js';
 
 export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: `../test-results/${process.pid}`,
-  workers: 1,
+  globalSetup: './support/template.ts',
+  fullyParallel: true,
+  // A test is a server and a browser, which seldom work at the same moment.
+  workers: availableParallelism(),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

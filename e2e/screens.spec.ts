@@ -243,13 +243,13 @@ test('content fades in, unless the system asks for less motion', async ({ driver
     const page = await me.open('/', { reducedMotion });
     await tab(page, 'Chats').waitFor();
     await page.evaluate(() => {
-      new MutationObserver(() => {
-        for (const faded of document.querySelectorAll<HTMLElement>('[style*="opacity: 0"]'))
-          if (faded.textContent.includes('No chats yet')) document.body.dataset.faded = 'yes';
-      }).observe(document.body, { subtree: true, childList: true });
+      document.addEventListener('animationstart', ({ target }: any) => {
+        if (target.textContent.includes('No chats yet')) document.body.dataset.faded = 'yes';
+      });
     });
     await tab(page, 'Chats').click();
     await expect(shown(page, 'No chats yet')).toBeVisible();
+    await page.evaluate(() => new Promise(requestAnimationFrame).then(() => new Promise(requestAnimationFrame)));
     expect(await page.evaluate(() => 'faded' in document.body.dataset), String(reducedMotion)).toBe(fades);
   }
 });

@@ -1,28 +1,17 @@
 // Builds the named parts into dist/, or with no name, all that the server needs.
-import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync, mkdirSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { brotliCompressSync, constants } from 'node:zlib';
 import { PGlite } from '@electric-sql/pglite';
 import { build } from 'esbuild';
 import { notice } from './notice.js';
-import { ROOT, run } from './run.js';
+import { EXPO, ROOT, run } from './run.js';
 
 const DIST = join(ROOT, 'dist');
-const EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-const ICON_FONT = 'build/icons.woff2';
-
-function precompress(folder) {
-  for (const file of readdirSync(folder, { recursive: true }).filter((name) => /\.(js|css|json|ico)$/.test(name))) {
-    // The best setting is slow, and the map's data is far larger than the scripts.
-    const packed = brotliCompressSync(readFileSync(join(folder, file)), {
-      params: { [constants.BROTLI_PARAM_QUALITY]: file.endsWith('.js') ? 11 : 9 },
-    });
-    writeFileSync(join(folder, `${file}.br`), packed);
-  }
-}
 
 const PARTS = {
   places: () => run('npx tsx server/scripts/build-places.ts'),
+
+  roads: () => run('npx tsx server/scripts/build-roads.ts'),
 
   async database() {
     const engine = await PGlite.create();
@@ -38,8 +27,11 @@ const PARTS = {
   server: () =>
     build({
       absWorkingDir: ROOT,
-      entryPoints: ['server/src/admin/cli.ts'],
-      outfile: 'dist/server.js',
+      entryPoints: {
+        server: 'server/src/admin/cli.ts',
+        'embedded-thread': 'server/src/database/engine/embedded-thread.js',
+      },
+      outdir: 'dist',
       bundle: true,
       platform: 'node',
       format: 'esm',
@@ -47,23 +39,13 @@ const PARTS = {
       alias: { '@tds/contract': './contract/src/index.ts' },
     }),
 
-  web() {
-    run('node client/scripts/build-basemap.js');
-    run(`node client/scripts/build-icon-font.js client/${ICON_FONT}`);
-    run('npx expo export --platform web --output-dir dist/web', {
-      folder: 'client',
-      env: { ...EXPO, WEB_BASE_URL: '/app', ICON_FONT },
-    });
-    // Made aside and moved into place, so that a running server keeps a whole app.
-    const made = join(ROOT, 'client/dist/web');
-    precompress(made);
-    rmSync(join(DIST, 'web'), { recursive: true, force: true });
-    renameSync(made, join(DIST, 'web'));
-  },
+  web: async () => (await import('./browser-app.js')).buildBrowserApp({ draft: false }),
+
+  draft: async () => (await import('./browser-app.js')).buildBrowserApp({ draft: true }),
 
   phones() {
     // On Linux, Hermes's compiler is shipped for x64 only. Bundling alone still finds what only a browser accepts.
-    const flags = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
+    const flags = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode --no-minify' : '';
     run(`npx expo export --platform ios --platform android ${flags} --output-dir dist/phones`, {
       folder: 'client',
       env: EXPO,
@@ -73,7 +55,7 @@ const PARTS = {
 
 mkdirSync(DIST, { recursive: true });
 const asked = process.argv.slice(2);
-for (const part of asked.length > 0 ? asked : ['places', 'database', 'notice', 'server', 'web']) {
+for (const part of asked.length > 0 ? asked : ['places', 'roads', 'database', 'notice', 'server', 'web']) {
   console.log(`Building: ${part}`);
   await PARTS[part]();
 }

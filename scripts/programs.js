@@ -8,10 +8,13 @@ export function findProgram(name) {
   const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES) : [];
   const folders = [
     ...process.env.PATH.split(delimiter),
+    '/usr/sbin',
     ...versions.map((version) => join(DEBIAN_POSTGRES, version, 'bin')),
   ];
   const found = folders.map((folder) => join(folder, name)).find(existsSync);
   if (!found)
-    throw new Error(`"${name}" is not installed. On Debian: apt-get install chromium postgresql redis-server coturn`);
+    throw new Error(
+      `"${name}" is not installed. On Debian: apt-get install chromium postgresql redis-server coturn pgbouncer`,
+    );
   return found;
 }

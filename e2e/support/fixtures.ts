@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
-import { launchServer } from './server';
+import { BROWSER_APP, launchServer } from './server';
 
 export { expect };
 
@@ -27,6 +27,8 @@ export const test = base.extend<any, any>({
         viewport: { width: 390, height: 844 },
         locale: 'en-US',
         timezoneId: 'America/Chicago',
+        // A service worker's requests would pass the routes by.
+        serviceWorkers: 'block',
         ...located,
         ...options,
       });
@@ -39,6 +41,11 @@ export const test = base.extend<any, any>({
         },
       );
       const page = await context.newPage();
+      // In the worker's stead, for a page without a signal. offline-shell.spec.ts tests the real one.
+      await context.route(/\/_expo\/static\/js\/web\/(?!index|__)/, async (route) => {
+        if (await page.evaluate(() => navigator.onLine).catch(() => true)) return route.fallback();
+        return route.fulfill({ path: join(BROWSER_APP, route.request().url().split('/app/')[1]) });
+      });
       page.on('pageerror', (error) => faults.push(`${error.name}: ${error.message}\n${error.stack}`));
       return page;
     });
@@ -78,8 +85,9 @@ export const test = base.extend<any, any>({
   },
 });
 
-/** Saves the screen by day and by night under screenshots/. */
+/** Under `npm run tour`, saves the screen by day and by night in screenshots/. */
 export async function snap(page, name) {
+  if (!process.env.TOUR) return;
   for (const [colorScheme, time] of [
     ['dark', 'night'],
     ['light', 'day'],

@@ -65,17 +65,19 @@ function settle(page) {
 }
 
 /**
- * Saves the screen in each size, by day and by night, under screenshots/tour/, and checks the layout in each size.
- * axe-core runs on the small phone, in both themes. The page is left small, by day.
+ * Checks the layout in each size, and runs axe-core on the small phone in both themes. The page is left small, by day.
+ * Under `npm run tour` it also saves each size and theme in screenshots/tour/.
  */
 export async function inspect(page, name) {
   const faults = [];
   for (const size of ['wide', 'phone', 'small']) {
     await page.setViewportSize(SIZES[size]);
     for (const [time, colorScheme] of Object.entries(SCHEMES)) {
+      if (time === 'night' && size !== 'small' && !process.env.TOUR) continue;
       await page.emulateMedia({ colorScheme });
       await settle(page);
-      await page.screenshot({ path: join(FOLDER, `${name}-${size}-${time}.jpg`), quality: 85, caret: 'initial' });
+      if (process.env.TOUR)
+        await page.screenshot({ path: join(FOLDER, `${name}-${size}-${time}.jpg`), quality: 85, caret: 'initial' });
       if (size === 'small') faults.push(...(await accessFaults(page)).map((fault) => `${time}: ${fault}`));
     }
     faults.push(...(await page.evaluate(layoutFaults, TARGET)).map((fault) => `${size}: ${fault}`));

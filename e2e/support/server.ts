@@ -1,21 +1,27 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 export const PROGRAM = join(import.meta.dirname, '../../dist/server.js');
+export const BROWSER_APP = join(PROGRAM, '../web');
 
 export const MODERATOR = 'moderator@example.com';
 
 /** The built server as its own process, on an empty embedded database. */
 export function launchServer(...args) {
-  return launchServerWith({}, ...args);
+  return launchServerWith({ BRIEF: true }, ...args);
 }
 
-/** The same with more settings, such as `DATABASE_URL` and `REDIS_URL`. After `kill`, `start` takes the same port. */
-export async function launchServerWith(settings, ...args) {
+/**
+ * The same with more settings, such as `DATABASE_URL` and `REDIS_URL`. After `kill`, `start` takes the same port.
+ * `WRAPPER` is a command to run it under. With `BRIEF`, V8 does not optimise the embedded database's code, which takes
+ * longer than a test's few queries do.
+ */
+export async function launchServerWith({ WRAPPER = [], BRIEF = false, ...settings }: any, ...args) {
   const dataDir = settings.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'tds-e2e-'));
+  if (process.env.DATA_TEMPLATE && !settings.DATA_DIR) cpSync(process.env.DATA_TEMPLATE, dataDir, { recursive: true });
   let child;
   let ended;
   const server = {
@@ -29,7 +35,14 @@ export async function launchServerWith(settings, ...args) {
       const PORT = server.url ? new URL(server.url).port : '0';
       const usual = { PATH: process.env.PATH, PORT, DATA_DIR: dataDir, MODERATOR_EMAILS: MODERATOR, LOG_LEVEL: 'info' };
       const env = { ...usual, ...settings };
-      child = spawn(process.execPath, [PROGRAM, ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
+      const [command, ...words] = [
+        ...WRAPPER,
+        process.execPath,
+        ...(BRIEF ? ['--liftoff-only'] : []),
+        PROGRAM,
+        ...args,
+      ];
+      child = spawn(command, words, { env, stdio: ['ignore', 'pipe', 'pipe'] });
       server.pid = child.pid;
       ended = once(child, 'close');
       let complaints = '';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
 import { Words } from './Words';
 
 const KINDS = {
@@ -13,7 +14,7 @@ const KINDS = {
   danger: { surface: 'bg-dangerSoft', tone: 'danger' },
 } as const;
 
-interface Props {
+interface Props extends Pick<TappableProps, 'action' | 'repeatable'> {
   label: string;
   onPress(): void;
   kind?: keyof typeof KINDS;
@@ -23,11 +24,21 @@ interface Props {
   className?: string;
 }
 
-export function Button({ label, onPress, kind = 'main', icon, busy, disabled, className = '' }: Props): ReactElement {
+export function Button({
+  label,
+  onPress,
+  kind = 'main',
+  icon,
+  busy,
+  disabled,
+  className = '',
+  ...guard
+}: Props): ReactElement {
   const { surface, tone } = KINDS[kind];
   const palette = usePalette();
   return (
-    <Pressable
+    <Tappable
+      {...guard}
       role="button"
       aria-label={label}
       aria-busy={busy}
@@ -43,6 +54,6 @@ export function Button({ label, onPress, kind = 'main', icon, busy, disabled, cl
       <Words kind="strong" tone={tone} className="shrink text-center">
         {label}
       </Words>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { vibrate } from '@/services/haptics';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 interface Props {
@@ -30,7 +31,7 @@ export function Chip({
     onPress();
   }
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-label={label}
       aria-checked={selected}
@@ -43,7 +44,7 @@ export function Chip({
           {label}
         </Words>
       )}
-    </Pressable>
+    </Tappable>
   );
 }
 

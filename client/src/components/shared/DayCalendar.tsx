@@ -1,12 +1,13 @@
 import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 // The package's root would bring its agenda and timeline into the bundle too.
 import Calendar, { type CalendarProps } from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars/src/types';
 import { usePalette } from '@/hooks/usePalette';
 import { RoundButton } from './RoundButton';
+import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 interface MonthProps {
@@ -20,12 +21,12 @@ function MonthHeader({ month, addMonth, testID }: MonthProps): ReactElement {
   return (
     <View className="gap-1 pb-1">
       <View className="flex-row items-center gap-2 p-2">
-        <RoundButton icon="chevron-back" label={t('common.previousMonth')} onPress={() => addMonth(-1)} />
+        <RoundButton repeatable icon="chevron-back" label={t('common.previousMonth')} onPress={() => addMonth(-1)} />
         <Words kind="strong" className="flex-1 text-center">
           {format(new Date(month.getFullYear(), month.getMonth()), 'MMMM yyyy')}
         </Words>
         <View testID={`${testID}.rightArrow`}>
-          <RoundButton icon="chevron-forward" label={t('common.nextMonth')} onPress={() => addMonth(1)} />
+          <RoundButton repeatable icon="chevron-forward" label={t('common.nextMonth')} onPress={() => addMonth(1)} />
         </View>
       </View>
       <View aria-hidden className="flex-row">
@@ -57,7 +58,8 @@ function Day({ date, state, marking = {}, onPress, testID }: DayProps): ReactEle
   const disabled = state === 'disabled';
   const today = state === 'today';
   return (
-    <Pressable
+    <Tappable
+      repeatable
       testID={testID}
       role="checkbox"
       aria-label={format(parseISO(date.dateString), 'EEEE, MMMM d')}
@@ -74,7 +76,7 @@ function Day({ date, state, marking = {}, onPress, testID }: DayProps): ReactEle
       >
         {date.day}
       </Words>
-    </Pressable>
+    </Tappable>
   );
 }
 

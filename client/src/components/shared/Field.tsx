@@ -1,11 +1,13 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { countCharacters } from '@tds/contract';
-import type { ReactElement } from 'react';
+import { createContext, createElement, use, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { Words } from './Words';
+
+/** What a field types into. A sheet has its own kind, which takes no classes. */
+export const FieldInput = createContext<ComponentType<TextInputProps>>(TextInput);
 
 interface Props extends TextInputProps {
   label: string;
@@ -19,8 +21,6 @@ export function Field({ label, error, max, ...input }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const count = countCharacters(input.value);
-  // A sheet moves clear of a phone's keyboard only for its own kind of input, which takes no classes.
-  const Input = useBottomSheetInternal(true) && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
   const style = {
     minHeight: input.multiline ? 96 : 48,
     padding: 12,
@@ -42,13 +42,13 @@ export function Field({ label, error, max, ...input }: Props): ReactElement {
         )}
       </View>
       <View className={`rounded-xl border bg-surface ${error ? 'border-danger' : 'border-outline'}`}>
-        <Input
-          aria-label={label}
-          placeholderTextColor={palette.muted}
-          textAlignVertical={input.multiline ? 'top' : 'center'}
-          style={style}
-          {...input}
-        />
+        {createElement(use(FieldInput), {
+          'aria-label': label,
+          placeholderTextColor: palette.muted,
+          textAlignVertical: input.multiline ? 'top' : 'center',
+          style,
+          ...input,
+        })}
       </View>
       {error && (
         <Words role="alert" kind="label" tone="danger">

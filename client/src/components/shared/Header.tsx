@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { RoundButton } from './RoundButton';
+import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 export interface HeaderProps {
@@ -45,7 +46,7 @@ function Titles({ title, subtitle, subtitleLink: link, large }: HeaderProps & { 
       </View>
     );
   return (
-    <Pressable
+    <Tappable
       role="link"
       accessibilityHint={link.hint}
       onPress={() => link.onPress()}
@@ -59,7 +60,7 @@ function Titles({ title, subtitle, subtitleLink: link, large }: HeaderProps & { 
         </Words>
         <Icon name="chevron-forward" tone="onHeader" size={14} />
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

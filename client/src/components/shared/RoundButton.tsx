@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
 
 const KINDS = {
   header: { surface: 'bg-headerButton', tone: 'onHeader' },
@@ -12,7 +12,7 @@ const KINDS = {
   main: { surface: 'bg-action', tone: 'onAccent' },
 } as const;
 
-interface Props {
+interface Props extends Pick<TappableProps, 'action' | 'repeatable'> {
   icon: IconName;
   label: string;
   onPress(): void;
@@ -21,11 +21,21 @@ interface Props {
   disabled?: boolean;
 }
 
-export function RoundButton({ icon, label, onPress, kind = 'soft', count = 0, disabled }: Props): ReactElement {
+export function RoundButton({
+  icon,
+  label,
+  onPress,
+  kind = 'soft',
+  count = 0,
+  disabled,
+  ...guard
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { surface, tone } = KINDS[kind];
   return (
-    <Pressable
+    <Tappable
+      action={label}
+      {...guard}
       role="button"
       aria-label={count ? t('common.unread', { label, count }) : label}
       disabled={disabled}
@@ -34,6 +44,6 @@ export function RoundButton({ icon, label, onPress, kind = 'soft', count = 0, di
     >
       <Icon name={icon} tone={tone} />
       <Badge count={count} className="absolute -right-1 -top-1" />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { vibrate } from '@/services/haptics';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 interface Props {
@@ -31,7 +32,7 @@ export function SettingRow({ icon, title, detail, onPress, role = 'link', checke
     onPress();
   }
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-checked={checked}
       onPress={press}
@@ -49,6 +50,6 @@ export function SettingRow({ icon, title, detail, onPress, role = 'link', checke
         )}
       </View>
       <Mark role={role} checked={checked} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,28 +1,14 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 import { Card } from './Card';
-
-const BREATH_MS = 900;
+import { Breathe } from './motion';
 
 /** Cards in outline. They breathe, so that a slow signal does not look like a frozen app. */
 export function Skeleton(): ReactElement {
   const { t } = useTranslation();
-  const still = useReducedMotion();
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    if (!still) opacity.set(withRepeat(withTiming(0.5, { duration: BREATH_MS }), -1, true));
-  }, [opacity, still]);
-  const breath = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View style={breath}>
+    <Breathe>
       <View role="progressbar" aria-label={t('common.loading')} className="gap-3 p-4">
         {[0, 1, 2].map((row) => (
           <Card key={row} className="flex-row items-center">
@@ -34,6 +20,6 @@ export function Skeleton(): ReactElement {
           </Card>
         ))}
       </View>
-    </Animated.View>
+    </Breathe>
   );
 }

@@ -1,0 +1,6 @@
+import config from './playwright.config';
+
+// The same tests, which now save what they see under screenshots/.
+process.env.TOUR = '1';
+
+export default config;
