@@ -31,3 +31,23 @@ export async function isOnMap(viewer, { id, lat, lng }, filter = '') {
   expect(answer.status, answer.text).toBe(200);
   return ids(answer.body.activities).includes(id);
 }
+
+export async function befriend(one, other) {
+  await one.post('/friend-requests', { toId: other.id });
+  expect((await other.post('/friend-requests', { toId: one.id })).body.state).toBe('accepted');
+}
+
+export async function block(blocker, { id }) {
+  const answer = await blocker.post('/blocks', { userId: id });
+  expect(answer.status, answer.text).toBe(200);
+}
+
+export const keyOf = async (driver, { path }) => (await driver.post(`${path}/link`)).body.key;
+
+/** What a socket has heard, once all that was sent to it before has arrived. */
+export async function heardBy(server, driver, socket) {
+  const arrived = new Promise((resolve) => socket.once('flush', resolve));
+  server.world.fanout.send([driver.id], 'flush', {});
+  await arrived;
+  return socket.heard.filter(([event]) => event !== 'flush');
+}

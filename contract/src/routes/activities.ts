@@ -15,6 +15,7 @@ import {
   type ActivityNews,
 } from './activity-shapes';
 import { LinkKey } from './links';
+import { BoxQuery } from './places';
 
 export * from '../rules/activity-audience';
 export * from '../rules/activity-state';
@@ -42,7 +43,7 @@ export const Cluster = z.object({
 export type Cluster = z.infer<typeof Cluster>;
 
 export const ActivitySearch = z.object({
-  bbox: z.string(),
+  bbox: BoxQuery,
   from: optionalQuery(z.string()),
   to: optionalQuery(z.string()),
   category: optionalQuery(Category),

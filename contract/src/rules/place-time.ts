@@ -19,13 +19,30 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-/** Minutes east of UTC. Throws for a zone that this device does not know. */
-export function offsetMinutesAt(instant: Date, zone: string): number {
-  const parts = formatterFor(zone).formatToParts(instant);
+function readOffset(time: number, zone: string): number {
+  const parts = formatterFor(zone).formatToParts(time);
   const read = (type: Intl.DateTimeFormatPartTypes): number => Number(parts.find((part) => part.type === type)?.value);
   // Some engines call midnight 24.
   const clock = Date.UTC(read('year'), read('month') - 1, read('day'), read('hour') % 24, read('minute'));
-  return clock / MINUTE - Math.floor(instant.getTime() / MINUTE);
+  return clock / MINUTE - Math.floor(time / MINUTE);
+}
+
+/** The offset of each zone at the start of each day in UTC. Using a formatter takes longer than all else about a pin. */
+const dayOffsets = new Map<string, Map<number, number>>();
+const MOST_DAYS_KEPT = 500;
+
+function offsetOnDay(day: number, zone: string): number {
+  let offsets = dayOffsets.get(zone);
+  if (!offsets || offsets.size > MOST_DAYS_KEPT) dayOffsets.set(zone, (offsets = new Map()));
+  if (!offsets.has(day)) offsets.set(day, readOffset(day * DAY, zone));
+  return offsets.get(day)!;
+}
+
+/** Minutes east of UTC. Throws for a zone that this device does not know. */
+export function offsetMinutesAt(instant: Date, zone: string): number {
+  const day = Math.floor(instant.getTime() / DAY);
+  const offset = offsetOnDay(day, zone);
+  return offset === offsetOnDay(day + 1, zone) ? offset : readOffset(instant.getTime(), zone);
 }
 
 /** What a clock in the zone shows, as `YYYY-MM-DDTHH:mm`. */

@@ -144,7 +144,7 @@ test('a host has at most 20 open, even when they race', async () => {
   await publish(host, DENVER);
 });
 
-test('a live one can be edited and delayed, and only a new time or place leaves a notice', async () => {
+test('a live one can be edited and delayed, and its changes make one notice', async () => {
   server.advance(12_345);
   const { path, startAt } = await publish(host);
   await guest.post(`${path}/join`);
@@ -153,12 +153,12 @@ test('a live one can be edited and delayed, and only a new time or place leaves 
     const { body } = await host.patch(path, { description: 'By the window', startAt: same });
     expect(body).toMatchObject({ description: 'By the window', startAt, title: 'Coffee' });
   }
-  expect(await noticeKinds(guest)).toEqual([]);
+  expect((await guest.get('/notices')).body.notices).toMatchObject([{ changes: [{ field: 'description' }] }]);
   expect((await host.patch(path, { durationMin: 15 })).body.fields).toHaveProperty('durationMin');
   server.advance(20 * MINUTE);
   expect((await host.patch(path, { startAt: fromNow(-10 * MINUTE) })).body.startAt).toBe(fromNow(-10 * MINUTE));
   await host.patch(path, WALCOTT);
-  expect(await noticeKinds(guest)).toEqual(['activity_changed', 'activity_changed']);
+  expect(await noticeKinds(guest)).toEqual(['activity_changed']);
   expect(await noticeKinds(host)).toEqual(['activity_joined']);
   expect(outcome(await guest.patch(path, { title: 'Mine' }))).toEqual([403, 'not_host']);
 });
@@ -195,7 +195,8 @@ test('cancelling tells each guest once and takes it off the map', async () => {
     expect((await host.post(`${activity.path}/cancel`)).body.state).toBe('cancelled');
   expect(await noticeKinds(guest)).toEqual(['activity_cancelled']);
   expect(await isOnMap(guest, activity)).toBe(false);
-  await expect.poll(() => socket.heard).toContainEqual(['activity:changed', { activityId: activity.id }]);
+  const news = expect.objectContaining({ state: 'cancelled', revision: 1 });
+  await expect.poll(() => socket.heard).toContainEqual(['activity:changed', { activityId: activity.id, news }]);
 });
 
 test('my activities lists the open ones first, and keeps the past for 30 days', async () => {

@@ -1,15 +1,15 @@
-import { CATEGORIES, DAY, HOUR, MINUTE } from '@tds/contract';
+import { AUDIENCES, CATEGORIES, DAY, HOUR, MINUTE } from '@tds/contract';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { drivers, ids, publish } from '../../testing/activities';
+import { befriend, drivers, ids, publish } from '../../testing/activities';
 import { testServer } from '../../testing/harness';
-import { tidyActivities } from '../model/activities/departures';
+import { tidyActivities } from '../model/activities/closing';
 import { scheduleFor } from '../model/activities/schedule';
 
 const server = testServer();
 const ZONES = ['America/Chicago', 'Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Asia/Kolkata'];
 const SPOT = { lat: 41.61, lng: -90.78 };
-let viewer, host, blocked;
+let viewer, host, blocked, friend;
 const stored = [];
 
 /** Half the values lie on the edges of bands and of the world. */
@@ -25,13 +25,15 @@ const category = fc.constantFrom(...CATEGORIES);
 const dateAt = (time, timeZone) => new Date(time).toLocaleDateString('en-CA', { timeZone });
 
 beforeAll(async () => {
-  [viewer, host, blocked] = await drivers(server, 3);
+  [viewer, host, blocked, friend] = await drivers(server, 4);
+  await befriend(viewer, friend);
   await blocked.post('/blocks', { userId: viewer.id });
   const scattered = fc.record({
     lat: degrees(90),
     lng: degrees(180),
     category,
-    hostId: fc.constantFrom(host.id, host.id, host.id, blocked.id),
+    hostId: fc.constantFrom(host.id, host.id, friend.id, blocked.id),
+    audience: fc.constantFrom('anyone', 'anyone', ...AUDIENCES),
     closedAs: fc.constantFrom(...Array(8).fill(null), 'cancelled', 'removed'),
     schedule: fc.tuple(instant, fc.constantFrom(15, 120, 720), fc.constantFrom(...ZONES)),
   });
@@ -54,7 +56,11 @@ beforeAll(async () => {
 
 function bruteForce({ bbox: [west, south, east, north], from, to, category }) {
   return stored
-    .filter((pin) => !pin.closedAs && pin.endAt > server.time && pin.hostId !== blocked.id)
+    .filter((pin) => !pin.closedAs && pin.endAt > server.time)
+    .filter(
+      ({ audience = 'anyone', hostId }) =>
+        ({ anyone: hostId !== blocked.id, ask: true, friends: hostId === friend.id })[audience],
+    )
     .filter(({ lat }) => lat >= south && lat <= north)
     .filter(({ lng }) => (west <= east ? lng >= west && lng <= east : lng >= west || lng <= east))
     .filter((pin) => !category || pin.category === category)
@@ -129,7 +135,7 @@ test('pins, clusters and list pages agree with brute force', async () => {
   expect(seen.clusters).toBeGreaterThan(3);
 });
 
-test('wide views without dates, which come from tallies, follow moves, closings and erasures', async () => {
+test('wide views, which come from tallies, follow moves, closings and erasures', async () => {
   const { db } = server.world;
   const change = fc.oneof(
     fc.record({ lat: degrees(90), lng: degrees(180), category }),
@@ -139,7 +145,9 @@ test('wide views without dates, which come from tallies, follow moves, closings 
   const round = fc.record({
     changes: fc.array(fc.tuple(fc.nat(1199), change), { maxLength: 5 }),
     bbox: fc.tuple(degrees(180), fc.constantFrom(-90, -89.5, -45), degrees(180), fc.constantFrom(45, 89.5, 90)),
-    category: fc.constantFrom('', 'meal'),
+    category: fc.constantFrom('', '', 'meal'),
+    from: fc.constantFrom('', '', '2027-01-07'),
+    to: fc.constantFrom('', '', '2027-01-10', '2027-01-10T15:00:00Z'),
   });
   let clustered = 0;
   const follows = fc.asyncProperty(round, async ({ changes, ...terms }) => {

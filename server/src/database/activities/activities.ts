@@ -1,31 +1,11 @@
+import { CATEGORIES, DAY } from '@tds/contract';
 import { sql, type Insertable, type RawBuilder, type Updateable } from 'kysely';
-import { blockedBetween } from '../safety/blocked';
 import type { Db, Tables } from '../db';
-import type { StoredActivity, ViewedActivity } from '../tables/activities';
+import type { StoredActivity } from '../tables/activities';
+import { isOpenAt } from './sight';
+import { TILE_SIDE } from './tallies';
 
-/** The columns of a `ViewedActivity`, from a table called `activities`. */
-export function viewedColumns(viewerId: string): RawBuilder<unknown> {
-  return sql`activities.*,
-    (select count(*)::int from participations where activity_id = activities.id) as participant_count,
-    (select count(*) > 0 from participations where activity_id = activities.id and user_id = ${viewerId}) as joined`;
-}
-
-async function readViewed(db: Db, viewerId: string, condition: RawBuilder<unknown>): Promise<ViewedActivity[]> {
-  const { rows } = await sql<ViewedActivity>`select ${viewedColumns(viewerId)} from activities
-    where ${condition} and closed_as is distinct from 'removed' and not ${blockedBetween(viewerId, sql.ref('host_id'))}
-    order by start_at, id`.execute(db);
-  return rows;
-}
-
-/** Nothing for one that was removed, or when a block stands between the viewer and the host. */
-export async function findActivityFor(db: Db, viewerId: string, id: string): Promise<ViewedActivity | undefined> {
-  return (await readViewed(db, viewerId, sql`id = ${id}`))[0];
-}
-
-export function listJoinedActivities(db: Db, userId: string, endingAfter: Date): Promise<ViewedActivity[]> {
-  const joined = sql`id in (select activity_id from participations where user_id = ${userId})`;
-  return readViewed(db, userId, sql`${joined} and end_at > ${endingAfter}`);
-}
+type Publication = Tables['withdrawnPublications'];
 
 /** Every change to an activity or its participants takes this lock. Taking them in order of id avoids deadlock. */
 function locking(db: Db) {
@@ -56,13 +36,25 @@ export async function findPublishedId(db: Db, hostId: string, clientId: string):
   return (await query.executeTakeFirst())?.id;
 }
 
+export async function insertWithdrawal(db: Db, publication: Publication): Promise<void> {
+  await db
+    .insertInto('withdrawnPublications')
+    .values(publication)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function isWithdrawn(db: Db, publication: Publication): Promise<boolean> {
+  const query = db.selectFrom('withdrawnPublications').select('hostId');
+  return (await query.where(({ and }) => and(publication)).executeTakeFirst()) !== undefined;
+}
+
 export async function countOpenActivities(db: Db, hostId: string, now: Date): Promise<number> {
   const { count } = await db
     .selectFrom('activities')
     .select(sql<number>`count(*)::int`.as('count'))
     .where('hostId', '=', hostId)
-    .where('closedAs', 'is', null)
-    .where('endAt', '>', now)
+    .where(isOpenAt(now))
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -71,12 +63,31 @@ export async function insertActivity(db: Db, activity: Insertable<Tables['activi
   await db.insertInto('activities').values(activity).execute();
 }
 
-export async function updateActivity(db: Db, id: string, changes: Updateable<Tables['activities']>): Promise<void> {
-  await db.updateTable('activities').set(changes).where('id', '=', id).execute();
+export function updateActivity(db: Db, id: string, changes: Updateable<Tables['activities']>): Promise<StoredActivity> {
+  return db
+    .updateTable('activities')
+    .set({ ...changes, revision: sql`revision + 1` })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
-export async function unlistEndedActivities(db: Db, now: Date): Promise<void> {
-  await sql`update activities set listed = false where id = any (array(
-    select id from activities where listed and end_at <= ${now} order by end_at limit 10000 for no key update skip locked
+/** Goes both ways, since a clock that was ahead has taken open activities for ended. */
+export async function listOnlyOpenActivities(db: Db, now: Date): Promise<void> {
+  const batch = 10_000n;
+  async function flip(wrong: RawBuilder<unknown>): Promise<void> {
+    const { numAffectedRows } = await sql`update activities set listed = not listed where id = any (array(
+      select id from activities where ${wrong} order by end_at limit ${sql.lit(batch)} for no key update skip locked
+    ))`.execute(db);
+    if (numAffectedRows === batch) await flip(wrong);
+  }
+  await flip(sql`not listed and ${isOpenAt(now)}`);
+  await flip(sql`listed and end_at <= ${now}`);
+}
+
+export async function deleteEmptyPastTiles(db: Db, now: Date): Promise<void> {
+  await sql`delete from activity_tiles where ctid = any (array(
+    select ctid from activity_tiles where side = ${sql.lit(TILE_SIDE.byDay)} and category = any (${['', ...CATEGORIES]}::text[])
+      and start_day < ${Math.floor(now.getTime() / DAY)} and count = 0 for update skip locked
   ))`.execute(db);
 }

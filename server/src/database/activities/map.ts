@@ -1,10 +1,8 @@
 import { DAY, MAX_DAYS_AHEAD, type Category } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { viewedColumns } from './activities';
-import { blockedWith } from '../safety/blocked';
 import type { Db } from '../db';
-import { unseen } from '../engine/prepared';
-import type { ViewedActivity } from '../tables/activities';
+import { cardColumns, type ActivityCard } from './cards';
+import { maySee } from './sight';
 
 /** Edges are included. West is greater than east for a view across 180°. */
 export interface Bounds {
@@ -14,9 +12,8 @@ export interface Bounds {
   north: number;
 }
 
-export interface MapFilter {
+export interface MapTerms {
   viewerId: string;
-  bounds: Bounds;
   now: Date;
   endsAfter: Date;
   startsBy?: Date;
@@ -24,6 +21,15 @@ export interface MapFilter {
   fromDay?: number;
   toDay?: number;
   category?: Category;
+}
+
+export interface MapFilter extends MapTerms {
+  bounds: Bounds;
+}
+
+/** A part of a view, in place and perhaps in time. */
+export interface Area extends Bounds {
+  startsFrom?: Date;
 }
 
 export interface PagePosition {
@@ -35,21 +41,29 @@ export interface PagePosition {
 export type Matches = RawBuilder<unknown>;
 
 /** As in the `band` column. */
-const BANDS_PER_DEGREE = 2;
+export const BANDS_PER_DEGREE = 2;
 
-/** All of a filter but its bounds. */
-export function matchesApartFromPlace(filter: MapFilter): RawBuilder<unknown> {
-  const { viewerId, endsAfter, startsBy, fromDay, toDay, category } = filter;
-  const conditions = [
-    sql`listed and end_at > ${endsAfter}`,
-    sql`host_id not in ${blockedWith(viewerId)}`,
-    startsBy && sql`start_at <= ${startsBy}`,
+function allOf(conditions: (RawBuilder<unknown> | undefined)[]): RawBuilder<unknown> {
+  return sql.join([sql`true`, ...conditions.filter((condition) => condition !== undefined)], sql` and `);
+}
+
+export function touchesDays({ fromDay, toDay }: MapTerms): RawBuilder<unknown> {
+  return allOf([
     fromDay === undefined ? undefined : sql`last_day >= ${fromDay}`,
     toDay === undefined ? undefined : sql`first_day <= ${toDay}`,
+  ]);
+}
+
+/** All of a filter but its bounds, for a table called `activities`. */
+export function matchesApartFromPlace(terms: MapTerms): RawBuilder<unknown> {
+  const { viewerId, endsAfter, startsBy, category } = terms;
+  return allOf([
+    sql`listed and end_at > ${endsAfter}`,
+    startsBy && sql`start_at <= ${startsBy}`,
+    touchesDays(terms),
     category && sql`category = ${category}`,
-  ];
-  const given = conditions.filter((condition) => condition !== undefined);
-  return sql.join(given, sql` and `);
+    maySee(viewerId),
+  ]);
 }
 
 function wholeNumbers(from: number, to: number): number[] {
@@ -58,20 +72,40 @@ function wholeNumbers(from: number, to: number): number[] {
 }
 
 /** The weeks in which a match can start. A pin's date is within a day of UTC's, and an activity lasts under a day. */
-function startWeeks({ now, endsAfter, startsBy, fromDay = -Infinity, toDay = Infinity }: MapFilter): number[] {
+export function startWeeks({ now, endsAfter, startsBy, fromDay = -Infinity, toDay = Infinity }: MapTerms): number[] {
   const latestStart = Math.min(now.getTime() + MAX_DAYS_AHEAD * DAY, startsBy?.getTime() ?? Infinity);
   const firstDay = Math.max(endsAfter.getTime() / DAY - 2, fromDay - 1);
   return wholeNumbers(firstDay / 7, Math.min(latestStart / DAY + 1, toDay) / 7);
 }
 
-export function matching(filter: MapFilter): Matches {
-  const { west, south, east, north } = filter.bounds;
-  const bands = wholeNumbers(south * BANDS_PER_DEGREE, north * BANDS_PER_DEGREE);
-  const between = (from: number, to: number): Matches => sql`select id, lat, lng, start_at from activities
-    where week = any (${unseen(startWeeks(filter), 'smallint[]')}) and band = any (${unseen(bands, 'smallint[]')})
-      and lng between ${unseen(from, 'float8')} and ${unseen(to, 'float8')} and lat between ${south} and ${north}
-      and ${matchesApartFromPlace(filter)}`;
-  return west <= east ? between(west, east) : sql`${between(west, 180)} union all ${between(-180, east)}`;
+/** The ranges of the map's index that hold an area: two for one across 180°. */
+function indexRanges(terms: MapTerms, { startsFrom = new Date(0), ...box }: Area): object[] {
+  const range = {
+    ...box,
+    starts_from: startsFrom,
+    weeks: startWeeks(startsFrom > terms.endsAfter ? { ...terms, endsAfter: startsFrom } : terms),
+    bands: wholeNumbers(box.south * BANDS_PER_DEGREE, box.north * BANDS_PER_DEGREE),
+  };
+  return box.west <= box.east
+    ? [range]
+    : [
+        { ...range, east: 180 },
+        { ...range, west: -180 },
+      ];
+}
+
+/** The `limit` tells the planner how few ranges there are, and `offset 0` makes it look each one up in the index. */
+export function matching(filter: MapFilter, areas: Area[] = [filter.bounds]): Matches {
+  const ranges = areas.flatMap((area) => indexRanges(filter, area));
+  return sql`select id, lat, lng, start_at from (
+      select * from json_to_recordset(${JSON.stringify(ranges)}::text::json) as ranges (
+        west float8, south float8, east float8, north float8, starts_from timestamptz, weeks smallint[], bands smallint[]
+      ) limit ${sql.lit(ranges.length)}
+    ) ranges, lateral (
+      select id, lat, lng, start_at from activities
+      where week = any (weeks) and band = any (bands) and lng between west and east and lat between south and north
+        and start_at >= starts_from and ${matchesApartFromPlace(filter)} offset 0
+    ) found`;
 }
 
 /** Every match by start time, or nothing at all when there are more than `most`. */
@@ -80,11 +114,11 @@ export async function readPins(
   viewerId: string,
   matches: Matches,
   most: number,
-): Promise<ViewedActivity[] | undefined> {
-  const { rows } = await sql<ViewedActivity & { found: number }>`
+): Promise<ActivityCard[] | undefined> {
+  const { rows } = await sql<ActivityCard & { found: number }>`
     with hits as materialized (select array(select id from (${matches}) matches limit ${sql.lit(most + 1)}) as ids)
     select cardinality(ids) as found, pins.* from hits left join lateral (
-      select ${viewedColumns(viewerId)} from activities where cardinality(ids) <= ${sql.lit(most)} and id = any (ids) offset 0
+      select ${cardColumns(viewerId)} from activities where cardinality(ids) <= ${sql.lit(most)} and id = any (ids) offset 0
     ) pins on true order by start_at, id`.execute(db);
   const found = rows[0]?.found ?? 0;
   return found > most ? undefined : rows.slice(0, found);
@@ -95,9 +129,9 @@ export async function readPage(
   viewerId: string,
   matches: Matches,
   { size, after }: { size: number; after?: PagePosition },
-): Promise<ViewedActivity[]> {
+): Promise<ActivityCard[]> {
   const later = after ? sql`(start_at, id) > (${after.startAt}::timestamptz, ${after.id}::text)` : sql`true`;
-  const { rows } = await sql<ViewedActivity>`select ${viewedColumns(viewerId)} from activities
+  const { rows } = await sql<ActivityCard>`select ${cardColumns(viewerId)} from activities
     where id = any (array(select id from (${matches}) matches where ${later} order by start_at, id limit ${sql.lit(size)}))
     order by start_at, id`.execute(db);
   return rows;

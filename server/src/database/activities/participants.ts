@@ -1,42 +1,31 @@
-import { sql } from 'kysely';
-import { blockedBetween } from '../safety/blocked';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db, Tables } from '../db';
-import type { User } from '../tables/accounts';
+import { AWAITS_ANSWER } from './standings';
 
-type Guest = Tables['removedGuests'];
-
-export async function listParticipantIds(db: Db, activityId: string): Promise<string[]> {
-  const rows = await db.selectFrom('participations').select('userId').where('activityId', '=', activityId).execute();
-  return rows.map((row) => row.userId);
+/** The drivers who have an activity under My activities. */
+export interface Followers {
+  participantIds: string[];
+  askerIds: string[];
 }
 
-/** Active participants with no block between them and the viewer, in order of joining. */
-export function listParticipantsFor(
-  db: Db,
-  viewerId: string,
-  activityId: string,
-): Promise<Pick<User, 'id' | 'displayName' | 'photoId'>[]> {
-  return db
-    .selectFrom('participations')
-    .innerJoin('users', 'users.id', 'participations.userId')
-    .select(['users.id', 'displayName', 'photoId'])
-    .where('activityId', '=', activityId)
-    .where('status', '=', 'active')
-    .where(({ not }) => not(blockedBetween(viewerId, sql.ref('users.id'))))
-    .orderBy('joinedAt')
-    .orderBy('users.id')
-    .execute();
+const FOLLOWERS: RawBuilder<unknown> = sql`
+  array(select user_id from participations where activity_id = activities.id) as participant_ids,
+  array(select user_id from activity_standings where activity_id = activities.id and ${AWAITS_ANSWER}) as asker_ids`;
+
+export async function findFollowers(db: Db, activityId: string): Promise<Followers> {
+  const { rows } = await sql<Followers>`select ${FOLLOWERS} from activities where id = ${activityId}`.execute(db);
+  return rows[0]!;
 }
 
 export async function insertParticipation(db: Db, participation: Tables['participations']): Promise<void> {
   await db.insertInto('participations').values(participation).execute();
 }
 
-export interface Departure {
+/** The followers are as they were before, so the driver who left is among them. */
+export interface Departure extends Followers {
   activityId: string;
   chatGroupId: string;
-  /** As they were before, so the driver is among them. */
-  participantIds: string[];
+  listed: boolean;
 }
 
 /** Gives the activities that the driver was in. */
@@ -46,19 +35,14 @@ export async function deleteParticipations(db: Db, activityIds: string[], userId
       delete from participations where activity_id = any (${activityIds}::text[]) and user_id = ${userId}
       returning activity_id
     )
-    select activity_id, chat_group_id,
-      to_json(array(select user_id from participations where activity_id = gone.activity_id)) as participant_ids
-    from gone join activities on id = activity_id`.execute(db);
+    select activity_id, chat_group_id, listed, ${FOLLOWERS} from gone join activities on id = activity_id`.execute(db);
   return rows;
 }
 
-export async function insertRemovedGuest(db: Db, guest: Guest): Promise<void> {
-  await db.insertInto('removedGuests').values(guest).execute();
-}
-
-export async function isRemovedGuest(db: Db, { activityId, userId }: Guest): Promise<boolean> {
-  const query = db.selectFrom('removedGuests').where('activityId', '=', activityId).where('userId', '=', userId);
-  return (await query.select('userId').executeTakeFirst()) !== undefined;
+/** False when they had been removed before. */
+export async function insertRemovedGuest(db: Db, guest: Tables['removedGuests']): Promise<boolean> {
+  const query = db.insertInto('removedGuests').values(guest).returning('userId');
+  return (await query.onConflict((conflict) => conflict.doNothing()).execute()).length > 0;
 }
 
 /** Oldest first. */

@@ -1,5 +1,6 @@
 import { AUDIENCES, STRANGERS_SEE, type Sight } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { friendIdsOf } from '../friends/friendships';
 import { blockedWith, type Operand } from '../safety/blocked';
 
 // The one rule of who may see an activity, and how much of it. `table` is the query's name for `activities`.
@@ -10,11 +11,6 @@ type Viewer = Operand<string>;
 export function strangersSee(sights: Sight[], table = 'activities'): RawBuilder<boolean> {
   const audiences = AUDIENCES.filter((audience) => sights.includes(STRANGERS_SEE[audience]));
   return sql.raw(`${table}.audience in ('${audiences.join("', '")}')`);
-}
-
-function friendsOf(viewer: Viewer): RawBuilder<unknown> {
-  return sql`(select user_b from friendships where user_a = ${viewer}
-    union all select user_a from friendships where user_b = ${viewer})`;
 }
 
 /** The activities that the viewer is in, is invited to, or has opened the link of. */
@@ -43,7 +39,7 @@ export function sightOf(viewer: Viewer, table = 'activities'): RawBuilder<Sight>
       case when ${strangersSee(['outline'], table)} and not ${knowsHost} then 'outline' else 'nothing' end
     when ${strangersSee(['whole'], table)} then 'whole'
     when ${activity}.id in ${removedFrom(viewer)} then 'nothing'
-    when ${activity}.id in ${admittedTo(viewer)} or ${activity}.host_id in ${friendsOf(viewer)} then 'whole'
+    when ${activity}.id in ${admittedTo(viewer)} or ${activity}.host_id in ${friendIdsOf(viewer)} then 'whole'
     when ${strangersSee(['outline'], table)} then 'outline'
     else 'nothing' end`;
 }
@@ -59,7 +55,7 @@ export function maySeeHost(viewer: Viewer, table?: string): RawBuilder<boolean> 
 /** A query for all the listed activities that this viewer sees and a stranger does not, or the reverse, among others. */
 export function mayDifferFromStrangers(viewer: Viewer): RawBuilder<unknown> {
   return sql`select * from activities where listed and (
-    host_id = any (array(${blockedWith(viewer)} union all ${friendsOf(viewer)}))
+    host_id = any (array(${blockedWith(viewer)} union all ${friendIdsOf(viewer)}))
     or id = any (array(${removedFrom(viewer)} union all ${admittedTo(viewer)})))`;
 }
 

@@ -51,9 +51,3 @@ export interface ActivityTables {
 
 export type StoredActivity = Selectable<ActivityTables['activities']>;
 export type Standing = Selectable<ActivityTables['activityStandings']>;
-
-/** An activity as read for one viewer. */
-export interface ViewedActivity extends StoredActivity {
-  participantCount: number;
-  joined: boolean;
-}

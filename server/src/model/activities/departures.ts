@@ -1,52 +1,63 @@
-import { DAY } from '@tds/contract';
-import {
-  lockActivity,
-  lockHostedActivities,
-  lockJoinedActivities,
-  unlistEndedActivities,
-  updateActivity,
-} from '../../database/activities/activities';
-import { deleteJoinsUpTo, listParticipantIds } from '../../database/activities/participants';
+import { lockActivity, lockHostedActivities, lockJoinedActivities } from '../../database/activities/activities';
+import { clearAsksOf, listStandings, markKnownWhilePublic, saveStandings } from '../../database/activities/standings';
+import { deleteLink, deleteOwnLinkHeldBy } from '../../database/links/links';
 import type { StoredActivity } from '../../database/tables/activities';
 import { removeMember } from '../chat/membership';
 import { transaction, type World } from '../world';
-import { announceChange, dropParticipant } from './roster';
+import { takeAskFromHost } from './asks';
+import { closeActivity } from './closing';
+import { revokeSharing } from './invitations';
+import { dropGuest } from './roster';
 import { isOpen } from './schedule';
 
-/** The caller holds the activity's lock. Guests who would still have come are left a notice. */
-export async function closeActivity(
-  world: World,
-  activity: StoredActivity,
-  closedAs: NonNullable<StoredActivity['closedAs']>,
-): Promise<void> {
-  const now = world.now();
-  await updateActivity(world.db, activity.id, { closedAs, closedAt: now, listed: false });
-  await announceChange(world, activity, isOpen(activity, now) ? 'activity_cancelled' : undefined);
-}
+// What a block, a suspension, a deletion and a moderator do to activities and links.
 
 export function cancelHostedActivities(world: World, hostId: string): Promise<void> {
   return transaction(world, async (world) => {
     for (const activity of await lockHostedActivities(world.db, [hostId])) {
-      if (isOpen(activity, world.now())) await closeActivity(world, activity, 'cancelled');
+      if (isOpen(activity, world.now())) await closeActivity(world, activity, { closedAs: 'cancelled' });
     }
   });
 }
 
-async function dropGuest(world: World, activities: StoredActivity[], userId: string): Promise<void> {
-  const ofOthers = activities.filter(({ hostId }) => hostId !== userId);
-  await dropParticipant(world, ofOthers, userId);
+/** Frees the driver's places in other drivers' activities, past ones included. Their asks and their own link end too. */
+export function leaveAllActivities(world: World, userId: string): Promise<void> {
+  return transaction(world, async (world) => {
+    await dropGuest(world, await lockJoinedActivities(world.db, userId), userId);
+    for (const { activityId, hostId } of await clearAsksOf(world.db, userId))
+      await takeAskFromHost(world, { id: activityId, hostId }, userId);
+    await deleteLink(world.db, { ownerId: userId });
+  });
 }
 
-/** Frees the driver's places in other drivers' activities, past ones included. */
-export function leaveAllActivities(world: World, userId: string): Promise<void> {
-  return transaction(world, async (world) => dropGuest(world, await lockJoinedActivities(world.db, userId), userId));
+/** Nothing here reaches a driver who has only asked, since that would tell them whose activity it is. */
+async function shutOut(world: World, hosted: StoredActivity[], userId: string): Promise<void> {
+  await dropGuest(world, hosted, userId);
+  const open = new Map(hosted.filter((one) => isOpen(one, world.now())).map((one) => [one.id, one]));
+  for (const { activityId, knowsHost, ask } of await listStandings(world.db, userId, [...open.keys()])) {
+    await saveStandings(world.db, activityId, [userId], { invitedBy: null, ask: ask === 'waiting' ? 'unheard' : ask });
+    if (ask === 'waiting') await takeAskFromHost(world, open.get(activityId)!, userId);
+    if (knowsHost) await revokeSharing(world, activityId);
+  }
 }
 
 /** Locks all that either hosts, so that a join racing a block is either refused or undone here. */
 export function separateInActivities(world: World, aId: string, bId: string): Promise<void> {
   return transaction(world, async (world) => {
     const hosted = await lockHostedActivities(world.db, [aId, bId]);
-    for (const guestId of [aId, bId]) await dropGuest(world, hosted, guestId);
+    for (const [hostId, otherId] of [
+      [aId, bId],
+      [bId, aId],
+    ] as const) {
+      await shutOut(
+        world,
+        hosted.filter((activity) => activity.hostId === hostId),
+        otherId,
+      );
+      await deleteOwnLinkHeldBy(world.db, hostId, otherId);
+    }
+    // Last, since a driver who could only see a public activity could not have had its link from the app.
+    await markKnownWhilePublic(world.db, aId, bId);
   });
 }
 
@@ -55,14 +66,7 @@ export function removeActivity(world: World, id: string): Promise<void> {
   return transaction(world, async (world) => {
     const activity = await lockActivity(world.db, id);
     if (!activity || activity.closedAs === 'removed') return;
-    await closeActivity(world, activity, 'removed');
-    for (const userId of await listParticipantIds(world.db, id))
+    for (const userId of await closeActivity(world, activity, { closedAs: 'removed' }))
       await removeMember(world, [activity.chatGroupId], userId);
   });
-}
-
-/** Housekeeping only: no answer depends on when this runs. */
-export async function tidyActivities(world: World): Promise<void> {
-  await unlistEndedActivities(world.db, world.now());
-  await deleteJoinsUpTo(world.db, new Date(world.now().getTime() - DAY));
 }

@@ -1,27 +1,34 @@
-import { MAX_OPEN_ACTIVITIES, type ActivityDetail, type ActivityFields, type Point } from '@tds/contract';
+import { MAX_OPEN_ACTIVITIES, type ActivityDetail, type NewActivity } from '@tds/contract';
 import {
   countOpenActivities,
   findPublishedId,
   insertActivity,
+  insertWithdrawal,
+  isWithdrawn,
   lockActiveDriver,
-  updateActivity,
+  lockActivity,
 } from '../../database/activities/activities';
 import { insertParticipation } from '../../database/activities/participants';
-import type { StoredActivity } from '../../database/tables/activities';
-import { labelFor, timeZoneAt } from '../../places';
-import { invalidField, Refusal } from '../../utils/refusal';
+import { listInvitees, saveStandings } from '../../database/activities/standings';
+import { timeZoneAt } from '../../places';
+import { Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
 import type { Driver } from '../accounts/account';
 import { openGroupChat } from '../chat/membership';
+import { notePublication } from '../plans/publications';
+import { assertDecent } from '../safety/decency';
 import { transaction, type World } from '../world';
-import { closeActivity } from './departures';
-import { lockOwnActivity, openActivity } from './detail';
-import { announceChange } from './roster';
-import { durationOf, isOpen, resolveStart, scheduleFor } from './schedule';
+import { visibleActivity } from './access';
+import { cancelAsHost } from './closing';
+import { openActivity } from './detail';
+import { invite } from './invitations';
+import { labelOf } from './label';
+import { isOpen, resolveStart, scheduleFor } from './schedule';
+import { canHostInstead } from './shape';
 
-type Draft = ActivityFields & { clientId?: string };
-
-async function createActivity(world: World, host: Driver, draft: Draft): Promise<string> {
+async function createActivity(world: World, host: Driver, draft: NewActivity): Promise<string> {
+  const { clientId, title, description = '', placeLabel, category, cap, audience, meetingNote } = draft;
+  assertDecent({ title, description, placeLabel });
   const now = world.now();
   const pin = { lat: draft.lat, lng: draft.lng };
   const zone = timeZoneAt(pin);
@@ -30,75 +37,64 @@ async function createActivity(world: World, host: Driver, draft: Draft): Promise
   if (open >= MAX_OPEN_ACTIVITIES) throw new Refusal('too_many_activities');
   const id = newId();
   await insertActivity(world.db, {
+    ...{ id, clientId, title, description, category, cap, audience, meetingNote },
     ...pin,
     ...schedule,
-    id,
+    ...(await labelOf(world, pin, placeLabel)),
     hostId: host.id,
-    clientId: draft.clientId,
-    title: draft.title,
-    description: draft.description ?? '',
-    category: draft.category,
-    cap: draft.cap,
-    placeLabel: draft.placeLabel || labelFor(pin),
     chatGroupId: await openGroupChat(world, host.id),
     createdAt: now,
   });
   await insertParticipation(world.db, { activityId: id, userId: host.id, joinedAt: now });
+  await notePublication(world, id);
   return id;
 }
 
+/** A guest takes up a cancelled activity, with its audience unless they choose one, and its other guests are invited. */
+async function hostInstead(world: World, host: Driver, draft: NewActivity, cancelledId: string): Promise<string> {
+  const cancelled = await visibleActivity(world, host, cancelledId);
+  if (!canHostInstead(cancelled)) throw new Refusal('cannot_host_instead');
+  const id = await createActivity(world, host, { ...draft, audience: draft.audience ?? cancelled.audience });
+  await saveStandings(world.db, cancelledId, [host.id], { hostedInstead: true });
+  const guestIds = cancelled.participants.map((guest) => guest.id).filter((guestId) => guestId !== cancelled.hostId);
+  const activity = { id, hostId: host.id };
+  await invite(world, activity, host.id, await listInvitees(world.db, activity, host.id, guestIds));
+  return id;
+}
+
+/** Makes a publish and the withdrawal of its `clientId` take turns. Gives the activity that the id has published. */
+async function lockPublication(world: World, host: Driver, clientId?: string): Promise<string | undefined> {
+  if (!(await lockActiveDriver(world.db, host.id))) throw new Refusal('not_signed_in');
+  return clientId && findPublishedId(world.db, host.id, clientId);
+}
+
 /** A repeat of a `clientId` gives the first activity, even once its start has passed. */
-export function publishActivity(world: World, host: Driver, draft: Draft): Promise<ActivityDetail> {
+export function publishActivity(world: World, host: Driver, draft: NewActivity): Promise<ActivityDetail> {
+  const { clientId, fromActivityId } = draft;
   return transaction(world, async (world) => {
-    if (!(await lockActiveDriver(world.db, host.id))) throw new Refusal('not_signed_in');
-    const published = draft.clientId && (await findPublishedId(world.db, host.id, draft.clientId));
-    return openActivity(world, host, published || (await createActivity(world, host, draft)));
-  });
-}
-
-/** The label follows the pin unless the host has written their own. An empty one hands it back to the pin. */
-function labelAfterEdit(before: StoredActivity, pin: Point, given?: string): string {
-  if (given !== undefined) return given || labelFor(pin);
-  return before.placeLabel === labelFor(before) ? labelFor(pin) : before.placeLabel;
-}
-
-function whereAndWhen({ lat, lng, placeLabel, startAt, endAt }: StoredActivity): string {
-  return JSON.stringify([lat, lng, placeLabel, startAt, endAt]);
-}
-
-export function editActivity(
-  world: World,
-  host: Driver,
-  id: string,
-  { startAt, durationMin, ...changes }: Partial<ActivityFields>,
-): Promise<ActivityDetail> {
-  return transaction(world, async (world) => {
-    const before = await lockOwnActivity(world, host, id);
-    const now = world.now();
-    if (!isOpen(before, now)) throw new Refusal('activity_closed');
-    if (changes.cap && changes.cap < before.participantCount) {
-      const message = `${before.participantCount} drivers have already joined. Allow at least that many`;
-      throw new Refusal('cap_below_count', { message, fields: { cap: message } });
-    }
-    const pin = { lat: changes.lat ?? before.lat, lng: changes.lng ?? before.lng };
-    const zone = timeZoneAt(pin);
-    const start = startAt === undefined ? before.startAt : resolveStart(startAt, zone, now, before.startAt);
-    const schedule = scheduleFor(start, durationMin ?? durationOf(before), zone);
-    if (schedule.endAt <= now) throw invalidField('durationMin', 'It would already be over. Choose a longer time');
-    const edit = { ...changes, ...pin, ...schedule, placeLabel: labelAfterEdit(before, pin, changes.placeLabel) };
-    await updateActivity(world.db, id, edit);
-    const moved = whereAndWhen({ ...before, ...edit }) !== whereAndWhen(before);
-    await announceChange(world, before, moved ? 'activity_changed' : undefined);
+    const published = await lockPublication(world, host, clientId);
+    if (published) return openActivity(world, host, published);
+    if (clientId && (await isWithdrawn(world.db, { hostId: host.id, clientId })))
+      throw new Refusal('publication_withdrawn');
+    const id = await (fromActivityId
+      ? hostInstead(world, host, draft, fromActivityId)
+      : createActivity(world, host, draft));
     return openActivity(world, host, id);
   });
 }
 
-/** Cancelling twice is not an error: the first answer may have been lost on a weak signal. */
-export function cancelActivity(world: World, host: Driver, id: string): Promise<ActivityDetail> {
+export async function openPublication(world: World, host: Driver, clientId: string): Promise<ActivityDetail> {
+  const id = await findPublishedId(world.db, host.id, clientId);
+  if (!id) throw new Refusal('not_found');
+  return openActivity(world, host, id);
+}
+
+/** Whichever of the two arrives first, nothing stays public. */
+export function withdrawPublication(world: World, host: Driver, clientId: string): Promise<void> {
   return transaction(world, async (world) => {
-    const activity = await lockOwnActivity(world, host, id);
-    if (isOpen(activity, world.now())) await closeActivity(world, activity, 'cancelled');
-    else if (activity.closedAs !== 'cancelled') throw new Refusal('activity_closed');
-    return openActivity(world, host, id);
+    const id = await lockPublication(world, host, clientId);
+    const activity = id ? await lockActivity(world.db, id) : undefined;
+    if (!activity) await insertWithdrawal(world.db, { hostId: host.id, clientId });
+    else if (isOpen(activity, world.now())) await cancelAsHost(world, host, activity);
   });
 }

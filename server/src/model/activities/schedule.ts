@@ -1,7 +1,9 @@
 import {
+  activityStateAt,
   clockTimeAt,
   DAY,
   instantsAt,
+  isOpenState,
   MAX_DAYS_AHEAD,
   MINUTE,
   NOW_GRACE_MIN,
@@ -18,17 +20,21 @@ type Schedule = Pick<StoredActivity, 'timeZone' | 'startAt' | 'endAt' | 'firstDa
 const ClockTime = z.iso.datetime({ local: true });
 const OFFSET = /(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
 
-export function stateAt(activity: StoredActivity, now: Date): ActivityState {
-  if (activity.closedAs) return activity.closedAs;
-  if (now >= activity.endAt) return 'ended';
-  return now >= activity.startAt ? 'live' : 'scheduled';
+type Span = Pick<StoredActivity, 'startAt' | 'endAt' | 'closedAs'>;
+
+export function stateAt({ startAt, endAt, closedAs }: Span, now: Date): ActivityState {
+  return activityStateAt({ startAt, endAt, state: closedAs }, now);
 }
 
-export function isOpen(activity: StoredActivity, now: Date): boolean {
-  return activity.closedAs === null && now < activity.endAt;
+export function isOpen(activity: Span, now: Date): boolean {
+  return isOpenState(stateAt(activity, now));
 }
 
-export function durationOf({ startAt, endAt }: Schedule): number {
+export function assertOpen(activity: Span, now: Date): void {
+  if (!isOpen(activity, now)) throw new Refusal('activity_closed');
+}
+
+export function durationOf({ startAt, endAt }: Span): number {
   return (endAt.getTime() - startAt.getTime()) / MINUTE;
 }
 

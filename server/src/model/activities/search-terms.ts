@@ -1,21 +1,11 @@
-import { DAY, Latitude, Longitude, MINUTE, NOW_GRACE_MIN, queryNumber } from '@tds/contract';
-import { z } from 'zod';
-import type { Bounds, MapFilter, PagePosition } from '../../database/activities/map';
+import { DAY, MINUTE, NOW_GRACE_MIN } from '@tds/contract';
+import type { MapFilter, PagePosition } from '../../database/activities/map';
 import { invalidField } from '../../utils/refusal';
 import { isClockTime, readInstant } from './schedule';
 
 type Period = Pick<MapFilter, 'endsAfter' | 'startsBy' | 'fromDay' | 'toDay'>;
 
-const Corner = [queryNumber(Longitude), queryNumber(Latitude)] as const;
-const Box = z.tuple([...Corner, ...Corner]).refine(([, south, , north]) => south <= north);
 const CURSOR = /^(\d{1,14})\.([\w-]{1,64})$/;
-
-export function readBounds(bbox: string): Bounds {
-  const { data } = Box.safeParse(bbox.split(','));
-  if (!data) throw invalidField('bbox', 'Give west,south,east,north in degrees');
-  const [west, south, east, north] = data;
-  return { west, south, east, north };
-}
 
 function readLimit(field: 'from' | 'to', text?: string): { day?: number; instant?: Date } {
   if (text === undefined) return {};

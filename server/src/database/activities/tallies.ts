@@ -1,0 +1,91 @@
+import { DAY } from '@tds/contract';
+import { sql, type RawBuilder } from 'kysely';
+import { matching, touchesDays, type Area, type Bounds, type MapFilter, type Matches } from './map';
+import { mayDifferFromStrangers, maySee, strangersSee } from './sight';
+
+/** A query for tallies of matches: each has a `count`, a `lat_sum` and a `lng_sum`, and the four edges of a box. */
+export type Tallies = RawBuilder<unknown>;
+
+/** In degrees, as in the table `activity_tiles`. */
+export const TILE_SIDE = { allDays: 1, byDay: 4 } as const;
+
+/** A box includes its edges, and a pin on a tile's far edge belongs to the next tile. */
+const SHORT_OF_EDGE = 1e-11;
+
+export function oneByOne(matches: Matches): Tallies {
+  return sql`select 1 as count, lat as lat_sum, lng as lng_sum, lng as west, lat as south, lng as east, lat as north
+    from (${matches}) matches`;
+}
+
+/** The greatest coordinate that is less than `degrees`. None is stored between 0 and 1e-12. */
+function justBelow(degrees: number): number {
+  return degrees - (Math.abs(degrees) * 0.6 * Number.EPSILON || 1e-13);
+}
+
+/** The strips between the `whole` tiles and the edge of the view. */
+function stripsAround(view: Bounds, whole: Bounds): Area[] {
+  const beside = { ...view, south: whole.south, north: justBelow(whole.north) };
+  return [
+    { ...view, south: whole.north },
+    { ...beside, west: whole.east },
+    ...(view.south < whole.south ? [{ ...view, north: justBelow(whole.south) }] : []),
+    ...(view.west < whole.west ? [{ ...beside, east: justBelow(whole.west) }] : []),
+  ];
+}
+
+/** Rows like those of `activity_tiles`, which turn what a stranger would get into what this viewer gets now. */
+function corrections({ viewerId, now, category }: MapFilter, side: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`select floor(date_part('epoch', start_at) / 86400)::int, first_day, last_day,
+      floor(lat / ${side})::int * ${side}, floor(lng / ${side})::int * ${side}, change, change * lat, change * lng
+    from (
+      select *, (end_at > ${now} and ${maySee(viewerId)})::int - (not ${strangersSee(['nothing'])})::int as change from (
+        select * from activities where listed and end_at between '-infinity' and ${now}
+        union all ${mayDifferFromStrangers(viewerId)} and end_at > ${now} offset 0
+      ) activities ${category ? sql`where category = ${category}` : sql``} offset 0
+    ) changes where change <> 0`;
+}
+
+/** The box is the tile's own, since one drawn around its pins would give away those that the viewer may not see. */
+function fromTiles(filter: MapFilter, degrees: number, whole: Bounds, beforeDay?: number): Tallies {
+  const side = sql.lit(degrees);
+  const reach = sql`${sql.lit(degrees - SHORT_OF_EDGE)}::float8`;
+  const edge = (name: keyof Bounds): RawBuilder<unknown> => sql`(select ${whole[name]}::int)`;
+  const within = filter.bounds.west <= filter.bounds.east ? sql`and` : sql`or`;
+  return sql`
+    select sum(count)::int, sum(lat_sum), sum(lng_sum), west, south, least(west + ${reach}, 180), south + ${reach}
+    from (
+      select start_day, first_day, last_day, south, west, count, lat_sum, lng_sum from activity_tiles
+      where side = ${side} and category = (select ${filter.category ?? ''}::text)
+        and not ${strangersSee(['nothing'], 'activity_tiles')}
+      union all ${corrections(filter, side)}
+    ) tiles
+    where south >= ${edge('south')} and south < ${edge('north')} and (west >= ${edge('west')} ${within} west < ${edge('east')})
+      and ${touchesDays(filter)} ${beforeDay === undefined ? sql`` : sql`and start_day < (select ${beforeDay}::int)`}
+    group by south, west having sum(count) > 0`;
+}
+
+/**
+ * Stored tallies serve for the tiles and days that lie wholly within a filter, and the rest is counted pin by pin.
+ * They are of no use where a tile is larger than a cluster's cell, whose shorter side is `cellDegrees`.
+ */
+export function talliesOf(filter: MapFilter, cellDegrees: number): Tallies {
+  const { bounds, now, endsAfter, startsBy, fromDay, toDay } = filter;
+  const side = (startsBy ?? fromDay ?? toDay) === undefined ? TILE_SIDE.allDays : TILE_SIDE.byDay;
+  if (endsAfter > now || cellDegrees < side) return oneByOne(matching(filter));
+  const whole = {
+    west: Math.ceil(bounds.west / side) * side,
+    south: Math.ceil(bounds.south / side) * side,
+    east: Math.floor(bounds.east / side) * side,
+    north: Math.floor(bounds.north / side) * side,
+  };
+  const rest = stripsAround(bounds, whole);
+  const partDay = startsBy && Math.floor(startsBy.getTime() / DAY);
+  if (partDay !== undefined)
+    rest.push({
+      ...whole,
+      east: justBelow(whole.east),
+      north: justBelow(whole.north),
+      startsFrom: new Date(partDay * DAY),
+    });
+  return sql`${oneByOne(matching(filter, rest))} union all ${fromTiles(filter, side, whole, partDay)}`;
+}

@@ -1,0 +1,53 @@
+import { haversineKm, type Point } from '@tds/contract';
+import type { StoredActivity } from '../../database/tables/activities';
+import { gazetteer, regionOf, townAt, type Town } from '../../places/gazetteer';
+import { reachKm } from '../../places/label';
+import { labelAt } from '../places/places';
+import type { World } from '../world';
+
+type Label = Pick<StoredActivity, 'placeLabel' | 'ownLabel'>;
+
+const TOWN_LABEL = /^(?:(\d+) km [NESW]{1,2} of )?(.+?), (.+)$/;
+
+function townsNamed(name: string): Town[] {
+  const names = gazetteer().towns.name;
+  const towns: Town[] = [];
+  for (let at = names.indexOf(name); at >= 0; at = names.indexOf(name, at + 1)) towns.push(townAt(at));
+  return towns;
+}
+
+/**
+ * The first release did not store who wrote a label. Its own were the coordinates, or a town at its true distance.
+ * That can be checked whichever town or stop the pin would be named after today.
+ */
+function wasComputed(pin: Label & Point): boolean {
+  if (pin.placeLabel === `${pin.lat.toFixed(4)}, ${pin.lng.toFixed(4)}`) return true;
+  const [, km, name, region] = TOWN_LABEL.exec(pin.placeLabel) ?? [];
+  const fits = (town: Town): boolean =>
+    km ? Math.round(haversineKm(town, pin)) === Number(km) : haversineKm(town, pin) <= reachKm(town);
+  return name !== undefined && townsNamed(name).some((town) => regionOf(town).short === region && fits(town));
+}
+
+export function hasOwnLabel(activity: Label & Point): boolean {
+  return activity.ownLabel ?? !wasComputed(activity);
+}
+
+export async function labelOf(world: World, pin: Point, written?: string): Promise<Label> {
+  return written ? { placeLabel: written, ownLabel: true } : { placeLabel: await labelAt(world, pin), ownLabel: false };
+}
+
+/**
+ * The label follows the pin unless the host has written their own. An empty one hands it back to the pin. Gives
+ * nothing where it stays as it is.
+ */
+export async function labelAfterEdit(
+  world: World,
+  before: Label & Point,
+  pin: Point,
+  given?: string,
+): Promise<Label | undefined> {
+  const moved = pin.lat !== before.lat || pin.lng !== before.lng;
+  const own = hasOwnLabel(before) ? before.placeLabel : '';
+  const written = given ?? own;
+  return moved || (written !== own && written !== before.placeLabel) ? labelOf(world, pin, written) : undefined;
+}
