@@ -3,6 +3,7 @@ import { NextCursor, PageQuery } from '../core/paging';
 import { WRITES, type Rate } from '../core/rates';
 import type { Refusals, Route } from '../core/route';
 import { ById, ByUserId, DAY, Id } from '../core/values';
+import { LinkKey } from './links';
 import { PEOPLE_READS, Person } from './people';
 
 /** After this many declines or cancellations, a driver must wait before asking the same driver again. */
@@ -46,7 +47,12 @@ export const friendRoutes = {
     access: 'driver',
     rate: WRITES,
     summary: 'Ask to be friends. Crossed requests merge into a friendship',
-    body: z.object({ toId: Id }),
+    body: z
+      .object({
+        toId: Id.optional(),
+        key: LinkKey.optional().describe("The key of a driver's link, in place of `toId`"),
+      })
+      .refine(({ toId, key }) => !toId !== !key, { path: ['toId'], message: "Give either an id or a link's key" }),
     response: FriendRequest,
   },
   acceptFriendRequest: { ...answer, path: '/friend-requests/:id/accept', rate: WRITES, summary: 'Accept a request' },

@@ -175,3 +175,17 @@ test("a driver's link lets a request through while both are hidden, but not past
   await ann.delete('/me/link');
   expect((await use(late)).status).toBe(404);
 });
+
+test("a request to a blocked driver's second account looks sent, and that account hears nothing", async () => {
+  const [ann, first] = [await server.driver(), await server.driver({ email: 'pest@example.com' })];
+  await ann.post('/blocks', { userId: first.id });
+  const second = await server.driver({ email: 'pest+1@example.com' });
+  const socket = await second.connect();
+  const { id } = (await ask(ann, second)).body;
+  expect((await ann.get('/friend-requests')).body.sent).toMatchObject([{ id }]);
+  expect([(await second.get('/friend-requests')).body.incoming, await notices(second)]).toEqual([[], []]);
+  expect((await ask(second, ann)).status).toBe(404);
+  await ann.post(`/friend-requests/${id}/cancel`);
+  server.world.fanout.send([second.id], 'end', {});
+  await expect.poll(() => socket.heard).toEqual([['end', {}]]);
+});

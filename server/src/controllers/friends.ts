@@ -1,10 +1,12 @@
 import { routes } from '@tds/contract';
-import { answerRequest, askFriendship, severFriendship } from '../model/friends/friends';
+import { answerRequest, askFriendship, askFriendshipByKey, severFriendship } from '../model/friends/friends';
 import { friendsOf, pendingRequestsOf } from '../model/friends/lists';
 import type { Controller } from './wiring';
 
 export const friendsController: Controller = ({ route }) => {
-  route(routes.sendFriendRequest, ({ world, driver, body }) => askFriendship(world, driver, body.toId));
+  route(routes.sendFriendRequest, ({ world, driver, body }) =>
+    body.key ? askFriendshipByKey(world, driver, body.key) : askFriendship(world, driver, body.toId!),
+  );
   route(routes.acceptFriendRequest, ({ world, driver, params }) => answerRequest(world, driver, params.id, 'accepted'));
   route(routes.declineFriendRequest, ({ world, driver, params }) =>
     answerRequest(world, driver, params.id, 'declined'),

@@ -35,7 +35,7 @@ export interface OwnLocation {
 /** How far the clocks of two processes may differ. */
 const CLOCK_DRIFT = MINUTE;
 
-/** A subquery with the columns `user_id` and `km`, the shown label. */
+/** A subquery with the columns `user_id`, `km` (the shown label) and `rank`. */
 export type Labels = RawBuilder<unknown>;
 
 function expiryAt(now: Date): Date {
@@ -97,8 +97,8 @@ function unitVector({ lat, lng }: Point): UnitVector {
 /** `shownKm(haversineKm(…))` in SQL. The haversine of an angle is the square of half its chord. */
 function labelFrom({ x, y, z }: UnitVector): RawBuilder<number> {
   const chord = sql`sqrt((x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}))`;
-  const km = sql`${2 * EARTH_RADIUS_KM} * asin(least(1, ${chord} / 2))`;
-  return sql`greatest(${DISTANCE_FLOOR_KM}, ceil(${km} - ${DISTANCE_TOLERANCE_KM})::integer)`;
+  const km = sql`${sql.lit(2 * EARTH_RADIUS_KM)} * asin(least(1, ${chord} / 2))`;
+  return sql`greatest(${sql.lit(DISTANCE_FLOOR_KM)}, ceil(${km} - ${sql.lit(DISTANCE_TOLERANCE_KM)})::integer)`;
 }
 
 /**
@@ -130,29 +130,40 @@ export function labelOf(viewerId: string, now: Date): RawBuilder<number | null> 
     cross join lateral ${findable(viewerId, own, now, sql`user_id = users.id`)} found)`;
 }
 
-function maskOf(interests: readonly Interest[]): number {
+export function maskOf(interests: readonly Interest[]): number {
   return interests.reduce((mask, interest) => mask | (1 << INTERESTS.indexOf(interest)), 0);
 }
 
+/** Nearby's order as one number, which sorts faster than two: by label, and then by most shared interests. */
+export function rankFor(viewerInterests: readonly Interest[]): RawBuilder<number> {
+  return sql`km * 32 - bit_count((interest_mask & ${maskOf(viewerInterests)})::bit(32))::integer`;
+}
+
 /**
- * The first drivers of Nearby, with the count of `shared` interests as well. A lateral join takes the rings in their
- * order, so the outer limit ends the search at the first ring that fills the list.
+ * The first drivers of Nearby. A lateral join takes the rings in their order, so the outer limit ends the search at
+ * the first ring that fills the list.
  */
-export function nearestLabels(viewpoint: Viewpoint, viewerInterests: readonly Interest[], filter?: Interest): Labels {
+export function nearestLabels(
+  { viewerId, point, now }: Viewpoint,
+  viewerInterests: readonly Interest[],
+  filter?: Interest,
+): Labels {
+  const rings = ringsAround(point);
+  const across180 = rings.some((ring) => 'wrappedWest' in ring) ? sql`, ("wrappedWest", "wrappedEast")` : sql``;
   // The filter is a literal, since a kept plan could not tell from a parameter which interest's index to read.
   const inBox = sql`band = any(array(select generate_series("southBand", "northBand")))
     and lng between span.west and span.east
     ${filter ? sql`and interest_mask & ${sql.lit(maskOf([filter]))} <> 0` : sql``}`;
   return sql`(
-    select found.* from json_to_recordset(${JSON.stringify(ringsAround(viewpoint.point))}::text::json) as ring(
+    select found.* from json_to_recordset(${JSON.stringify(rings)}::text::json) as ring(
       "innerKm" integer, "outerKm" integer, "southBand" integer, "northBand" integer,
       west float8, east float8, "wrappedWest" float8, "wrappedEast" float8)
     cross join lateral (
-      select user_id, km, bit_count((interest_mask & ${maskOf(viewerInterests)})::bit(32)) as shared
-      from (values (ring.west, ring.east), ("wrappedWest", "wrappedEast")) span(west, east)
-      cross join lateral ${findable(viewpoint.viewerId, unitVector(viewpoint.point), viewpoint.now, inBox)} findable
+      select ${rankFor(viewerInterests)} as rank, user_id, km
+      from (values (ring.west, ring.east) ${across180}) span(west, east)
+      cross join lateral ${findable(viewerId, unitVector(point), now, inBox)} findable
       where km > "innerKm" and km <= "outerKm"
-      order by km, shared desc, user_id
+      order by rank, user_id
       limit ${sql.lit(NEARBY_LIMIT)}
     ) found
     limit ${sql.lit(NEARBY_LIMIT)}

@@ -34,7 +34,7 @@ export function existsFor(viewerId: string): RawBuilder<boolean> {
 export async function listNearest(db: Db, viewerId: string, nearest: Labels): Promise<ListedRow[]> {
   const { rows } = await sql<ListedRow>`
     select ${LISTED_COLUMNS}, km, ${relationTo(viewerId)} as relation from ${nearest} labels join users on id = user_id
-    order by km, shared desc, id`.execute(db);
+    order by rank, id`.execute(db);
   return rows;
 }
 

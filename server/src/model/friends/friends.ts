@@ -11,14 +11,15 @@ import {
   setRequestState,
   type StoredRequest,
 } from '../../database/friends/friendships';
-import { deleteRequestNotice } from '../../database/notices/notices';
 import { findProfiles } from '../../database/people/people';
 import { invalidField, Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
 import type { Driver } from '../accounts/account';
+import { noteFriendshipEnded } from '../activities/former-friends';
 import { cutCall } from '../calls/ending';
 import { openDirectChat } from '../chat/membership';
-import { leaveNotice } from '../notices/notices';
+import { driverForKey } from '../links/drivers';
+import { leaveNotice, withdrawNotice } from '../notices/notices';
 import { describePeople, openPerson } from '../people/people';
 import { transaction, type World } from '../world';
 
@@ -48,7 +49,7 @@ async function settle(
     await openDirectChat(world, pair);
     await leaveNotice(world, [fromId], { kind: 'friend_accepted', personId: toId });
   }
-  await deleteRequestNotice(world.db, toId, fromId);
+  await withdrawNotice(world, [toId], { kind: 'friend_request', personId: fromId });
   announceChange(world, fromId, toId, unseen);
   return setRequestState(world.db, id, outcome, world.now());
 }
@@ -66,12 +67,20 @@ async function refusePestering(world: World, fromId: string, toId: string): Prom
 }
 
 /** Asking twice is not an error: the first answer may have been lost on a weak signal. */
-export async function askFriendship(world: World, driver: Driver, toId: string): Promise<FriendRequest> {
-  if (toId === driver.id) throw invalidField('toId', 'You cannot add yourself');
+export async function askFriendship(
+  world: World,
+  driver: Driver,
+  toId: string,
+  by: 'toId' | 'key' = 'toId',
+): Promise<FriendRequest> {
+  if (toId === driver.id) throw invalidField(by, 'You cannot add yourself');
   const pair = pairOf(driver.id, toId);
   return transaction(world, async (world) => {
     await lockPair(world.db, pair);
-    const { relation } = await openPerson(world, driver, toId);
+    const [person] =
+      by === 'key' ? await describePeople(world, driver, [toId]) : [await openPerson(world, driver, toId)];
+    if (!person) throw new Refusal('not_found');
+    const { relation } = person;
     const earlier = await findPairRequest(world.db, pair, relation === 'friends' ? 'accepted' : 'pending');
     if (earlier) return relation === 'received' ? settle(world, earlier, 'accepted') : earlier;
     await refusePestering(world, driver.id, toId);
@@ -90,6 +99,11 @@ export async function askFriendship(world: World, driver: Driver, toId: string):
     announceChange(world, driver.id, toId, unseen);
     return request;
   });
+}
+
+/** The key stands in for being able to find its owner. */
+export async function askFriendshipByKey(world: World, driver: Driver, key: string): Promise<FriendRequest> {
+  return askFriendship(world, driver, (await driverForKey(world, driver, key)).id, 'key');
 }
 
 /** The sender may cancel, and the receiver may accept or decline. To anybody else the request does not exist. */
@@ -115,7 +129,10 @@ export function severFriendship(world: World, aId: string, bId: string): Promise
     await lockPair(world.db, pair);
     const pending = await findPairRequest(world.db, pair, 'pending');
     if (pending) await settle(world, pending, 'cancelled');
-    if (await deleteFriendship(world.db, pair)) announceChange(world, aId, bId);
+    if (await deleteFriendship(world.db, pair)) {
+      await noteFriendshipEnded(world, aId, bId);
+      announceChange(world, aId, bId);
+    }
     await cutCall(world, aId, bId);
   });
 }
