@@ -29,3 +29,22 @@ test('credentials that have run out open nothing new, but keep a long call going
   expect(await late.allocate()).toBe(401);
   expect([await talking.refresh(), await talking.permit(RELAY_ADDRESS)]).toEqual(['ok', 'ok']);
 });
+
+test('a driver whose Wi-Fi blocks UDP reaches the relay over TCP', async ({ page }) => {
+  const settings: any = { ...relay.settings, TURN_URL: [relay.settings.TURN_URL] };
+  const { iceServers, iceTransportPolicy } = rtcSettings(settings, 'holder', new Date());
+  const overTcp = iceServers.map((server) => ({ ...server, urls: server.urls.filter((url) => url.endsWith('=tcp')) }));
+  const candidate = await page.evaluate(
+    async (configuration) => {
+      const connection = new RTCPeerConnection(configuration);
+      const first = new Promise(
+        (resolve) => (connection.onicecandidate = (event) => resolve(event.candidate?.candidate)),
+      );
+      connection.addTransceiver('audio');
+      await connection.setLocalDescription();
+      return first;
+    },
+    { iceServers: overTcp, iceTransportPolicy },
+  );
+  expect(candidate).toMatch(new RegExp(`${RELAY_ADDRESS} \\d+ typ relay`));
+});

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { READS } from '../core/rates';
+import { READS, type Rate } from '../core/rates';
 import type { Refusals, SocketEvent } from '../core/route';
-import { Id, Instant, SECOND } from '../core/values';
+import { HOUR, Id, Instant, MINUTE, SECOND } from '../core/values';
 import { NameCard } from './people';
 
 /** An unanswered call becomes missed after this long. */
@@ -11,6 +11,13 @@ export const CALL_ABSENCE = 30 * SECOND;
 /** As JSON. The largest signal is the offer for a video call. */
 export const MAX_SIGNAL_CHARACTERS = 32 * 1024;
 const MAX_SIGNAL_DEPTH = 4;
+/** A friend who has declined this often cannot be rung again, until one of those lapses or they call back. */
+export const DECLINES = { count: 3, perMs: HOUR } as const;
+
+const INVITES: Rate = { name: 'call-invites', count: 30, perMs: 5 * MINUTE };
+/** Setting up takes an offer and a candidate for each network and relay address, all within a second or two. */
+const SIGNALS: Rate = { name: 'call-signals', count: 200, perMs: 20 * SECOND };
+const HANG_UPS: Rate = { name: 'call-ends', count: 120, perMs: MINUTE };
 
 export const CallMedia = z.enum(['audio', 'video'], 'Choose audio or video');
 export type CallMedia = z.infer<typeof CallMedia>;
@@ -58,13 +65,17 @@ const CallOnly = z.object({ call: Call });
 const CallWithSettings = CallOnly.extend({ rtc: RtcSettings });
 
 export const callEvents = {
-  'call:invite': { rate: READS, input: z.object({ calleeId: Id, media: CallMedia }), output: CallWithSettings },
+  'call:invite': { rate: INVITES, input: z.object({ calleeId: Id, media: CallMedia }), output: CallWithSettings },
   'call:accept': { rate: READS, input: ByCallId, output: CallWithSettings },
-  'call:decline': { rate: READS, input: ByCallId, output: CallOnly },
-  'call:end': { rate: READS, input: ByCallId, output: CallOnly },
+  'call:decline': { rate: HANG_UPS, input: ByCallId, output: CallOnly },
+  'call:end': { rate: HANG_UPS, input: ByCallId, output: CallOnly },
   /** How a call stands after a cut. The device that is in it also gets fresh relay credentials. */
   'call:check': { rate: READS, input: ByCallId, output: CallWithSettings.partial({ rtc: true }) },
-  'call:signal': { rate: READS, input: ByCallId.extend({ data: jsonWithin(MAX_SIGNAL_DEPTH) }), output: z.object({}) },
+  'call:signal': {
+    rate: SIGNALS,
+    input: ByCallId.extend({ data: jsonWithin(MAX_SIGNAL_DEPTH) }),
+    output: z.object({}),
+  },
 } as const satisfies Record<string, SocketEvent>;
 
 export interface CallPushes {

@@ -63,8 +63,9 @@ describe('a public server without a relay', async () => {
 });
 
 describe('with a relay', () => {
-  const urls = ['turn:127.0.0.1:3478', 'turns:127.0.0.1:5349'];
-  const server = testServer({ env: { TURN_URL: urls.join(), TURN_SECRET: 'secret' } });
+  const [plain, secure] = ['turn:127.0.0.1:3478', 'turns:127.0.0.1:5349'];
+  const urls = [plain, `${plain}?transport=tcp`, secure];
+  const server = testServer({ env: { TURN_URL: `${plain},${secure}`, TURN_SECRET: 'secret' } });
 
   test('each side gets relay-only settings, on credentials that last ten minutes and name nobody', async () => {
     const [ann, bo] = await friendsOnline(server);

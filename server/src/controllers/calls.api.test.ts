@@ -1,4 +1,4 @@
-import { CALL_ABSENCE, DAY, ERASURE_DAYS, RING_TIME } from '@tds/contract';
+import { CALL_ABSENCE, DAY, DECLINES, ERASURE_DAYS, RING_TIME, SECOND } from '@tds/contract';
 import { describe, expect, test } from 'vitest';
 import { dial, friendsOnline, online, ring, statesHeard, talk } from '../../testing/calls';
 import { testServer } from '../../testing/harness';
@@ -58,6 +58,19 @@ test('declining leaves no notice, and a caller who gives up leaves one', async (
   expect(await missedCalls(bo)).toMatchObject([{ person: { id: ann.id } }]);
 });
 
+test.each([
+  ['an hour has passed', () => server.advance(DECLINES.perMs)],
+  ['they call back', async (ann, bo) => bo.send('end', await ring(bo, ann))],
+])('a friend who keeps declining is not rung again until %s', async (_, relent) => {
+  const [ann, bo] = await friendsOnline(server);
+  for (let tries = 0; tries < DECLINES.count; tries++) await bo.send('decline', await ring(ann, bo));
+  server.advance(SECOND);
+  expect((await dial(ann, bo)).error).toMatchObject({ code: 'too_fast', retryAfter: DECLINES.perMs / SECOND - 1 });
+  expect(await bo.heard('call:incoming')).toHaveLength(DECLINES.count);
+  await relent(ann, bo);
+  expect((await dial(ann, bo)).call.state).toBe('ringing');
+});
+
 test('a stranger, a blocker, oneself and nobody are refused alike', async () => {
   const [ann, bo] = await friendsOnline(server);
   await bo.post('/blocks', { userId: ann.id });
@@ -74,6 +87,17 @@ describe('one call at a time', () => {
     await bo.send('accept', call);
     expect((await dial(bo, cy)).error).toEqual({ code: 'busy', message: 'You are already on a call' });
     expect(await cy.heard('call:incoming')).toEqual([]);
+    expect(await missedCalls(cy)).toEqual([]);
+  });
+
+  test('a friend who is on another call gets one missed call for all tries, and talks on', async () => {
+    const [ann, bo] = await friendsOnline(server);
+    const cy = await friendOf(bo);
+    const call = await talk(ann, bo);
+    for (const time of [1, 2]) expect((await dial(cy, bo)).error.code, `try ${time}`).toBe('busy');
+    expect(await missedCalls(bo)).toMatchObject([{ person: { id: cy.id }, count: 2 }]);
+    expect([await statesHeard(bo), await stateOf(bo, call)]).toEqual([['connected'], 'connected']);
+    expect((await dial(cy, await friendOf(cy))).call.state).toBe('ringing');
   });
 
   test('of simultaneous invitations, crossed or in a circle, exactly one rings', async () => {
@@ -136,6 +160,15 @@ describe('time', () => {
     await online(await server.driver({ email: bo.email }));
     await pass(CALL_ABSENCE);
     expect(await stateOf(ann, call)).toBe('ended');
+  });
+
+  test.each([ring, talk])('a call from when the clock was a day ahead keeps nobody busy (%#)', async (start) => {
+    const [ann, bo] = await friendsOnline(server);
+    server.advance(DAY);
+    await start(ann, bo);
+    await drop(bo);
+    await pass(-DAY);
+    expect((await dial(ann, bo)).call.state).toBe('ringing');
   });
 
   test('the ringing stops when the caller is gone', async () => {

@@ -2,6 +2,7 @@ import type { CallState } from '@tds/contract';
 import { sql } from 'kysely';
 import type { Db, Tables } from '../db';
 import type { Pair } from '../friends/friendships';
+import { blockedBetween } from '../safety/blocked';
 import type { User } from '../tables/accounts';
 
 export type StoredCall = Tables['callSessions'];
@@ -28,6 +29,32 @@ export async function lockAsFriends(db: Db, pair: Pair): Promise<boolean> {
     .forShare()
     .execute();
   return active.length === 2 && friendships.length === 1;
+}
+
+/** A block that an account has inherited ends no friendship, and hides only one of the two from the other. */
+export async function findBlocks(
+  db: Db,
+  callerId: string,
+  calleeId: string,
+): Promise<{ hidden: boolean; unheard: boolean }> {
+  const sight = [blockedBetween(callerId, calleeId).as('hidden'), blockedBetween(calleeId, callerId).as('unheard')];
+  return db.selectNoFrom(sight).executeTakeFirstOrThrow();
+}
+
+/** When the callee declined the caller, oldest first, leaving out what came before they called back. */
+export async function listDeclines(
+  db: Db,
+  { callerId, calleeId }: Pick<StoredCall, 'callerId' | 'calleeId'>,
+  since: Date,
+  now: Date,
+): Promise<Date[]> {
+  const { rows } = await sql<{ startedAt: Date }>`
+    select started_at from call_sessions declined
+    where caller_id = ${callerId} and callee_id = ${calleeId} and state = 'declined'
+      and started_at > ${since} and started_at <= ${now} and not exists (select from call_sessions
+        where caller_id = ${calleeId} and callee_id = ${callerId} and started_at between declined.started_at and ${now})
+    order by started_at`.execute(db);
+  return rows.map(({ startedAt }) => startedAt);
 }
 
 /** Gives the drivers who got their seat. Seats are taken in one order, so that two invitations cannot deadlock. */
@@ -66,18 +93,25 @@ export function findActiveCall(db: Db, userId: string): Promise<StoredCall | und
     .executeTakeFirst();
 }
 
-/** Locks one call that has rung since `rungSince`, or whose side was last seen by `seenBy`, and that nobody else holds. */
-export function lockOverdueCall(db: Db, rungSince: Date, seenBy: Date): Promise<StoredCall | undefined> {
+/**
+ * Locks one call that has rung since `rungSince`, or whose side was last seen by `seenBy`, and that nobody else holds.
+ * A time past `future` was written by a clock that was ahead, and counts as long ago.
+ */
+export function lockOverdueCall(
+  db: Db,
+  { rungSince, seenBy, future }: Record<'rungSince' | 'seenBy' | 'future', Date>,
+): Promise<StoredCall | undefined> {
   const deserted = db
     .selectFrom('callSeats')
     .select('callId')
     .where('sessionId', 'is not', null)
-    .where('seenAt', '<=', seenBy);
+    .where((eb) => eb('seenAt', '<=', seenBy).or('seenAt', '>', future));
+  const rungOut = sql<boolean>`(state = 'ringing' and (started_at <= ${rungSince} or started_at > ${future}))`;
   return db
     .selectFrom('callSessions')
     .selectAll()
     .where('endedAt', 'is', null)
-    .where((eb) => eb.or([eb('state', '=', 'ringing').and('startedAt', '<=', rungSince), eb('id', 'in', deserted)]))
+    .where((eb) => eb.or([rungOut, eb('id', 'in', deserted)]))
     .limit(1)
     .forUpdate()
     .skipLocked()

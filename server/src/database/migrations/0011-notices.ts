@@ -1,5 +1,7 @@
 export const notices = `
 alter table messages add system boolean not null default false;
+-- It rings only for the caller, from whom the callee has inherited a block.
+alter table call_sessions add unheard boolean not null default false;
 
 alter table conversation_members
   -- The minute of the last message that reached this member. A finer time would cost a write for every message.

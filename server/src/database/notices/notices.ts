@@ -22,6 +22,10 @@ const COLUMNS = sql`id, user_id, kind, activity_id, person_id, read, created_at,
 const isOnPlan = (kind: NoticeKind): boolean => kind === 'activity_on_plan';
 const tableOf = (kind: NoticeKind) => (isOnPlan(kind) ? 'planNotices' : 'notices');
 
+/** Of a notice `n`: its person may have hidden since, and then only friends and those whom they are asking see a photo. */
+const IS_STILL_KNOWN = sql`(n.kind = 'friend_request' or exists (select from friendships
+  where user_a = least(n.user_id, n.person_id) and user_b = greatest(n.user_id, n.person_id)))`;
+
 /**
  * Leaves out of `found` what concerns a blocked, suspended or deleted driver. Of an activity that a moderator removed,
  * only the news of that is left.
@@ -33,7 +37,7 @@ async function shown(
 ): Promise<NamedNotice[]> {
   const { rows } = await sql<NamedNotice>`
     with n as (${found})
-    select n.*, person.display_name, person.photo_id from n
+    select n.*, person.display_name, case when photo_id is not null and ${IS_STILL_KNOWN} then photo_id end as photo_id from n
     left join lateral (select display_name, photo_id, status from users where id = n.person_id offset 0) person on true
     left join lateral (select host_id, closed_as from activities where id = n.activity_id offset 0) a on true
     where (n.person_id is null or (person.status = 'active' and not ${isBlocked(sql`n.person_id`)}))

@@ -79,6 +79,7 @@ export interface ChatTables {
     state: CallState;
     startedAt: Date;
     endedAt: Date | null;
+    unheard: boolean;
   };
   callSeats: { userId: string; callId: string; sessionId: string | null; seenAt: Date };
 }

@@ -5,8 +5,13 @@ import type { World } from '../world';
 
 export async function describeCall(world: World, call: StoredCall, viewerId: string): Promise<Call> {
   const other = call.endedAt ? undefined : (await findParties(world.db, call)).find(({ id }) => id !== viewerId);
+  const { id, callerId, calleeId, media, state } = call;
   return {
-    ...call,
+    id,
+    callerId,
+    calleeId,
+    media,
+    state,
     startedAt: call.startedAt.toISOString(),
     endedAt: call.endedAt?.toISOString() ?? null,
     person: other ? nameCard(world, other) : null,
@@ -20,7 +25,8 @@ async function tell(world: World, call: StoredCall, viewerId: string, room: stri
 
 /** Every device of both parties hears it, so the others stop ringing when one answers. */
 export async function announceCall(world: World, call: StoredCall): Promise<void> {
-  for (const userId of [call.callerId, call.calleeId]) await tell(world, call, userId, userId);
+  await tell(world, call, call.callerId, call.callerId);
+  if (!call.unheard) await tell(world, call, call.calleeId, call.calleeId);
 }
 
 /** For a device that has just connected. */

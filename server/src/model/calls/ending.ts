@@ -1,4 +1,4 @@
-import { CALL_ABSENCE, DAY, RING_TIME, type CallState } from '@tds/contract';
+import { CALL_ABSENCE, DAY, MINUTE, RING_TIME, type CallState } from '@tds/contract';
 import {
   closeCall,
   deleteCallsBefore,
@@ -44,7 +44,11 @@ export async function cutCall(world: World, userId: string, otherId = userId): P
 }
 
 async function finishNextOverdue(world: World): Promise<boolean> {
-  const call = await lockOverdueCall(world.db, ago(world, RING_TIME), ago(world, CALL_ABSENCE));
+  const call = await lockOverdueCall(world.db, {
+    rungSince: ago(world, RING_TIME),
+    seenBy: ago(world, CALL_ABSENCE),
+    future: ago(world, -MINUTE),
+  });
   if (call) await finishCall(world, call, hasRungOut(world, call) ? 'missed' : 'ended');
   return call !== undefined;
 }

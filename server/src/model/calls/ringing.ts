@@ -1,11 +1,15 @@
-import { MINUTE, type Call, type CallMedia, type EventOutput, type Rate } from '@tds/contract';
+import { DECLINES, SECOND, type Call, type CallMedia, type EventOutput } from '@tds/contract';
 import {
+  closeCall,
   connectCall,
+  findBlocks,
   findOwnCall,
   findSeats,
   insertCall,
+  listDeclines,
   lockAsFriends,
   lockOwnCall,
+  type Seat,
   type StoredCall,
 } from '../../database/calls/calls';
 import { pairOf } from '../../database/friends/friendships';
@@ -13,11 +17,10 @@ import { rtcSettings } from '../../gateways/turn';
 import { Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
 import type { Driver } from '../accounts/account';
+import { leaveNotice } from '../notices/notices';
 import { transaction, type World } from '../world';
 import { announceCall, describeCall } from './announcing';
 import { finishCall, hasRungOut } from './ending';
-
-const INVITE_RATE: Rate = { name: 'call-invites', count: 30, perMs: 5 * MINUTE };
 
 type Admission = EventOutput<'call:accept'>;
 
@@ -49,24 +52,60 @@ function withOwnCall<T>(
   });
 }
 
+async function assertWelcome(world: World, callerId: string, calleeId: string): Promise<void> {
+  const now = world.now();
+  const since = new Date(now.getTime() - DECLINES.perMs);
+  const nextToLapse = (await listDeclines(world.db, { callerId, calleeId }, since, now)).at(-DECLINES.count);
+  if (!nextToLapse) return;
+  throw new Refusal('too_fast', {
+    message: 'They cannot talk right now. Send a message instead',
+    retryAfter: Math.ceil((nextToLapse.getTime() - since.getTime()) / SECOND),
+  });
+}
+
+async function ring(world: World, driver: Driver, calleeId: string, media: CallMedia): Promise<Admission | 'busy'> {
+  const friends = await lockAsFriends(world.db, pairOf(driver.id, calleeId));
+  const { hidden, unheard } = await findBlocks(world.db, driver.id, calleeId);
+  if (!friends || hidden) throw new Refusal('not_friends', { message: 'You can only call friends' });
+  if (!offersCalls(world)) throw new Refusal('calls_unavailable');
+  await assertWelcome(world, driver.id, calleeId);
+  const [id, startedAt] = [newId(), world.now()];
+  const call: StoredCall = {
+    id,
+    callerId: driver.id,
+    calleeId,
+    media,
+    state: 'ringing',
+    startedAt,
+    endedAt: null,
+    unheard,
+  };
+  const seat = (userId: string, sessionId: string | null): Seat => ({
+    callId: id,
+    userId,
+    sessionId,
+    seenAt: startedAt,
+  });
+  const seated = await insertCall(world.db, call, [
+    seat(driver.id, driver.sessionId),
+    ...(unheard ? [] : [seat(calleeId, null)]),
+  ]);
+  if (!seated.includes(driver.id)) throw new Refusal('busy', { message: 'You are already on a call' });
+  if (!unheard && !seated.includes(calleeId)) {
+    await closeCall(world.db, id, 'missed', startedAt);
+    await leaveNotice(world, [calleeId], { kind: 'missed_call', personId: driver.id });
+    return 'busy';
+  }
+  await announceCall(world, call);
+  return admission(world, driver, call);
+}
+
 /** A stranger, a blocker and an id that does not exist all give `not_friends`. */
 export async function invite(world: World, driver: Driver, calleeId: string, media: CallMedia): Promise<Admission> {
-  await world.limit(INVITE_RATE, driver.id);
-  return transaction(world, async (world) => {
-    if (!(await lockAsFriends(world.db, pairOf(driver.id, calleeId))))
-      throw new Refusal('not_friends', { message: 'You can only call friends' });
-    if (!offersCalls(world)) throw new Refusal('calls_unavailable');
-    const [id, startedAt] = [newId(), world.now()];
-    const call: StoredCall = { id, callerId: driver.id, calleeId, media, state: 'ringing', startedAt, endedAt: null };
-    const seated = await insertCall(world.db, call, [
-      { callId: id, userId: driver.id, sessionId: driver.sessionId, seenAt: startedAt },
-      { callId: id, userId: calleeId, sessionId: null, seenAt: startedAt },
-    ]);
-    if (!seated.includes(driver.id)) throw new Refusal('busy', { message: 'You are already on a call' });
-    if (!seated.includes(calleeId)) throw new Refusal('busy');
-    await announceCall(world, call);
-    return admission(world, driver, call);
-  });
+  const outcome = await transaction(world, (world) => ring(world, driver, calleeId, media));
+  // After the commit, which keeps the missed call.
+  if (outcome === 'busy') throw new Refusal('busy');
+  return outcome;
 }
 
 /** The device that answered may accept again: the first acknowledgement may have been lost on a weak signal. */

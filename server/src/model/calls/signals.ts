@@ -1,16 +1,12 @@
-import { MAX_SIGNAL_CHARACTERS, SECOND, type SignalData, type Rate } from '@tds/contract';
+import { MAX_SIGNAL_CHARACTERS, type SignalData } from '@tds/contract';
 import { findOwnCall, findSeats } from '../../database/calls/calls';
 import { Refusal } from '../../utils/refusal';
 import type { Driver } from '../accounts/account';
 import type { World } from '../world';
 import { withoutAddresses } from './scrubbing';
 
-/** Setting up takes an offer and a candidate for each network and relay address, all within a second or two. */
-const SIGNAL_RATE: Rate = { name: 'call-signals', count: 200, perMs: 20 * SECOND };
-
 /** Passes only between the device that called and the device that answered. */
 export async function passSignal(world: World, driver: Driver, callId: string, sent: SignalData): Promise<void> {
-  await world.limit(SIGNAL_RATE, driver.id);
   if (JSON.stringify(sent).length > MAX_SIGNAL_CHARACTERS) throw new Refusal('too_large');
   const seats = await findSeats(world.db, callId);
   const own = seats.find(({ sessionId }) => sessionId === driver.sessionId);

@@ -50,7 +50,8 @@ export function describeConversation(world: World, row: ListedConversation): Con
     unread,
     canSend,
     lastMessageAt: row.lastMessageAt?.toISOString() ?? null,
-    person: personId ? nameCard(world, { id: personId, displayName: title, photoId }) : null,
+    // A former friend may have hidden since, so only the name stays.
+    person: personId ? nameCard(world, { id: personId, displayName: title, photoId: canSend ? photoId : null }) : null,
     activity: activityId ? activityOf(row, world.now()) : null,
   };
 }

@@ -26,12 +26,12 @@ async function checkLink(world: World, { userId, key }: Link): Promise<void> {
     throw new Refusal('not_found', { message: 'This link is not complete. You can turn mails off in Settings' });
 }
 
-function page(heading: string, rest: string): Uint8Array {
-  return Buffer.from(`<!doctype html><html lang="en"><meta charset="utf-8">
+function page(heading: string, rest: string): string {
+  return `<!doctype html><html lang="en"><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1"><meta name="color-scheme" content="light dark">
 <title>${heading} · ${APP_NAME}</title>
 <style>body { font: 18px/1.5 system-ui; max-width: 32em; margin: 2em auto; padding: 0 1em } button { font: inherit; padding: .7em 1.4em }</style>
-<main><h1>${heading}</h1>${rest}</main></html>`);
+<main><h1>${heading}</h1>${rest}</main></html>`;
 }
 
 export async function unsubscribeUrl(world: World, userId: string): Promise<string> {
@@ -39,7 +39,7 @@ export async function unsubscribeUrl(world: World, userId: string): Promise<stri
 }
 
 /** Mail scanners open every link, so this only asks. */
-export async function unsubscribePage(world: World, link: Link): Promise<Uint8Array> {
+export async function unsubscribePage(world: World, link: Link): Promise<string> {
   await checkLink(world, link);
   return page(
     'Stop these mails?',
@@ -48,7 +48,7 @@ export async function unsubscribePage(world: World, link: Link): Promise<Uint8Ar
   );
 }
 
-export async function unsubscribe(world: World, link: Link): Promise<Uint8Array> {
+export async function unsubscribe(world: World, link: Link): Promise<string> {
   await checkLink(world, link);
   if ((await findAddressee(world.db, link.userId))?.mailNotices)
     await changeUser(world, link.userId, { mailNotices: false });
