@@ -3,13 +3,14 @@ import { dirname } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { GAZETTEER_FILE, type Gazetteer } from '../src/places/gazetteer';
 import { readOutlines, RegionTable } from './places/regions';
-import { readTowns, readZipCodes } from './places/towns';
+import { readTowns, readZipCodes, unlabelNamesakes } from './places/towns';
 
 function compile(): Gazetteer {
   const regions = new RegionTable();
   const outlines = readOutlines(regions);
   const towns = readTowns(regions);
   const zipCodes = readZipCodes(towns, regions);
+  unlabelNamesakes(towns, zipCodes);
   towns.sort((a, b) => Number(b.labelled) - Number(a.labelled));
   const positions = new Map(towns.map((town, at) => [town, at]));
   const index = towns

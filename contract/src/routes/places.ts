@@ -1,12 +1,21 @@
 import { z } from 'zod';
 import { READS, type Rate } from '../core/rates';
 import type { Route } from '../core/route';
-import { line } from '../core/text';
+import { countCharacters, line } from '../core/text';
 import { Latitude, Longitude, optionalQuery, Point, queryNumber, SECOND } from '../core/values';
 
-export const SEARCH_LENGTH = { min: 0, max: 120 } as const;
+/** Long enough for a pasted link to a map. */
+export const SEARCH_LENGTH = { min: 0, max: 1000 } as const;
+const LONGEST_WITHOUT_LINK = 120;
+export const MAP_LINK = /\b(?:geo:|https?:\/\/|(?:[a-z]{1,20}\.){1,4}[a-z]{2,5}\/)\S+/i;
+
+const SearchText = line(SEARCH_LENGTH).refine(
+  (text) => countCharacters(text) <= LONGEST_WITHOUT_LINK || MAP_LINK.test(text),
+  `Use at most ${LONGEST_WITHOUT_LINK} characters`,
+);
 
 export const BASEMAP_PATH = '/basemap.pmtiles';
+export const KM_PER_MILE = 1.609344;
 export const MOST_PLACES = 8;
 export const MOST_STOPS = 200;
 /** A pin this close to a stop is at it. */
@@ -69,7 +78,7 @@ export const placeRoutes = {
     access: 'active',
     rate: SEARCHES,
     summary: 'Towns, stops, exits, roads and points that fit what was typed or pasted, best first',
-    query: z.object({ q: line(SEARCH_LENGTH), near: optionalQuery(Near) }),
+    query: z.object({ q: SearchText, near: optionalQuery(Near) }),
     response: z.object({
       places: z.array(Place),
       /** Why there are none, where there is more to say than "Place not found". */

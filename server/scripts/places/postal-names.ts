@@ -1,7 +1,7 @@
 import { haversineKm, type Point } from '@tds/contract';
 import { around } from 'geokdbush';
-import KDBush from 'kdbush';
 import type { Town } from '../../src/places/gazetteer';
+import { treeOf } from '../../src/places/geometry';
 import { reachKm } from '../../src/places/label';
 
 /** The postal service writes names in capitals without punctuation, and the package only capitalises each word. */
@@ -15,9 +15,7 @@ export function respell(name: string): string {
 
 /** A postal name inside a town is a base, a campus or a firm: a pin there is better named after the town. */
 export function insideAnyOf(towns: Town[]): (point: Point) => boolean {
-  const tree = new KDBush(towns.length);
-  for (const { lng, lat } of towns) tree.add(lng, lat);
-  tree.finish();
+  const tree = treeOf(towns);
   return (point) =>
     around(tree, point.lng, point.lat, 1).some((at) => haversineKm(towns[at]!, point) <= reachKm(towns[at]!));
 }

@@ -41,6 +41,7 @@ function describeRegion(country: string, admin: string): Region {
   const countries = ['', countryName, ...(OTHER_COUNTRY_NAMES[country] ?? [])];
   const spellings = ['', postal ?? '', name ?? ''].flatMap((first) => countries.map((last) => `${first} ${last}`));
   return {
+    name,
     short: postal || countryName,
     long: postal || (name ? `${name}, ${countryName}` : countryName),
     keys: [...new Set(spellings.map((spelling) => wordsOf(spelling).join('')))].filter(Boolean),

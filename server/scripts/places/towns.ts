@@ -37,6 +37,7 @@ interface ZipRow {
 }
 
 const keyOfName = (name: string): string => keyOf(wordsOf(name));
+const withoutUmlauts = (name: string): string => name.normalize('NFD').replace(/(?<=[aou])\u0308/gi, 'e');
 const rounded = (degrees: unknown): number => Number(Number(degrees).toFixed(4));
 
 /** The columns are those of the GeoNames export. */
@@ -48,7 +49,13 @@ export function readTowns(regions: RegionTable): SourceTown[] {
     const [, name = '', ascii = '', others = '', lat, lng, , kind = '', country = '', , admin = ''] = columns;
     const population = Number(columns[14]);
     const key = keyOfName(name);
-    const otherNames = [ascii, ...(population >= OTHER_NAMES_FROM_POPULATION ? others.split(',') : [])];
+    const otherNames = [
+      ascii,
+      withoutUmlauts(name),
+      ...(population >= OTHER_NAMES_FROM_POPULATION ? others.split(',') : []),
+    ];
+    // "Sankt" is keyed as "Saint", which half of the word would not find.
+    const asWritten = name.startsWith('Sankt') ? [wordsOf(name).join('')] : [];
     return {
       name,
       lat: rounded(lat),
@@ -56,7 +63,7 @@ export function readTowns(regions: RegionTable): SourceTown[] {
       population,
       region: regions.positionOf(country, admin),
       key,
-      otherKeys: [...new Set(otherNames.map(keyOfName))].filter((other) => other && other !== key),
+      otherKeys: [...new Set([...otherNames.map(keyOfName), ...asWritten])].filter((other) => other && other !== key),
       labelled: !UNLABELLED_KINDS.has(kind),
     };
   });
@@ -88,4 +95,17 @@ export function readZipCodes(towns: SourceTown[], regions: RegionTable): ZipCode
     }
     return [{ code, town, ...point }];
   });
+}
+
+/**
+ * "Centerfield, UT" is read as the town with that post office. So a smaller namesake in the same state, which has none and
+ * lies within another town, names no pin.
+ */
+export function unlabelNamesakes(towns: SourceTown[], zipCodes: ZipCode[]): void {
+  const postal = new Set(zipCodes.map(({ town }) => town));
+  const postalSizes = new Map([...postal].map(({ key, region, population }) => [`${key} ${region}`, population]));
+  const isLesser = (town: SourceTown): boolean =>
+    !postal.has(town) && town.population < (postalSizes.get(`${town.key} ${town.region}`) ?? 0);
+  const inTown = insideAnyOf(towns.filter((town) => town.labelled && town.population > 0 && !isLesser(town)));
+  for (const town of towns) if (isLesser(town) && inTown(town)) town.labelled = false;
 }

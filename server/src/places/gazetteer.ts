@@ -8,6 +8,8 @@ export const GAZETTEER_FILE = join(BUILD_DIR, 'places.json.gz');
 
 /** A state, a province or the like. */
 export interface Region {
+  /** "Iowa". A small country has no regions but itself. */
+  name?: string;
   /** What follows a town in a label: "IA" or "Germany". */
   short: string;
   /** What follows a town in a search result: "IA" or "Bavaria, Germany". */

@@ -1,20 +1,27 @@
-import { haversineKm, radians, type Point } from '@tds/contract';
+import { haversineKm, type Point } from '@tds/contract';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { gazetteer, regionOf, townAt, type Outline, type Town } from './gazetteer';
+import { bearing } from './geometry';
+import { once } from './once';
 
 /** Beyond this, a town says nothing useful about where a pin is. */
-const FARTHEST_TOWN_KM = 200;
-const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+export const FARTHEST_TOWN_KM = 200;
+/** How much farther a town may be for being on the pin's side of the US border. */
+const OWN_SIDE_KM = 10;
+export const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+export const COMPASS_STEP = (2 * Math.PI) / COMPASS.length;
 
-let tree: KDBush | undefined;
-
-function townTree(): KDBush {
-  if (tree) return tree;
+const townTree = once(() => {
   const { towns, labelled } = gazetteer();
-  tree = new KDBush(labelled);
+  const tree = new KDBush(labelled);
   for (let at = 0; at < labelled; at++) tree.add(towns.lng[at]!, towns.lat[at]!);
   return tree.finish();
+});
+
+export function closestTown({ lat, lng }: Point, km: number, counts?: (at: number) => boolean): Town | undefined {
+  const [nearest] = around(townTree(), lng, lat, 1, km, counts);
+  return nearest === undefined ? undefined : townAt(nearest);
 }
 
 /** A ray from an inner point crosses the border an odd number of times. */
@@ -30,13 +37,16 @@ function encloses({ bbox: [west, south, east, north], rings }: Outline, { lat, l
   return inside;
 }
 
-/** In the US and Canada, only towns of the point's own state count. */
-function nearestTown(point: Point): Town | undefined {
-  const { outlines, towns } = gazetteer();
+/** The town to name a point after. In the US and Canada, only towns of the point's own state count. */
+export function townOf(point: Point): Town | undefined {
+  const { outlines, towns, regions } = gazetteer();
   const state = outlines.find((outline) => encloses(outline, point))?.region;
-  const inState = (at: number): boolean => state === undefined || towns.region[at] === state;
-  const [nearest] = around(townTree(), point.lng, point.lat, 1, FARTHEST_TOWN_KM, inState);
-  return nearest === undefined ? undefined : townAt(nearest);
+  if (state !== undefined) return closestTown(point, FARTHEST_TOWN_KM, (at) => towns.region[at] === state);
+  const town = closestTown(point, FARTHEST_TOWN_KM);
+  if (!town) return undefined;
+  // Outside every state is abroad, or else on a shore that the simplified outlines cut off.
+  const isAbroad = (at: number): boolean => regions[towns.region[at]!]!.countryCode !== 'us';
+  return closestTown(point, haversineKm(town, point) + OWN_SIDE_KM, isAbroad) ?? town;
 }
 
 /** 5 km for a village, 10 km for a city of a million. */
@@ -44,21 +54,23 @@ export function reachKm(town: Town): number {
   return Math.max(5, Math.sqrt(town.population) / 100);
 }
 
-function direction(from: Point, to: Point): string {
-  const east = (((to.lng - from.lng + 540) % 360) - 180) * Math.cos(radians(from.lat));
-  return COMPASS.at(Math.round(Math.atan2(east, to.lat - from.lat) / (Math.PI / 4)))!;
+export const nameOfTown = (town: Town): string => `${town.name}, ${regionOf(town).short}`;
+
+/** The app finds this form in a label to show it in miles. */
+export function labelOutside(town: Town, km: number, direction: string): string {
+  return `${Math.round(km)} km ${direction} of ${nameOfTown(town)}`;
 }
 
 /** "Walcott, IA", or "19 km W of Wells, NV" out of town, or the coordinates far from any. */
 export function labelFor(point: Point): string {
-  const town = nearestTown(point);
+  const town = townOf(point);
   if (!town) return `${point.lat.toFixed(4)}, ${point.lng.toFixed(4)}`;
-  const name = `${town.name}, ${regionOf(town).short}`;
   const km = haversineKm(town, point);
-  return km <= reachKm(town) ? name : `${Math.round(km)} km ${direction(town, point)} of ${name}`;
+  if (km <= reachKm(town)) return nameOfTown(town);
+  return labelOutside(town, km, COMPASS.at(Math.round(bearing(town, point) / COMPASS_STEP))!);
 }
 
 export function townNear(point: Point): (Point & { label: string }) | null {
-  const town = nearestTown(point);
-  return town ? { label: `${town.name}, ${regionOf(town).short}`, lat: town.lat, lng: town.lng } : null;
+  const town = townOf(point);
+  return town ? { label: nameOfTown(town), lat: town.lat, lng: town.lng } : null;
 }

@@ -14,6 +14,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 const ABBREVIATIONS = new Map(
   Object.entries({
     st: 'saint',
+    sankt: 'saint',
     ste: 'sainte',
     ft: 'fort',
     mt: 'mount',
@@ -41,18 +42,4 @@ export function keyOf(words: string[]): string {
   const spelledOut = (word: string, at: number): string | undefined =>
     at === 0 && words.length > 1 ? DIRECTIONS.get(word) : undefined;
   return words.map((word, at) => ABBREVIATIONS.get(word) ?? spelledOut(word, at) ?? word).join('');
-}
-
-/** Each key that is one dropped, swapped, wrong or extra letter away. */
-export function oneTypoFrom(key: string): Set<string> {
-  const keys = new Set<string>();
-  for (let at = 0; at <= key.length; at++) {
-    const [head, tail] = [key.slice(0, at), key.slice(at)];
-    keys.add(head + tail.slice(1));
-    keys.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-    for (const letter of 'abcdefghijklmnopqrstuvwxyz')
-      keys.add(head + letter + tail).add(head + letter + tail.slice(1));
-  }
-  keys.delete(key);
-  return keys;
 }

@@ -1,7 +1,6 @@
-import { AT_STOP_KM, type Point, type Stop } from '@tds/contract';
+import type { Point } from '@tds/contract';
 import { findSources, findStops, type StopSource } from '../../database/places/stops';
-import { labelFor } from '../../places';
-import { buildAtlas, nearestStop, type Atlas } from '../../places/stops/atlas';
+import { buildAtlas, labelIn, type Atlas } from '../../places/stops/atlas';
 import type { World } from '../world';
 
 interface Copy {
@@ -43,11 +42,6 @@ export async function currentAtlas(world: World): Promise<Atlas> {
   }
 }
 
-export async function stopNear(world: World, point: Point, km: number): Promise<Stop | null> {
-  return nearestStop(await currentAtlas(world), point, km);
-}
-
-/** "Love's #412, Dunn, NC" at a stop, and by the nearest town elsewhere. */
 export async function labelAt(world: World, point: Point): Promise<string> {
-  return (await stopNear(world, point, AT_STOP_KM))?.label ?? labelFor(point);
+  return labelIn(await currentAtlas(world), point);
 }

@@ -1,7 +1,9 @@
-import { MOST_STOPS, radians, StopKind, type Point, type Stop } from '@tds/contract';
+import { AT_STOP_KM, MOST_STOPS, StopKind, type Point, type Stop } from '@tds/contract';
 import { around } from 'geokdbush';
 import type KDBush from 'kdbush';
 import { treeOf, type Box } from '../geometry';
+import { labelFor } from '../label';
+import { onGlobe } from '../roads/course';
 import { wordsOf } from '../spelling';
 import { mergeStops } from './merge';
 import { roadKeys } from './road-names';
@@ -19,19 +21,25 @@ export interface Layer {
 export interface Atlas {
   credits: string[];
   /** The most useful first: chains, then in the order of `StopKind`. */
-  stops: Layer & { tree: KDBush; bySign: WordIndex; byTown: WordIndex };
+  stops: Layer & {
+    tree: KDBush;
+    bySign: WordIndex;
+    byTown: WordIndex; /** Room for one search's notes on each stop. */
+    marks: Uint32Array;
+  };
   exits: Layer & { byNumber: WordIndex };
-}
-
-export function onGlobe({ lat, lng }: Point): [x: number, y: number, z: number] {
-  const width = Math.cos(radians(lat));
-  return [width * Math.cos(radians(lng)), width * Math.sin(radians(lng)), Math.sin(radians(lat))];
 }
 
 function layerOf(records: StoredStop[]): Layer {
   const globe = new Float64Array(3 * records.length);
   records.forEach((record, at) => globe.set(onGlobe(record), 3 * at));
   return { records, globe };
+}
+
+/** Scores a record from -1 to 1, higher the nearer it is. Without a point, all score the same. */
+export function nearnessTo({ globe }: Layer, point?: Point): (at: number) => number {
+  const [x, y, z] = point ? onGlobe(point) : [0, 0, 0];
+  return (at) => x * globe[3 * at]! + y * globe[3 * at + 1]! + z * globe[3 * at + 2]!;
 }
 
 function wordsOnSign({ name, brand, ref, kind, road }: StoredStop): string[] {
@@ -56,6 +64,7 @@ export async function buildAtlas(records: StoredStop[], credits: string[]): Prom
       ...layerOf(stops),
       bySign: await indexWords(stops, wordsOnSign),
       tree: treeOf(stops),
+      marks: new Uint32Array(stops.length),
       byTown: await indexWords(stops, ({ town, region }) => wordsOf([town, region].join(' '))),
     },
     exits: { ...layerOf(exits), byNumber: await indexWords(exits, exitNumbers) },
@@ -65,6 +74,11 @@ export async function buildAtlas(records: StoredStop[], credits: string[]): Prom
 export function nearestStop({ stops }: Atlas, { lat, lng }: Point, km: number): Stop | null {
   const [at] = around(stops.tree, lng, lat, 1, km);
   return at === undefined ? null : shapeStop(stops.records[at]!);
+}
+
+/** "Love's #412, Dunn, NC" at a stop, and by the nearest town elsewhere. */
+export function labelIn(atlas: Atlas, point: Point): string {
+  return nearestStop(atlas, point, AT_STOP_KM)?.label ?? labelFor(point);
 }
 
 export function stopsIn({ stops: { tree, records } }: Atlas, [west, south, east, north]: Box): Stop[] {

@@ -4,7 +4,14 @@ import { wordsOf } from '../spelling';
 // prettier-ignore
 const CHAINS = [
   "Love's", 'Pilot Flying J', 'Pilot', 'Flying J', 'TA Petro', 'TA', 'Petro-Pass', 'Petro', 'Sapp Bros', 'Road Ranger',
-  'ONE9', 'AMBEST', "Roady's", 'Mr. Fuel', 'Bosselman', 'Big Stop', 'AS 24',
+  'ONE9', 'AMBEST', "Roady's", 'Mr. Fuel', 'Bosselman', 'AS 24',
+];
+
+/** Model-written: brands with truck lanes at some of their sites. */
+// prettier-ignore
+const MIXED_BRANDS = [
+  'Kwik Trip', 'Kwik Star', 'QuikTrip', 'Speedway', "Casey's", 'Sheetz', 'Maverik', 'Circle K', 'RaceTrac', "Rutter's",
+  'Town Pump', 'Cenex', 'Husky', 'Irving', 'Shell', 'Exxon', 'Esso', 'Chevron', 'Sunoco', 'Valero', 'Sinclair',
 ];
 
 const OTHER_SPELLINGS: [RegExp, string][] = [
@@ -14,6 +21,7 @@ const OTHER_SPELLINGS: [RegExp, string][] = [
   [/\bsapp brothers\b/, 'sapp bros'],
   [/\bone (9|nine)\b/, 'one9'],
   [/\ba ?m best\b/, 'ambest'],
+  [/\b(i|us) (?=\d)/g, '$1'],
 ];
 
 /** Drivers and lists add or leave out these words as they please. */
@@ -42,10 +50,11 @@ export const isChain = (brand: string | null): boolean => CHAIN_NAMES.has(brand)
 /** The chain that a name is and no more: not "Petro-Canada", nor "Pilot Knob Market". */
 export const chainCalled = (name: string): string | undefined => CHAINS_BY_KEY.get(signKey(name));
 
-/** The chain that the words mention, and the words around it. */
-export function chainAmong(words: string[]): { chain: string; others: string[] } | undefined {
+const BRANDS = [...CHAINS, ...MIXED_BRANDS].map((brand) => ({ brand, key: ` ${signWords(brand).join(' ')} ` }));
+
+/** The brand that the words mention, and the words around it. */
+export function brandAmong(words: string[]): { brand: string; others: string[] } | undefined {
   const text = ` ${words.join(' ')} `;
-  for (const [key, chain] of CHAINS_BY_KEY)
-    if (text.includes(` ${key} `)) return { chain, others: text.replace(` ${key} `, ' ').split(' ').filter(Boolean) };
-  return undefined;
+  const found = BRANDS.find(({ key }) => text.includes(key));
+  return found && { brand: found.brand, others: text.replace(found.key, ' ').split(' ').filter(Boolean) };
 }

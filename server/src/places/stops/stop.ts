@@ -1,9 +1,10 @@
-import type { Point, Stop, StopKind } from '@tds/contract';
+import { AT_STOP_KM, type Place, type Point, type Stop, type StopKind } from '@tds/contract';
+import { boxAround } from '../geometry';
 
 /** A stop or an exit, as one source has it. */
 export interface StopRecord extends Point {
   kind: StopKind | 'exit';
-  /** Without its number. An exit's name is "exit". */
+  /** Without its number. An exit's name is "Exit". */
   name: string;
   brand: string | null;
   /** The number on the sign. */
@@ -25,11 +26,12 @@ export const KIND_NAMES: Record<StopRecord['kind'], string> = {
   services: 'Service area',
   rest_area: 'Rest area',
   parking: 'Truck parking',
-  exit: 'exit',
+  exit: 'Exit',
 };
 
 /** "Love's #412", "I-83 exit 48" or "I-10 EB rest area". */
-function signOf({ kind, name, ref, road }: StopRecord): string {
+function signOf({ kind, name, ref, road: roads }: StopRecord): string {
+  const road = roads?.split(/\/(?=\D*\d)/)[0];
   const title = road && name.toLowerCase() === KIND_NAMES[kind].toLowerCase() ? `${road} ${name.toLowerCase()}` : name;
   return ref ? `${title} ${kind === 'exit' ? '' : '#'}${ref}` : title;
 }
@@ -43,4 +45,9 @@ export function shapeStop(stop: StoredStop): Stop {
   const { sourceId, position, kind, lat, lng } = stop;
   const id = `${sourceId}-${position}`;
   return { id, kind: kind as StopKind, name: signOf(stop), label: labelOfStop(stop), lat, lng };
+}
+
+export function placeOfStop(stop: StopRecord): Place {
+  const [kind, km] = stop.kind === 'exit' ? (['exit', 1.5] as const) : (['stop', AT_STOP_KM] as const);
+  return { kind, label: labelOfStop(stop), lat: stop.lat, lng: stop.lng, bbox: boxAround(stop, km) };
 }

@@ -4,7 +4,8 @@ import { inTurns } from './in-turns';
 /** Gives the positions of the items that have a word. */
 export interface WordIndex {
   whole(word: string): Int32Array;
-  startingWith(start: string): Int32Array;
+  /** The words that start like this and go on. */
+  longerThan(start: string): Int32Array;
 }
 
 export async function indexWords<T>(items: T[], wordsIn: (item: T) => string[]): Promise<WordIndex> {
@@ -21,6 +22,6 @@ export async function indexWords<T>(items: T[], wordsIn: (item: T) => string[]):
   const stretch = ([from, to]: Span): Int32Array => positions.subarray(starts[from], starts[to]);
   return {
     whole: (word) => stretch(keysEqualTo(words, word)),
-    startingWith: (start) => stretch(keysStartingWith(words, start)),
+    longerThan: (start) => stretch([keysEqualTo(words, start)[1], keysStartingWith(words, start)[1]]),
   };
 }
