@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
 import { read, scratchFiles, STOPS_CSV } from '../../testing/places';
-import { importSources, listSources, removeSource } from '../admin/import/commands';
+import { listSources, readSources, removeSource, saveSources } from '../admin/import/commands';
 import { storeSources } from '../admin/import/store';
 import { labelAt } from '../model/places/places';
 import { transaction } from '../model/world';
@@ -24,6 +24,8 @@ async function printed(command, ...given) {
   await command(server.world.db, ...given, (line) => lines.push(line));
   return lines;
 }
+const importSources = async (db, paths, options, print) =>
+  saveSources(db, await readSources(paths, options, print), print);
 const load = (name, content, options = {}) => printed(importSources, [file(name, content)], options);
 const inDunn = async () => (await driver.get('/stops?bbox=-78.75,35.25,-78.5,35.5')).body;
 

@@ -8,6 +8,7 @@ import { countNew, storeSources, type NewSource } from './store';
 const PROGRESS_EVERY_MS = 2 * SECOND;
 const TEXTS = { name: line({ min: 1, max: 200 }), credit: line({ min: 0, max: 200 }) };
 
+type ReadSource = NewSource & Reading;
 type Print = (line: string) => void;
 
 export interface ImportOptions {
@@ -30,14 +31,14 @@ function progressTo(print: Print): Sink['progress'] {
   };
 }
 
-/** With a `name`, all the files are one source. Everything is read before anything is stored. */
-export async function importSources(db: Db, paths: string[], options: ImportOptions, print: Print): Promise<void> {
+/** With a `name`, all the files are one source. */
+export async function readSources(paths: string[], options: ImportOptions, print: Print): Promise<ReadSource[]> {
   const credit = options.credit && checked('credit', options.credit);
   const names = paths.map((path) => checked('name', options.name ?? fileNameOf(path)));
   const repeated = names.find((name, at) => names.indexOf(name) < at);
   if (repeated && !options.name) throw new Error(`Two files are called ${repeated}. Import each with its own --name.`);
 
-  const sources = [...new Set(names)].map((name): NewSource & Reading => ({
+  const sources = [...new Set(names)].map((name): ReadSource => ({
     name,
     credit,
     records: [],
@@ -51,6 +52,10 @@ export async function importSources(db: Db, paths: string[], options: ImportOpti
       progressTo(print),
     );
   }
+  return sources;
+}
+
+export async function saveSources(db: Db, sources: ReadSource[], print: Print): Promise<void> {
   print('Storing…');
   const added = await countNew(db, sources);
   await storeSources(db, sources, new Date());

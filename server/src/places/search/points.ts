@@ -1,5 +1,6 @@
 import { KM_PER_MILE, type Place, type Point } from '@tds/contract';
-import { decode, expand } from 'pluscodes';
+// Node cannot see this package's exports by name.
+import plusCodes from 'pluscodes';
 import { boxAround, pointFrom } from '../geometry';
 import { COMPASS, COMPASS_STEP, FARTHEST_TOWN_KM, labelOutside } from '../label';
 import { wordsOf } from '../spelling';
@@ -30,9 +31,9 @@ export function readPlusCode(text: string, near?: Point): Point | undefined {
   let code: string | null = `${head}+${tail}`.toUpperCase();
   if (head.length < 8) {
     const from = wordsOf(after).length > 0 ? findAddress(after, near)[0] : near;
-    code = from ? expand(code, { latitude: from.lat, longitude: from.lng }) : null;
+    code = from ? plusCodes.expand(code, { latitude: from.lat, longitude: from.lng }) : null;
   }
-  const middle = code === null ? null : decode(code);
+  const middle = code === null ? null : plusCodes.decode(code);
   return middle ? readCoordinates(`${middle.latitude.toFixed(6)} ${middle.longitude.toFixed(6)}`) : undefined;
 }
 
