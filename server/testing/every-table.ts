@@ -17,6 +17,17 @@ export async function contentsOf(db) {
   return contents;
 }
 
+/** What a backup of these contents should bring back. */
+export function withoutWhereabouts(contents) {
+  const leftOut = [
+    'locations',
+    'presences',
+    'plans',
+    ...Object.keys(contents).filter((table) => table.startsWith('plan')),
+  ];
+  return { ...contents, ...Object.fromEntries(leftOut.map((table) => [table, []])) };
+}
+
 /** A value that the column's foreign key, list of allowed words or type accepts. */
 function valueFor({ type, parent, parentColumn, rule, position }) {
   if (parent)

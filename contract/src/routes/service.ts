@@ -19,7 +19,7 @@ export const serviceRoutes = {
     path: '/health',
     access: 'public',
     rate: PUBLIC_READS,
-    summary: 'Whether the server and its database answer',
+    summary: 'Whether the server answers, and its database can store',
     response: z.object({ status: z.literal('ok') }),
   },
   serverInfo: {

@@ -14,8 +14,8 @@ import { openRedis } from '../gateways/redis';
 import type { World } from '../model/world';
 import { createLogger } from '../utils/logger';
 
-async function openDatabase({ DATABASE_URL, REDIS_URL, DATA_DIR }: Settings, log: Logger): Promise<Db> {
-  if (!DATABASE_URL) return openEmbedded(DATA_DIR);
+export async function openDatabase({ DATABASE_URL, REDIS_URL, DATA_DIR }: Settings, log: Logger): Promise<Db> {
+  if (!DATABASE_URL) return openEmbedded(DATA_DIR, log);
   return openPostgres(DATABASE_URL, log, await watchPostgres(DATABASE_URL, REDIS_URL !== undefined, log));
 }
 

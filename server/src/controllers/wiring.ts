@@ -11,7 +11,7 @@ export type RouteHandler<R, Upload = undefined> = (
 ) => Promise<R extends { produces: string } ? Uint8Array | string : ResponseOf<R>>;
 
 /** Runs ahead of the handler, since a slow upload must not hold a transaction open. */
-export type UploadReader<Upload> = (request: FastifyRequest) => Promise<Upload>;
+export type UploadReader<Upload> = (request: FastifyRequest, callerId: string) => Promise<Upload>;
 
 export type EventHandler<E extends EventName> = (
   world: World,

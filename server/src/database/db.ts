@@ -1,4 +1,5 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import { Kysely, type PostgresPool } from 'kysely';
+import { camelCaseRows, SnakeCaseDialect } from './engine/naming';
 import type { AccountTables } from './tables/accounts';
 import type { ActivityTables } from './tables/activities';
 import type { LocationTables } from './tables/locations';
@@ -25,5 +26,5 @@ export type Tables = AccountTables &
 export type Db = Kysely<Tables>;
 
 export function overPool(pool: PostgresPool): Db {
-  return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return new Kysely({ dialect: new SnakeCaseDialect({ pool }), plugins: [camelCaseRows] });
 }

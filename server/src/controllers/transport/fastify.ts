@@ -59,6 +59,7 @@ export async function createFastify(settings: Settings, log: Logger): Promise<Fa
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   // The route's template only: a path or a query string can hold an id or a place.
   app.addHook('onResponse', async ({ method, routeOptions }, reply) => {
+    if (routeOptions.logLevel === 'silent') return;
     log.info({ method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
   });
   parseBodies(app);

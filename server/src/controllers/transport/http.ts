@@ -45,7 +45,12 @@ export function serveRoutes(app: FastifyInstance, world: World): Wiring['route']
 
     async function answerTo(request: FastifyRequest, inTurn: InTurn = (work) => work()): Promise<unknown> {
       const [driver, intent] = [callers.get(request), readIntent(request)];
-      const call = { ...parseRequest(route, request), request, driver, upload: await readUpload?.(request) };
+      const call = {
+        ...parseRequest(route, request),
+        request,
+        driver,
+        upload: await readUpload?.(request, driver?.id ?? request.ip),
+      };
       const handle = (world: World): Promise<unknown> => handler({ ...call, world } as never);
       const work = (): Promise<unknown> =>
         driver && intent ? applyOnce(world, driver, intent, handle) : handle(world);

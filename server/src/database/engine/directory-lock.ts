@@ -1,38 +1,37 @@
-import { once } from 'node:events';
-import { realpath, rm } from 'node:fs/promises';
-import { connect, createServer } from 'node:net';
-import { tmpdir } from 'node:os';
+import { statSync, utimesSync } from 'node:fs';
 import { join } from 'node:path';
-import { digest } from '../../utils/secrets';
+import { SECOND } from '@tds/contract';
+import { lock } from 'proper-lockfile';
 
 export class DirectoryInUse extends Error {}
 
-/** Linux and Windows free these names with the process. Elsewhere a crash leaves a file that nobody answers on. */
-function socketName(name: string): string {
-  if (process.platform === 'linux') return `\0${name}`;
-  return process.platform === 'win32' ? `\\\\.\\pipe\\${name}` : join(tmpdir(), name);
+/** Its holder renews the lock each second. A crashed one's is taken over after this long. */
+const STALE = 4 * SECOND;
+const ASK_EVERY = SECOND / 10;
+const PATIENCE = { retries: (STALE + 1.5 * SECOND) / ASK_EVERY, minTimeout: ASK_EVERY, factor: 1 };
+
+// Node ignores this signal, so that a write past a limit on file size only fails. The library would end the process.
+process.on('SIGXFSZ', () => {});
+
+export function lockPath(directory: string): string {
+  return join(directory, 'lock');
 }
 
-async function isAnswered(path: string): Promise<boolean> {
-  const probe = connect(path);
-  return once(probe, 'connect')
-    .then(
-      () => true,
-      () => false,
-    )
-    .finally(() => probe.destroy());
-}
+/** Two processes on one embedded database silently lose commits. The lock is in the folder, so containers share it. */
+export async function lockDirectory(directory: string): Promise<() => Promise<void>> {
+  const lockfilePath = lockPath(directory);
+  const now = new Date();
+  // One that was left under a clock that ran ahead would otherwise stay fresh until that time.
+  const renewedAt = statSync(lockfilePath, { throwIfNoEntry: false })?.mtimeMs ?? 0;
+  if (renewedAt > now.getTime() + STALE) utimesSync(lockfilePath, now, now);
 
-/** Two processes on one embedded database silently lose commits. The lock is a listening socket, so a crash frees it. */
-export async function lockDirectory(directory: string): Promise<() => void> {
-  const path = socketName(`tds-${digest(await realpath(directory)).slice(0, 20)}`);
-  if (await isAnswered(path)) {
+  function onCompromised(): never {
+    throw new Error(`The lock on ${directory} has been removed or taken over, so this process must not write there.`);
+  }
+  try {
+    return await lock(directory, { lockfilePath, stale: STALE, update: SECOND, retries: PATIENCE, onCompromised });
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ELOCKED') throw error;
     throw new DirectoryInUse(`Another server is using ${directory}. Stop it, or choose another DATA_DIR.`);
   }
-  if (path.startsWith(tmpdir())) await rm(path, { force: true });
-  const holder = createServer((socket) => socket.destroy())
-    .listen(path)
-    .unref();
-  await once(holder, 'listening');
-  return () => holder.close();
 }

@@ -1,8 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
 
-/** Where drivers are. It is worth nothing after a day, and a copy would outlive that day. */
-export const NEVER_DUMPED = 'locations';
+/** Where drivers are and will be, and who is connected. A copy would outlive the time for which these are kept. */
+export const NEVER_DUMPED = /^(locations|presences|plan.*)$/;
 
 const ROWS_AT_ONCE = 200;
 
@@ -21,7 +21,7 @@ async function storedColumns(db: Db): Promise<Map<string, string[]>> {
       select table_name as name, array_agg(column_name::text) as columns
       from information_schema.tables join information_schema.columns using (table_schema, table_name)
       where table_schema = 'public' and table_type = 'BASE TABLE' and is_generated = 'NEVER'
-        and table_name <> ${NEVER_DUMPED} and table_name not like 'kysely%'
+        and table_name !~ ${NEVER_DUMPED.source} and table_name not like 'kysely%'
       group by table_name order by table_name`,
   );
   return new Map(tables.map(({ name, columns }) => [name, columns]));
@@ -50,23 +50,40 @@ async function* inBatches(rows: AsyncIterable<DumpedRow>): AsyncGenerator<{ tabl
   if (batch) yield batch;
 }
 
-/** Replaces what a newly migrated database holds. Its schema must be the one that the rows were dumped from. */
-export async function loadRows(outer: Db, dumped: AsyncIterable<DumpedRow>): Promise<void> {
-  await outer.transaction().execute(async (db) => {
-    const tables = await storedColumns(db);
-    // Turns off foreign keys and triggers: the rows come in any order, and already hold what triggers wrote.
-    await sql`set local session_replication_role = replica`.execute(db);
-    for (const table of tables.keys()) await sql`delete from ${sql.id(table)}`.execute(db);
-    for await (const { table, rows } of inBatches(dumped)) {
-      const names = tables.get(table);
-      if (!names) throw new Error(`There is no table "${table}" to restore`);
-      const columns = sql.join(names.map((name) => sql.id(name)));
-      await sql`
-        insert into ${sql.id(table)} (${columns})
-        select ${columns} from jsonb_populate_recordset(null::${sql.id(table)}, ${`[${rows}]`}::text::jsonb)`.execute(
-        db,
-      );
-    }
-  });
-  await sql`analyze`.execute(outer);
+/**
+ * Turns off foreign keys and triggers, in ways that the tables' owner may, and gives the statements that turn them on.
+ * Rows come in any order, and already hold what triggers wrote.
+ */
+async function suspendRules(db: Db): Promise<string[]> {
+  const rules = await rowsOf(
+    db,
+    sql<{ off: string; on: string }>`
+      select format('alter table %s drop constraint %I', conrelid::regclass, conname) as off,
+        format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as on
+      from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace
+      union all
+      select format('alter table %I disable trigger user', tablename), format('alter table %I enable trigger user', tablename)
+      from pg_tables where schemaname = 'public'`,
+  );
+  for (const { off } of rules) await sql.raw(off).execute(db);
+  return rules.map(({ on }) => on);
+}
+
+/** Replaces what a newly migrated database holds, in a transaction. Its schema must be the one that was dumped. */
+export async function loadRows(db: Db, dumped: AsyncIterable<DumpedRow>): Promise<void> {
+  const tables = await storedColumns(db);
+  const resumeRules = await suspendRules(db);
+  for (const table of tables.keys()) await sql`delete from ${sql.id(table)}`.execute(db);
+  for await (const { table, rows } of inBatches(dumped)) {
+    const names = tables.get(table);
+    if (!names) throw new Error(`There is no table "${table}" to restore`);
+    const columns = sql.join(names.map((name) => sql.id(name)));
+    const values = sql`jsonb_populate_recordset(null::${sql.id(table)}, ${`[${rows}]`}::jsonb)`;
+    await sql`insert into ${sql.id(table)} (${columns}) select ${columns} from ${values}`.execute(db);
+  }
+  for (const statement of resumeRules) await sql.raw(statement).execute(db);
+}
+
+export async function hasTables(db: Db): Promise<boolean> {
+  return (await rowsOf(db, sql`select from pg_tables where schemaname = 'public'`)).length > 0;
 }

@@ -14,7 +14,7 @@ import { notices } from '../migrations/0011-notices';
 import { moderation } from '../migrations/0012-moderation';
 
 /** A released migration never changes. Add a new one below. */
-const SCRIPTS = {
+export const SCRIPTS = {
   '0001': accounts,
   '0002': locations,
   '0003': social,
@@ -31,22 +31,43 @@ const SCRIPTS = {
 
 export const MIGRATIONS = Object.keys(SCRIPTS);
 
+/** Processes may start together: one changes the schema, and the others wait. */
+const SCHEMA_LOCK = 0x7d5_0002;
+
 function running(script: string): Migration {
   return { up: async (db) => void (await sql.raw(script).execute(db)) };
 }
 
-/** Kysely takes an advisory lock, so processes may start together. */
-export async function migrate(db: Db, last = MIGRATIONS.at(-1)!): Promise<void> {
+/**
+ * One transaction with no time limit: building an index, or waiting for the process that does, can take longer than a
+ * request may. It is begun by hand, because Kysely's migrator cannot run inside one of Kysely's.
+ */
+export async function changingSchema(outer: Db, work: (db: Db) => Promise<void>): Promise<void> {
+  await outer.connection().execute(async (db) => {
+    await sql`begin; set local statement_timeout = 0; select pg_advisory_xact_lock(${sql.lit(SCHEMA_LOCK)})`.execute(
+      db,
+    );
+    try {
+      await work(db);
+    } catch (error) {
+      await sql`rollback`.execute(db);
+      throw error;
+    }
+    await sql`commit`.execute(db);
+  });
+}
+
+export function migrate(db: Db, last?: string): Promise<void> {
+  return changingSchema(db, (db) => runMigrations(db, last));
+}
+
+/** Inside `changingSchema`. */
+export async function runMigrations(db: Db, last = MIGRATIONS.at(-1)!): Promise<void> {
   const migrations = Object.fromEntries(Object.entries(SCRIPTS).map(([name, script]) => [name, running(script)]));
   const provider = { getMigrations: async () => migrations };
-  const connection = db.withoutPlugins().connection();
-  await connection.execute(async (db) => {
-    // Building an index, or waiting for the process that does, can take longer than a request may.
-    await sql`set statement_timeout = 0`.execute(db);
-    const { error } = await new Migrator({ db, provider }).migrateTo(last);
-    if (error) throw error;
-    await sql`reset statement_timeout`.execute(db);
-  });
+  const migrator = new Migrator({ db: db.withoutPlugins(), provider, disableTransactions: true });
+  const { error } = await migrator.migrateTo(last);
+  if (error) throw error;
 }
 
 export async function lastMigration(db: Db): Promise<string> {

@@ -6,15 +6,24 @@ import { overPool, type Db } from '../db';
 import { hangUp, type Watch } from './postgres-watch';
 import { withPreparedStatements } from './prepared';
 
-// The embedded database gives counts as numbers too.
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+const { INT8, TIMESTAMPTZ } = pg.types.builtins;
+const parseAnyTime = pg.types.getTypeParser(TIMESTAMPTZ);
+pg.types.setTypeParser(INT8, Number);
+// Date's own reading is several times as fast as pg's, but wrong for the first century and for infinity.
+pg.types.setTypeParser(TIMESTAMPTZ, (text) => (text.startsWith('2') ? new Date(text) : parseAnyTime(text)));
+
+/**
+ * A process that hangs must not keep the others from its rows for ever. These are not start-up parameters, since
+ * PgBouncer refuses those that it does not know.
+ */
+const TIME_OUTS = `set statement_timeout = '10s'; set idle_in_transaction_session_timeout = '30s'`;
 
 /** pg gives most lost connections and all time-outs no code. This is PostgreSQL's own, `connection_failure`. */
 function failAsLost(cause: Error): never {
   throw Object.assign(new Error(cause.message, { cause }), { code: '08006' });
 }
 
-function withLossesNamed(pool: PostgresPool, watch?: Watch): PostgresPool {
+export function withLossesNamed(pool: PostgresPool, watch?: Pick<Watch, 'silent'>): PostgresPool {
   return {
     async connect() {
       if (watch?.silent) failAsLost(new Error('The database does not answer'));
@@ -26,10 +35,7 @@ function withLossesNamed(pool: PostgresPool, watch?: Watch): PostgresPool {
         });
       return { query, release: () => client.release() } as PostgresPoolClient;
     },
-    async end() {
-      await pool.end();
-      watch?.close();
-    },
+    end: () => pool.end(),
   };
 }
 
@@ -38,9 +44,7 @@ export function openPostgres(connectionString: string, log: Logger, watch?: Watc
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: 5 * SECOND,
-    statement_timeout: 10 * SECOND,
-    // A process that hangs must not keep the others from its rows for ever.
-    idle_in_transaction_session_timeout: 30 * SECOND,
+    onConnect: (client) => client.query(TIME_OUTS),
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
   });
@@ -51,5 +55,6 @@ export function openPostgres(connectionString: string, log: Logger, watch?: Watc
   pool.on('connect', (client) => clients.add(client.on('error', report)));
   pool.on('remove', (client) => clients.delete(client));
   if (watch) watch.onSilence = () => clients.forEach(hangUp);
-  return overPool(withLossesNamed(withPreparedStatements(pool), watch));
+  const { connect, end } = withLossesNamed(withPreparedStatements(pool), watch);
+  return overPool({ connect, end: () => end().then(() => watch?.close()) });
 }

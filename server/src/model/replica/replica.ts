@@ -1,5 +1,5 @@
-import { changesSince, emptyReplica, type Replica, type ReplicaChanges } from '@tds/contract';
-import { describeMe, type Driver } from '../accounts/account';
+import { changesSince, emptyReplica, isOpenState, type Replica, type ReplicaChanges } from '@tds/contract';
+import { readMe, type Driver } from '../accounts/account';
 import { heldActivities } from '../activities/held';
 import { heldChats } from '../chat/held';
 import { heldFriends } from '../friends/held';
@@ -9,13 +9,13 @@ import { listBlocked } from '../safety/blocks';
 import type { World } from '../world';
 
 async function replicaOf(world: World, driver: Driver, openChatIds: string[]): Promise<Replica> {
-  const me = describeMe(world, driver);
+  const me = await readMe(world, driver);
   if (me.status !== 'active' || !me.profileComplete) return emptyReplica(me);
   // Notices first, so that whatever one of them tells of is in the rest.
   const notices = await latestNotices(world, driver);
   const own = await heldActivities(world, driver);
   const groupIds = Object.values(own.activities).flatMap(({ state, chatGroupId }) =>
-    chatGroupId && (state === 'scheduled' || state === 'live') ? [chatGroupId] : [],
+    chatGroupId && isOpenState(state) ? [chatGroupId] : [],
   );
   return {
     me,
