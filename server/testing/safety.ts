@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import sharp from 'sharp';
 
 export const STOP = { lat: 41.6, lng: -90.78 };
 
@@ -39,4 +40,25 @@ export async function findInTables(db, text) {
     if ((await hits.execute(db)).rows.length > 0) found.push(name);
   }
   return found;
+}
+
+export async function addPhoto(driver, background = 'red') {
+  const pixels = await sharp({ create: { width: 8, height: 8, channels: 3, background } })
+    .png()
+    .toBuffer();
+  const form = new FormData();
+  form.set('photo', new Blob([pixels]), 'me.png');
+  return (await driver.put('/me/photo', form)).body.photoUrl;
+}
+
+/** The names of all the events that a driver's phone hears because of `act`. */
+export async function heardBy(driver, act) {
+  const socket = await driver.connect();
+  // An acknowledgement, even of an unknown event, arrives after whatever was sent before it.
+  await socket.emitWithAck('nothing');
+  socket.heard.length = 0;
+  await act();
+  await socket.emitWithAck('nothing');
+  socket.close();
+  return socket.heard.map(([name]) => name);
 }

@@ -10,7 +10,7 @@ export const ERASURE_DAYS = 7;
 export const CLOSED_CHAT_DAYS = 30;
 export const MOST_CLOSED_CHATS = 200;
 /** What one report holds at most, as repeats add to it. `messages` are those that it takes from closed chats. */
-export const REPORT_HOLDS = { characters: 20_000, photos: 5, messages: 20 } as const;
+export const REPORT_HOLDS = { characters: 50_000, photos: 5, messages: 20 } as const;
 export const REPORTS_PER_TARGET = 20;
 
 const BLOCKS: Rate = { name: 'blocks', count: 200, perMs: HOUR };

@@ -1,10 +1,30 @@
 import { z } from 'zod';
-import { PUBLIC_READS, WRITES } from '../core/rates';
+import type { Rate } from '../core/rates';
 import type { Refusals, Route } from '../core/route';
+import { MINUTE } from '../core/values';
 import { Me } from './profile';
 
 export const SIGN_IN_MINUTES = 15;
 export const CODE_DIGITS = 6;
+export const SESSION_IDLE_DAYS = 90;
+
+// A whole truck stop shares one IP address. Neither a link nor an ID token can be guessed, so only a flood is stopped.
+const SIGN_IN_MAILS: Rate = { name: 'sign-in-mails', count: 300, perMs: 10 * MINUTE };
+const SIGN_INS: Rate = { name: 'sign-ins', count: 6000, perMs: MINUTE };
+const SIGN_OUTS: Rate = { name: 'sign-outs', count: 60, perMs: MINUTE };
+
+const ADDRESS = /^[\w.!#$%&'*+/=?^`{|}~-]+@[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*(\.[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*)+$/u;
+
+/** `müller.example` becomes `xn--mller-kva.example`. A phone's `URL` leaves it as it is, for the server to change. */
+function withAsciiDomain(address: string): string {
+  const [name, domain = ''] = address.split('@');
+  if (/^[ -~]*$/.test(domain)) return address;
+  try {
+    return `${name}@${new URL(`http://${domain}`).hostname}`;
+  } catch {
+    return '';
+  }
+}
 
 const ENTER_EMAIL = 'Enter an email address, like name@example.com';
 export const Email = z
@@ -12,8 +32,9 @@ export const Email = z
   .trim()
   .toLowerCase()
   .max(254, { message: ENTER_EMAIL, abort: true })
-  .regex(z.regexes.html5Email, ENTER_EMAIL)
-  .regex(/@.+\../, ENTER_EMAIL);
+  .refine((address) => ADDRESS.test(address), { message: ENTER_EMAIL, abort: true })
+  .overwrite(withAsciiDomain)
+  .refine((address) => ADDRESS.test(address), ENTER_EMAIL);
 
 const ENTER_CODE = `Enter the ${CODE_DIGITS} digits from the email`;
 export const SignInCode = z
@@ -70,19 +91,35 @@ export const signInRoutes = {
     method: 'POST',
     path: '/auth/email',
     access: 'public',
-    rate: PUBLIC_READS,
+    rate: SIGN_IN_MAILS,
     summary: 'Mail a sign-in link and code, whether or not the address is known',
     body: z.object({ email: Email }),
     status: 202,
+  },
+  signInLinkOwner: {
+    method: 'POST',
+    path: '/auth/link',
+    access: 'public',
+    rate: SIGN_INS,
+    summary: 'The address that a sign-in link is for. The link is not used up',
+    body: z.object({ token: Secret }),
+    response: z.object({ email: z.string() }),
   },
   signIn: {
     method: 'POST',
     path: '/auth/session',
     access: 'public',
-    rate: PUBLIC_READS,
+    rate: SIGN_INS,
     summary: 'Exchange a mailed link or code, or an ID token from Apple or Google, for a session',
     body: Proof,
     response: Session,
   },
-  signOut: { method: 'DELETE', path: '/auth/session', access: 'account', rate: WRITES, summary: 'End this session' },
+  signOut: { method: 'DELETE', path: '/auth/session', access: 'account', rate: SIGN_OUTS, summary: 'End this session' },
+  signOutOthers: {
+    method: 'DELETE',
+    path: '/auth/sessions',
+    access: 'account',
+    rate: { ...SIGN_OUTS, name: 'sign-outs-of-others' },
+    summary: 'Sign out every other device',
+  },
 } as const satisfies Record<string, Route>;

@@ -2,6 +2,7 @@ import { MINUTE } from '@tds/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { httpClient, testServer } from '../../testing/harness';
+import { addSignInMail } from '../database/accounts/proofs';
 
 const server = testServer({ limited: true });
 
@@ -44,13 +45,48 @@ test('a code allows five tries, and a link lasts 15 minutes', async () => {
 
 test('an address takes 50 codes a day, and its link works after that', async () => {
   const email = 'ed@example.com';
-  for (let tries = 0; tries < 50; tries++) await signIn({ email, code: '000000' });
+  const expiresAt = new Date(server.time.getTime() + MINUTE);
+  for (let tries = 0; tries < 50; tries++) {
+    await addSignInMail(server.world.db, { email, tokenHash: `mail-${tries}`, codeHash: 'unknown', expiresAt });
+    await signIn({ email, code: '000000' });
+  }
   const { code, token } = await mailFor(email);
   expect((await signIn({ email, code })).body).toMatchObject({
     code: 'too_fast',
     message: 'Too many codes were tried, but the link in the email still works. Try again in 24 hours',
   });
   expect((await signIn({ token })).status).toBe(200);
+});
+
+test("wrong codes for an address that has asked for none, and bad links, stop nobody's sign-in", async () => {
+  const email = 'flo@example.com';
+  for (let tries = 0; tries < 60; tries++) expect((await signIn({ email, code: '000000' })).status).toBe(401);
+  for (let tries = 0; tries < 310; tries++) expect((await signIn({ token: `bad-${tries}` })).status).toBe(401);
+  expect((await signIn({ email, code: (await mailFor(email)).code })).status).toBe(200);
+  expect((await signIn({ token: (await mailFor(email)).token })).status).toBe(200);
+});
+
+test('an address at müller.example is one account with its ASCII spelling', async () => {
+  const ascii = 'gus@xn--mller-kva.example';
+  const ids = new Set();
+  for (const email of ['gus@müller.example', 'Gus@MU\u0308LLER.example', ascii]) {
+    const { body } = await signIn({ email, code: (await mailFor(email)).code });
+    expect([server.mails.at(-1).to, body.user.email]).toEqual([ascii, ascii]);
+    ids.add(body.user.id);
+  }
+  expect(ids.size).toBe(1);
+});
+
+test.each(['gus@müller', 'gus@müller.example/x.y', 'gus@müller..example', 'a@b@müller.example', 'gus@xn--ü.example'])(
+  '%s is no address',
+  async (email) => expect((await server.visitor.post('/auth/email', { email })).body.fields).toHaveProperty('email'),
+);
+
+test('a link tells whose it is, and still works afterwards', async () => {
+  const { token } = await mailFor('hal@example.com');
+  expect((await server.visitor.post('/auth/link', { token })).body).toEqual({ email: 'hal@example.com' });
+  expect((await signIn({ token })).status).toBe(200);
+  expect((await server.visitor.post('/auth/link', { token })).status).toBe(404);
 });
 
 test('the sixth mail to one address is refused', async () => {

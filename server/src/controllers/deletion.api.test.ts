@@ -1,24 +1,14 @@
 import { DAY, ERASURE_DAYS } from '@tds/contract';
 import { sql } from 'kysely';
-import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
 import { testProviders } from '../../testing/providers';
-import { befriend, findInTables, hostActivity, report, say, STOP } from '../../testing/safety';
+import { addPhoto, befriend, findInTables, hostActivity, report, say, STOP } from '../../testing/safety';
 import { openSession } from '../model/accounts/sign-in';
 
 const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com,zebra@icloud.com' } });
 const providers = testProviders(server);
 const drivers = (...names) => Promise.all(names.map((displayName) => server.driver({ displayName, at: STOP })));
-
-async function addPhoto(driver) {
-  const pixels = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
-    .png()
-    .toBuffer();
-  const form = new FormData();
-  form.set('photo', new Blob([pixels]), 'me.png');
-  return (await driver.put('/me/photo', form)).body.photoUrl;
-}
 
 const tablesHolding = (text) => findInTables(server.world.db, text);
 
@@ -72,16 +62,32 @@ test('after the job, no table holds the id, name, address or words of a driver w
   const joined = await hostActivity(friend, [zebra]);
   await say(zebra, joined.chatGroupId, 'Zebra in a group');
   await say(friend, joined.chatGroupId, 'These words stay');
+  await zebra.patch(`/activities/${hosted.id}`, { title: 'Zebra feast', meetingNote: 'Zebra truck' });
+  const [stranger] = await drivers('Stranger');
+  for (const path of ['/me/link', `/activities/${hosted.id}/link`])
+    await stranger.post('/links/open', { key: (await zebra.post(path)).body.key });
+  await zebra.post('/links/open', { key: (await friend.post(`/activities/${joined.id}/link`)).body.key });
+  await hostActivity(stranger, [zebra], { audience: 'ask' });
+  await zebra.delete('/me/publications/zebra-draft');
+  await zebra.post('/plans', { places: [STOP], from: '2027-01-06', to: '2027-01-19' });
+  await hostActivity(stranger);
+  await server.runJobs();
   await report(zebra, 'user', friend.id, 'Zebra complains');
   await report(friend, 'message', direct.id);
   await report(friend, 'activity', hosted.id);
   await zebra.post(`/moderation/reports/${(await report(friend, 'user', asked.id)).body.id}/dismiss`);
-  await moderator.post(`/moderation/reports/${(await report(friend, 'user', zebra.id)).body.id}/suspend`);
-  expect(await tablesHolding('zebra')).toEqual(['activities', 'messages', 'reports', 'sign_in_mails', 'users']);
+  const erasedAtOnce = ['links', 'locations', 'photos', 'plan_notices', 'plans', 'sessions'];
+  expect(await tablesHolding(zebra.id)).toEqual(expect.arrayContaining([...erasedAtOnce, 'activity_standings']));
+  const filed = await report(friend, 'user', zebra.id);
+  for (const verdict of ['remove', 'suspend']) await moderator.post(`/moderation/reports/${filed.body.id}/${verdict}`);
+  const withWords =
+    'activities blocks closed_chats messages notices reports sign_in_mails users withdrawn_publications';
+  expect(await tablesHolding('zebra')).toEqual(withWords.split(' '));
   expect(await tablesHolding(zebra.id)).toEqual(
-    expect.arrayContaining(['apple_tokens', 'call_sessions', 'identities']),
+    expect.arrayContaining(['apple_tokens', 'blocked_identities', 'call_sessions', 'identities', 'removed_bios']),
   );
   await zebra.delete('/me');
+  expect((await tablesHolding(zebra.id)).filter((table) => erasedAtOnce.includes(table))).toEqual([]);
 
   const request = server.world.db.selectFrom('deletionRequests').selectAll().where('userId', '=', zebra.id);
   server.advance(ERASURE_DAYS * DAY - 1);
@@ -95,6 +101,19 @@ test('after the job, no table holds the id, name, address or words of a driver w
   expect(providers.revoked).toEqual([refreshToken]);
   expect(await tablesHolding('These words stay')).toEqual(['messages']);
   expect((await friend.get('/conversations')).status).toBe(200);
+});
+
+test('the rows of every table follow their driver by a foreign key, but for these', async () => {
+  const { rows } = await sql<any>`
+    with recursive follower (id) as (
+      select 'users'::regclass::oid
+      union select conrelid from pg_constraint join follower on id = confrelid where confdeltype in ('c', 'n')
+    )
+    select relname as name from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace
+      and relname not like 'kysely%' and oid not in (select id from follower)`.execute(server.world.db);
+  const impersonal = ['activity_tiles', 'identity_key', 'plan_queue', 'spent_nonces'];
+  const handledByName = ['deletion_requests', 'sign_in_mails', 'suspensions'];
+  expect(rows.map(({ name }) => name).sort()).toEqual([...impersonal, ...handledByName].sort());
 });
 
 test('a driver with more friends than PostgreSQL has locks can still delete the account', async () => {

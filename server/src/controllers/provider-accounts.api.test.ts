@@ -15,6 +15,7 @@ const ADDRESSES = [
   ['google', 'gus@icloud.com', {}, false],
   ['apple', 'hal@icloud.com', { email_verified: 'true' }, true],
   ['apple', 'ida@privaterelay.appleid.com', { email_verified: true }, true],
+  ['apple', 'ivo@private.icloud.com', { email_verified: true }, true],
   ['apple', 'jo@icloud.com', { email_verified: 'false' }, false],
   ['apple', 'kit@me.com', { email_verified: undefined }, false],
   ['apple', 'lu@gmail.com', {}, false],

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '@tds/contract';
+import { DAY, HOUR, MINUTE, SECOND } from '@tds/contract';
 import fc from 'fast-check';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { afterEach, describe, expect, test, vi } from 'vitest';
@@ -74,7 +74,7 @@ describe.each(['apple', 'google'])('%s', (provider) => {
     server.advance(11 * MINUTE - SECOND);
     await server.runJobs();
     expect(await outcome(good)).toBe('id_token_invalid');
-    server.advance(2 * HOUR);
+    server.advance(DAY + 2 * HOUR);
     await server.runJobs();
     expect(await server.world.db.selectFrom('spentNonces').selectAll().execute()).toEqual([]);
   });

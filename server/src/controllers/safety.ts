@@ -1,7 +1,9 @@
-import { routes } from '@tds/contract';
+import { HOUR, routes } from '@tds/contract';
 import { block, listBlocked, unblock } from '../model/safety/blocks';
+import { closedChatsOf, dropOldClosedChats, otherInClosedChat } from '../model/safety/closed-chats';
 import { deleteAccount, eraseDueAccounts } from '../model/safety/deletion';
-import { liftSuspension, listOpenReports, listSuspended, ruleOnReport } from '../model/safety/moderation';
+import { liftSuspension, listSuspended, ruleOnReport } from '../model/safety/moderation';
+import { listOpenReports, listReportedTargets, openPhotoCopy } from '../model/safety/queue';
 import { fileReport } from '../model/safety/reports';
 import type { Controller } from './wiring';
 
@@ -10,12 +12,28 @@ export const safetyController: Controller = ({ route, job }) => {
   route(routes.blocks, ({ world, driver }) => listBlocked(world, driver));
   route(routes.unblock, ({ world, driver, params }) => unblock(world, driver, params.userId));
   route(routes.report, ({ world, driver, body }) => fileReport(world, driver, body));
-  route(routes.openReports, ({ world }) => listOpenReports(world));
-  route(routes.dismissReport, ({ world, driver, params }) => ruleOnReport(world, driver, params.id, 'dismiss'));
+
+  route(routes.closedChats, ({ world, driver }) => closedChatsOf(world, driver.id));
+  route(routes.blockClosedChat, async ({ world, driver, params }) =>
+    block(world, driver, await otherInClosedChat(world, driver.id, params.id)),
+  );
+  route(routes.reportClosedChat, async ({ world, driver, params, body }) => {
+    const targetId = await otherInClosedChat(world, driver.id, params.id);
+    return fileReport(world, driver, { ...body, targetType: 'user', targetId });
+  });
+  job(dropOldClosedChats, HOUR);
+
+  route(routes.openReports, ({ world, driver, query }) => listOpenReports(world, driver, query));
+  route(routes.reportedTargets, ({ world, driver, query }) => listReportedTargets(world, driver, query));
+  route(routes.reportedPhoto, ({ world, driver, params }) => openPhotoCopy(world, driver, params.id, params.photoId));
+  route(routes.dismissReport, ({ world, driver, params, body }) =>
+    ruleOnReport(world, driver, params.id, 'dismiss', body.all ?? false),
+  );
   route(routes.removeReported, ({ world, driver, params }) => ruleOnReport(world, driver, params.id, 'remove'));
   route(routes.suspendReported, ({ world, driver, params }) => ruleOnReport(world, driver, params.id, 'suspend'));
   route(routes.suspensions, ({ world }) => listSuspended(world));
   route(routes.liftSuspension, ({ world, driver, params }) => liftSuspension(world, driver, params.userId));
+
   route(routes.deleteAccount, ({ world, driver }) => deleteAccount(world, driver));
   job(eraseDueAccounts);
 };

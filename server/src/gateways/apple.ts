@@ -8,7 +8,7 @@ import { PROVIDER_PATIENCE, tokenVerifier, type TokenRules, type TokenVerifier }
 
 const ISSUER = 'https://appleid.apple.com';
 /** An Apple Account can also be named by another company's address, which may have changed hands since Apple checked it. */
-const APPLE_MAIL = ['icloud.com', 'me.com', 'mac.com', 'privaterelay.appleid.com'];
+const APPLE_MAIL = ['icloud.com', 'me.com', 'mac.com', 'privaterelay.appleid.com', 'private.icloud.com'];
 
 const Tokens = z.object({ refresh_token: z.string(), id_token: z.string() });
 

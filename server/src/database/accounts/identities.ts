@@ -31,7 +31,7 @@ export function findIdentityUser(db: Db, hash: string): Promise<User | undefined
     .executeTakeFirst();
 }
 
-/** An account itself, and those that its driver has deleted or made since with any of the same identities. */
+/** An account itself, and its driver's others, past or present: those that share an identity. */
 export async function findLinkedUserIds(db: Db, userId: string): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
     with recursive linked (id) as (

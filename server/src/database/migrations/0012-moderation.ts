@@ -1,6 +1,7 @@
 export const moderation = `
 -- A session that is already there counts as used at the upgrade.
 alter table sessions add column used_at timestamptz not null default now();
+create index on sessions (used_at);
 
 -- The blocked driver's name as the blocker last saw it.
 alter table blocks add column name_seen text not null default '';

@@ -1,33 +1,51 @@
 import type { NamedDriver } from '@tds/contract';
-import type { Insertable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Db, Tables } from '../db';
 
-export async function addBlock(db: Db, block: Insertable<Tables['blocks']>): Promise<void> {
+/** An identity that the two share is left out, or the blocker would inherit their own block. */
+export async function addBlock(db: Db, block: Selectable<Tables['blocks']>): Promise<void> {
+  const { blockerId, blockedId } = block;
   await db
     .insertInto('blocks')
     .values(block)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await sql`insert into blocked_identities (blocker_id, blocked_id, hash)
+    select ${blockerId}, user_id, hash from identities
+    where user_id = ${blockedId} and hash not in (select hash from identities where user_id = ${blockerId})
+    on conflict do nothing`.execute(db);
 }
 
-/** Says whether there was one. */
+/** Says whether there was one. What the driver inherited from accounts that are gone is lifted with it. */
 export async function deleteBlock(db: Db, blockerId: string, blockedId: string): Promise<boolean> {
   const deleted = await db
     .deleteFrom('blocks')
     .where((where) => where.and({ blockerId, blockedId }))
     .returning('createdAt')
     .execute();
-  return deleted.length > 0;
+  if (deleted.length === 0) return false;
+  const fromDeletedAccount = sql`not exists (select from users where id = blocked_id and status <> 'deleting')`;
+  await sql`delete from blocked_identities where blocker_id = ${blockerId} and (blocked_id = ${blockedId}
+    or ${fromDeletedAccount} and hash in (select hash from identities where user_id = ${blockedId}))`.execute(db);
+  return true;
 }
 
-export function findBlockedBy(db: Db, blockerId: string): Promise<NamedDriver[]> {
+export function findBlock(db: Db, blockerId: string, blockedId: string): Promise<{ nameSeen: string } | undefined> {
   return db
     .selectFrom('blocks')
-    .innerJoin('users', 'users.id', 'blocks.blockedId')
-    .select(['users.id', 'users.displayName'])
-    .where('blockerId', '=', blockerId)
-    .where('users.status', '!=', 'deleting')
-    .orderBy('blocks.createdAt', 'desc')
-    .orderBy('users.id')
-    .execute();
+    .select('nameSeen')
+    .where((where) => where.and({ blockerId, blockedId }))
+    .executeTakeFirst();
+}
+
+export async function findBlockedBy(db: Db, blockerId: string): Promise<NamedDriver[]> {
+  const { rows } = await sql<NamedDriver>`
+    select id, name_seen as display_name from blocks join users on id = blocked_id
+    where blocker_id = ${blockerId} and status <> 'deleting' order by blocks.created_at desc, id`.execute(db);
+  return rows;
+}
+
+export async function findBlockersOf(db: Db, blockedId: string): Promise<string[]> {
+  const rows = await db.selectFrom('blocks').select('blockerId').where('blockedId', '=', blockedId).execute();
+  return rows.map(({ blockerId }) => blockerId);
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../db';
+import { blockedFrom } from './blocked';
 
 export async function addDeletionRequest(db: Db, userId: string, requestedAt: Date): Promise<void> {
   await db
@@ -22,7 +23,7 @@ export async function findRelatedIds(db: Db, userId: string): Promise<string[]> 
     union select user_a from friendships where user_b = ${userId}
     union select to_id from friend_requests where from_id = ${userId} and state = 'pending'
     union select from_id from friend_requests where to_id = ${userId} and state = 'pending'
-    order by id`.execute(db);
+    except ${blockedFrom(userId)} order by id`.execute(db);
   return rows.map(({ id }) => id);
 }
 

@@ -1,31 +1,23 @@
+import { sql } from 'kysely';
 import type { Db, Tables } from '../db';
+import { blockedFrom } from './blocked';
+import type { Reader } from './holders';
 
 export async function addModerationAction(db: Db, action: Tables['moderationActions']): Promise<void> {
   await db.insertInto('moderationActions').values(action).execute();
 }
 
-/** A member of a conversation. */
-export interface Reader {
-  conversationId: string;
-  userId: string;
+export async function findActiveIdsByEmail(db: Db, emails: string[]): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from users where email = any (${emails}::text[]) and status = 'active' order by id`.execute(db);
+  return rows.map(({ id }) => id);
 }
 
-/** Gives the members of the conversation that held the message. */
-export function deleteMessage(db: Db, id: string): Promise<Reader[]> {
-  return db
-    .with('deleted', (query) => query.deleteFrom('messages').where('id', '=', id).returning('conversationId'))
-    .selectFrom('deleted')
-    .innerJoin('conversationMembers', 'conversationMembers.conversationId', 'deleted.conversationId')
-    .select(['deleted.conversationId', 'conversationMembers.userId'])
-    .execute();
-}
-
-/** The members of each conversation that a driver has written in, or only `readerId` among them. */
-export function findReadersOf(db: Db, senderId: string, readerId?: string): Promise<Reader[]> {
-  const written = db.selectFrom('messages').select('conversationId').where('senderId', '=', senderId);
-  const readers = db
-    .selectFrom('conversationMembers')
-    .select(['conversationId', 'userId'])
-    .where('conversationId', 'in', written);
-  return (readerId ? readers.where('userId', '=', readerId) : readers).execute();
+/** Gives those who could read the message. */
+export async function deleteMessage(db: Db, id: string, senderId: string): Promise<Reader[]> {
+  const { rows } = await sql<Reader>`
+    with deleted as (delete from messages where id = ${id} returning conversation_id)
+    select conversation_id, user_id from deleted join conversation_members using (conversation_id)
+    where user_id not in ${blockedFrom(senderId)}`.execute(db);
+  return rows;
 }

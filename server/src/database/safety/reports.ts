@@ -1,40 +1,61 @@
-import { type NewReport, type ReportState } from '@tds/contract';
+import { REPORT_HOLDS, type ReportState, type Verdict } from '@tds/contract';
+import { sql, type Selectable } from 'kysely';
 import type { Db, Tables } from '../db';
 
-export type StoredReport = Omit<Tables['reports'], 'verdicts'>;
+export type StoredReport = Selectable<Tables['reports']>;
+export type Target = Pick<StoredReport, 'targetType' | 'targetId'>;
 
-export async function addReport(db: Db, report: StoredReport): Promise<void> {
-  await db.insertInto('reports').values(report).execute();
+/** Held until the transaction ends, by whoever files or rules. A first report has no row to lock yet. */
+export async function lockTarget(db: Db, { targetType, targetId }: Target): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`report ${targetType} ${targetId}`}, 0))`.execute(db);
 }
 
-export function findSameOpenReport(
-  db: Db,
-  report: NewReport & Pick<StoredReport, 'reporterId' | 'evidence'>,
-): Promise<{ id: string } | undefined> {
+export function findReport(db: Db, match: Partial<Omit<StoredReport, 'verdicts'>>): Promise<StoredReport | undefined> {
   return db
     .selectFrom('reports')
-    .select('id')
-    .where((where) => where.and({ ...report, state: 'open' }))
+    .selectAll()
+    .where((where) => where.and(match))
+    .orderBy('createdAt')
     .executeTakeFirst();
 }
 
-export function findOpenReports(db: Db): Promise<(StoredReport & { reporterName: string; authorName: string })[]> {
-  return db
-    .selectFrom('reports')
-    .innerJoin('users as reporter', 'reporter.id', 'reports.reporterId')
-    .innerJoin('users as author', 'author.id', 'reports.authorId')
-    .selectAll('reports')
-    .select(['reporter.displayName as reporterName', 'author.displayName as authorName'])
-    .where('reports.state', '=', 'open')
-    .orderBy('reports.createdAt')
-    .orderBy('reports.id')
+export async function saveReport(db: Db, report: Omit<StoredReport, 'verdicts'>): Promise<void> {
+  const { reason, evidence } = report;
+  await db
+    .insertInto('reports')
+    .values(report)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ reason, evidence }))
     .execute();
 }
 
-export function lockReport(db: Db, id: string): Promise<StoredReport | undefined> {
-  return db.selectFrom('reports').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+export function findProfileText(db: Db, id: string): Promise<{ displayName: string; bio: string }> {
+  return db.selectFrom('users').select(['displayName', 'bio']).where('id', '=', id).executeTakeFirstOrThrow();
 }
 
-export async function setReportState(db: Db, id: string, state: ReportState): Promise<void> {
-  await db.updateTable('reports').set({ state }).where('id', '=', id).execute();
+export async function keepPhotoCopy(db: Db, reportId: string, userId: string): Promise<void> {
+  await sql`insert into report_photos (report_id, photo_id, image)
+    select ${reportId}, id, large from photos
+    where user_id = ${userId} and (select count(*) from report_photos where report_id = ${reportId}) < ${REPORT_HOLDS.photos}
+    on conflict do nothing`.execute(db);
+}
+
+/** Closes a report, or all on its target that are open or were closed in the same way, and drops their photos. */
+export async function recordVerdict(
+  db: Db,
+  match: Target | { id: string },
+  verdict: Verdict,
+  state: ReportState,
+): Promise<void> {
+  const ruled = db
+    .updateTable('reports')
+    .set({ state, verdicts: sql`array_append(verdicts, ${verdict})` })
+    .where((where) => where.and(match))
+    .where('state', 'in', ['open', state])
+    .where(sql<boolean>`${verdict} <> all (verdicts)`)
+    .returning('id');
+  await db
+    .with('ruled', () => ruled)
+    .deleteFrom('reportPhotos')
+    .where('reportId', 'in', (query) => query.selectFrom('ruled').select('id'))
+    .execute();
 }

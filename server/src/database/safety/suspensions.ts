@@ -1,6 +1,5 @@
 import type { NamedDriver } from '@tds/contract';
 import type { Db } from '../db';
-import type { User } from '../tables/accounts';
 
 function casesOf(db: Db, userIds: string[]) {
   return db
@@ -34,18 +33,6 @@ export async function deleteSuspensions(db: Db, userId: string): Promise<void> {
     .deleteFrom('suspensions')
     .where('caseId', 'in', casesOf(db, [userId]))
     .execute();
-}
-
-/** Gives false, and changes nothing, unless the driver's status is `from`. */
-export async function changeStatus(db: Db, id: string, from: User['status'], to: User['status']): Promise<boolean> {
-  const changed = await db
-    .updateTable('users')
-    .set({ status: to })
-    .where('id', '=', id)
-    .where('status', '=', from)
-    .returning('id')
-    .execute();
-  return changed.length > 0;
 }
 
 export function findSuspended(db: Db): Promise<NamedDriver[]> {

@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 
 export interface SignInTables {
-  sessions: { id: string; userId: string; createdAt: Date };
+  sessions: { id: string; userId: string; createdAt: Date; usedAt: Date };
   signInMails: { tokenHash: string; email: string; codeHash: string; tries: Generated<number>; expiresAt: Date };
   identities: { hash: string; userId: string };
   identityKey: { secret: string };

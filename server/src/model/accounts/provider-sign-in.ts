@@ -1,9 +1,10 @@
 import type { ProviderProof, Session } from '@tds/contract';
 import { addIdentity, findIdentityUser, lockIdentity } from '../../database/accounts/identities';
-import { spendNonce } from '../../database/accounts/sessions';
+import { spendNonce } from '../../database/accounts/proofs';
 import { Refusal } from '../../utils/refusal';
 import { keepAppleToken } from './apple-tokens';
-import { accountFor, identityHash, startSession } from './sessions';
+import { identityHash } from './identities';
+import { accountFor, startSession } from './sessions';
 import { transaction, type World } from '../world';
 
 /** The provider's id for the person decides the account. An address counts only at their first sign-in. */

@@ -3,17 +3,16 @@ import {
   CODE_DIGITS,
   DAY,
   MINUTE,
+  refusals,
   SIGN_IN_MINUTES,
   type EmailProof,
   type Proof,
   type Session,
   type Rate,
 } from '@tds/contract';
-import { addSignInMail, countCodeTry, deleteSession, spendSignInMail } from '../../database/accounts/sessions';
+import { addSignInMail, countCodeTry, findSignInMail, spendSignInMail } from '../../database/accounts/proofs';
 import { Refusal } from '../../utils/refusal';
 import { digest, newToken } from '../../utils/secrets';
-import type { Driver } from './account';
-import { forgetLocation } from '../people/location';
 import { signInWithProvider } from './provider-sign-in';
 import { accountFor, startSession } from './sessions';
 import { transaction, type World } from '../world';
@@ -27,12 +26,9 @@ const CODES_PER_ADDRESS: Rate = {
   perMs: DAY,
   reason: 'Too many codes were tried, but the link in the email still works',
 };
-/** A whole truck stop shares one IP address. */
-const SIGN_INS_PER_IP: Rate = { name: 'sign-ins-per-ip', count: 300, perMs: 10 * MINUTE };
-const MAILS_PER_IP: Rate = { ...SIGN_INS_PER_IP, name: 'mails-per-ip' };
+const CODES_PER_IP: Rate = { ...CODES_PER_ADDRESS, name: 'codes-per-ip', count: 300, perMs: 10 * MINUTE };
 
-export async function mailSignIn(world: World, email: string, ip: string): Promise<void> {
-  await world.limit(MAILS_PER_IP, ip);
+export async function mailSignIn(world: World, email: string): Promise<void> {
   await world.limit(MAILS_PER_ADDRESS, email);
   const token = newToken();
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
@@ -50,10 +46,24 @@ export async function mailSignIn(world: World, email: string, ip: string): Promi
   });
 }
 
-async function mailMatching(world: World, { token, email = '', code }: EmailProof): Promise<string | undefined> {
+/** Not a 401, which the app would take for the end of the session that it already has. */
+export async function ownerOfLink(world: World, token: string): Promise<{ email: string }> {
+  const mail = await findSignInMail(world.db, digest(token), world.now());
+  if (!mail) throw new Refusal('not_found', { message: refusals.link_invalid[1] });
+  return mail;
+}
+
+/** A code counts against the limits only when it could have been right. */
+async function mailMatching(
+  world: World,
+  { token, email = '', code }: EmailProof,
+  ip: string,
+): Promise<string | undefined> {
   if (token) return digest(token);
+  const mails = await countCodeTry(world.db, email, CODE_TRIES, world.now());
+  if (mails.length === 0) return undefined;
+  await world.limit(CODES_PER_IP, ip);
   await world.limit(CODES_PER_ADDRESS, email);
-  const mails = await countCodeTry(world.db, email, CODE_TRIES);
   return mails.find(({ codeHash }) => codeHash === digest(email + code))?.tokenHash;
 }
 
@@ -63,21 +73,11 @@ export async function openSession(world: World, email: string): Promise<Session>
 }
 
 export async function signIn(world: World, proof: Proof, ip: string): Promise<Session> {
-  await world.limit(SIGN_INS_PER_IP, ip);
   if (proof.provider !== 'email') return signInWithProvider(world, proof);
-  const tokenHash = await mailMatching(world, proof);
+  const tokenHash = await mailMatching(world, proof, ip);
   return transaction(world, async (world) => {
     const email = tokenHash && (await spendSignInMail(world.db, tokenHash, world.now()));
     if (!email) throw new Refusal(proof.token ? 'link_invalid' : 'code_invalid');
     return openSession(world, email);
-  });
-}
-
-export function signOut(world: World, driver: Driver): Promise<void> {
-  return transaction(world, async (world) => {
-    // In the order in which a deletion takes these rows.
-    await forgetLocation(world, driver.id);
-    await deleteSession(world.db, driver.sessionId);
-    world.fanout.disconnect(driver.sessionId);
   });
 }

@@ -1,6 +1,12 @@
 import { CLOSED_CHAT_DAYS, DAY, MOST_CLOSED_CHATS, type ClosedChat } from '@tds/contract';
-import { addClosedChats, findClosedChat, listClosedChats } from '../../database/safety/closed-chats';
+import {
+  addClosedChats,
+  deleteChatsClosedBefore,
+  findClosedChat,
+  listClosedChats,
+} from '../../database/safety/closed-chats';
 import { Refusal } from '../../utils/refusal';
+import { surelyPast } from '../accounts/expiry';
 import type { World } from '../world';
 
 export function reportableSince(world: World): Date {
@@ -26,4 +32,8 @@ export async function otherInClosedChat(world: World, userId: string, id: string
   const chat = await findClosedChat(world.db, { userId, id }, reportableSince(world));
   if (!chat) throw new Refusal('not_found');
   return chat.otherId;
+}
+
+export function dropOldClosedChats(world: World): Promise<void> {
+  return deleteChatsClosedBefore(world.db, surelyPast(world, CLOSED_CHAT_DAYS * DAY));
 }

@@ -1,5 +1,6 @@
-import { DAY, ERASURE_DAYS } from '@tds/contract';
+import { DAY, ERASURE_DAYS, HIDDEN } from '@tds/contract';
 import { scheduleRevocation } from '../../database/accounts/apple-tokens';
+import { findBlockersOf } from '../../database/safety/blocks';
 import {
   addDeletionRequest,
   claimDueDeletion,
@@ -7,17 +8,17 @@ import {
   deleteSignIns,
   eraseUser,
 } from '../../database/safety/deletions';
-import { replacePhoto, updateUser } from '../../database/accounts/users';
+import { lockUser, replacePhoto } from '../../database/accounts/users';
 import type { Driver } from '../accounts/account';
 import { revokeDueAppleTokens } from '../accounts/apple-tokens';
 import { transaction, type World } from '../world';
-import { refreshMessagesOf } from './transcripts';
 import { withdrawDriver } from './withdrawal';
 
 /** The address is given up at once, so that it can sign up afresh. */
 export function deleteAccount(world: World, { id, email }: Driver): Promise<void> {
   return transaction(world, async (world) => {
-    await updateUser(world.db, id, {
+    await lockUser(world.db, id);
+    await withdrawDriver(world, id, {
       status: 'deleting',
       email: null,
       displayName: '',
@@ -25,14 +26,12 @@ export function deleteAccount(world: World, { id, email }: Driver): Promise<void
       bio: '',
       interests: [],
       truckType: null,
-      visibility: 'hidden',
-      visibleUntil: null,
+      ...HIDDEN,
     });
     await replacePhoto(world.db, id);
     await deleteSignIns(world.db, id, email);
-    await withdrawDriver(world, id);
     await deleteRelations(world.db, id);
-    await refreshMessagesOf(world, id);
+    world.fanout.send(await findBlockersOf(world.db, id), 'replica:changed', {});
     await scheduleRevocation(world.db, id, world.now());
     await addDeletionRequest(world.db, id, world.now());
   });

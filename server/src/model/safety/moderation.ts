@@ -1,47 +1,72 @@
-import type { NamedDriver, Report, ReportTarget, Ruling, Verdict } from '@tds/contract';
+import type { NamedDriver, ReportTarget, Ruling, Verdict } from '@tds/contract';
+import { findLinkedUserIds } from '../../database/accounts/identities';
+import { lockUser, replacePhoto } from '../../database/accounts/users';
 import { addModerationAction, deleteMessage } from '../../database/safety/moderation';
-import { findOpenReports, lockReport, setReportState } from '../../database/safety/reports';
-import { changeStatus, deleteSuspensions, findSuspended } from '../../database/safety/suspensions';
-import { replacePhoto, updateUser } from '../../database/accounts/users';
+import { findReport, lockTarget, recordVerdict, type StoredReport } from '../../database/safety/reports';
+import { findSuspended } from '../../database/safety/suspensions';
 import { Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
-import type { Driver } from '../accounts/account';
+import { changeUser, type Driver } from '../accounts/account';
 import { removeActivity } from '../activities/departures';
+import { leaveNotice } from '../notices/notices';
 import { transaction, type World } from '../world';
-import { suspendDriver } from './suspension';
-import { refreshMessagesOf, tellReaders } from './transcripts';
+import { tellReaders } from './announcing';
+import { announceRuling } from './moderators';
+import { rememberRemovedBio } from './removed-bios';
+import { restoreDriver, suspendDriver } from './suspension';
 
-const REMOVERS: Record<ReportTarget, (world: World, id: string) => Promise<unknown>> = {
-  activity: removeActivity,
-  async user(world, id) {
-    await updateUser(world.db, id, { bio: '', photoId: null });
-    await replacePhoto(world.db, id);
+const REMOVERS: Record<ReportTarget, (world: World, report: StoredReport) => Promise<void>> = {
+  async activity(world, { targetId, authorId }) {
+    await removeActivity(world, targetId);
+    await leaveNotice(world, [authorId], { kind: 'content_removed', content: 'activity', activityId: targetId });
   },
-  message: async (world, id) => tellReaders(world, await deleteMessage(world.db, id)),
+  async user(world, { authorId }) {
+    const { bio, photoId } = await lockUser(world.db, authorId);
+    await rememberRemovedBio(world, authorId, bio);
+    await changeUser(world, authorId, { bio: '', photoId: null });
+    await replacePhoto(world.db, authorId);
+    if (bio || photoId) await leaveNotice(world, [authorId], { kind: 'content_removed', content: 'profile' });
+  },
+  async message(world, { targetId, authorId }) {
+    tellReaders(world, await deleteMessage(world.db, targetId, authorId));
+    await leaveNotice(world, [authorId], { kind: 'content_removed', content: 'message' });
+  },
 };
 
-export async function listOpenReports(world: World): Promise<{ reports: Report[]; nextCursor: null }> {
-  const reports = (await findOpenReports(world.db)).map((row) => ({
-    ...row,
-    reporter: { id: row.reporterId, displayName: row.reporterName },
-    author: { id: row.authorId, displayName: row.authorName },
-    createdAt: row.createdAt.toISOString(),
-  }));
-  return { reports, nextCursor: null };
+/** Remove and Suspend can follow each other, in either order. */
+function takesVerdict({ state, verdicts }: StoredReport, verdict: Verdict): boolean {
+  return state === 'open' || (state === 'actioned' && verdict !== 'dismiss' && !verdicts.includes(verdict));
 }
 
-export function ruleOnReport(world: World, moderator: Driver, id: string, action: Verdict): Promise<Ruling> {
+async function lockReport(world: World, moderator: Driver, id: string): Promise<StoredReport> {
+  const unlocked = await findReport(world.db, { id });
+  if (unlocked) await lockTarget(world.db, unlocked);
+  const report = await findReport(world.db, { id });
+  if (!report) throw new Refusal('not_found');
+  if ((await findLinkedUserIds(world.db, moderator.id)).includes(report.authorId)) throw new Refusal('own_account');
+  return report;
+}
+
+/** `wholeTarget` also closes the other reports on the same target. */
+export function ruleOnReport(
+  world: World,
+  moderator: Driver,
+  id: string,
+  action: Verdict,
+  wholeTarget = true,
+): Promise<Ruling> {
   return transaction(world, async (world) => {
-    const report = await lockReport(world.db, id);
-    if (!report) throw new Refusal('not_found');
-    if (report.state !== 'open') throw new Refusal('report_closed');
-    if (action === 'remove') await REMOVERS[report.targetType](world, report.targetId);
-    if (action === 'suspend') await suspendDriver(world, moderator.id, report.authorId);
+    const report = await lockReport(world, moderator, id);
+    if (!takesVerdict(report, action)) throw new Refusal('report_closed');
+    const { targetType, targetId, authorId } = report;
+    if (action === 'remove') await REMOVERS[targetType](world, report);
+    if (action === 'suspend') await suspendDriver(world, authorId);
     const state = action === 'dismiss' ? 'dismissed' : 'actioned';
-    await setReportState(world.db, id, state);
-    const entry = { action, moderatorId: moderator.id, subjectId: report.authorId, reportId: id };
+    await recordVerdict(world.db, wholeTarget ? { targetType, targetId } : { id }, action, state);
+    const entry = { action, moderatorId: moderator.id, subjectId: authorId, reportId: id };
     await addModerationAction(world.db, { ...entry, id: newId(), createdAt: world.now() });
-    return { id, state, verdicts: [action] };
+    await announceRuling(world, authorId);
+    return { id, state, verdicts: [...report.verdicts, action] };
   });
 }
 
@@ -51,9 +76,7 @@ export async function listSuspended(world: World): Promise<{ suspended: NamedDri
 
 export function liftSuspension(world: World, moderator: Driver, userId: string): Promise<{ suspended: NamedDriver[] }> {
   return transaction(world, async (world) => {
-    if (!(await changeStatus(world.db, userId, 'suspended', 'active'))) throw new Refusal('not_found');
-    await deleteSuspensions(world.db, userId);
-    await refreshMessagesOf(world, userId);
+    if (!(await restoreDriver(world, userId)).includes(userId)) throw new Refusal('not_found');
     const entry = { action: 'lift', moderatorId: moderator.id, subjectId: userId, reportId: null } as const;
     await addModerationAction(world.db, { ...entry, id: newId(), createdAt: world.now() });
     return listSuspended(world);

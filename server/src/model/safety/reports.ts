@@ -1,46 +1,39 @@
-import { HOUR, type NewReport, type ReportTarget, type Rate } from '@tds/contract';
-import { addReport, findSameOpenReport } from '../../database/safety/reports';
+import { REPORT_HOLDS, type NewReport } from '@tds/contract';
+import { findReport, keepPhotoCopy, lockTarget, saveReport } from '../../database/safety/reports';
 import { invalidField, Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
 import type { Driver } from '../accounts/account';
-import { openActivity } from '../activities/detail';
-import { openMessage } from '../chat/messages';
-import { openPerson } from '../people/people';
-import type { World } from '../world';
-import { findOwnBlock } from './blocks';
+import { transaction, type World } from '../world';
+import { EVIDENCE_READERS } from './evidence';
+import { alertModerators } from './moderators';
 
-const REPORTS_PER_DRIVER: Rate = { name: 'reports', count: 30, perMs: HOUR };
+const GAP = '\n\n';
 
-type Witness = (world: World, viewer: Driver, id: string) => Promise<{ authorId: string; texts: string[] }>;
+/** A request that is sent twice adds its text once. */
+function withAddition(held: string | undefined, text: string): string {
+  if (!held) return text;
+  return (GAP + held + GAP).includes(GAP + text + GAP) ? held : held + GAP + text;
+}
 
-/** Each goes through the reporter's ordinary view of the thing, so what they cannot see is the ordinary 404. */
-const WITNESSES: Record<ReportTarget, Witness> = {
-  async user(world, viewer, id) {
-    const blocked = await findOwnBlock(world, viewer, id);
-    if (blocked) return { authorId: id, texts: [blocked.displayName] };
-    const { displayName, bio } = await openPerson(world, viewer, id);
-    return { authorId: id, texts: [displayName, bio] };
-  },
-  async activity(world, viewer, id) {
-    const { host, title, description } = await openActivity(world, viewer, id);
-    if (!host) throw new Refusal('not_found');
-    return { authorId: host.id, texts: [title, description] };
-  },
-  async message(world, viewer, id) {
-    const { senderId, body } = await openMessage(world, viewer, id);
-    return { authorId: senderId, texts: [body] };
-  },
-};
-
-/** A repeat of an open report gives the first one's id. */
+/** A driver has one open report on a target. A repeat adds to it, and gives its id. */
 export async function fileReport(world: World, driver: Driver, given: NewReport): Promise<{ id: string }> {
-  await world.limit(REPORTS_PER_DRIVER, driver.id);
-  const { authorId, texts } = await WITNESSES[given.targetType](world, driver, given.targetId);
+  const { targetType, targetId } = given;
+  const { authorId, texts } = await EVIDENCE_READERS[targetType](world, driver, targetId);
   if (authorId === driver.id) throw invalidField('targetId', 'You cannot report yourself');
-  const report = { ...given, reporterId: driver.id, evidence: texts.filter(Boolean).join('\n') };
-  const earlier = await findSameOpenReport(world.db, report);
-  if (earlier) return earlier;
-  const id = newId();
-  await addReport(world.db, { ...report, id, authorId, state: 'open', createdAt: world.now() });
-  return { id };
+  const open = { targetType, targetId, reporterId: driver.id, state: 'open' } as const;
+  return transaction(world, async (world) => {
+    await lockTarget(world.db, open);
+    const earlier = await findReport(world.db, open);
+    const id = earlier?.id ?? newId();
+    const reason = withAddition(earlier?.reason, given.reason);
+    if (reason.length > REPORT_HOLDS.characters) throw new Refusal('report_full');
+    // Cut and not refused, since a refusal would tell the reporter of text that they may not see.
+    const evidence = [...withAddition(earlier?.evidence, texts.filter(Boolean).join('\n'))]
+      .slice(0, REPORT_HOLDS.characters)
+      .join('');
+    await saveReport(world.db, { ...open, id, authorId, reason, evidence, createdAt: world.now() });
+    if (targetType === 'user') await keepPhotoCopy(world.db, id, authorId);
+    if (!earlier) await alertModerators(world, authorId);
+    return { id };
+  });
 }

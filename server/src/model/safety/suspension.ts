@@ -1,32 +1,42 @@
 import { findLinkedUserIds } from '../../database/accounts/identities';
-import { addSuspensions, changeStatus, findSuspensionCase } from '../../database/safety/suspensions';
+import { lockUser } from '../../database/accounts/users';
+import { addSuspensions, deleteSuspensions, findSuspensionCase } from '../../database/safety/suspensions';
 import type { User } from '../../database/tables/accounts';
-import { Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
+import { changeUser } from '../accounts/account';
 import type { World } from '../world';
-import { refreshMessagesOf } from './transcripts';
+import { announceSightOf } from './announcing';
 import { withdrawDriver } from './withdrawal';
 
 async function suspendAccounts(world: World, userIds: string[], caseId: string): Promise<void> {
   await addSuspensions(world.db, userIds, caseId);
-  for (const id of userIds) {
-    if (!(await changeStatus(world.db, id, 'active', 'suspended'))) continue;
-    await withdrawDriver(world, id);
-    await refreshMessagesOf(world, id);
-  }
+  for (const id of userIds)
+    if ((await lockUser(world.db, id)).status === 'active') await withdrawDriver(world, id, { status: 'suspended' });
 }
 
-/** Also reaches a driver who has deleted the account, and any account that they have made since. */
-export async function suspendDriver(world: World, moderatorId: string, userId: string): Promise<void> {
+/** Reaches every account of the driver, and their identities even if they have deleted this one. */
+export async function suspendDriver(world: World, userId: string): Promise<void> {
   const userIds = await findLinkedUserIds(world.db, userId);
-  if (userIds.includes(moderatorId)) throw new Refusal('own_account');
   await suspendAccounts(world, userIds, (await findSuspensionCase(world.db, userIds)) ?? newId());
 }
 
-/** Deleting an account and signing up again does not lift a suspension, which spreads to each identity added later. */
+/** Lifts the suspension of every account of the driver, and gives those that had one. */
+export async function restoreDriver(world: World, userId: string): Promise<string[]> {
+  const restored = [];
+  for (const id of await findLinkedUserIds(world.db, userId)) {
+    await deleteSuspensions(world.db, id);
+    if ((await lockUser(world.db, id)).status !== 'suspended') continue;
+    await changeUser(world, id, { status: 'active' });
+    await announceSightOf(world, id);
+    restored.push(id);
+  }
+  return restored;
+}
+
+/** Signing up again does not lift a suspension, which spreads to each identity added later. */
 export async function carryOverSuspension(world: World, user: User): Promise<User> {
   const caseId = await findSuspensionCase(world.db, [user.id]);
   if (!caseId) return user;
   await suspendAccounts(world, [user.id], caseId);
-  return { ...user, status: 'suspended' };
+  return lockUser(world.db, user.id);
 }
