@@ -20,7 +20,7 @@ create index on plans (erase_at);
 
 -- Every activity that has been on a run, so that none is announced twice. "listed" says whether it still is.
 create table plan_matches (
-  activity_id text collate "C" not null references activities on delete cascade,
+  activity_id text collate "C" not null,
   plan_id text collate "C" not null references plans on delete cascade,
   listed boolean not null,
   primary key (activity_id, plan_id)
@@ -30,7 +30,9 @@ create index on plan_matches (plan_id);
 -- Activities that have changed since they were last held against the plans. It has no key that a host's request
 -- could wait on while the matching is under way, since that wait would tell how many plans there are.
 create table plan_queue (
-  position bigint generated always as identity primary key,
-  activity_id text collate "C" not null
+  id text collate "C" primary key,
+  activity_id text collate "C" not null,
+  changed_at timestamptz not null
 );
+create index on plan_queue (changed_at);
 `;

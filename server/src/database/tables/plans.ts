@@ -1,5 +1,5 @@
 import type { Plan } from '@tds/contract';
-import type { Generated, JSONColumnType, Selectable } from 'kysely';
+import type { JSONColumnType, Selectable } from 'kysely';
 
 export interface PlanTables {
   plans: {
@@ -14,7 +14,7 @@ export interface PlanTables {
     eraseAt: Date;
   };
   planMatches: { activityId: string; planId: string; listed: boolean };
-  planQueue: { position: Generated<string>; activityId: string };
+  planQueue: { id: string; activityId: string; changedAt: Date };
 }
 
 export type StoredPlan = Omit<Selectable<PlanTables['plans']>, 'squares' | 'eraseAt'>;

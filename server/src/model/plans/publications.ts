@@ -1,4 +1,5 @@
 import { queueActivity } from '../../database/plans/queue';
+import { newId } from '../../utils/secrets';
 import type { World } from '../world';
 
 /**
@@ -6,5 +7,5 @@ import type { World } from '../world';
  * whoever is driving by. A job does the matching.
  */
 export function notePublication(world: World, activityId: string): Promise<void> {
-  return queueActivity(world.db, activityId);
+  return queueActivity(world.db, { id: newId(), activityId, changedAt: world.now() });
 }

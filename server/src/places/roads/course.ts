@@ -1,4 +1,5 @@
-import { EARTH_RADIUS_KM, radians, type Point } from '@tds/contract';
+import { EARTH_RADIUS_KM, radians, type Point, type Position } from '@tds/contract';
+import { pointOf } from './file';
 
 type Vector = [x: number, y: number, z: number];
 
@@ -60,6 +61,10 @@ export function courseThrough(points: Point[]): Course {
     return { start, ahead: direction(start, end), fromKm, toKm: km };
   });
   return { legs, km };
+}
+
+export function courseOf(path: Position[]): Course {
+  return courseThrough(path.map(pointOf));
 }
 
 /** The position of the first leg that reaches `km`, or one past the last. */

@@ -1,5 +1,6 @@
 import type { Place, Point } from '@tds/contract';
 import { boxAround, boxOfAll, toTheMetre } from '../geometry';
+import { once } from '../once';
 import { wordsOf } from '../spelling';
 import { courseThrough, passing, pointAlong, SAME_KM, type Course, type Passing } from './course';
 import { readRoadLines, type RoadLine } from './file';
@@ -17,11 +18,9 @@ const ROAD_NAME =
 const INTERSTATE = /^(ih|interstate)$/;
 const ANY_HIGHWAY = /^(|highway|hwy|autoroute)$/;
 
-let loaded: Stretch[] | undefined;
-
-function stretches(): Stretch[] {
-  return (loaded ??= readRoadLines().map((line) => ({ ...line, course: courseThrough(line.points) })));
-}
+const stretches = once((): Stretch[] =>
+  readRoadLines().map((line) => ({ ...line, course: courseThrough(line.points) })),
+);
 
 function nearestFirst(among: Stretch[], point: Point, reachKm: number): (Stretch & Passing)[] {
   const passings = among.flatMap((stretch) => {

@@ -3,8 +3,8 @@ import { gzipSync } from 'node:zlib';
 import { haversineKm, roundPlace } from '@tds/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { courseThrough, passing, pointAlong } from './course';
-import { pointOf, readRoadLines, ROADS_FILE } from './file';
+import { courseOf, courseThrough, passing, pointAlong } from './course';
+import { readRoadLines, ROADS_FILE } from './file';
 import { findRoads, roadAt } from './highways';
 import { stripsAlong } from './strips';
 import { wayThrough } from './way';
@@ -34,7 +34,7 @@ const TOWNS = {
   Winnipeg: [49.88, -97.15],
 };
 const town = (name) => roundPlace({ lat: TOWNS[name][0], lng: TOWNS[name][1] });
-const courseVia = (...places) => courseThrough(wayThrough(places).map(pointOf));
+const courseVia = (...places) => courseOf(wayThrough(places));
 const labels = (query) => findRoads(query).map(({ label }) => label);
 
 describe('the built-in highways', () => {

@@ -4,6 +4,7 @@ import type KDBush from 'kdbush';
 import createGraph, { type Graph } from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
 import { treeOf } from '../geometry';
+import { once } from '../once';
 import { courseThrough, pointAlong } from './course';
 import { positionOf, readRoadLines } from './file';
 
@@ -24,9 +25,7 @@ interface Network {
 const idOf = ({ lat, lng }: Point): string => `${lat},${lng}`;
 const toHundredths = (degrees: number): number => Math.round(degrees * 100) / 100;
 
-let network: Network | undefined;
-
-function readNetwork(): Network {
+const network = once((): Network => {
   const graph = createGraph<Point, number>();
   const points: Point[] = [];
   for (const line of readRoadLines())
@@ -36,11 +35,11 @@ function readNetwork(): Network {
       if (before) graph.addLink(idOf(before), idOf(point), haversineKm(before, point));
     });
   return { graph, points, tree: treeOf(points) };
-}
+});
 
 /** The points after `from`. The two places are part of the graph only while this runs. */
 function cheapestWay(from: Point, to: Point): Point[] {
-  const { graph, points, tree } = (network ??= readNetwork());
+  const { graph, points, tree } = network();
   for (const [id, place] of Object.entries({ from, to })) {
     graph.addNode(id, place);
     for (const ramp of around(tree, place.lng, place.lat, RAMPS.most, RAMPS.withinKm).map((at) => points[at]!))

@@ -1,0 +1,53 @@
+import { CORRIDOR_KM, type Point } from '@tds/contract';
+import { courseOf } from '../../places/roads/course';
+import { stripsAlong } from '../../places/roads/strips';
+import type { Db } from '../db';
+import type { StoredPlan } from '../tables/plans';
+
+/** The number of a square degree. 180° east has a column of its own, which makes 361 in a row. */
+export function squareAt({ lat, lng }: Point): number {
+  return Math.floor(lat) * 361 + Math.floor(lng);
+}
+
+function squaresAlong(path: StoredPlan['path']): number[] {
+  const squares = new Set<number>();
+  for (const { band, west, east } of stripsAlong(courseOf(path), CORRIDOR_KM, 1))
+    for (let lng = Math.floor(west); lng <= east; lng++) squares.add(squareAt({ lat: band, lng }));
+  return [...squares];
+}
+
+export async function insertPlan(db: Db, { places, path, ...plan }: StoredPlan, eraseAt: Date): Promise<void> {
+  const lines = { places: JSON.stringify(places), path: JSON.stringify(path), squares: squaresAlong(path) };
+  await db
+    .insertInto('plans')
+    .values({ ...plan, ...lines, eraseAt })
+    .execute();
+}
+
+/** Soonest first, and without those that are due to be erased. */
+export function listPlans(db: Db, userId: string, now: Date): Promise<StoredPlan[]> {
+  return db
+    .selectFrom('plans')
+    .select(['id', 'userId', 'places', 'path', 'km', 'firstDay', 'lastDay'])
+    .where('userId', '=', userId)
+    .where('eraseAt', '>', now)
+    .orderBy('firstDay')
+    .orderBy('id')
+    .execute();
+}
+
+/** All of a driver's plans, or the one with `id`. Their matches, notices and waiting mails go with them. */
+export async function deletePlans(db: Db, which: { userId: string; id?: string }): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('plans')
+    .where((eb) => eb.and(which))
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
+
+/** Gives each one's driver. */
+export async function deleteDuePlans(db: Db, now: Date, most: number): Promise<string[]> {
+  const due = db.selectFrom('plans').select('id').where('eraseAt', '<=', now).limit(most).forUpdate().skipLocked();
+  const rows = await db.deleteFrom('plans').where('id', 'in', due).returning('userId').execute();
+  return rows.map(({ userId }) => userId);
+}
