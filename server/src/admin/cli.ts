@@ -1,11 +1,15 @@
 #!/usr/bin/env node
+import { existsSync } from 'node:fs';
 import { setFlagsFromString } from 'node:v8';
-import { version } from '../../../package.json';
-import { readSettings } from '../config/settings';
+import { readSettings, type Settings } from '../config/settings';
 import type { RunningServer } from '../controllers/server';
-import { backUp, restore } from './backup';
-import { HELP, readCommand, type Command } from './command-line';
+import type { Db } from '../database/db';
+import { databaseFolder } from '../database/engine/embedded';
+import { migrate } from '../database/engine/migrate';
+import { backUp, restore, withDatabase } from './backup';
+import { commandLine } from './command-line';
 import { openDemo } from './demo/open';
+import { listSources, readSources, removeSource, saveSources } from './import/commands';
 import { openServer } from './open';
 
 // Left to itself, V8 lets garbage grow to several times what is in use, and the gazetteer is always in use.
@@ -17,28 +21,36 @@ function keepServing(server: RunningServer): void {
   console.log(`Truck Driver Social is at ${server.url}`);
 }
 
-async function run(command: Command): Promise<void> {
-  switch (command.name) {
-    case 'help':
-      return console.log(HELP);
-    case 'version':
-      return console.log(version);
-    case 'serve':
-      return keepServing(await openServer(readSettings(process.env)));
-    case 'demo':
-      return keepServing(await openDemo(process.env, command));
-    case 'backup':
-      await backUp(readSettings(process.env), command.file);
-      return console.log(`Saved ${command.file}`);
-    case 'restore': {
-      const { madeAt } = await restore(readSettings(process.env), command.file);
-      return console.log(`Restored the backup of ${madeAt}`);
-    }
-  }
+const settings = (): Settings => readSettings(process.env);
+
+function withStops(work: (db: Db) => Promise<void>): Promise<void> {
+  return withDatabase(settings(), (db) => migrate(db).then(() => work(db)));
 }
 
+const program = commandLine({
+  serve: async () => keepServing(await openServer(settings())),
+  demo: async (options) => keepServing(await openDemo(process.env, options)),
+  async backup(file) {
+    await backUp(settings(), file);
+    console.log(`Saved ${file}`);
+  },
+  async restore(file) {
+    const { madeAt } = await restore(settings(), file);
+    console.log(`Restored the backup of ${madeAt}`);
+  },
+  async importSources(paths, options) {
+    const { DATABASE_URL, DATA_DIR } = settings();
+    // Reading can take long, so a database that cannot be opened is reported first. None is made or migrated yet.
+    if (DATABASE_URL || existsSync(databaseFolder(DATA_DIR))) await withDatabase(settings(), async () => {});
+    const sources = await readSources(paths, options, console.log);
+    await withStops((db) => saveSources(db, sources, console.log));
+  },
+  listSources: () => withStops((db) => listSources(db, console.log)),
+  removeSource: (name) => withStops((db) => removeSource(db, name, console.log)),
+});
+
 try {
-  await run(readCommand(process.argv.slice(2)));
+  await program.parseAsync();
 } catch (error) {
   console.error((error as Error).message || error);
   process.exit(1);

@@ -1,50 +1,78 @@
-import { parseArgs } from 'node:util';
+import { Command, Option } from 'commander';
+import { version } from '../../../package.json';
+import type { ImportOptions } from './import/commands';
 
-export const HELP = `Usage: truck-driver-social [COMMAND]
+export interface Actions {
+  serve(): Promise<void>;
+  demo(options: { lan: boolean }): Promise<void>;
+  backup(file: string): Promise<void>;
+  restore(file: string): Promise<void>;
+  importSources(paths: string[], options: ImportOptions): Promise<void>;
+  listSources(): Promise<void>;
+  removeSource(name: string): Promise<void>;
+}
 
-Commands:
-  serve          Serve the API and the browser app. This is the default.
-  demo [--lan]   Serve sample data from memory. With --lan, to phones on this Wi-Fi.
-  backup FILE    Save the embedded database, without locations. Stop the server first.
-  restore FILE   Make the embedded database from a backup, in a DATA_DIR that has none.
-
-Options:
-  -h, --help     Print this.
-  -v, --version  Print the version.
-
+const SETTINGS = `
 Settings come from the environment: PORT (3000), DATA_DIR (./data), and the rest in docs/operations.md.`;
 
-export type Command =
-  | { name: 'help' | 'version' | 'serve' }
-  | { name: 'demo'; lan: boolean }
-  | { name: 'backup' | 'restore'; file: string };
+function addImport(program: Command, actions: Actions): void {
+  const command: Command = program
+    .command('import [SOURCE...]')
+    .description('Add stops and exits from CSV, GeoJSON or OSM PBF files or addresses.')
+    .option('--name <NAME>', "Replace the source of this name. By default it is the file's name.")
+    .option('--credit <TEXT>', 'Show this with the map.')
+    .addOption(new Option('--list', 'List the sources.').conflicts(['name', 'credit', 'remove']))
+    .addOption(new Option('--remove <NAME>', 'Remove a source.').conflicts(['name', 'credit']))
+    .action((paths: string[], { list, remove, ...options }: ImportOptions & { list?: true; remove?: string }) => {
+      if (paths.length > 0 === (list ?? remove !== undefined))
+        command.error('give either files or addresses, or --list, or --remove');
+      if (list) return actions.listSources();
+      return remove === undefined ? actions.importSources(paths, options) : actions.removeSource(remove);
+    });
+}
 
-const OPTIONS = {
-  help: { type: 'boolean', short: 'h' },
-  version: { type: 'boolean', short: 'v' },
-  lan: { type: 'boolean' },
-} as const;
+/** Commander's "error: unknown option '--port'" as one of our own sentences. */
+function asSentence(complaint: string): string {
+  const fault = complaint
+    .trim()
+    .replace(/^error: |\.$/g, '')
+    .replaceAll("'", '"');
+  return `${fault.charAt(0).toUpperCase()}${fault.slice(1)}. See "truck-driver-social --help".\n`;
+}
 
-const misuse = (fault: string): Error => new Error(`${fault} See "truck-driver-social --help".`);
-
-export function readCommand(args: string[]): Command {
-  // Strict mode's own errors speak of positional arguments and "--", which is no help here.
-  const { values, positionals, tokens } = parseArgs({ args, options: OPTIONS, strict: false, tokens: true });
-  for (const token of tokens) {
-    if (token.kind !== 'option') continue;
-    if (!Object.hasOwn(OPTIONS, token.name)) throw misuse(`Unknown option "${token.rawName}".`);
-    if (token.inlineValue) throw misuse(`${token.rawName} takes no value.`);
-  }
-  if (values.help) return { name: 'help' };
-  if (values.version) return { name: 'version' };
-
-  const [name = 'serve', ...rest] = positionals;
-  if (values.lan && name !== 'demo') throw misuse('--lan goes with "demo" only.');
-  if (name === 'backup' || name === 'restore') {
-    if (!rest[0] || rest.length > 1) throw misuse(`"${name}" takes one file name.`);
-    return { name, file: rest[0] };
-  }
-  if (name !== 'serve' && name !== 'demo') throw misuse(`Unknown command "${name}".`);
-  if (rest.length > 0) throw misuse(`"${name}" takes no "${rest[0]}".`);
-  return name === 'demo' ? { name, lan: Boolean(values.lan) } : { name };
+/** `program` is for a test, which must keep it from ending the process. */
+export function commandLine(actions: Actions, program = new Command()): Command {
+  program
+    .name('truck-driver-social')
+    .usage('[COMMAND]')
+    .version(version, '-v, --version', 'Print the version.')
+    .helpOption('-h, --help', 'Print this.')
+    .addHelpText('after', SETTINGS)
+    .showSuggestionAfterError(false)
+    .configureHelp({ subcommandTerm: (one) => `${one.name()} ${one.usage().replace(/\[options\] ?|[<>]/g, '')}` })
+    .configureOutput({ outputError: (complaint, write) => write(asSentence(complaint)) });
+  program
+    .command('serve')
+    .description('Serve the API and the browser app. This is the default.')
+    .action(() => actions.serve());
+  program
+    .command('demo')
+    .usage('[--lan]')
+    .description('Serve sample data from memory.')
+    .option('--lan', 'Serve it to phones on this Wi-Fi.', false)
+    .action((options: { lan: boolean }) => actions.demo(options));
+  program
+    .command('backup <FILE>')
+    .description('Save the embedded database, without locations. Stop the server first.')
+    .action((file: string) => actions.backup(file));
+  program
+    .command('restore <FILE>')
+    .description('Restore a backup into a DATA_DIR that has no database, or into an empty PostgreSQL.')
+    .action((file: string) => actions.restore(file));
+  addImport(program, actions);
+  // As commander's default command, "serve" would take a mistyped command for an argument of its own.
+  return program.allowExcessArguments().action(() => {
+    const [unknown] = program.args;
+    return unknown === undefined ? actions.serve() : program.error(`unknown command '${unknown}'`);
+  });
 }

@@ -19,9 +19,14 @@ const townTree = once(() => {
   return tree.finish();
 });
 
-export function closestTown({ lat, lng }: Point, km: number, counts?: (at: number) => boolean): Town | undefined {
-  const [nearest] = around(townTree(), lng, lat, 1, km, counts);
-  return nearest === undefined ? undefined : townAt(nearest);
+type TownTest = (at: number) => boolean;
+
+export function closestTowns({ lat, lng }: Point, most: number, km: number, counts?: TownTest): number[] {
+  return around(townTree(), lng, lat, most, km, counts);
+}
+
+export function closestTown(point: Point, km: number, counts?: TownTest): Town | undefined {
+  return closestTowns(point, 1, km, counts).map(townAt)[0];
 }
 
 /** A ray from an inner point crosses the border an odd number of times. */

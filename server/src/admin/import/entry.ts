@@ -1,12 +1,8 @@
-import { PLACE_LABEL_LENGTH, haversineKm, type Point } from '@tds/contract';
-import { regionOf, type Town } from '../../places/gazetteer';
-import { townOf } from '../../places/label';
-import { STOP_TO_TOWN_KM } from '../../places/search/stops';
-import { findTowns } from '../../places/search/towns';
-import { wordsOf } from '../../places/spelling';
+import { PLACE_LABEL_LENGTH, type Point } from '@tds/contract';
 import { roadName } from '../../places/stops/road-names';
 import { brandAmong, chainCalled, signWords } from '../../places/stops/signs';
 import { KIND_NAMES, labelOfStop, type StopRecord } from '../../places/stops/stop';
+import { townsOfStop } from './town';
 
 /** What a file says of one stop or exit, in its own words. */
 export interface Entry extends Partial<Record<'name' | 'brand' | 'ref' | 'road' | 'town', string>> {
@@ -30,6 +26,8 @@ export interface Sink {
 const NUMBER_IN_NAME = / ?# ?(\d+)/;
 /** Anything longer is a key in somebody's database, and on no sign. */
 const ON_A_SIGN = /^[a-z]?\d{1,5}(?:[-/;a-z][-/;a-z\d]{0,8})?$/i;
+/** What surveys, the US DOT's among them, write where a site has no name. */
+const NO_NAME = /^(unknown|unnamed|no name)$|rest stop or truck facility/i;
 const LONGEST_TEXT = 200;
 
 function tidy(text = ''): string {
@@ -49,18 +47,11 @@ function numberOf(text: string): string | null {
 
 function signOf({ kind, name = '', brand = '' }: Entry): Pick<StopRecord, 'name' | 'brand'> {
   if (kind === 'exit') return { name: KIND_NAMES.exit, brand: null };
+  if (NO_NAME.test(name)) return { name: KIND_NAMES[kind], brand: name };
   const chain = chainCalled(name) ?? chainCalled(brand);
   if (!chain) return { name: name || brand || KIND_NAMES[kind], brand: brand || null };
   if (!name || chainCalled(name)) return { name: chain, brand: chain };
   return { name: brandAmong(signWords(name)) ? name : `${chain} ${name}`, brand: chain };
-}
-
-/** Lists give counties and "N/A" as towns, so theirs counts only if it is a real one nearby. */
-function townFor(point: Point, given: string): Town | undefined {
-  const nearest = townOf(point);
-  if (!nearest || !given) return nearest;
-  const named = findTowns(wordsOf(`${given} ${regionOf(nearest).short}`), { fit: 'whole', near: point });
-  return named.find((town) => haversineKm(town, point) <= STOP_TO_TOWN_KM) ?? nearest;
 }
 
 export function recordOf(entry: Entry, point: Point): StopRecord | Skip {
@@ -69,14 +60,12 @@ export function recordOf(entry: Entry, point: Point): StopRecord | Skip {
   const name = tidy(entry.name);
   const ref = numberOf(NUMBER_IN_NAME.exec(name)?.[1] ?? tidy(entry.ref));
   if (entry.kind === 'exit' && !ref) return NO_NUMBER;
-  const town = townFor(point, tidy(entry.town));
   const record: StopRecord = {
     kind: entry.kind,
     ...signOf({ kind: entry.kind, name: name.replace(NUMBER_IN_NAME, '').trim(), brand: tidy(entry.brand) }),
     ref,
     road: roadName(tidy(entry.road)) || null,
-    town: town?.name ?? null,
-    region: town ? regionOf(town).short : null,
+    ...townsOfStop(point, tidy(entry.town)),
     lat: point.lat,
     lng: point.lng,
   };

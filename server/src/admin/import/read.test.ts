@@ -29,7 +29,10 @@ test.each([
   ['as GeoJSON', geoJson([[35.3, -78.6, { Name: 'Café Diesel', Store: 1035 }]])],
   ['as GeoJSON with tags', `\uFEFF${geoJson([[35.3, -78.6, { amenity: 'fuel', name: 'Café Diesel', ref: '1035' }]])}`],
 ])('a list %s reads the same', async (_, content) => {
-  expect(await readText(content)).toEqual({ records: [{ ...CAFE, brand: null, road: null }], skipped: {} });
+  expect(await readText(content)).toEqual({
+    records: [{ ...CAFE, brand: null, road: null, nearestTown: null }],
+    skipped: {},
+  });
 });
 
 test('what is left out is counted by its reason', async () => {
@@ -46,6 +49,13 @@ test('a list may hold exits, and may name a nearby town that is not the nearest'
     'name,exit,road,city,lat,lng\n,73,I 95,,35.3,-78.6\nPilot,73,I 95,ERWIN,35.3,-78.6\n',
   );
   expect(records.map(labelOfStop)).toEqual(['I-95 exit 73, Dunn, NC', 'Pilot, Erwin, NC']);
+});
+
+test('a stop goes by the town and not by the suburb beside it, and one without a name by its road', async () => {
+  const { records } = await readText(
+    'name,road,lat,lng\nTA,,34.86,-117.09\nNHS Rest Stop or Truck Facility 3,I-95,35.3,-78.6\n',
+  );
+  expect(records.map(labelOfStop)).toEqual(['TA, Barstow, CA', 'I-95 rest area, Dunn, NC']);
 });
 
 test('GeoJSON gives areas by their middle, and leaves out shops and lines', async () => {

@@ -18,6 +18,7 @@ create table stops (
   road text,
   town text,
   region text,
+  nearest_town text,
   lat double precision not null,
   lng double precision not null,
   primary key (source_id, position)

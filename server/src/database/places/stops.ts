@@ -29,7 +29,9 @@ export async function findStops(db: Db, sources: StopSource[]): Promise<StoredSt
       // One JSON text is decoded several times faster than its rows would be.
       const { rows } = await sql<{ page: string | null }>`
         select json_agg(s order by position)::text as page from (
-          select source_id as "sourceId", position, kind, name, brand, ref, road, town, region, lat, lng from stops
+          select source_id as "sourceId", position, kind, name, brand, ref, road, town, region, lat, lng,
+            nearest_town as "nearestTown"
+          from stops
           where source_id = ${id} and position >= ${from} and position < ${from + ROWS_AT_ONCE}) s`.execute(db);
       if (!rows[0]?.page) break;
       stops.push(...(JSON.parse(rows[0].page) as StoredStop[]));
@@ -51,7 +53,14 @@ export async function insertSource(db: Db, source: StopSource, stops: StopRecord
   await db.insertInto('stopSources').values(source).execute();
   for (let from = 0; from < stops.length; from += ROWS_AT_ONCE) {
     const page = stops.slice(from, from + ROWS_AT_ONCE);
-    const json = JSON.stringify(page.map((stop, at) => ({ ...stop, source_id: source.id, position: from + at })));
+    const json = JSON.stringify(
+      page.map(({ nearestTown, ...stop }, at) => ({
+        ...stop,
+        nearest_town: nearestTown,
+        source_id: source.id,
+        position: from + at,
+      })),
+    );
     await sql`insert into stops select * from json_populate_recordset(null::stops, ${json}::text::json)`.execute(db);
   }
 }

@@ -7,7 +7,7 @@ import { findTowns, placeOfTown } from './towns';
 
 const HEADING = '(?: ?(?:[nsew]b?|(?:north|south|east|west)(?:bound)?))?';
 const ROAD = String.raw`(?<letters>[a-z]{0,10}?) ?(?<road>\d{1,4})${HEADING}`;
-const NUMBER = String.raw`(?<number>\d{1,4}(?: ?[a-d])?)`;
+const NUMBER = String.raw`(?<number>\d{1,4}(?: ?[a-d])?)(?: [b-d])*`;
 const WHERE = '(?: (?:in |near )?(?<where>.+))?';
 const FORMS = [
   `exit ?${NUMBER}(?: (?:on |of |off |at )?${ROAD})?`,

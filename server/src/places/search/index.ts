@@ -3,7 +3,7 @@ import { boxAround } from '../geometry';
 import { findRoads } from '../roads';
 import { wordsOf } from '../spelling';
 import { labelIn, type Atlas } from '../stops/atlas';
-import { brandAmong, isChain, signWords } from '../stops/signs';
+import { brandAmong, chainCalled, isChain, signWords } from '../stops/signs';
 import { findAddress } from './addresses';
 import { readCoordinates } from './coordinates';
 import { findExits, readExit } from './exits';
@@ -40,10 +40,19 @@ function withState(text: string, towns: FoundTown[]): Place[] {
   return state ? places.toSpliced(cityLeads ? 1 : 0, 0, state.place()) : places;
 }
 
+/** An address that begins with a brand, as a map app copies it, is that brand's stop in the town. */
+function findByAddress(atlas: Atlas, text: string, near?: Point): Place[] {
+  const towns = findAddress(text, near);
+  const brand = chainCalled(text.split(/[,#\d]/)[0]!);
+  if (!brand || !towns[0]) return towns;
+  const stops = findStops(atlas, signWords(`${brand} ${towns[0].label.replace(/\d/g, '')}`), towns[0]);
+  return stops.length > 0 ? stops : towns.map((town) => ({ ...town, insteadOf: brand }));
+}
+
 /** For a text that names nothing as it stands. */
-function guesses(text: string, sign: string[], near?: Point): Place[] {
+function guesses(atlas: Atlas, text: string, sign: string[], near?: Point): Place[] {
   const attempts = [
-    () => (/[\d,]/.test(text) || sign.length > 2 ? findAddress(text, near) : []),
+    () => (/[\d,]/.test(text) || sign.length > 2 ? findByAddress(atlas, text, near) : []),
     () => standIns(text, sign, 'start', near),
     () => findTowns(wordsOf(text), { fit: 'typo', near }).map(placeOfTown),
     () => standIns(text, sign, 'typo', near),
@@ -56,7 +65,7 @@ function findByName(atlas: Atlas, text: string, near?: Point): Place[] {
   const towns = findTowns(wordsOf(text), { fit: 'start', near });
   const named = withState(text, towns);
   // A number alone is a postcode, and not a store.
-  const found = /\p{L}/u.test(text) ? findStops(atlas, sign, near) : [];
+  const found = /[\p{L}#]/u.test(text) ? findStops(atlas, sign, near) : [];
   const stops = [...famousStandIns(sign, found), ...found];
   if (stops.length > 0) {
     const isTown = towns.some(({ whole, name }) => whole && brandAmong(wordsOf(name))?.others.length);
@@ -66,7 +75,7 @@ function findByName(atlas: Atlas, text: string, near?: Point): Place[] {
   if (named.length > towns.length || towns.some(({ whole }) => whole)) return named;
   const places = [...standIns(text, sign, 'whole', near), ...named];
   const enough = places.length > named.length || places.length >= MOST_PLACES;
-  return enough ? places : [...places, ...guesses(text, sign, near)];
+  return enough ? places : [...places, ...guesses(atlas, text, sign, near)];
 }
 
 function find(atlas: Atlas, text: string, near?: Point): Found {

@@ -2,7 +2,7 @@ import { haversineKm, MOST_PLACES, type Place, type Point } from '@tds/contract'
 import { Best } from '../best';
 import { boxAround } from '../geometry';
 import { nearnessTo, type Atlas } from '../stops/atlas';
-import { brandAmong, FILLERS, withoutFillers } from '../stops/signs';
+import { ANY_TRUCK_STOP, brandAmong, FILLERS, withoutFillers } from '../stops/signs';
 import { placeOfStop } from '../stops/stop';
 import { stateCalled } from './states';
 import { findTowns } from './towns';
@@ -64,7 +64,8 @@ function offerThoseWithAll(stops: Stops, all: number, best: Best, near?: Point):
   }
 }
 
-function offerThoseNear({ tree, marks, records }: Stops, sign: number, town: string[], best: Best, near?: Point): void {
+function offerThoseNear(stops: Stops, sign: number, town: string[], best: Best, near?: Point): void {
+  const { tree, marks, records } = stops;
   for (const [order, centre] of findTowns(town, { fit: 'whole', near }).slice(0, MOST_TOWNS).entries())
     for (const at of tree.range(...boxAround(centre, STOP_TO_TOWN_KM))) {
       if (((marks[at]! >>> MOST_WORDS) & sign) !== sign) continue;
@@ -90,18 +91,24 @@ function stopsWith(stops: Stops, words: string[], near?: Point): number[] {
   return best.positions();
 }
 
-/** What to try next: the words without a half-typed "travel", or without a number that our list may lack. */
-function loosened(words: string[]): string[] {
-  const last = words.at(-1) ?? '';
-  if (last.length > 2 && [...FILLERS].some((filler) => filler.startsWith(last))) return words.slice(0, -1);
+/** What to try when the words find nothing as they stand. */
+function* loosened(words: string[]): Generator<string> {
+  const [text, last = ''] = [words.join(' '), words.at(-1)];
+  const isHalfFiller = !FILLERS.has(last) && [...FILLERS].some((filler) => filler.startsWith(last));
+  if (isHalfFiller && last.length > 2) yield words.slice(0, -1).join(' ');
+  // Our list may lack the store's number.
   const lettered = words.filter((word) => !/^\d+$/.test(word));
-  const namesTown = withoutFillers(brandAmong(lettered)?.others ?? []).length > 0;
-  return namesTown && lettered.length < words.length ? lettered : [];
+  if (withoutFillers(brandAmong(lettered)?.others ?? []).length > 0) yield lettered.join(' ');
+  // The company's name, whose stops have one half of it each.
+  for (const half of ['pilot', 'flying j']) yield text.replace('pilot flying j', half);
+  yield text.replace(/\btruck ?stops?\b/, ANY_TRUCK_STOP);
 }
 
 /** By any of the words on the sign, with or without a town or state before or after them. The nearest come first. */
 export function findStops({ stops }: Atlas, words: string[], near?: Point): Place[] {
-  const asTyped = stopsWith(stops, words, near);
-  const found = asTyped.length > 0 ? asTyped : stopsWith(stops, loosened(words), near);
-  return found.map((at) => placeOfStop(stops.records[at]!));
+  for (const attempt of new Set([words.join(' '), ...loosened(words)])) {
+    const found = stopsWith(stops, attempt.split(' '), near);
+    if (found.length > 0) return found.map((at) => placeOfStop(stops.records[at]!));
+  }
+  return [];
 }

@@ -7,7 +7,7 @@ import { onGlobe } from '../roads/course';
 import { wordsOf } from '../spelling';
 import { mergeStops } from './merge';
 import { roadKeys } from './road-names';
-import { isChain, signWords } from './signs';
+import { ANY_TRUCK_STOP, isChain, signWords } from './signs';
 import { KIND_NAMES, shapeStop, type StoredStop } from './stop';
 import { indexWords, type WordIndex } from './word-index';
 
@@ -43,14 +43,20 @@ export function nearnessTo({ globe }: Layer, point?: Point): (at: number) => num
 }
 
 function wordsOnSign({ name, brand, ref, kind, road }: StoredStop): string[] {
-  return [...signWords([name, brand, ref, KIND_NAMES[kind]].join(' ')), ...roadKeys(road)];
+  return [
+    ...signWords([name, brand, ref, KIND_NAMES[kind]].join(' ')),
+    ...roadKeys(road),
+    ...(kind === 'fuel' ? [ANY_TRUCK_STOP] : []),
+  ];
 }
 
-/** Exit 48A of I-83 is found by "48a" and "48", each with the road "i83", with "83" and with none. */
+/** Exit 48A-B of I-83 is found by "48", "48a" and "48b", each with the road "i83", with "83" and with none. */
 function exitNumbers({ ref, road }: StoredStop): string[] {
-  const numbers = (ref ?? '').toLowerCase().match(/\d+[a-z]?/g) ?? [];
+  const numbers = [...(ref ?? '').toLowerCase().matchAll(/(\d+)(\D*)/g)].flatMap(([, digits, letters]) =>
+    ['', ...(letters!.match(/[a-z]/g) ?? [])].map((letter) => digits + letter),
+  );
   const roads = ['', ...roadKeys(road).flatMap((key) => [key, key.replace(/\D+/, '')])];
-  return roads.flatMap((key) => numbers.flatMap((number) => [`${key} ${number}`, `${key} ${parseInt(number)}`]));
+  return roads.flatMap((key) => numbers.map((number) => `${key} ${number}`));
 }
 
 export async function buildAtlas(records: StoredStop[], credits: string[]): Promise<Atlas> {
@@ -65,7 +71,9 @@ export async function buildAtlas(records: StoredStop[], credits: string[]): Prom
       bySign: await indexWords(stops, wordsOnSign),
       tree: treeOf(stops),
       marks: new Uint32Array(stops.length),
-      byTown: await indexWords(stops, ({ town, region }) => wordsOf([town, region].join(' '))),
+      byTown: await indexWords(stops, ({ town, region, nearestTown }) =>
+        wordsOf([town, region, nearestTown].join(' ')),
+      ),
     },
     exits: { ...layerOf(exits), byNumber: await indexWords(exits, exitNumbers) },
   };

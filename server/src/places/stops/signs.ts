@@ -31,6 +31,9 @@ export const FILLERS = new Set([
   'plaza', 'station', 'store', 'country', 'express', 'dealer', 'diesel', 'gas', 'fuel', 'the', 'at', 'near', 'number',
 ]);
 
+/** Each fuel stop is listed under this word too, since "truck" and "stop" are fillers. */
+export const ANY_TRUCK_STOP = 'truckstops';
+
 export const withoutFillers = (words: string[]): string[] => words.filter((word) => !FILLERS.has(word));
 
 /** The words of a stop's name, with each chain spelled one way. */

@@ -6,6 +6,7 @@ export interface StopRecord extends Point {
   kind: StopKind | 'exit';
   /** Without its number. An exit's name is "Exit". */
   name: string;
+  /** Or any other name that it can be found by. */
   brand: string | null;
   /** The number on the sign. */
   ref: string | null;
@@ -13,6 +14,8 @@ export interface StopRecord extends Point {
   road: string | null;
   town: string | null;
   region: string | null;
+  /** Where that is not the town which the stop goes by. */
+  nearestTown: string | null;
 }
 
 export interface StoredStop extends StopRecord {

@@ -25,6 +25,10 @@ test.each([
   ['loves du', "Love's #412, Dunn, NC"],
   ['loves north carolina', "Love's #412, Dunn, NC"],
   ['loves erwin nc', "Love's #412, Dunn, NC"],
+  ['#412', "Love's #412, Dunn, NC"],
+  ['truck stop near dunn', "Love's #412, Dunn, NC"],
+  ["Love's Travel Stop, 39 Chapel Rd, Dunn, NC 28334", "Love's #412, Dunn, NC"],
+  ['pilot flying j gary', 'Flying J, Gary, IN'],
   ['loves 41', "Love's #41, Clinton, OK"],
   ['barstow ta travel center', 'TA, Barstow, CA'],
   ['TravelCenters of America Barstow', 'TA, Barstow, CA'],
@@ -47,6 +51,12 @@ test('an exit is listed once, found without its letter, and told from another st
   for (const q of ['i83 exit 50', 'i83 exit 50 a']) expect(labels(q)).toEqual([expect.stringContaining('exit 50A')]);
   expect(searchPlaces(atlas, 'I-83 exit 9')).toEqual({ places: [], message: expect.stringContaining('exit') });
   expect(labels('PA 441 exit 48')).toEqual([]);
+});
+
+test('an exit with two letters is found by either', async () => {
+  const both = await atlasOf(file('exits.csv', 'road,exit,lat,lng\nI 83,51A-B,40.27,-76.88\n'));
+  for (const q of ['i83 51', 'i83 51a', 'i83 51b', 'I-83 exit 51A-B, Harrisburg, PA'])
+    expect(searchPlaces(both, q).places).toMatchObject([{ label: 'I-83 exit 51A-B, Harrisburg, PA' }]);
 });
 
 test('a brand alone gives its stops, the nearest to the view first', () => {
