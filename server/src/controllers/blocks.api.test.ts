@@ -65,8 +65,8 @@ test('a hidden driver who wrote in a group chat and left can be blocked by its r
   const missing = (await guest.get('/users/nobody')).text;
   expect((await guest.get(`/users/${writer.id}`)).text).toBe(missing);
   expect((await guest.post('/blocks', { userId: silent.id })).text).toBe(missing);
-  for (const other of [shunned, outsider])
-    expect((await other.post('/blocks', { userId: writer.id })).text).toBe(missing);
+  expect((await outsider.post('/blocks', { userId: writer.id })).text).toBe(missing);
+  expect(idsOf((await shunned.post('/blocks', { userId: writer.id })).body.blocked)).toEqual([writer.id]);
 
   expect(idsOf((await guest.post('/blocks', { userId: writer.id })).body.blocked)).toEqual([writer.id]);
   expect((await guest.get(`/conversations/${chatGroupId}/messages`)).body.messages).toEqual([]);

@@ -81,7 +81,7 @@ test('after the job, no table holds the id, name, address or words of a driver w
   const filed = await report(friend, 'user', zebra.id);
   for (const verdict of ['remove', 'suspend']) await moderator.post(`/moderation/reports/${filed.body.id}/${verdict}`);
   const withWords =
-    'activities blocks closed_chats messages notices reports sign_in_mails users withdrawn_publications';
+    'activities blocks closed_chats friendships messages notices reports sign_in_mails users withdrawn_publications';
   expect(await tablesHolding('zebra')).toEqual(withWords.split(' '));
   expect(await tablesHolding(zebra.id)).toEqual(
     expect.arrayContaining(['apple_tokens', 'blocked_identities', 'call_sessions', 'identities', 'removed_bios']),
@@ -111,7 +111,7 @@ test('the rows of every table follow their driver by a foreign key, but for thes
     )
     select relname as name from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace
       and relname not like 'kysely%' and oid not in (select id from follower)`.execute(server.world.db);
-  const impersonal = ['activity_tiles', 'identity_key', 'plan_queue', 'spent_nonces'];
+  const impersonal = ['activity_tiles', 'identity_key', 'plan_queue', 'spent_nonces', 'stop_sources', 'stops'];
   const handledByName = ['deletion_requests', 'sign_in_mails', 'suspensions'];
   expect(rows.map(({ name }) => name).sort()).toEqual([...impersonal, ...handledByName].sort());
 });

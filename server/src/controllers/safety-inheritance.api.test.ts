@@ -4,7 +4,9 @@ import { testServer } from '../../testing/harness';
 import { befriend, findInTables, heardBy, hostActivity, idsOf, report, say, STOP } from '../../testing/safety';
 import { openSession } from '../model/accounts/sign-in';
 
-const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com' } });
+const server = testServer({
+  env: { MODERATOR_EMAILS: 'mod@example.com', TURN_URL: 'turn:127.0.0.1:3478', TURN_SECRET: 'secret' },
+});
 const driver = (email?) => server.driver({ email, at: STOP });
 const sees = async (viewer, other) => (await viewer.get(`/users/${other.id}`)).status === 200;
 const statusOf = async (email) => (await openSession(server.world, email)).user.status;
@@ -67,13 +69,26 @@ test('an inherited block hides the blocker and stops contact, and changes nothin
   for (const path of [messages, '/me/replica']) expect((await heir.get(path)).text).not.toContain(victim.id);
 });
 
-test('a second account that was already a friend can no longer write to the blocker', async () => {
+test('a second account that was already a friend has no chat and no call with the blocker', async () => {
   const [victim, blocked, heir] = await Promise.all([undefined, 'hal@example.com', 'hal+1@example.com'].map(driver));
   const chat = await befriend(heir, victim);
   await victim.post('/blocks', { userId: blocked.id });
   expect(await say(heir, chat, 'It is me')).toBeUndefined();
+  const call = async (from, { id }) =>
+    (await from.connect()).emitWithAck('call:invite', { calleeId: id, media: 'audio' });
+  expect(await call(heir, victim)).toHaveProperty('error');
+  expect(await heardBy(heir, async () => expect(await call(victim, heir)).not.toHaveProperty('error'))).toEqual([]);
   expect(idsOf((await victim.get('/friends')).body.friends)).toEqual([heir.id]);
   expect((await heir.get('/me/replica')).text).not.toContain(victim.id);
+});
+
+test('a second account that was already a guest does not hear where the blocker moves the pin', async () => {
+  const [victim, blocked, heir] = await Promise.all([undefined, 'ivo@example.com', 'ivo+1@example.com'].map(driver));
+  const { id } = await hostActivity(victim, [heir]);
+  await victim.post('/blocks', { userId: blocked.id });
+  const move = async () => expect((await victim.patch(`/activities/${id}`, { lat: 42, lng: -91 })).status).toBe(200);
+  expect(await heardBy(heir, move)).toEqual([]);
+  expect((await heir.get('/me/replica')).text).not.toContain(id);
 });
 
 test('a block outlives the erasure of the blocked account, until the blocker unblocks the new one', async () => {

@@ -1,6 +1,6 @@
 import type { NamedDriver } from '@tds/contract';
 import { findLinkedUserIds } from '../../database/accounts/identities';
-import { addBlock, deleteBlock, findBlockedBy } from '../../database/safety/blocks';
+import { addBlock, deleteBlock, findBlock, findBlockedBy } from '../../database/safety/blocks';
 import { invalidField } from '../../utils/refusal';
 import type { Driver } from '../accounts/account';
 import { separateInActivities } from '../activities/departures';
@@ -24,6 +24,7 @@ async function announceBlock(world: World, blockerId: string, blockedId: string)
 export async function block(world: World, driver: Driver, blockedId: string): Promise<{ blocked: NamedDriver[] }> {
   if (blockedId === driver.id) throw invalidField('userId', 'You cannot block yourself');
   return transaction(world, async (world) => {
+    if (await findBlock(world.db, driver.id, blockedId)) return listBlocked(world, driver);
     const nameSeen = await nameLastSeen(world, driver, blockedId);
     // In one order, or two drivers who block each other at once would deadlock.
     const [one, other] = [driver.id, blockedId].sort() as [string, string];

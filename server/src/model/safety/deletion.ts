@@ -1,5 +1,6 @@
 import { DAY, ERASURE_DAYS, HIDDEN } from '@tds/contract';
 import { scheduleRevocation } from '../../database/accounts/apple-tokens';
+import { deletePlans } from '../../database/plans/plans';
 import { findBlockersOf } from '../../database/safety/blocks';
 import {
   addDeletionRequest,
@@ -31,6 +32,7 @@ export function deleteAccount(world: World, { id, email }: Driver): Promise<void
     await replacePhoto(world.db, id);
     await deleteSignIns(world.db, id, email);
     await deleteRelations(world.db, id);
+    await deletePlans(world.db, { userId: id });
     world.fanout.send(await findBlockersOf(world.db, id), 'replica:changed', {});
     await scheduleRevocation(world.db, id, world.now());
     await addDeletionRequest(world.db, id, world.now());
