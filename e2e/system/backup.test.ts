@@ -1,16 +1,18 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { findProgram } from '../../scripts/programs.js';
 import { openPostgres } from '../../server/src/database/engine/postgres';
 import { createLogger } from '../../server/src/utils/logger';
-import { contentsOf, fillEveryTable, tracesIn } from '../../server/testing/every-table';
+import { contentsOf, fillEveryTable, tracesIn, withoutWhereabouts } from '../../server/testing/every-table';
 import { httpClient } from '../../server/testing/harness';
-import { freshDatabase, startPostgres } from '../../server/testing/postgres';
-import { launchServerWith } from '../support/server';
+import { freshDatabase, queryOnce, startPostgres } from '../../server/testing/postgres';
+import { RELEASE_BACKUP, testReleaseData } from '../../server/testing/release';
+import { launchServerWith, PROGRAM } from '../support/server';
 
 const MANUAL = readFileSync(join(import.meta.dirname, '../../docs/operations.md'), 'utf8');
 const home = mkdtempSync(join(tmpdir(), 'tds-dump-'));
@@ -41,11 +43,11 @@ afterAll(async () => {
   rmSync(home, { recursive: true });
 });
 
-test('the recipe brings back every table but the locations, and a server runs on it', async () => {
+test('the recipe brings back all but where drivers are and will be, and a server runs on it', async () => {
   expect(Object.keys(before).filter((table) => before[table].length === 0)).toEqual([]);
   const restored = { DATABASE_URL: await freshDatabase(postgres.url) };
   await recipe('pg_restore', restored);
-  expect(await contentsAt(restored.DATABASE_URL)).toEqual({ ...before, locations: [] });
+  expect(await contentsAt(restored.DATABASE_URL)).toEqual(withoutWhereabouts(before));
 
   const server = await launchServerWith(restored);
   try {
@@ -84,4 +86,40 @@ test('a dump that is cut short restores nothing', async () => {
   await shell(`head -c -2000 "${FILE}" > "$FILE"`, empty);
   await expect(recipe('pg_restore', empty)).rejects.toThrow('end of file');
   expect(await contentsAt(empty.DATABASE_URL)).toEqual({});
+});
+
+/** An empty database and its owner, who has no other right, as in the manual. */
+async function unprivilegedDatabase(name) {
+  await queryOnce(postgres.url, `create role ${name} login`);
+  await queryOnce(postgres.url, `create database ${name} owner ${name} template template0`);
+  return { DATABASE_URL: Object.assign(new URL(name, postgres.url), { username: name }).href };
+}
+
+const command = (env, ...words) => promisify(execFile)(process.execPath, [PROGRAM, ...words], { env });
+
+test('an embedded database moves into PostgreSQL, whole or not at all', { timeout: 240_000 }, async () => {
+  const [embedded, target] = [{ DATA_DIR: join(home, 'data') }, await unprivilegedDatabase('outgrown')];
+  const [file, broken] = [join(home, 'embedded.backup'), join(home, 'broken.backup')];
+  const held = await fillEveryTable(embedded);
+  await command(embedded, 'backup', file);
+
+  writeFileSync(broken, gzipSync(String(gunzipSync(readFileSync(file))).replace(/end\n$/, 'strangers\t{}\nend\n')));
+  await expect(command(target, 'restore', broken)).rejects.toThrow('no table "strangers"');
+  expect(await contentsAt(target.DATABASE_URL)).toEqual({});
+
+  await command(target, 'restore', file);
+  await expect(command(target, 'restore', file)).rejects.toThrow('is not empty');
+  expect(await contentsAt(target.DATABASE_URL)).toEqual(withoutWhereabouts(held));
+  const rules = `select conname, pg_get_constraintdef(oid) from pg_constraint where connamespace = 'public'::regnamespace
+    union all select tgname, tgenabled::text from pg_trigger where not tgisinternal order by 1, 2`;
+  expect(await queryOnce(target.DATABASE_URL, rules)).toEqual(await queryOnce(DATABASE_URL, rules));
+});
+
+describe("the first release's backup, restored into PostgreSQL", () => {
+  async function restored() {
+    const target = await unprivilegedDatabase('released');
+    await command(target, 'restore', RELEASE_BACKUP);
+    return target;
+  }
+  testReleaseData(restored, { hasLocations: false });
 });

@@ -26,8 +26,9 @@ export function httpClient(url, token?) {
 /**
  * A real server for one test file: on the embedded database, or on PostgreSQL under `npm run test:system`.
  * Its clock stands still at `time` until a test moves it. Rate limits are off unless `limited`.
+ * A `controller` adds routes, and any further option replaces that part of the world.
  */
-export function testServer({ env = {}, limited = false, time = '2027-01-06T12:00:00Z' } = {}) {
+export function testServer({ env = {}, limited = false, time = '2027-01-06T12:00:00Z', controller, ...own }: any = {}) {
   const sockets = [];
   const server: any = {
     time: new Date(time),
@@ -60,13 +61,15 @@ export function testServer({ env = {}, limited = false, time = '2027-01-06T12:00
   beforeAll(async () => {
     const postgres = inject('postgresUrl');
     const settings = readSettings({ PORT: '0', DATABASE_URL: postgres && (await freshDatabase(postgres)), ...env });
-    const running = await openServer(settings, {
+    const parts = {
       now: () => server.time,
       mail: async (mail) => void server.mails.push(mail),
       log: createLogger('info', { write: (line) => server.logs.push(line) }),
       ...(!postgres && { db: await openInMemory() }),
       ...(!limited && { limit: async () => {} }),
-    });
+      ...own,
+    };
+    const running = await openServer(settings, parts, controller);
     Object.assign(server, running, { visitor: httpClient(running.url) });
   });
   afterAll(async () => {

@@ -28,6 +28,8 @@ export const WHOLE_PARTS = {
   moreActivities: z.object({ nextCursor: NextCursor }),
   notices: z.array(Notice),
   blocked: z.array(NamedDriver),
+  /** A moderator's badge: how many reported things wait for them. */
+  openReports: z.int(),
 };
 
 /** Of these, by id, only the entries that have changed are sent. */

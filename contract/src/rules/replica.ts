@@ -49,6 +49,7 @@ export function emptyReplica(me: Replica['me']): Replica {
     moreActivities: { nextCursor: null },
     notices: [],
     blocked: [],
+    openReports: 0,
     activities: {},
     transcripts: {},
     plans: {},

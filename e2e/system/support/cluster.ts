@@ -1,13 +1,33 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { httpClient } from '../../../server/testing/harness';
 import { freshDatabase, startPostgres } from '../../../server/testing/postgres';
 import { startRedis } from '../../../server/testing/redis';
 import { launchServerWith } from '../../support/server';
+import { befriend, plainSocket, signUp } from './phone';
 
 /** A server process that ends with the test. */
 export async function launch(settings) {
   const server = await launchServerWith(settings);
   onTestFinished(() => server.close());
   return server;
+}
+
+export async function driverOn(server) {
+  const driver = await signUp(server);
+  return { ...driver, ...httpClient(server.url, driver.token) };
+}
+
+/** Two new friends. `say` gives the acknowledgement of Ann's message, and `read` the texts as her friend gets them. */
+export async function chatOn(server) {
+  const [ann, bo] = [await driverOn(server), await driverOn(server)];
+  const conversationId = await befriend(ann, bo);
+  const socket = await plainSocket(server, ann.token);
+  return {
+    ann,
+    say: (body) => socket.emitWithAck('message:send', { conversationId, body, clientId: randomUUID() }),
+    read: async () => (await bo.get(`/conversations/${conversationId}/messages`)).body.messages.map(({ body }) => body),
+  };
 }
 
 /** PostgreSQL and Redis for one test file. */

@@ -44,5 +44,3 @@ type SqlType = 'text' | 'smallint' | 'int' | 'bigint' | 'float8' | 'timestamptz'
 export function hiddenFromPlanner(value: unknown, type: SqlType | `${SqlType}[]`): RawBuilder<unknown> {
   return sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
 }
-
-export const unseen = hiddenFromPlanner;

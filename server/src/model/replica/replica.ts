@@ -5,7 +5,7 @@ import { heldChats } from '../chat/held';
 import { heldFriends } from '../friends/held';
 import { latestNotices } from '../notices/notices';
 import { heldPlans } from '../plans/held';
-import { listBlocked } from '../safety/blocks';
+import { heldSafety } from '../safety/held';
 import type { World } from '../world';
 
 async function replicaOf(world: World, driver: Driver, openChatIds: string[]): Promise<Replica> {
@@ -23,7 +23,7 @@ async function replicaOf(world: World, driver: Driver, openChatIds: string[]): P
     ...own,
     ...(await heldChats(world, driver, [...groupIds, ...openChatIds])),
     ...(await heldFriends(world, driver)),
-    ...(await listBlocked(world, driver)),
+    ...(await heldSafety(world, driver)),
     ...(await heldPlans(world, driver)),
   };
 }
