@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db, Tables } from '../db';
+import { blockedFrom } from '../safety/blocked';
 import { AWAITS_ANSWER } from './standings';
 
 /** The drivers who have an activity under My activities. */
@@ -8,13 +9,20 @@ export interface Followers {
   askerIds: string[];
 }
 
+/** An account that inherits the host's block keeps its place, so that the host sees no change, but hears no more. */
 const FOLLOWERS: RawBuilder<unknown> = sql`
-  array(select user_id from participations where activity_id = activities.id) as participant_ids,
+  array(select user_id from participations where activity_id = activities.id
+    and user_id not in ${blockedFrom(sql.ref('activities.host_id'))}) as participant_ids,
   array(select user_id from activity_standings where activity_id = activities.id and ${AWAITS_ANSWER}) as asker_ids`;
 
 export async function findFollowers(db: Db, activityId: string): Promise<Followers> {
   const { rows } = await sql<Followers>`select ${FOLLOWERS} from activities where id = ${activityId}`.execute(db);
   return rows[0]!;
+}
+
+export async function listParticipantIds(db: Db, activityId: string): Promise<string[]> {
+  const rows = await db.selectFrom('participations').select('userId').where('activityId', '=', activityId).execute();
+  return rows.map((row) => row.userId);
 }
 
 export async function insertParticipation(db: Db, participation: Tables['participations']): Promise<void> {

@@ -17,8 +17,8 @@ import { shapeNews } from './shape';
 
 type Closing = Partial<Pick<StoredActivity, 'closedAs' | 'cancelReason' | 'cancelledByHost'>>;
 
-/** The caller holds the activity's lock. Those who would still have come are left a notice. Gives the participants. */
-export async function closeActivity(world: World, activity: StoredActivity, closing: Closing): Promise<string[]> {
+/** The caller holds the activity's lock. Those who would still have come are left a notice. */
+export async function closeActivity(world: World, activity: StoredActivity, closing: Closing): Promise<void> {
   const [now, activityId] = [world.now(), activity.id];
   const closed = await updateActivity(world.db, activityId, { ...closing, closedAt: now, listed: false });
   await deleteLink(world.db, { activityId });
@@ -27,7 +27,6 @@ export async function closeActivity(world: World, activity: StoredActivity, clos
   const coming = [...participantIds, ...askerIds].filter((id) => id !== activity.hostId);
   if (isOpen(activity, now) && coming.length > 0)
     await leaveNotice(world, coming, { kind: 'activity_cancelled', activityId });
-  return participantIds;
 }
 
 export async function cancelAsHost(

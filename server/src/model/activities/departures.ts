@@ -1,4 +1,5 @@
 import { lockActivity, lockHostedActivities, lockJoinedActivities } from '../../database/activities/activities';
+import { listParticipantIds } from '../../database/activities/participants';
 import { clearAsksOf, listStandings, markKnownWhilePublic, saveStandings } from '../../database/activities/standings';
 import { deleteLink, deleteOwnLinkHeldBy } from '../../database/links/links';
 import type { StoredActivity } from '../../database/tables/activities';
@@ -66,7 +67,8 @@ export function removeActivity(world: World, id: string): Promise<void> {
   return transaction(world, async (world) => {
     const activity = await lockActivity(world.db, id);
     if (!activity || activity.closedAs === 'removed') return;
-    for (const userId of await closeActivity(world, activity, { closedAs: 'removed' }))
+    await closeActivity(world, activity, { closedAs: 'removed' });
+    for (const userId of await listParticipantIds(world.db, id))
       await removeMember(world, [activity.chatGroupId], userId);
   });
 }
