@@ -28,6 +28,8 @@ export const Notice = z.object({
   /** How many joins, calls or activities it stands for. The other fields tell of the latest. */
   count: z.int(),
   activityId: z.string().optional(),
+  /** A moderator removed the activity, so it no longer opens. */
+  activityRemoved: z.literal(true).optional(),
   /** These two are as they were when the notice was left. */
   activityTitle: z.string().optional(),
   activity: Activity.pick({ category: true, startAt: true, timeZone: true, startOffsetMin: true }).optional(),

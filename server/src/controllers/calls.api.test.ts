@@ -78,6 +78,19 @@ test('a stranger, a blocker, oneself and nobody are refused alike', async () => 
     expect(await dial(ann, callee)).toEqual({ error: { code: 'not_friends', message: 'You can only call friends' } });
 });
 
+test('a friend who has inherited a block can neither call nor be rung, and the blocker sees no change', async () => {
+  const [ann, blocked] = [await online(await server.driver()), await server.driver({ email: 'pest@example.com' })];
+  const heir = await online(await server.driver({ email: 'pest+2@example.com' }));
+  for (const friend of [blocked, heir]) await befriend(ann, friend);
+  await ann.post('/blocks', { userId: blocked.id });
+  expect((await dial(heir, ann)).error.code).toBe('not_friends');
+  await ring(ann, heir);
+  await pass(RING_TIME);
+  expect(await statesHeard(ann)).toEqual(['ringing', 'missed']);
+  expect(JSON.stringify(ann.socket.heard)).not.toContain('unheard');
+  expect([await heir.heard('call:incoming'), await statesHeard(heir), await missedCalls(heir)]).toEqual([[], [], []]);
+});
+
 describe('one call at a time', () => {
   test('a driver who rings or talks is busy, both ways', async () => {
     const [ann, bo] = await friendsOnline(server);

@@ -100,6 +100,15 @@ describe('news', () => {
     expect(JSON.stringify(server.mails)).not.toMatch(/\b(Hank|Sapp|Denver|Limon)\b/);
   });
 
+  test('a cancellation takes the place of a change that has not been mailed yet', async () => {
+    const { guest, activity, edit, cancel } = await meetup();
+    await edit(at('19:30'));
+    await cancel();
+    await pass(QUIET);
+    expect(subjects(guest)).toEqual(['One of your activities was cancelled']);
+    expect(mailsTo(guest)[0].text.match(/\/app\/\S+/g)).toEqual([`/app/activity/${activity.id}`]);
+  });
+
   test('a connected driver is mailed after 5 minutes, unless they have read it', async () => {
     const [idle, reader] = [await meetup(), await meetup()];
     for (const { guest, cancel } of [idle, reader]) await guest.connect().then(cancel);

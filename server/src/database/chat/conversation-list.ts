@@ -18,7 +18,12 @@ export interface ListedConversation extends Omit<Conversation, 'lastMessageAt' |
 /** What the list is sorted by. A conversation without messages has the start of 1970 for its times. */
 export type ListPosition = [activeAt: Date, lastMessageAt: Date, title: string, id: string];
 
-const SENT_AT = sql`date_trunc('milliseconds', coalesce(latest.sent_at, 'epoch'))`;
+const ORDER = sql`order by active_at desc, last_message_at desc nulls last, title, id`;
+
+function isPast([, lastMessageAt, title, id]: ListPosition): RawBuilder<boolean> {
+  const sentAt = sql`date_trunc('milliseconds', coalesce(last_message_at, 'epoch'))`;
+  return sql`${sentAt} < ${lastMessageAt} or (${sentAt} = ${lastMessageAt} and (title, id) > (${title}, ${id}))`;
+}
 
 /** The driver's conversations, each with the last message that they may see. */
 function withPreviews(userId: string, now: Date, narrowing: RawBuilder<unknown>): RawBuilder<unknown> {
@@ -41,7 +46,7 @@ async function withUnread(db: Db, userId: string, page: RawBuilder<unknown>): Pr
     and m.seq > page.read_seq and m.sender_id <> ${userId} order by m.seq limit ${sql.lit(MAX_UNREAD)}`;
   const { rows } = await sql<ListedConversation>`
     select page.*, case when read_seq < last_seq then (select count(*)::int from (${unread}) unread) else 0 end as unread
-    from (${page}) page order by active_at desc, last_message_at desc nulls last, title, id`.execute(db);
+    from (${page}) page ${ORDER}`.execute(db);
   return rows;
 }
 
@@ -52,16 +57,14 @@ export function listConversations(
   now: Date,
   { limit, after }: { limit?: number; after?: ListPosition },
 ): Promise<ListedConversation[]> {
-  const [activeAt, sentAt, title, id] = after ?? [];
-  const times = sql`(${activeAt}::timestamptz, ${sentAt}::timestamptz)`;
-  const noLater = after ? sql`and member.active_at <= ${activeAt}` : sql``;
-  const pastCursor = after
-    ? sql`where (active_at, ${SENT_AT}) < ${times}
-        or ((active_at, ${SENT_AT}) = ${times} and (title, id) > (${title}, ${id}))`
-    : sql``;
-  const page = sql`${withPreviews(userId, now, sql`${noLater} order by member.active_at desc offset 0`)} ${pastCursor}
-    order by active_at desc, ${SENT_AT} desc, title, id limit (select ${limit ?? null}::int)`;
-  return withUnread(db, userId, page);
+  const most = sql`(select ${limit}::int)`;
+  const latestMinutes = limit ? sql`order by member.active_at desc fetch first ${most} rows with ties` : sql``;
+  const where = (narrowing: RawBuilder<unknown>) => withPreviews(userId, now, narrowing);
+  const candidates = after
+    ? sql`select * from (${where(sql`and member.active_at = ${after[0]}`)}) same_minute where ${isPast(after)}
+      union all ${where(sql`and member.active_at < ${after[0]} ${latestMinutes}`)}`
+    : where(latestMinutes);
+  return withUnread(db, userId, limit ? sql`select * from (${candidates}) chats ${ORDER} limit ${most}` : candidates);
 }
 
 /** Those of the ids that the driver may read. */

@@ -1,8 +1,8 @@
 import type { Conversation } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
-import type { Db, Tables } from '../db';
+import type { Tables } from '../db';
 import { audienceOf, canSend, openTo } from './conversations';
-import { sharingStatements, type Attempt, type LockWait } from './shared-statements';
+import { INPUTS, sharedStatement, type Attempt, type LockWait } from './shared-statements';
 
 export type Draft = Omit<Tables['messages'], 'seq'>;
 
@@ -19,11 +19,9 @@ export interface Appended extends Attempt {
 const [CONVERSATION, SENDER] = [sql`draft."conversationId"`, sql`draft."senderId"`];
 const MINUTE_SENT = sql`date_trunc('minute', draft."sentAt")`;
 
-function given(drafts: Draft[]): RawBuilder<unknown> {
-  const placed = drafts.map((draft, index) => ({ place: index + 1, ...draft }));
-  return sql`select * from json_to_recordset(${JSON.stringify(placed)}::text::json) as draft(place int, id text,
-    "conversationId" text, "senderId" text collate "C", "clientId" text, body text, "sentAt" timestamptz, system boolean)`;
-}
+const given = sql`
+  select * from json_to_recordset(${INPUTS}) as draft(place int, id text, "conversationId" text,
+    "senderId" text collate "C", "clientId" text, body text, "sentAt" timestamptz, system boolean)`;
 
 /** The drafts whose senders may read their conversation. */
 const allowed = sql`
@@ -67,7 +65,7 @@ const heard = sql`
       array_agg(user_id) filter (where active_at <> ${MINUTE_SENT} or (mail_at is null and ${IS_MAILABLE})) as behind
     ${audienceOf(CONVERSATION, SENDER)}) members`;
 
-/** Moves the conversation up its members' lists, and queues it for their digests. */
+/** Moves the conversation up its members' lists, and queues it for their digests. Where messages cross, any one's sender is another's reader. */
 const raised = sql`
   update conversation_members set active_at = ${MINUTE_SENT},
     mail_at = coalesce(mail_at, case when ${IS_MAILABLE} or draft.crossed then draft."sentAt" end)
@@ -76,14 +74,11 @@ const raised = sql`
   where conversation_id = any (array(select "conversationId" from heard where behind is not null))
     and conversation_id = ${CONVERSATION} and user_id = any (draft.behind)`;
 
-async function attempt(db: Db, drafts: Draft[], locked: LockWait): Promise<Appended[]> {
-  const { rows } = await sql<Appended>`
-    with given as (${given(drafts)}), allowed as materialized (${allowed}), numbered as (${numbered(locked)}),
+/** Gives nothing if the sender may not read the conversation. */
+export const appendMessage = sharedStatement<Draft, Appended>(
+  (locked) => sql`
+    with given as (${given}), allowed as materialized (${allowed}), numbered as (${numbered(locked)}),
       counted as (${counted}), stored as (${stored}), heard as (${heard}), raised as (${raised})
     select place, kind, can_send, seq, audience, can_send and id not in (select id from numbered) as must_repeat
-    from heard`.execute(db);
-  return rows;
-}
-
-/** Gives nothing if the sender may not read the conversation. */
-export const appendMessage = sharingStatements(attempt);
+    from heard`,
+);

@@ -1,9 +1,12 @@
-import { sql, type RawBuilder } from 'kysely';
+import { CompiledQuery, sql, type RawBuilder } from 'kysely';
 import { Refusal } from '../../utils/refusal';
 import type { Db } from '../db';
 import { batched } from '../engine/batched';
 
-export const MOST_TRIES_ALONE = 5;
+const MOST_TRIES_ALONE = 5;
+
+/** A shared statement's only parameter: its inputs as JSON, each with its `place`. */
+export const INPUTS = sql`$1::text::json`;
 
 /** What follows `for update`. */
 export type LockWait = RawBuilder<unknown>;
@@ -15,23 +18,34 @@ export interface Attempt {
   mustRepeat: boolean;
 }
 
+/** The text never changes, and building it would cost about as much as running it. */
+function runnerOf<Out>(statement: RawBuilder<unknown>): (db: Db, inputs: object[]) => Promise<Out[]> {
+  let text: string | undefined;
+  return async (db, inputs) => {
+    text ??= statement.compile(db).sql;
+    const placed = JSON.stringify(inputs.map((input, index) => ({ place: index + 1, ...input })));
+    return (await db.executeQuery<Out>(CompiledQuery.raw(text, [placed]))).rows;
+  };
+}
+
 /**
  * Lets simultaneous writes share a statement. That waits for no lock, so one busy conversation neither holds up the
  * others nor deadlocks with them. A write that met a lock is tried again alone, and then waits.
  */
-export function sharingStatements<In, Out extends Attempt>(
-  attempt: (db: Db, inputs: In[], locked: LockWait) => Promise<Out[]>,
+export function sharedStatement<In extends object, Out extends Attempt>(
+  statement: (locked: LockWait) => RawBuilder<unknown>,
 ): (db: Db, input: In) => Promise<Out | undefined> {
+  const [skipping, waiting] = [runnerOf<Out>(statement(sql`skip locked`)), runnerOf<Out>(statement(sql``))];
   const together = batched(async (db: Db, inputs: In[]) => {
     const outcomes = Array.from<Out | undefined>({ length: inputs.length });
-    for (const outcome of await attempt(db, inputs, sql`skip locked`)) outcomes[outcome.place - 1] = outcome;
+    for (const outcome of await skipping(db, inputs)) outcomes[outcome.place - 1] = outcome;
     return outcomes;
   });
   return async (db, input) => {
     let outcome = await together(db, input);
     for (let tries = 0; outcome?.mustRepeat; tries++) {
       if (tries === MOST_TRIES_ALONE) throw new Refusal('unavailable', { retryAfter: 1 });
-      [outcome] = await attempt(db, [input], sql``);
+      [outcome] = await waiting(db, [input]);
     }
     return outcome;
   };

@@ -11,7 +11,7 @@ alter table conversation_members
 update conversation_members member set active_at = date_trunc('minute', c.last_message_at)
   from conversations c where c.id = member.conversation_id and c.last_message_at is not null;
 drop index conversation_members_user_id_idx;
-create index on conversation_members (user_id, active_at);
+create index on conversation_members (user_id, active_at, conversation_id);
 create index on conversation_members (mail_at) where mail_at is not null;
 
 -- A row is one subject, such as one driver who joined, so that a block or a deletion takes only that one away.

@@ -9,6 +9,7 @@ import type { NoticeRow } from '../tables/chat';
 export interface NamedNotice extends NoticeRow {
   displayName: string | null;
   photoId: string | null;
+  activityRemoved: boolean | null;
 }
 
 export type NoticeKey = Pick<NoticeRow, 'kind'> & Partial<Pick<NoticeRow, 'activityId' | 'personId'>>;
@@ -37,7 +38,9 @@ async function shown(
 ): Promise<NamedNotice[]> {
   const { rows } = await sql<NamedNotice>`
     with n as (${found})
-    select n.*, person.display_name, case when photo_id is not null and ${IS_STILL_KNOWN} then photo_id end as photo_id from n
+    select n.*, person.display_name, case when photo_id is not null and ${IS_STILL_KNOWN} then photo_id end as photo_id,
+      a.closed_as = 'removed' as activity_removed
+    from n
     left join lateral (select display_name, photo_id, status from users where id = n.person_id offset 0) person on true
     left join lateral (select host_id, closed_as from activities where id = n.activity_id offset 0) a on true
     where (n.person_id is null or (person.status = 'active' and not ${isBlocked(sql`n.person_id`)}))
@@ -144,10 +147,6 @@ export async function deleteNotices(db: Db, userIds: string[], key: NoticeKey): 
     .returning('userId')
     .execute();
   return deleted.map(({ userId }) => userId);
-}
-
-export async function deleteRequestNotice(db: Db, userId: string, personId: string): Promise<void> {
-  await deleteNotices(db, [userId], { kind: 'friend_request', personId });
 }
 
 export async function deleteNoticesBefore(db: Db, time: Date): Promise<void> {

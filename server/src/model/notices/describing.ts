@@ -30,6 +30,7 @@ function describeNotice(world: World, id: string, all: NamedNotice[]): Notice {
     createdAt: latest.createdAt.toISOString(),
     count: details.times ?? rows.length,
     activityId: latest.activityId ?? undefined,
+    activityRemoved: latest.activityRemoved || undefined,
     planId: latest.planId ?? undefined,
     person: personId && displayName ? nameCard(world, { id: personId, displayName, photoId }) : undefined,
     content: details.content,

@@ -19,10 +19,16 @@ function whatHappened({ kind, activity, changes }: Notice): string {
   return [wording, changes && `The host ${edit}`, `It ${verb} ${start}.`].filter(Boolean).join('. ');
 }
 
+/** Once an activity is cancelled, nothing else about it is worth telling. */
+function worthTelling(notices: Notice[]): Notice[] {
+  const cancelled = notices.filter(({ kind }) => kind === 'activity_cancelled');
+  const rest = notices.filter(({ activityId }) => !cancelled.some((notice) => notice.activityId === activityId));
+  return [...cancelled, ...rest];
+}
+
 function news(notices: Notice[], origin: string): string[] {
   return notices.map((notice) => {
-    // A cancelled activity may be one that a moderator removed, which no longer opens.
-    const page = notice.kind === 'activity_cancelled' ? 'notices' : `activity/${notice.activityId}`;
+    const page = notice.activityRemoved ? 'notices' : `activity/${notice.activityId}`;
     return `${whatHappened(notice)}\n${origin}/app/${page}`;
   });
 }
@@ -33,9 +39,10 @@ function news(notices: Notice[], origin: string): string[] {
  */
 export function wordMail(
   topic: MailTopic,
-  { notices, unreadChats }: { notices: Notice[]; unreadChats: number },
+  { notices: unread, unreadChats }: { notices: Notice[]; unreadChats: number },
   origin: string,
 ): Pick<Mail, 'subject' | 'text'> | undefined {
+  const notices = worthTelling(unread);
   const chats = `You have unread messages in ${unreadChats === 1 ? 'one chat' : `${unreadChats} chats`}`;
   const headings: string[] = [...new Set(notices.map(({ kind }) => NOTICE_KINDS[kind].wording))];
   if (unreadChats > 0) headings.push(chats);
