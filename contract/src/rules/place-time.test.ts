@@ -30,3 +30,9 @@ test('every instant is among those of its own clock time', () => {
     { seed: 1, numRuns: 2000 },
   );
 });
+
+test('the offset changes at the very minute that the clocks do, whatever was asked before', () => {
+  const times = ['03-13T12:00', '03-15T00:00', '03-14T00:00', '03-14T08:00', '03-14T07:59', '03-14T23:59'];
+  const offsets = times.map((time) => offsetMinutesAt(new Date(`2027-${time}Z`), 'America/Chicago'));
+  expect(offsets).toEqual([-360, -300, -360, -300, -360, -300]);
+});

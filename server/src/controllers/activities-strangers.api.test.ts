@@ -13,7 +13,7 @@ vi.mock('../utils/secrets', async (original) => ({
   newId: () => `${made.step}-${made.count++}`,
 }));
 
-// The job that matches plans runs after each step, and not when its timer happens to fire.
+// The job that matches plans runs after each write, and not when its timer happens to fire.
 vi.mock('../model/plans/matching', () => ({ matchPublications: async () => {} }));
 const { matchPublications } = await vi.importActual<any>('../model/plans/matching');
 
@@ -66,10 +66,10 @@ const stories = fc.record({
 /** Every answer and push that the stranger gets. `hostAmong` picks the host, if there is to be an activity at all. */
 async function strangersRecord(server, run, { lat, hidden, blocker, calls }, audience, hostAmong) {
   let steps = 0;
-  async function step(work) {
+  async function step(work, writes = true) {
     Object.assign(made, { step: `${run}-${steps++}`, count: 0 });
     const result = await work();
-    await matchPublications(server.world);
+    if (writes) await matchPublications(server.world);
     return result;
   }
   const cast = [];
@@ -109,9 +109,8 @@ async function strangersRecord(server, run, { lat, hidden, blocker, calls }, aud
     );
     for (const target of path === '/activities' ? VIEWS.map((view) => `${path}?${view}`) : new Set(targets)) {
       const headers = { authorization: `Bearer ${stranger.token}`, 'content-type': 'application/json' };
-      const answer = await step(() =>
-        fetch(server.url + target, { method, headers, body: method === 'GET' ? undefined : body }),
-      );
+      const writes = method !== 'GET';
+      const answer = await step(() => fetch(server.url + target, { method, headers, ...(writes && { body }) }), writes);
       record.push(`${method} ${target} ${answer.status} ${(await answer.text()).replaceAll(server.url, '')}`);
     }
   }

@@ -72,7 +72,7 @@ export function ownActivities(
   const later = after ? sql`(${order}) > (${ownOrder(after.closed, after.startAt, after.id)})` : sql`true`;
   const rows = sql`select * from activities
     where id = any (array(${joinedBy(userId)} union all ${askedBy(userId)})) and end_at > ${endingAfter}
-      and ${maySee(userId)} and ${later}
+      and (end_at > ${now} or id not in ${askedBy(userId)}) and ${maySee(userId)} and ${later}
     order by ${order} limit (select ${size ?? null}::int)`;
   return { rows, order };
 }

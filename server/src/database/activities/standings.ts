@@ -55,8 +55,9 @@ export function listStandings(db: Db, userId: string, activityIds: string[]): Pr
 /** Gives the asks that a host was shown. */
 export async function clearAsksOf(db: Db, userId: string): Promise<{ activityId: string; hostId: string }[]> {
   const { rows } = await sql<{ activityId: string; hostId: string }>`
-    update activity_standings set ask = null from activities
-    where user_id = ${userId} and ask = 'waiting' and id = activity_id returning activity_id, host_id`.execute(db);
+    with cleared as (update activity_standings set ask = null where user_id = ${userId} and ${AWAITS_ANSWER})
+    select activity_id, host_id from activity_standings join activities on id = activity_id
+    where user_id = ${userId} and ask = 'waiting'`.execute(db);
   return rows;
 }
 

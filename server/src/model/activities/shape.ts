@@ -10,6 +10,7 @@ import { durationOf, stateAt } from './schedule';
 // The one place where an activity is shaped for a viewer. Fields are named one by one, so a new column never leaks.
 
 export function shapeActivity(card: ActivityCard, now: Date, distanceKm: number | null = null): Activity {
+  const state = stateAt(card, now);
   return {
     id: card.id,
     title: card.title,
@@ -25,14 +26,14 @@ export function shapeActivity(card: ActivityCard, now: Date, distanceKm: number 
     endAt: card.endAt.toISOString(),
     durationMin: durationOf(card),
     cap: card.cap,
-    state: stateAt(card, now),
+    state,
     participantCount: card.participantCount,
     joined: card.joined,
     hosting: card.hosting,
     distanceKm,
     revision: card.revision,
     audience: card.audience,
-    asked: card.asked,
+    asked: card.asked && isOpenState(state),
   };
 }
 
