@@ -76,7 +76,7 @@ export const chatRoutes = {
     access: 'driver',
     rate: READS,
     summary: 'Your direct and activity conversations, the one with the latest message first',
-    query: PageQuery,
+    query: PageQuery.extend({ personId: optionalQuery(Id.describe('Only the direct conversation with this driver')) }),
     response: z.object({ conversations: z.array(Conversation), nextCursor: NextCursor }),
   },
   messages: {

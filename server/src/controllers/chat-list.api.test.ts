@@ -67,6 +67,19 @@ test('the replica holds one page, the latest chats’ messages, and a chat that 
   ]);
 });
 
+test('a newcomer’s list has the group where its last message puts it, and finds a friend’s chat by their id', async () => {
+  const [host, guest] = await Promise.all((await drivers(server, 2)).map(online));
+  const [direct, { path, chatGroupId }] = [await befriend(host, guest), await publish(host)];
+  for (const id of [direct, chatGroupId]) await say(host, id).then(() => server.advance(MINUTE));
+  await guest.post(`${path}/join`);
+  const listed = async (query) => ids((await chats(guest, query)).conversations);
+  expect([await listed('limit=1'), await listed(`personId=${host.id}`), await listed('personId=nobody')]).toEqual([
+    [chatGroupId],
+    [direct],
+    [],
+  ]);
+});
+
 test('a phone that applies a pushed message has what the server would give', async () => {
   const [host, guest] = await Promise.all((await drivers(server, 2)).map(online));
   const { path, chatGroupId } = await publish(host);

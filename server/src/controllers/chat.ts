@@ -1,10 +1,12 @@
 import { routes } from '@tds/contract';
-import { markRead, pageOfConversations } from '../model/chat/conversations';
+import { conversationsWith, markRead, pageOfConversations } from '../model/chat/conversations';
 import { pageOfMessages, sendMessage } from '../model/chat/messages';
 import type { Controller } from './wiring';
 
 export const chatController: Controller = ({ route, event }) => {
-  route(routes.conversations, ({ world, driver, query }) => pageOfConversations(world, driver, query));
+  route(routes.conversations, ({ world, driver, query }) =>
+    query.personId ? conversationsWith(world, driver, query.personId) : pageOfConversations(world, driver, query),
+  );
   route(routes.messages, ({ world, driver, params, query }) => pageOfMessages(world, driver, params.id, query));
   route(routes.markRead, ({ world, driver, params, body }) =>
     markRead(world, driver, { conversationId: params.id, ...body }),

@@ -46,6 +46,16 @@ export async function countDepartures(db: Db, ids: string[]): Promise<void> {
   await sql`update conversations set departures = departures + 1 where id = any (${ids}::text[])`.execute(db);
 }
 
+export async function findDirectChatId(db: Db, pair: Pair): Promise<string | undefined> {
+  return (
+    await db
+      .selectFrom('conversations')
+      .select('id')
+      .where((eb) => eb.and(pair))
+      .executeTakeFirst()
+  )?.id;
+}
+
 /** Gives the conversation's id: the earlier one, if the pair has had one. */
 export async function ensureConversation(db: Db, id: string, pair?: Pair): Promise<string> {
   const kind = pair ? 'direct' : 'activity';
@@ -60,12 +70,11 @@ export async function ensureConversation(db: Db, id: string, pair?: Pair): Promi
 
 /** A new member can read what came before, but it does not count as unread. */
 export async function insertMember(db: Db, conversationId: string, userId: string): Promise<void> {
-  const readSeq = db.selectFrom('conversations').select('lastSeq').where('id', '=', conversationId);
-  await db
-    .insertInto('conversationMembers')
-    .values({ conversationId, userId, readSeq })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const lastMinute = sql`select date_trunc('minute', m.sent_at) ${messagesShown(conversationId, userId)}
+    order by m.seq desc limit 1`;
+  await sql`insert into conversation_members (conversation_id, user_id, read_seq, active_at)
+    select id, ${userId}, last_seq, coalesce((${lastMinute}), 'epoch') from conversations where id = ${conversationId}
+    on conflict do nothing`.execute(db);
 }
 
 export async function deleteMemberships(db: Db, ids: string[], userId: string): Promise<void> {

@@ -8,9 +8,15 @@ import {
   type Replica,
 } from '@tds/contract';
 import { z } from 'zod';
-import { listConversations, type ListedConversation, type ListPosition } from '../../database/chat/conversation-list';
-import { mayRead } from '../../database/chat/conversations';
+import {
+  findConversations,
+  listConversations,
+  type ListedConversation,
+  type ListPosition,
+} from '../../database/chat/conversation-list';
+import { findDirectChatId, mayRead } from '../../database/chat/conversations';
 import { advanceReadMark } from '../../database/chat/read-marks';
+import { pairOf } from '../../database/friends/friendships';
 import { pageOf, readCursor } from '../../utils/cursor';
 import { Refusal } from '../../utils/refusal';
 import { nameCard, type Driver } from '../accounts/account';
@@ -71,11 +77,19 @@ export async function pageOfConversations(
     limit,
     positionOf,
   );
+  // A chat whose last message was hidden or removed keeps its page, but not its place on it.
+  rows.sort((a, b) => Number(b.lastMessageAt) - Number(a.lastMessageAt));
   return { conversations: rows.map((row) => describeConversation(world, row)), nextCursor };
 }
 
 export async function conversationsOf(world: World, viewer: Driver): Promise<Conversation[]> {
   return (await pageOfConversations(world, viewer, {})).conversations;
+}
+
+export async function conversationsWith(world: World, viewer: Driver, personId: string): Promise<Replica['chats']> {
+  const id = await findDirectChatId(world.db, pairOf(viewer.id, personId));
+  const rows = await findConversations(world.db, viewer.id, world.now(), id ? [id] : []);
+  return { conversations: rows.map((row) => describeConversation(world, row)), nextCursor: null };
 }
 
 export async function markRead(world: World, viewer: Driver, { conversationId, seq }: ReadMark): Promise<void> {
