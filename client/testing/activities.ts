@@ -1,6 +1,6 @@
-import type { Activity } from '@tds/contract';
+import type { ActivityDetail } from '@tds/contract';
 
-export const denverDinner: Activity = {
+export const denverDinner: ActivityDetail = {
   id: 'a1',
   title: 'Dinner',
   description: '',
@@ -20,4 +20,12 @@ export const denverDinner: Activity = {
   joined: true,
   hosting: true,
   distanceKm: null,
+  revision: 0,
+  audience: 'anyone',
+  asked: false,
+  host: null,
+  participants: [],
+  removed: false,
+  declined: false,
+  canHostInstead: false,
 };

@@ -1,8 +1,7 @@
-import { fillPath, routes } from '@tds/contract';
 import { denverDinner } from './activities';
+import { directChat, HANK as card, said } from './chats';
 
 const at = '2027-01-06T12:00:00.000Z';
-const card = { id: 'one', displayName: 'Hank', photoUrl: 'https://example.com/photos/hank' };
 const hank = {
   ...card,
   bio: 'Night runs',
@@ -13,37 +12,29 @@ const hank = {
   relation: 'friends',
 };
 const dinner = { ...denverDinner, id: 'one', startAt: '2099-01-16T02:00:00.000Z', endAt: '2099-01-16T04:00:00.000Z' };
-const said = (seq, senderId, body) => ({
-  id: `${seq}`,
-  clientId: `${seq}`,
-  conversationId: 'one',
-  senderName: 'Hank',
-  sentAt: at,
-  seq,
-  senderId,
-  body,
-});
-const chat = { id: 'one', kind: 'direct', title: 'Hank', activityId: null, person: card, canSend: true };
 const report = { id: 'one', targetType: 'user', targetId: 'one', state: 'open', reporter: card, author: card };
 
-const ANSWERS = {
-  nearby: { drivers: [hank], locationKnown: true },
+/** Something for every screen. Every id is "one". */
+export const ANSWERS = {
+  nearby: { drivers: [hank], locationKnown: true, locatedAt: null },
   getPerson: hank,
   findActivities: { activities: [dinner], clusters: [], total: 1 },
-  myActivities: { activities: [dinner] },
-  getActivity: { ...dinner, host: card, participants: [card], chatGroupId: 'one' },
-  friends: { friends: [hank] },
-  friendRequests: { incoming: [{ id: 'one', person: { ...hank, relation: 'received' } }], sent: [] },
-  conversations: { conversations: [{ ...chat, lastMessageAt: at, lastMessageBody: 'Row F', unread: 1 }] },
-  messages: { messages: [said(1, 'me', 'Any room?'), said(2, 'one', 'Row F')], hasMore: false },
-  notices: { notices: [{ id: 'one', kind: 'missed_call', read: false, createdAt: at, person: card }] },
-  blocks: { blocked: [card] },
-  openReports: { reports: [{ ...report, reason: 'Sells fuel cards', evidence: 'Hank', createdAt: at }] },
+  openReports: {
+    reports: [{ ...report, reason: 'Sells fuel cards', evidence: 'Hank', createdAt: at }],
+    nextCursor: null,
+  },
   suspensions: { suspended: [card] },
 };
 
-/** A fixed answer to a GET, held to the contract. Every id in a path is "one". */
-export function answerTo(path) {
-  const name = Object.keys(ANSWERS).find((name) => fillPath(routes[name].path, { id: 'one' }) === path);
-  return name && routes[name].response.parse(ANSWERS[name]);
-}
+export const REPLICA = {
+  activities: { one: { ...dinner, host: card, participants: [card], chatGroupId: 'one' } },
+  friends: { friends: [hank], nextCursor: null },
+  requests: { incoming: [{ id: 'one', person: { ...hank, relation: 'received' } }], sent: [] },
+  chats: {
+    conversations: [directChat({ lastMessageAt: at, lastMessageBody: 'Row F', lastSeq: 2, unread: 1 })],
+    nextCursor: null,
+  },
+  transcripts: { one: { messages: [said(1, 'me', 'Any room?'), said(2, 'one', 'Row F')], hasOlder: false } },
+  notices: [{ id: 'one', revision: 0, count: 1, kind: 'missed_call', read: false, createdAt: at, person: card }],
+  blocked: [card],
+};

@@ -1,4 +1,4 @@
-import { createCallMachine } from '@/services/call/machine';
+import { createCallMachine } from '@/services/calls/machine';
 
 export const BO = { id: 'bo', displayName: 'Bo', photoUrl: null };
 export const RTC = { iceServers: [], iceTransportPolicy: 'relay' };

@@ -2,13 +2,12 @@ import { readdirSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { DAY, FONTS } from '@/constants/theme';
-import { parkAtSample } from '@/services/location';
-import { preferences } from '@/services/preferences';
-import { queryClient, rememberMe } from '@/services/queries';
-import { vault } from '@/services/vault';
+import { thisDevice } from '@/services/device/this-device';
+import { ANSWERS, REPLICA } from './answers';
+import { fakeServer, ME } from './fake-server';
+import { launch } from './session';
 
 // Every screen as a phone draws it, without a signal and with fixed answers. The browser tests use a real server.
-let mockOnline;
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measure = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {
@@ -20,21 +19,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 jest.mock('react-native-maps', () => require('./maps-mock'));
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
-jest.mock('socket.io-client', () => ({
-  io: () => {
-    const socket = { io: { opts: {} }, on: () => socket, off: () => socket, connect() {}, disconnect() {} };
-    return socket;
-  },
-}));
-jest.mock('axios', () => {
-  const axios = jest.requireActual('../../node_modules/axios/dist/node/axios.cjs');
-  axios.defaults.adapter = async ({ url }) => {
-    const data = mockOnline && require('./answers').answerTo(url);
-    if (!data) throw new axios.AxiosError('Network Error', 'ERR_NETWORK');
-    return { status: 200, data };
-  };
-  return axios;
-});
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true], isLoaded: () => true }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
@@ -44,32 +28,21 @@ jest.mock('expo-location', () => ({
 // The router's test library puts Reanimated's own mock in place, which lacks this hook.
 require('react-native-reanimated/mock').useReducedMotion = () => true;
 
-const ME = {
-  id: 'me',
-  email: 'rosa@example.com',
-  displayName: 'Rosa',
-  photoUrl: null,
-  bio: '',
-  interests: ['coffee'],
-  truckType: null,
-  visibility: 'all',
-  radiusKm: 25,
-  visibleUntil: null,
-  role: 'moderator',
-  status: 'active',
-  profileComplete: true,
-  createdAt: '2027-01-06T12:00:00.000Z',
-};
-
-afterEach(() => queryClient.clear());
-
 async function open(path, account, online) {
-  mockOnline = online;
   await AsyncStorage.clear();
-  await AsyncStorage.setItem('installed', 'yes');
-  await (account ? vault.set('token', 'token') : vault.remove('token'));
-  if (account) rememberMe({ ...ME, ...account });
-  preferences.setState({ locationStepDue: path === '/onboarding/location' });
+  const { gate } = await launch(thisDevice);
+  fakeServer.online = false;
+  const user = { ...ME, role: 'moderator', ...account };
+  if (account) {
+    await gate.enter({ token: 'token', user, parkedAt: online ? { lat: 39.74, lng: -104.99 } : undefined });
+    const { onboarding, close } = gate.state.getState().session;
+    onboarding.setState({ locationStepDue: path === '/onboarding/location' });
+    await onboarding.saved();
+    await close();
+  }
+  fakeServer.online = online;
+  Object.assign(fakeServer.answers, ANSWERS);
+  Object.assign(fakeServer.replica, REPLICA, { me: user });
   renderRouter('./src/app', { initialUrl: path });
 }
 
@@ -124,7 +97,6 @@ test.each([
   ['/blocked', 'Unblock'],
   ['/moderation', 'Sells fuel cards'],
 ])('%s draws what the server says', async (path, text) => {
-  parkAtSample({ lat: 39.74, lng: -104.99 });
   await open(path, {}, true);
   expect(await find(text)).toBeOnTheScreen();
 });

@@ -9,7 +9,14 @@ delete Array.prototype.toSorted;
 delete Object.groupBy;
 delete Map.groupBy;
 
-jest.mock('axios', () => jest.requireActual('../../node_modules/axios/dist/node/axios.cjs'));
+jest.mock('axios', () => {
+  const axios = jest.requireActual('../../node_modules/axios/dist/node/axios.cjs');
+  axios.defaults.adapter = require('./fake-server').fakeAdapter(axios.AxiosError);
+  return axios;
+});
+jest.mock('socket.io-client', () => ({ io: require('./fake-server').fakeSocket }));
+beforeEach(() => void require('./fake-server').fakeServer.reset());
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),

@@ -1,13 +1,12 @@
 import { createHash } from 'node:crypto';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { GoogleOneTapSignIn as google } from 'react-native-nitro-google-signin';
 import WelcomeRoute from '@/app/auth/welcome';
-import { api, ApiError } from '@/services/api';
-import { queryClient } from '@/services/queries';
-import { endSession, session } from '@/services/session';
-import { vault } from '@/services/vault';
+import { ApiError } from '@/services/connection/api-error';
+import { thisDevice } from '@/services/device/this-device';
+import { vault } from '@/services/device/vault';
+import { launch, renderIn } from './session';
 
 // Apple's library is real down to its native module. The providers' sheets answer as the libraries' source says they do.
 const mockAppleSheet = jest.fn();
@@ -46,16 +45,16 @@ const SHEETS = {
   },
 };
 
+let app;
+let api;
+const queryClient = () => app.gate.state.getState().visit.queries.client;
+
 const option = (name) => screen.getByLabelText(`Sign in with ${name}`);
-const settled = () => waitFor(() => expect(queryClient.isFetching() + queryClient.isMutating()).toBe(0), SLOW);
-const signedIn = () => waitFor(() => expect(session.getState().token).toBe('session'), SLOW);
+const settled = () => waitFor(() => expect(queryClient().isFetching() + queryClient().isMutating()).toBe(0), SLOW);
+const signedIn = () => waitFor(() => expect(app.gate.state.getState().session).toBeDefined(), SLOW);
 
 async function openWelcome() {
-  render(
-    <QueryClientProvider client={queryClient}>
-      <WelcomeRoute />
-    </QueryClientProvider>,
-  );
+  renderIn(app, <WelcomeRoute />);
   await settled();
 }
 
@@ -65,7 +64,10 @@ async function tap(name) {
   await settled();
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  await vault.remove('token');
+  app = await launch(thisDevice);
+  ({ api } = app.gate.state.getState().visit);
   jest.clearAllMocks();
   process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID = 'ios-client';
   api.serverInfo = jest.fn().mockResolvedValue(OFFERED);
@@ -73,11 +75,6 @@ beforeEach(() => {
   mockAppleSheet.mockResolvedValue({ user: 'user', identityToken: 'id-token', authorizationCode: 'code' });
   google.presentExplicitSignIn.mockResolvedValue({ type: 'success', data: { idToken: 'id-token' } });
   google.signOut.mockResolvedValue();
-});
-
-afterEach(async () => {
-  await endSession();
-  queryClient.clear();
 });
 
 describe.each(onIphone ? ['Apple', 'Google'] : ['Google'])('%s', (name) => {

@@ -2,18 +2,11 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { QueryObserver } from '../../client/testing/query-observer';
+import { openChat } from '@/services/chat/open-chat';
+import { openSession } from '@/services/session/session';
+import { testDevice } from '../../client/testing/device';
 import { testServer } from '../../server/testing/harness';
 import { befriend } from '../../server/testing/safety';
-
-// The app's own socket, outbox and transcript, with only the phone's native modules replaced.
-vi.mock('react-native', () => ({}));
-vi.mock('@react-native-community/netinfo', () => ({ default: {} }));
-vi.mock('@react-native-async-storage/async-storage', () => ({
-  default: { getItem: async () => null, setItem: async () => {} },
-}));
-vi.mock('expo-secure-store', () => ({ WHEN_UNLOCKED_THIS_DEVICE_ONLY: 0 }));
-vi.mock('@/locales', () => ({ i18next: { t: (key) => key } }));
 
 const server = testServer();
 
@@ -48,18 +41,11 @@ async function flakyLink(seed) {
 /** A phone with a conversation open. */
 async function phoneOf(driver, chat, seed) {
   const link = await flakyLink(seed);
-  vi.resetModules();
-  vi.doMock('@/constants/server', () => ({ SERVER_URL: link.url }));
-  const app = {};
-  for (const name of ['session', 'queries', 'socket', 'outbox', 'transcript', 'live-updates'])
-    Object.assign(app, await import(`../../client/src/services/${name}.ts`));
-  app.session.setState({ token: driver.token });
-  const query = { queryKey: app.transcriptKey(chat), queryFn: ({ signal }) => app.catchUp(chat, signal) };
-  const transcript = new QueryObserver(app.queryClient, query);
-  for (const stop of [transcript.subscribe(() => {}), app.followServer(driver.id), app.openSocket(driver.token)])
-    onTestFinished(stop);
-  await vi.waitUntil(() => transcript.getCurrentResult().data, { timeout: 60_000 });
-  return { ...app, link, screen: () => transcript.getCurrentResult().data.messages.map(({ body }) => body) };
+  const session = await openSession(testDevice({ serverUrl: link.url }), { token: driver.token, onExpired() {} });
+  const { view, run } = openChat(session, chat);
+  for (const stop of [run(), session.close]) onTestFinished(stop);
+  await vi.waitUntil(() => view.getState().transcript, { timeout: 60_000 });
+  return { ...session, link, screen: () => view.getState().transcript.messages.map(({ body }) => body) };
 }
 
 test('1,000 messages between two phones, over links that are cut at random, arrive once and in order', async () => {
@@ -67,13 +53,13 @@ test('1,000 messages between two phones, over links that are cut at random, arri
   const chat = await befriend(ann, bo);
   const phones = [await phoneOf(ann, chat, 1), await phoneOf(bo, chat, 2)];
   const [sender] = phones;
-  const unsent = () => sender.outbox.getState().unsent;
+  const unsent = () => sender.outbox.state.getState().unsent;
   const written = Array.from({ length: 1000 }, (_, index) => `#${index}`);
 
   for (const body of written) {
     // A few wait at a time, as none may wait for a minute.
     await vi.waitUntil(() => unsent().length < 5, { interval: 2, timeout: 60_000 });
-    await sender.queueMessage(chat, body);
+    sender.outbox.send(chat, body);
   }
   await vi.waitUntil(() => unsent().length === 0, { timeout: 60_000 });
   for (const { link } of phones) link.cutting = false;

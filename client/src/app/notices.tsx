@@ -4,7 +4,7 @@ import { NoticeCard } from '@/components/notices/NoticeCard';
 import { Empty } from '@/components/shared/Empty';
 import { Page, Scroll } from '@/components/shared/Page';
 import { Remote } from '@/components/shared/Remote';
-import { useNotices } from '@/hooks/useSocialLists';
+import { useNotices } from '@/hooks/notices/useNotices';
 
 export default function NoticesRoute(): ReactElement {
   const { t } = useTranslation();

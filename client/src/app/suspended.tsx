@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,14 +7,22 @@ import { Card } from '@/components/shared/Card';
 import { Empty } from '@/components/shared/Empty';
 import { Page, Scroll } from '@/components/shared/Page';
 import { Words } from '@/components/shared/Words';
-import { useSuspensionCheck } from '@/hooks/useOwnAccount';
-import { useServerInfo } from '@/hooks/useServerInfo';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSession } from '@/context/session';
+import { useServerInfo } from '@/hooks/accounts/useServerInfo';
+import { useSignOut } from '@/hooks/accounts/useSignOut';
 
 export default function SuspendedRoute(): ReactElement {
   const { t } = useTranslation();
+  const { replica, feedback } = useSession();
   const email = useServerInfo().data?.contactEmail;
-  const check = useSuspensionCheck();
+  const check = useMutation({
+    mutationFn: replica.catchUpAfresh,
+    onSuccess() {
+      const { failure, held } = replica.state.getState();
+      if (failure) feedback.toastError(failure);
+      else if (held?.me.status === 'suspended') feedback.toast(t('safety.suspended.still'));
+    },
+  });
   const { signOut, busy } = useSignOut();
   return (
     <Page title={t('common.appName')} back={false}>

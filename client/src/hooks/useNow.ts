@@ -1,14 +1,20 @@
 import { SECOND } from '@tds/contract';
 import { useEffect, useState } from 'react';
+import { useSession } from '@/context/session';
 
 const TICK = 15 * SECOND;
 
-/** The time, for what changes with the clock alone. */
+/** The server's time, for what changes with the clock alone. */
 export function useNow(): number {
-  const [now, setNow] = useState(Date.now);
+  const { clock, replica } = useSession();
+  const [now, setNow] = useState(clock.now);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), TICK);
-    return () => clearInterval(timer);
-  }, []);
+    const tick = (): void => setNow(clock.now());
+    const [timer, stop] = [setInterval(tick, TICK), replica.onCaughtUp(tick)];
+    return () => {
+      clearInterval(timer);
+      stop();
+    };
+  }, [clock, replica]);
   return now;
 }

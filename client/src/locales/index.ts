@@ -4,12 +4,13 @@ import { account } from './en/account';
 import { activity } from './en/activity';
 import { calls } from './en/calls';
 import { common } from './en/common';
+import { intents } from './en/intents';
 import { map } from './en/map';
 import { privacy } from './en/privacy';
 import { safety } from './en/safety';
 import { social } from './en/social';
 
-const translation = { common, account, privacy, map, activity, social, calls, safety };
+const translation = { common, intents, account, privacy, map, activity, social, calls, safety };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,13 +1,13 @@
 import { MINUTE } from '@tds/contract';
 import { denverDinner } from '../../testing/activities';
-import { blankDraft, checkDraft, editOf, editsIn, withCategory, type Draft } from './activity-draft';
+import { blankDraft, checkDraft, editOf, editsIn, withCategory } from './activity-draft';
 
 const now = Date.parse(denverDinner.startAt) + 20 * MINUTE;
 const blank = blankDraft('c1', { lat: 41.6, lng: -90.8 }, now);
 const coffee = { ...blank, ...withCategory(blank, 'coffee') };
 
-function edits(changes: Partial<Draft>, activity = denverDinner) {
-  const draft = { ...editOf(activity, 'c2', now), ...changes };
+function edits(changes, activity = denverDinner) {
+  const draft = { ...editOf(activity, 'c2'), ...changes };
   return editsIn(draft, activity, checkDraft(draft, now).fields!);
 }
 
@@ -49,9 +49,8 @@ test('an edit leaves alone a start in the repeated hour', () => {
 
 test('a pin moved into another zone keeps the clock time', () => {
   const pin = { lat: 36.17, lng: -115.14 };
-  expect(edits({ pin, zone: 'America/Los_Angeles', placeLabel: null })).toEqual({
+  expect(edits({ pin, zone: 'America/Los_Angeles' })).toEqual({
     ...pin,
-    placeLabel: '',
     startAt: '2027-01-15T19:00',
   });
 });
@@ -59,7 +58,7 @@ test('a pin moved into another zone keeps the clock time', () => {
 test('a moved pin carries its clock time before its new zone is known, unless the activity has begun', () => {
   const pin = { lat: 41.6, lng: -90.8 };
   const scheduled = { ...denverDinner, state: 'scheduled' };
-  const draft = { ...editOf(scheduled, 'c3', 0), pin };
+  const draft = { ...editOf(scheduled, 'c3'), pin };
   const { fields } = checkDraft(draft, now - 60 * MINUTE);
   expect(editsIn(draft, scheduled, fields).startAt).toMatch(/T19:00$/);
   expect(editsIn(draft, { ...scheduled, state: 'live' }, fields)).not.toHaveProperty('startAt');

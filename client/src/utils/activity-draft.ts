@@ -1,29 +1,8 @@
-import { ActivityFields, type Activity, type Category, type Point } from '@tds/contract';
+import { ActivityFields, type Activity, type ActivityDetail, type Category, type Point } from '@tds/contract';
 import { i18next } from '@/locales';
-import { startInstants, startProblem, startValue, type Start } from './activity-start';
+import { startInstants, startProblem, startValue } from './activity-start';
 import { clockOf } from './activity-time';
-
-/** The composer's form. Numbers are kept as typed. */
-export interface Draft {
-  clientId: string;
-  pin: Point;
-  /** The pin's zone, as last heard from the server. */
-  zone?: string;
-  /** True once the pin has crossed into a zone other than the one in which the start was chosen. */
-  crossedZone?: boolean;
-  category?: Category;
-  title: string;
-  description: string;
-  /** Null while the label follows the pin. */
-  placeLabel: string | null;
-  start: Start;
-  duration: string;
-  cap: string;
-  /** The published activity that this draft changes. */
-  editing?: Activity;
-  /** The first attempt that got no answer, and so may have been published. */
-  unanswered?: ActivityFields;
-}
+import type { Draft, Start } from './draft-shape';
 
 export type DraftErrors = Partial<Record<keyof ActivityFields, string>>;
 
@@ -43,7 +22,7 @@ export function blankDraft(clientId: string, pin: Point, now: number): Draft {
 }
 
 /** Everything but the start, for running an activity again. */
-export function copyOf(activity: Activity, clientId: string, now: number): Draft {
+export function copyOf(activity: ActivityDetail, clientId: string, now: number): Draft {
   const { lat, lng, timeZone, category, title, description, placeLabel, durationMin, cap } = activity;
   return {
     ...blankDraft(clientId, { lat, lng }, now),
@@ -51,7 +30,7 @@ export function copyOf(activity: Activity, clientId: string, now: number): Draft
     category,
     title,
     description,
-    placeLabel,
+    placeLabel: activity.ownLabel ? placeLabel : null,
     duration: String(durationMin),
     cap: String(cap ?? ''),
   };
@@ -63,8 +42,32 @@ function startFor({ startAt, startOffsetMin, timeZone }: Activity): Start {
   return { ...start, occurrence: second && Date.parse(startAt) >= second.getTime() ? 1 : 0 };
 }
 
-export function editOf(activity: Activity, clientId: string, now: number): Draft {
-  return { ...copyOf(activity, clientId, now), start: startFor(activity), editing: activity };
+export function editOf(activity: ActivityDetail, clientId: string): Draft {
+  return { ...copyOf(activity, clientId, 0), start: startFor(activity), editing: activity };
+}
+
+/** The fields of a form that change together. */
+const TYPED: (keyof Draft)[][] = [
+  ['pin', 'zone'],
+  ['category'],
+  ['title'],
+  ['description'],
+  ['placeLabel'],
+  ['start'],
+  ['duration'],
+  ['cap'],
+];
+
+function typedSince(before: Draft, draft: Draft): Partial<Draft> {
+  const valueOf = (form: Draft, field: keyof Draft): unknown =>
+    field === 'start' ? startValue(form.start, form.zone) : JSON.stringify(form[field]);
+  const fields = TYPED.filter(([field]) => valueOf(before, field!) !== valueOf(draft, field!)).flat();
+  return Object.fromEntries(fields.map((field) => [field, draft[field]]));
+}
+
+/** An edit of the activity as it is now, with whatever the driver has changed in `draft` since `before`. */
+export function withTypingOf(draft: Draft, before: Draft, activity: ActivityDetail): Draft {
+  return { ...editOf(activity, draft.clientId), ...typedSince(before, draft) };
 }
 
 /** A category suggests a title, but never over one that the driver wrote. */
@@ -76,7 +79,10 @@ export function withCategory(
   return { category, title: untouched ? i18next.t(`activity.suggestedTitles.${category}`) : title };
 }
 
-export function isBlank({ category, title, description, placeLabel }: Draft): boolean {
+/** There is nothing in it to lose. */
+export function isBlank(draft: Draft): boolean {
+  const { editing, clientId, category, title, description, placeLabel } = draft;
+  if (editing) return Object.keys(typedSince(editOf(editing, clientId), draft)).length === 0;
   return !category && !title && !description && !placeLabel;
 }
 
@@ -104,19 +110,16 @@ export function checkDraft(draft: Draft, now: number): { fields?: ActivityFields
   return { fields: problem ? undefined : parsed.data, errors };
 }
 
-export function changedFields(before: Partial<ActivityFields>, after: ActivityFields): Partial<ActivityFields> {
-  const changes = Object.fromEntries(
-    Object.entries(after).filter(([name, value]) => value !== before[name as keyof ActivityFields]),
-  );
-  return 'lat' in changes || 'lng' in changes
-    ? { ...changes, lat: after.lat, lng: after.lng, placeLabel: after.placeLabel }
-    : changes;
-}
-
-/** Only what the host changed, so that guests are not told of a time or place that is the same. */
-export function editsIn(draft: Draft, editing: Activity, fields: ActivityFields): Partial<ActivityFields> {
+/** Only what the host changed, so that it undoes nothing else and guests are not told of what is the same. */
+export function editsIn(draft: Draft, editing: ActivityDetail, fields: ActivityFields): Partial<ActivityFields> {
   // A moved pin may be in another zone before the phone has heard so. The server then reads the clock time there.
   const moved = fields.lat !== editing.lat || fields.lng !== editing.lng;
   const sendsStart = setsStart(draft) || (moved && editing.state === 'scheduled');
-  return changedFields({ ...editing, startAt: sendsStart ? undefined : fields.startAt }, fields);
+  const before: Partial<ActivityFields> = {
+    ...editing,
+    startAt: sendsStart ? undefined : fields.startAt,
+    placeLabel: editing.ownLabel ? editing.placeLabel : '',
+  };
+  const changes = Object.entries(fields).filter(([name, value]) => value !== before[name as keyof ActivityFields]);
+  return { ...Object.fromEntries(changes), ...(moved && draft.pin) };
 }

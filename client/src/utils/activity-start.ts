@@ -1,19 +1,10 @@
 import { DAY, HOUR, instantsAt, MAX_DAYS_AHEAD, MINUTE, refusals } from '@tds/contract';
 import { i18next } from '@/locales';
 import { clockOf, phoneOffsetAt, placeTime } from './activity-time';
+import type { Start } from './draft-shape';
 
 export const START_KINDS = ['now', 'soon', 'tonight', 'picked'] as const;
 export type StartKind = (typeof START_KINDS)[number];
-
-/** "Now" and "In 30 min" count from when they were chosen. The others are a clock time, read wherever the pin is. */
-export type Start =
-  | { kind: 'now' | 'soon'; chosenAt: number }
-  | {
-      kind: 'tonight' | 'picked';
-      clock: string;
-      /** Which one is meant on the night when the clocks show this time twice. */
-      occurrence?: number;
-    };
 
 const SOON = 30 * MINUTE;
 const NOW_LASTS = 5 * MINUTE;

@@ -1,5 +1,6 @@
 import type { Category } from '@tds/contract';
-import { addDays, format } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 
 export const QUICK_TIMES = ['any', 'now', 'today', 'tomorrow'] as const;
 

@@ -58,6 +58,7 @@ export function privateCentre(spot: Point, random: () => number): Point {
   return travel(spot, PRIVATE_PLACE.shiftKm * Math.sqrt(random()), 360 * random());
 }
 
-export function isInPrivatePlace(point: Point, centre: Point): boolean {
-  return haversineKm(point, centre) <= PRIVATE_PLACE.radiusKm;
+/** A fix is inside if its circle of error touches the place. */
+export function isInPrivatePlace(point: Point, centre: Point, errorKm = 0): boolean {
+  return haversineKm(point, centre) <= PRIVATE_PLACE.radiusKm + errorKm;
 }

@@ -4,6 +4,7 @@ import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { io } from 'socket.io-client';
 import { expect, onTestFinished, vi } from 'vitest';
+import { createSocket } from '@/services/connection/socket';
 import { httpClient } from '../../../server/testing/harness';
 
 /** Waits until `check` stops throwing. */
@@ -24,23 +25,6 @@ async function balancerOver(servers) {
   return `http://127.0.0.1:${balancer.address().port}`;
 }
 
-/** A fresh copy of the app's own socket module, so that what recovers in these tests is what ships. */
-async function appSocket(url, invalidateQueries) {
-  vi.resetModules();
-  vi.doMock('@/constants/server', () => ({ SERVER_URL: url }));
-  vi.doMock('@/locales', () => ({ i18next: { t: (key) => key } }));
-  vi.doMock('@/services/queries', () => ({ ME_KEY: ['me'], queryClient: { invalidateQueries } }));
-  vi.doMock('@/services/api', () => ({
-    ApiError: class extends Error {
-      constructor(problem) {
-        super(problem.message);
-        Object.assign(this, problem);
-      }
-    },
-  }));
-  return import('@/services/socket');
-}
-
 /** Gives `{id, email, token}` of a driver who is visible to all. */
 export async function signUp(server, email = `${randomUUID()}@example.com`) {
   await server.call('POST', '/auth/email', { email });
@@ -54,13 +38,16 @@ export async function signUp(server, email = `${randomUUID()}@example.com`) {
 export async function phoneOn(...servers) {
   const driver = await signUp(servers[0]);
   const url = await balancerOver(servers);
-  const socket = await appSocket(url, () => phone.refusals++);
+  const socket = createSocket(
+    { serverUrl: url, onSignal: () => () => {} },
+    { ...driver, onRefusal: () => phone.refusals++ },
+  );
   const phone = {
     ...driver,
     ...httpClient(url, driver.token),
     ...socket,
     connections: 0,
-    /** How often the server turned the socket away, which the app answers by asking for its account again. */
+    /** How often the server turned the socket away. */
     refusals: 0,
     /** A list that fills with the payloads of one event. */
     listen(event) {
@@ -71,11 +58,11 @@ export async function phoneOn(...servers) {
     /** Connects afresh, at once. */
     reopen() {
       close();
-      close = socket.openSocket(driver.token);
+      close = socket.run();
     },
   };
   socket.onConnect(() => phone.connections++);
-  let close = socket.openSocket(driver.token);
+  let close = socket.run();
   onTestFinished(() => close());
   await eventually(() => expect(phone.connections).toBeGreaterThan(0));
   return phone;

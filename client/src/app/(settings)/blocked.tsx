@@ -4,14 +4,14 @@ import { BlockedDriver } from '@/components/safety/RestrictedDriver';
 import { Empty } from '@/components/shared/Empty';
 import { Page, Scroll } from '@/components/shared/Page';
 import { Remote } from '@/components/shared/Remote';
-import { useBlockedDrivers } from '@/hooks/useBlocks';
+import { useHeld } from '@/hooks/replica/useHeld';
 
 export default function BlockedRoute(): ReactElement {
   const { t } = useTranslation();
   return (
     <Page title={t('safety.block.title')}>
-      <Remote query={useBlockedDrivers()}>
-        {({ blocked }) => (
+      <Remote query={useHeld(({ blocked }) => blocked)}>
+        {(blocked) => (
           <Scroll>
             {blocked.length === 0 && (
               <Empty icon="ban-outline" title={t('safety.block.none')} hint={t('safety.block.noneHint')} />

@@ -7,13 +7,13 @@ import { Card } from '@/components/shared/Card';
 import { Field } from '@/components/shared/Field';
 import { Page, Scroll } from '@/components/shared/Page';
 import { Words } from '@/components/shared/Words';
-import { useMe } from '@/hooks/useMe';
-import { useAccountDeletion } from '@/hooks/useOwnAccount';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useIntent } from '@/hooks/intents/useIntent';
 
 export default function DeleteAccountRoute(): ReactElement {
   const { t } = useTranslation();
   const { status } = useMe();
-  const deletion = useAccountDeletion();
+  const deletion = useIntent('deleteAccount', { inPlace: true });
   const [typed, setTyped] = useState('');
   const word = t('safety.deletion.word');
   const confirmed = typed.trim() === word;
@@ -26,8 +26,8 @@ export default function DeleteAccountRoute(): ReactElement {
         icon="trash-outline"
         label={t('safety.deletion.action')}
         disabled={!confirmed}
-        busy={deletion.isPending}
-        onPress={deletion.mutate}
+        busy={deletion.busy}
+        onPress={() => deletion.ask({})}
       />
     </>
   );

@@ -8,8 +8,8 @@ import { Page, Scroll } from '@/components/shared/Page';
 import { Remote } from '@/components/shared/Remote';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Words } from '@/components/shared/Words';
-import { useMe } from '@/hooks/useMe';
-import { useModerationQueue } from '@/hooks/useModeration';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useModerationQueue } from '@/hooks/safety/useModeration';
 
 function Queue(): ReactElement {
   const { t } = useTranslation();

@@ -1,22 +1,36 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { NotificationToggles } from '@/components/notices/NotificationToggles';
+import { MilesSwitch } from '@/components/privacy/MilesOffer';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Page, Scroll } from '@/components/shared/Page';
 import { SettingRow } from '@/components/shared/SettingRow';
 import { Words } from '@/components/shared/Words';
-import { useMe } from '@/hooks/useMe';
-import { useSignOut } from '@/hooks/useSignOut';
-import { preferences } from '@/services/preferences';
+import { useSession } from '@/context/session';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useSignOut } from '@/hooks/accounts/useSignOut';
+import { useIntent } from '@/hooks/intents/useIntent';
+import { usePrivacyStatus } from '@/hooks/location/usePrivacyStatus';
 
 export default function SettingsRoute(): ReactElement {
   const { t } = useTranslation();
+  const { feedback } = useSession();
   const me = useMe();
-  const miles = useStore(preferences).units === 'mi';
+  const { line } = usePrivacyStatus();
+  const others = useIntent('signOutOthers');
   const { signOut, busy } = useSignOut();
+
+  async function signOutOthers(): Promise<void> {
+    const question = {
+      title: t('account.signOutOthersQuestion'),
+      message: t('account.signOutOthersWhy'),
+      confirmLabel: t('account.signOutOthersYes'),
+    };
+    if (await feedback.confirm(question)) others.ask({});
+  }
+
   return (
     <Page title={t('common.settings')} subtitle={me.email ?? undefined}>
       <Scroll>
@@ -24,7 +38,7 @@ export default function SettingsRoute(): ReactElement {
           <SettingRow
             icon="eye"
             title={t('account.whoCanFind')}
-            detail={t('account.whoCanFindHint')}
+            detail={line}
             onPress={() => router.push('/visibility')}
           />
           <SettingRow
@@ -33,13 +47,7 @@ export default function SettingsRoute(): ReactElement {
             detail={me.displayName}
             onPress={() => router.push('/edit-profile')}
           />
-          <SettingRow
-            icon="speedometer"
-            role="switch"
-            title={t('account.miles')}
-            checked={miles}
-            onPress={() => preferences.setState({ units: miles ? 'km' : 'mi' })}
-          />
+          <MilesSwitch />
         </Card>
         <NotificationToggles />
         <Card>
@@ -51,6 +59,7 @@ export default function SettingsRoute(): ReactElement {
               onPress={() => router.push('/moderation')}
             />
           )}
+          <SettingRow icon="phone-portrait" title={t('account.signOutOthers')} onPress={signOutOthers} />
           <SettingRow icon="trash" title={t('account.deleteAccount')} onPress={() => router.push('/delete-account')} />
         </Card>
         <Button kind="soft" icon="log-out-outline" label={t('account.signOut')} busy={busy} onPress={signOut} />

@@ -4,13 +4,13 @@ import { SafeguardCards } from '@/components/privacy/SafeguardCards';
 import { StrangerPreview } from '@/components/privacy/StrangerPreview';
 import { VisibilityCard } from '@/components/privacy/VisibilityCard';
 import { Page, Scroll } from '@/components/shared/Page';
-import { useVisibility } from '@/hooks/useVisibility';
+import { usePrivacyStatus } from '@/hooks/location/usePrivacyStatus';
 
 export default function VisibilityRoute(): ReactElement {
   const { t } = useTranslation();
-  const { summary } = useVisibility();
+  const { line } = usePrivacyStatus();
   return (
-    <Page title={t('privacy.whoCanFindMe')} subtitle={summary}>
+    <Page title={t('privacy.whoCanFindMe')} subtitle={line}>
       <Scroll>
         <VisibilityCard />
         <SafeguardCards />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FriendSections } from '@/components/friends/FriendSections';
 import { Remote } from '@/components/shared/Remote';
 import { TabPage } from '@/components/shell/TabPage';
-import { useFriendLists } from '@/hooks/useSocialLists';
+import { useFriendLists } from '@/hooks/friends/useFriendLists';
 
 export default function FriendsRoute(): ReactElement {
   const { t } = useTranslation();

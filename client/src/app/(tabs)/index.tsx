@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { NearbyDrivers } from '@/components/nearby/NearbyDrivers';
 import { MODE_ICONS } from '@/components/privacy/VisibilityModes';
 import { TabPage } from '@/components/shell/TabPage';
-import { useVisibility } from '@/hooks/useVisibility';
+import { usePrivacyStatus } from '@/hooks/location/usePrivacyStatus';
 
 export default function NearbyRoute(): ReactElement {
   const { t } = useTranslation();
-  const { visibility, summary } = useVisibility();
+  const { visibility, line } = usePrivacyStatus();
   return (
     <TabPage
       title={t('common.tabs.index')}
-      subtitle={summary}
+      subtitle={line}
       subtitleLink={{
         icon: MODE_ICONS[visibility],
         hint: t('privacy.status.change'),

@@ -10,7 +10,7 @@ import { Empty } from '@/components/shared/Empty';
 import { Page, Scroll } from '@/components/shared/Page';
 import { Remote } from '@/components/shared/Remote';
 import { RoundButton } from '@/components/shared/RoundButton';
-import { useActivity } from '@/hooks/useActivity';
+import { useActivity } from '@/hooks/activities/useActivity';
 import { useNow } from '@/hooks/useNow';
 import { isOpenAt } from '@/utils/activity-state';
 
@@ -53,7 +53,7 @@ export default function ActivityRoute(): ReactElement {
         {(activity) => (
           <Scroll>
             <ActivityFacts activity={activity} open={open} />
-            {'participants' in activity && <Participants activity={activity} open={open} />}
+            <Participants activity={activity} open={open} />
             {activity.hosting && <HostTools activity={activity} open={open} />}
           </Scroll>
         )}

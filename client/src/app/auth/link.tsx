@@ -6,7 +6,7 @@ import { Greeting } from '@/components/auth/Greeting';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { Page, Scroll } from '@/components/shared/Page';
-import { useEmailSignIn } from '@/hooks/useEmailSignIn';
+import { useEmailSignIn } from '@/hooks/accounts/useEmailSignIn';
 
 /** Opening the link spends nothing, since mail scanners open links too. Only a tap signs in. */
 export default function SignInLinkRoute(): ReactElement {

@@ -6,7 +6,7 @@ import { ProviderSignIn } from '@/components/auth/ProviderSignIn';
 import { SamplePicker } from '@/components/auth/SamplePicker';
 import { Banner } from '@/components/shared/Banner';
 import { Page, Scroll } from '@/components/shared/Page';
-import { useServerInfo } from '@/hooks/useServerInfo';
+import { useServerInfo } from '@/hooks/accounts/useServerInfo';
 
 export default function WelcomeRoute(): ReactElement {
   const { t } = useTranslation();

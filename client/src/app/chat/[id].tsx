@@ -7,21 +7,19 @@ import { ChatLines } from '@/components/chat/ChatLines';
 import { Empty } from '@/components/shared/Empty';
 import { Page } from '@/components/shared/Page';
 import { Remote } from '@/components/shared/Remote';
-import { useConversations } from '@/hooks/useSocialLists';
+import { useTranscript } from '@/hooks/chat/useTranscript';
 
 export default function ConversationRoute(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data, error, refetch, isFetching } = useConversations();
-  const conversation = data?.find((candidate) => candidate.id === id);
+  const transcript = useTranscript(id);
+  const conversation = transcript.conversation.data;
 
   if (!conversation) {
-    // The list on the phone may be older than the conversation, so only a fresh one shows that it is gone.
-    const query = { data: isFetching || error ? undefined : data, error, refetch };
     const action = { label: t('social.chat.toChats'), onPress: () => router.dismissTo('/chats') };
     return (
       <Page title={t('social.chat.title')}>
-        <Remote query={query}>
+        <Remote query={transcript.conversation}>
           {() => (
             <Empty icon="chatbubbles" title={t('social.chat.gone')} hint={t('social.chat.goneHint')} action={action} />
           )}
@@ -42,7 +40,7 @@ export default function ConversationRoute(): ReactElement {
       actions={conversation.canSend && person && <CallButtons person={person} inHeader />}
       footer={<ChatFooter key={id} {...conversation} />}
     >
-      <ChatLines key={id} conversationId={id} group={!person} />
+      <ChatLines key={id} chat={conversation} transcript={transcript} />
     </Page>
   );
 }

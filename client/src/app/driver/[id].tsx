@@ -7,8 +7,8 @@ import { SafetyActions } from '@/components/safety/SafetyActions';
 import { Empty } from '@/components/shared/Empty';
 import { goBack, Page, Scroll } from '@/components/shared/Page';
 import { Remote } from '@/components/shared/Remote';
-import { useMe } from '@/hooks/useMe';
-import { usePerson } from '@/hooks/usePerson';
+import { useMe } from '@/hooks/accounts/useMe';
+import { usePerson } from '@/hooks/people/usePerson';
 
 export default function DriverRoute(): ReactElement {
   const { t } = useTranslation();

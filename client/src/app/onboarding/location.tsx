@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AllowLocation } from '@/components/privacy/AllowLocation';
 import { BlurExplainer } from '@/components/privacy/BlurExplainer';
+import { MilesOffer } from '@/components/privacy/MilesOffer';
 import { RadiusSlider } from '@/components/privacy/RadiusSlider';
 import { VisibilityModes } from '@/components/privacy/VisibilityModes';
 import { Banner } from '@/components/shared/Banner';
@@ -10,34 +11,36 @@ import { Card } from '@/components/shared/Card';
 import { Page, Scroll } from '@/components/shared/Page';
 import { StepDots } from '@/components/shared/StepDots';
 import { Words } from '@/components/shared/Words';
-import { useChangeMe, useMe } from '@/hooks/useMe';
-import { preferences } from '@/services/preferences';
+import { useSession } from '@/context/session';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useIntent } from '@/hooks/intents/useIntent';
 
 export default function LocationPermissionRoute(): ReactElement {
   const { t } = useTranslation();
+  const { onboarding } = useSession();
   const me = useMe();
   const [visibility, setVisibility] = useState(me.visibility);
   const [radiusKm, setRadiusKm] = useState(me.radiusKm);
-  const { mutate, isPending, error } = useChangeMe();
-  const finish = (): void =>
-    mutate({ visibility, radiusKm }, { onSuccess: () => preferences.setState({ locationStepDue: false }) });
+  const { ask, busy, error } = useIntent('changeVisibility', { inPlace: true });
+  const finish = (): void => ask({ visibility, radiusKm }, () => onboarding.setState({ locationStepDue: false }));
   // Continue comes after the modes, not in a fixed footer, so that nobody passes them unseen on a small phone.
   return (
     <Page title={t('privacy.permission.title')} back={false}>
       <Scroll>
         <StepDots step={2} />
+        <MilesOffer />
         <BlurExplainer />
         <AllowLocation />
         <Card>
           <Words kind="heading">{t('privacy.whoCanFindMe')}</Words>
           <VisibilityModes value={visibility} radiusKm={radiusKm} onChange={setVisibility} />
-          {visibility === 'radius' && <RadiusSlider value={radiusKm} onChange={setRadiusKm} />}
+          {visibility === 'radius' && <RadiusSlider km={radiusKm} onChange={setRadiusKm} />}
           <Words kind="caption" tone="muted">
             {t('privacy.permission.later')}
           </Words>
         </Card>
         {error && <Banner message={error.message} />}
-        <Button label={t('privacy.permission.continue')} busy={isPending} onPress={finish} />
+        <Button label={t('privacy.permission.continue')} busy={busy} onPress={finish} />
       </Scroll>
     </Page>
   );

@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ProfileEditor } from '@/components/profile/ProfileEditor';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { StepDots } from '@/components/shared/StepDots';
-import { useProfileForm } from '@/hooks/useProfileForm';
-import { useSignOut } from '@/hooks/useSignOut';
-import { preferences } from '@/services/preferences';
+import { useSession } from '@/context/session';
+import { useProfileForm } from '@/hooks/accounts/useProfileForm';
+import { useSignOut } from '@/hooks/accounts/useSignOut';
 
 export default function FirstProfileRoute(): ReactElement {
   const { t } = useTranslation();
+  const { onboarding } = useSession();
   const form = useProfileForm();
   const { signOut } = useSignOut();
-  useEffect(() => void preferences.setState({ locationStepDue: true }), []);
+  useEffect(() => onboarding.setState({ locationStepDue: true }), [onboarding]);
   return (
     <ProfileEditor
       form={form}

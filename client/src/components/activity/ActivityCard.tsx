@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/shared/Card';
 import { Words } from '@/components/shared/Words';
-import { useDistanceLabel } from '@/hooks/useDistanceLabel';
+import { useUnits } from '@/hooks/accounts/useUnits';
 import { placeTimeText, startOf, yourTimeText } from '@/utils/activity-time';
 import { ActivityTags } from './ActivityTags';
 import { CategoryBadge } from './CategoryBadge';
 
 export function ActivityCard({ activity }: { activity: Activity }): ReactElement {
-  const distanceLabel = useDistanceLabel();
+  const units = useUnits();
   const { id, title, category, placeLabel, distanceKm } = activity;
   const start = startOf(activity);
   const yourTime = yourTimeText(start);
@@ -29,11 +29,11 @@ export function ActivityCard({ activity }: { activity: Activity }): ReactElement
         )}
         <View className="mb-1 flex-row gap-2">
           <Words kind="caption" tone="muted" numberOfLines={2} className="shrink">
-            {placeLabel}
+            {units.place(placeLabel)}
           </Words>
           {distanceKm !== null && (
             <Words kind="label" tone="brand" className="shrink-0">
-              {distanceLabel(distanceKm)}
+              {units.distance(distanceKm)}
             </Words>
           )}
         </View>

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Words } from '@/components/shared/Words';
-import { useDistanceLabel } from '@/hooks/useDistanceLabel';
-import { offerCalendarFile } from '@/services/calendar';
-import { toastError } from '@/services/feedback';
+import { useSession } from '@/context/session';
+import { useUnits } from '@/hooks/accounts/useUnits';
+import { offerCalendarFile } from '@/services/activities/calendar';
 import { calendarFile } from '@/utils/activity-ics';
 import { coordinatesText } from '@/utils/activity-state';
 import { durationText, spanText, startOf, yourTimeText } from '@/utils/activity-time';
@@ -18,7 +18,8 @@ import { Fact } from './Fact';
 
 export function ActivityFacts({ activity, open }: { activity: Activity; open: boolean }): ReactElement {
   const { t } = useTranslation();
-  const distanceLabel = useDistanceLabel();
+  const { feedback } = useSession();
+  const units = useUnits();
   const { title, category, description, placeLabel, distanceKm, durationMin } = activity;
   return (
     <Card>
@@ -35,9 +36,9 @@ export function ActivityFacts({ activity, open }: { activity: Activity; open: bo
       <Fact icon="time-outline" text={spanText(activity)} notes={[yourTimeText(startOf(activity))]} />
       <Fact
         icon="location-outline"
-        text={placeLabel}
+        text={units.place(placeLabel)}
         notes={[
-          distanceKm === null ? null : t('activity.away', { distance: distanceLabel(distanceKm) }),
+          distanceKm === null ? null : t('activity.away', { distance: units.distance(distanceKm) }),
           coordinatesText(activity),
         ]}
       />
@@ -48,7 +49,7 @@ export function ActivityFacts({ activity, open }: { activity: Activity; open: bo
             kind="soft"
             className="grow"
             label={t('activity.calendar')}
-            onPress={() => offerCalendarFile(calendarFile(activity, new Date())).catch(toastError)}
+            onPress={() => offerCalendarFile(calendarFile(activity, new Date())).catch(feedback.toastError)}
           />
         </View>
       )}

@@ -1,8 +1,9 @@
 import { CATEGORIES, type Category } from '@tds/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
+import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
 import { CATEGORY_ICONS } from '@/constants/categories';
 import { vibrate } from '@/services/haptics';
@@ -25,7 +26,7 @@ export function CategoryGrid({
       {CATEGORIES.map((category) => {
         const [selected, label] = [category === value, t(`common.categories.${category}`)];
         return (
-          <Pressable
+          <Tappable
             key={category}
             role="radio"
             aria-label={label}
@@ -37,7 +38,7 @@ export function CategoryGrid({
             <Words kind="label" tone={selected ? 'onAccent' : 'ink'} className="text-center">
               {label}
             </Words>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -2,7 +2,7 @@ import type { ActivityDetail } from '@tds/contract';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button } from '@/components/shared/Button';
@@ -10,14 +10,17 @@ import { FormScroll } from '@/components/shared/FormScroll';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { Rise } from '@/components/shared/Rise';
 import { RoundButton } from '@/components/shared/RoundButton';
+import { useCover } from '@/components/shared/tap-guard';
+import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
 import { PHONE_WIDTH } from '@/constants/theme';
+import { useSession } from '@/context/session';
 import { takeBackButton } from '@/hooks/useBackButton';
-import { useDraftPlace } from '@/hooks/useDraftPlace';
-import { usePublishing } from '@/hooks/usePublishing';
-import { closeComposer, disclosed, mayDiscardDraft, setDraft } from '@/services/activity-draft';
-import type { Draft } from '@/utils/activity-draft';
+import { useDraftPlace } from '@/hooks/activities/useDraftPlace';
+import { useDraftStanding, usePublishing } from '@/hooks/activities/usePublishing';
+import { conflictText } from '@/utils/activity-conflict';
 import { clockText, hourText } from '@/utils/activity-time';
+import type { Draft } from '@/utils/draft-shape';
 import { Caution } from './Caution';
 import { DraftFields } from './DraftFields';
 
@@ -29,10 +32,6 @@ const DOCKED = {
   maxWidth: PHONE_WIDTH,
   alignSelf: 'center',
 } as const;
-
-async function discard(): Promise<void> {
-  if (await mayDiscardDraft()) setDraft(null);
-}
 
 function Brief({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
@@ -54,15 +53,18 @@ export function ComposerForm({
   onPublished(activity: ActivityDetail): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const { composer } = useSession();
   const { bottom } = useSafeAreaInsets();
   const [tall, setTall] = useState(false);
   const { label, exposure } = useDraftPlace(draft);
   const { publish, busy, errors, problem } = usePublishing(draft, onPublished);
-  const { hosting: hostedBefore } = useStore(disclosed);
+  const { hosting: hostedBefore } = useStore(composer.disclosed);
+  const standing = useDraftStanding(draft);
   const { editing, start } = draft;
   const name = t(editing ? 'activity.editActivity' : 'activity.newActivity');
   const when = 'clock' in start ? clockText(start.clock) : t(`activity.starts.${start.kind}`);
-  useFocusEffect(useCallback(() => takeBackButton(closeComposer), []));
+  useCover();
+  useFocusEffect(useCallback(() => takeBackButton(composer.close), [composer]));
 
   function resize(): void {
     Keyboard.dismiss();
@@ -78,8 +80,8 @@ export function ComposerForm({
       >
         <View className="gap-2 border-b border-line px-4 pb-2 pt-3">
           <View className="flex-row items-center gap-2">
-            <RoundButton icon="close" label={t('common.close')} onPress={closeComposer} />
-            <Pressable
+            <RoundButton icon="close" label={t('common.close')} onPress={composer.close} />
+            <Tappable
               role="button"
               aria-label={t(tall ? 'activity.collapse' : 'activity.expand')}
               onPress={resize}
@@ -90,11 +92,11 @@ export function ComposerForm({
                   {draft.title.trim() || name}
                 </Words>
                 <Words kind="caption" tone="muted" numberOfLines={1}>
-                  {t(editing ? 'activity.notSaved' : 'activity.notPublished')}
+                  {standing}
                 </Words>
               </View>
               <Icon name={tall ? 'chevron-down' : 'chevron-up'} tone="muted" />
-            </Pressable>
+            </Tappable>
             <Button label={t(editing ? 'common.save' : 'activity.publish')} busy={busy} onPress={publish} />
           </View>
           <View className="flex-row flex-wrap gap-x-3 gap-y-0.5">
@@ -102,6 +104,7 @@ export function ComposerForm({
             <Brief icon="location" text={draft.placeLabel || label} />
           </View>
           {problem && <Caution kind="error" message={problem} />}
+          {editing && draft.overtaken && <Caution kind="warning" message={conflictText(draft.overtaken, editing)} />}
           {exposure && <Caution kind="warning" message={t(`activity.exposure.${exposure}`)} />}
           {draft.crossedZone && 'clock' in start && (
             <Caution kind="note" message={t('activity.zoneChanged', { time: hourText(start.clock) })} />
@@ -111,7 +114,7 @@ export function ComposerForm({
           <View pointerEvents={busy ? 'none' : 'auto'} className="gap-4 px-4 py-3" style={{ marginBottom: bottom }}>
             {!hostedBefore && !editing && <Caution kind="note" message={t('activity.firstHosting')} />}
             <DraftFields draft={draft} errors={errors} pinLabel={label} onCrowded={() => setTall(true)} />
-            <Button kind="danger" icon="trash-outline" label={t('activity.discard')} onPress={discard} />
+            <Button kind="danger" icon="trash-outline" label={t('activity.discard')} onPress={composer.discard} />
           </View>
         </FormScroll>
       </View>

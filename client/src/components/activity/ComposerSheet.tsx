@@ -2,19 +2,23 @@ import type { ActivityDetail } from '@tds/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '@/components/shared/Button';
 import { Words } from '@/components/shared/Words';
 import { useTabBarRoom } from '@/components/shell/TabPage';
-import { composer, drafts, setDraft } from '@/services/activity-draft';
+import { useComposer } from '@/hooks/activities/useComposer';
+import { useDraftStanding } from '@/hooks/activities/usePublishing';
+import type { Draft } from '@/utils/draft-shape';
 import { ComposerForm } from './ComposerForm';
+
+function Standing({ draft }: { draft: Draft }): ReactElement {
+  return <Words kind="caption">{useDraftStanding(draft)}</Words>;
+}
 
 /** The form over the lower part of the map or, while a draft waits, a bar that opens it again. */
 export function ComposerSheet({ onPublished }: { onPublished(activity: ActivityDetail): void }): ReactElement | null {
   const { t } = useTranslation();
   const bottom = useTabBarRoom();
-  const { open } = useStore(composer);
-  const { draft } = useStore(drafts);
+  const { open, draft, show } = useComposer();
   if (!draft) return null;
   if (open) return <ComposerForm key={draft.clientId} draft={draft} onPublished={onPublished} />;
   return (
@@ -24,9 +28,9 @@ export function ComposerSheet({ onPublished }: { onPublished(activity: ActivityD
           <Words kind="strong" numberOfLines={1}>
             {draft.title.trim() || t('activity.newActivity')}
           </Words>
-          <Words kind="caption">{t(draft.editing ? 'activity.notSaved' : 'activity.notPublished')}</Words>
+          <Standing draft={draft} />
         </View>
-        <Button kind="soft" label={t('activity.resume')} onPress={() => setDraft(draft)} />
+        <Button kind="soft" label={t('activity.resume')} onPress={() => show(draft)} />
       </View>
     </View>
   );

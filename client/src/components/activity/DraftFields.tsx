@@ -6,8 +6,9 @@ import { Button } from '@/components/shared/Button';
 import { ChipGroup } from '@/components/shared/Chip';
 import { Field } from '@/components/shared/Field';
 import { Words } from '@/components/shared/Words';
-import { changeDraft } from '@/services/activity-draft';
-import { withCategory, type Draft, type DraftErrors } from '@/utils/activity-draft';
+import { useSession } from '@/context/session';
+import { withCategory, type DraftErrors } from '@/utils/activity-draft';
+import type { Draft } from '@/utils/draft-shape';
 import { CategoryGrid } from './CategoryGrid';
 import { DurationFields } from './DurationFields';
 import { StartFields } from './StartFields';
@@ -22,10 +23,11 @@ interface Props {
 
 export function DraftFields({ draft, errors, pinLabel, onCrowded }: Props): ReactElement {
   const { t } = useTranslation();
+  const { composer } = useSession();
   return (
     <>
       <ChipGroup label={t('activity.category')} error={errors.category}>
-        <CategoryGrid value={draft.category} onChange={(category) => changeDraft(withCategory(draft, category))} />
+        <CategoryGrid value={draft.category} onChange={(category) => composer.change(withCategory(draft, category))} />
       </ChipGroup>
       <StartFields draft={draft} error={errors.startAt} onCalendar={onCrowded} />
       <DurationFields duration={draft.duration} error={errors.durationMin} onTyping={onCrowded} />
@@ -35,7 +37,7 @@ export function DraftFields({ draft, errors, pinLabel, onCrowded }: Props): Reac
         max={TITLE_LENGTH.max}
         error={errors.title}
         onFocus={onCrowded}
-        onChangeText={(title) => changeDraft({ title })}
+        onChangeText={(title) => composer.change({ title })}
       />
       <View className="gap-2">
         <Field
@@ -44,7 +46,7 @@ export function DraftFields({ draft, errors, pinLabel, onCrowded }: Props): Reac
           placeholder={pinLabel}
           error={errors.placeLabel}
           onFocus={onCrowded}
-          onChangeText={(placeLabel) => changeDraft({ placeLabel })}
+          onChangeText={(placeLabel) => composer.change({ placeLabel })}
         />
         {draft.placeLabel === null ? (
           <Words kind="caption" tone="muted">
@@ -56,7 +58,7 @@ export function DraftFields({ draft, errors, pinLabel, onCrowded }: Props): Reac
             icon="location-outline"
             className="self-start"
             label={t('activity.placeFollow')}
-            onPress={() => changeDraft({ placeLabel: null })}
+            onPress={() => composer.change({ placeLabel: null })}
           />
         )}
       </View>
@@ -67,7 +69,7 @@ export function DraftFields({ draft, errors, pinLabel, onCrowded }: Props): Reac
         value={draft.cap}
         error={errors.cap}
         onFocus={onCrowded}
-        onChangeText={(cap) => changeDraft({ cap })}
+        onChangeText={(cap) => composer.change({ cap })}
       />
       <Field
         label={t('activity.description')}
@@ -77,7 +79,7 @@ export function DraftFields({ draft, errors, pinLabel, onCrowded }: Props): Reac
         max={DESCRIPTION_LENGTH.max}
         error={errors.description}
         onFocus={onCrowded}
-        onChangeText={(description) => changeDraft({ description })}
+        onChangeText={(description) => composer.change({ description })}
       />
     </>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '@/components/shared/Chip';
 import { Field } from '@/components/shared/Field';
-import { changeDraft } from '@/services/activity-draft';
+import { useSession } from '@/context/session';
 import { durationText } from '@/utils/activity-time';
 
 const USUAL_MINUTES = ['30', '60', '120', '240'];
@@ -17,11 +17,12 @@ export function DurationFields({
   onTyping(): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const { composer } = useSession();
   const [custom, setCustom] = useState(!USUAL_MINUTES.includes(duration));
 
   function choose(minutes: string): void {
     setCustom(false);
-    changeDraft({ duration: minutes });
+    composer.change({ duration: minutes });
   }
 
   return (
@@ -50,7 +51,7 @@ export function DurationFields({
           value={duration}
           error={error}
           onFocus={onTyping}
-          onChangeText={(typed) => changeDraft({ duration: typed })}
+          onChangeText={(typed) => composer.change({ duration: typed })}
         />
       )}
     </>

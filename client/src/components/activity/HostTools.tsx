@@ -1,4 +1,4 @@
-import type { Activity } from '@tds/contract';
+import type { ActivityDetail } from '@tds/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,30 +6,27 @@ import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Words } from '@/components/shared/Words';
-import { useActivityChange } from '@/hooks/useActivity';
-import { startDraftFrom } from '@/services/activity-draft';
-import { api } from '@/services/api';
-import { confirm, toast, toastError } from '@/services/feedback';
+import { useSession } from '@/context/session';
+import { useIntent } from '@/hooks/intents/useIntent';
 import { delayedStart, DELAY_MIN } from '@/utils/activity-start';
 import { placeTimeText, startOf } from '@/utils/activity-time';
 
-export function HostTools({ activity, open }: { activity: Activity; open: boolean }): ReactElement {
+export function HostTools({ activity, open }: { activity: ActivityDetail; open: boolean }): ReactElement {
   const { t } = useTranslation();
-  const params = { id: activity.id };
-  const delaying = useActivityChange(() =>
-    api.editActivity({ params, body: { startAt: delayedStart(activity.startAt, Date.now()) } }),
-  );
-  const cancelling = useActivityChange(() => api.cancelActivity({ params }));
+  const { composer, feedback, clock } = useSession();
+  const { id, title, revision } = activity;
+  const options = { about: (input: { id: string }) => input.id === id };
+  const [delaying, cancelling] = [useIntent('editActivity', options), useIntent('cancelActivity', options)];
 
   async function compose(purpose: 'edit' | 'again'): Promise<void> {
-    if (await startDraftFrom(activity, purpose)) router.dismissTo('/activities');
+    if (await composer.startFrom(activity, purpose)) router.dismissTo('/activities');
   }
 
   function delay(): void {
-    delaying.mutate(undefined, {
-      onSuccess: (delayed) => toast(t('activity.delayed', { time: placeTimeText(startOf(delayed)) })),
-      onError: toastError,
-    });
+    delaying.ask(
+      { id, title, changes: { revision, startAt: delayedStart(activity.startAt, clock.now()) } },
+      (delayed) => delayed && feedback.toast(t('activity.delayed', { time: placeTimeText(startOf(delayed)) })),
+    );
   }
 
   async function cancel(): Promise<void> {
@@ -40,7 +37,7 @@ export function HostTools({ activity, open }: { activity: Activity; open: boolea
       cancelLabel: t('activity.keep'),
       destructive: true,
     };
-    if (await confirm(question)) cancelling.mutate(undefined, { onError: toastError });
+    if (await feedback.confirm(question)) cancelling.ask({ id, title });
   }
 
   return (
@@ -60,13 +57,13 @@ export function HostTools({ activity, open }: { activity: Activity; open: boolea
             className="grow"
             icon="hourglass-outline"
             label={t('activity.delay', { minutes: DELAY_MIN })}
-            busy={delaying.isPending}
+            busy={delaying.busy}
             onPress={delay}
           />
         </View>
       )}
       <Button kind="soft" icon="repeat" label={t('activity.runAgain')} onPress={() => compose('again')} />
-      {open && <Button kind="danger" label={t('activity.cancel')} busy={cancelling.isPending} onPress={cancel} />}
+      {open && <Button kind="danger" label={t('activity.cancel')} busy={cancelling.busy} onPress={cancel} />}
     </Card>
   );
 }

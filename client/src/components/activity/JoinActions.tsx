@@ -1,4 +1,4 @@
-import type { Activity, ActivityDetail } from '@tds/contract';
+import { isFull, type ActivityDetail } from '@tds/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,37 +6,32 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
-import { useActivityChange } from '@/hooks/useActivity';
-import { disclosed } from '@/services/activity-draft';
-import { api } from '@/services/api';
+import { useSession } from '@/context/session';
+import { useIntent } from '@/hooks/intents/useIntent';
 import { vibrate } from '@/services/haptics';
 import { Caution } from './Caution';
 
-function noteJoined(): void {
-  vibrate('success');
-  disclosed.setState({ joining: true });
-}
-
 /** Join stays enabled on a full activity: a place may have come free, and the server has the last word. */
-export function JoinActions({ activity, open }: { activity: Activity | ActivityDetail; open: boolean }): ReactElement {
+export function JoinActions({ activity, open }: { activity: ActivityDetail; open: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { joining: joinedBefore } = useStore(disclosed);
-  const { id, joined, hosting } = activity;
-  const chatId = 'chatGroupId' in activity ? activity.chatGroupId : undefined;
-  const { mutate, isPending, error } = useActivityChange((route: 'joinActivity' | 'leaveActivity') =>
-    api[route]({ params: { id } }),
-  );
+  const { composer } = useSession();
+  const { joining: joinedBefore } = useStore(composer.disclosed);
+  const { id, title, joined, hosting, chatGroupId: chatId } = activity;
+  const about = (input: { id: string }): boolean => input.id === id;
+  const [joining, leaving] = [useIntent('join', { about, inPlace: true }), useIntent('leave', { about })];
   const mayJoin = open && !joined;
+  const error = !joined && (joining.error?.code !== 'activity_full' || isFull(activity)) && joining.error;
+
+  function noteJoined(): void {
+    vibrate('success');
+    composer.disclosed.setState({ joining: true });
+  }
   return (
     <>
       {error && <Banner message={error.message} />}
       {mayJoin && !joinedBefore && <Caution kind="note" message={t('activity.firstJoining')} />}
       {mayJoin && (
-        <Button
-          label={t('activity.join')}
-          busy={isPending}
-          onPress={() => mutate('joinActivity', { onSuccess: noteJoined })}
-        />
+        <Button label={t('activity.join')} busy={joining.busy} onPress={() => joining.ask({ id, title }, noteJoined)} />
       )}
       {joined && (
         <View className="flex-row flex-wrap gap-2">
@@ -45,8 +40,8 @@ export function JoinActions({ activity, open }: { activity: Activity | ActivityD
               kind="soft"
               className="grow"
               label={t('activity.leave')}
-              busy={isPending}
-              onPress={() => mutate('leaveActivity')}
+              busy={leaving.busy}
+              onPress={() => leaving.ask({ id, title })}
             />
           )}
           {chatId && (

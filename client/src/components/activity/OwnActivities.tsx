@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Empty } from '@/components/shared/Empty';
 import { Scroll } from '@/components/shared/Page';
 import { Words } from '@/components/shared/Words';
+import { ShowMore } from '@/components/shell/ShowMore';
+import type { More } from '@/hooks/replica/useLaterPages';
 import { useNow } from '@/hooks/useNow';
 import { isOpenAt } from '@/utils/activity-state';
 import { ActivityCard } from './ActivityCard';
 
-export function OwnActivities({ activities }: { activities: Activity[] }): ReactElement {
+export function OwnActivities({ activities, more }: { activities: Activity[]; more: More }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   if (activities.length === 0) {
@@ -43,6 +45,7 @@ export function OwnActivities({ activities }: { activities: Activity[] }): React
             </Fragment>
           ),
       )}
+      <ShowMore {...more} />
     </Scroll>
   );
 }

@@ -2,21 +2,22 @@ import type { ActivityDetail, NameCard } from '@tds/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
 import { Card } from '@/components/shared/Card';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Tag } from '@/components/shared/Tag';
+import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
-import { useActivityChange } from '@/hooks/useActivity';
-import { useMe } from '@/hooks/useMe';
-import { api } from '@/services/api';
-import { confirm, toastError } from '@/services/feedback';
+import { useSession } from '@/context/session';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useIntent } from '@/hooks/intents/useIntent';
 
 export function Participants({ activity, open }: { activity: ActivityDetail; open: boolean }): ReactElement {
   const { t } = useTranslation();
+  const { feedback } = useSession();
   const me = useMe();
-  const removal = useActivityChange((userId: string) => api.removeGuest({ params: { id: activity.id, userId } }));
+  const removal = useIntent('removeGuest', { about: ({ id }) => id === activity.id });
 
   async function remove({ id, displayName: name }: NameCard): Promise<void> {
     const question = {
@@ -25,7 +26,7 @@ export function Participants({ activity, open }: { activity: ActivityDetail; ope
       confirmLabel: t('activity.removeYes'),
       destructive: true,
     };
-    if (await confirm(question)) removal.mutate(id, { onError: toastError });
+    if (await feedback.confirm(question)) removal.ask({ id: activity.id, guest: { id, displayName: name } });
   }
 
   return (
@@ -35,7 +36,7 @@ export function Participants({ activity, open }: { activity: ActivityDetail; ope
         const [name, isMe] = [person.displayName, person.id === me.id];
         return (
           <View key={person.id} className="flex-row items-center gap-2">
-            <Pressable
+            <Tappable
               role="link"
               disabled={isMe}
               onPress={() => router.push(`/driver/${person.id}`)}
@@ -50,12 +51,12 @@ export function Participants({ activity, open }: { activity: ActivityDetail; ope
                   <Tag label={t('activity.host')} />
                 </View>
               )}
-            </Pressable>
+            </Tappable>
             {activity.hosting && open && !isMe && (
               <RoundButton
                 icon="person-remove-outline"
                 label={t('activity.removeGuest', { name })}
-                disabled={removal.isPending}
+                disabled={removal.busy}
                 onPress={() => remove(person)}
               />
             )}

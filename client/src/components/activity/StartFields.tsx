@@ -3,23 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipGroup } from '@/components/shared/Chip';
 import { Words } from '@/components/shared/Words';
+import { useSession } from '@/context/session';
 import { useNow } from '@/hooks/useNow';
-import { changeDraft } from '@/services/activity-draft';
-import { setsStart, type Draft } from '@/utils/activity-draft';
+import { setsStart } from '@/utils/activity-draft';
 import {
   chooseStart,
   staleness,
   START_KINDS,
   startInstant,
   startInstants,
-  type Start,
   type StartKind,
 } from '@/utils/activity-start';
 import { clockText, hourText, placeTime, placeTimeText, yourTimeText, zoneText } from '@/utils/activity-time';
+import type { Draft, Start } from '@/utils/draft-shape';
 import { ClockPicker } from './ClockPicker';
 import { Fact } from './Fact';
-
-const setStart = (start: Start): void => changeDraft({ start, crossedZone: false });
 
 function StartSummary({ start, zone }: Pick<Draft, 'start' | 'zone'>): ReactElement | null {
   const { t } = useTranslation();
@@ -40,15 +38,17 @@ interface Props {
 
 export function StartFields({ draft, error, onCalendar }: Props): ReactElement {
   const { t } = useTranslation();
+  const { composer, clock } = useSession();
   const now = useNow();
   const { start, zone } = draft;
   const instants = startInstants(start, zone) ?? [];
   const passed = setsStart(draft) && staleness(start, zone, now) === 'passed';
   const problem = error ?? (passed ? t('activity.startPassed') : undefined);
 
+  const setStart = (start: Start): void => composer.change({ start, crossedZone: false });
   function choose(kind: StartKind): void {
     if (kind === 'picked') onCalendar();
-    setStart(kind === 'picked' && 'clock' in start ? { ...start, kind } : chooseStart(kind, zone, Date.now()));
+    setStart(kind === 'picked' && 'clock' in start ? { ...start, kind } : chooseStart(kind, zone, clock.now()));
   }
 
   return (

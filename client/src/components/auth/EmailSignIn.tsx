@@ -5,8 +5,8 @@ import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { Field } from '@/components/shared/Field';
 import { Words } from '@/components/shared/Words';
-import { useEmailSignIn, useSignInMail } from '@/hooks/useEmailSignIn';
-import { useServerInfo } from '@/hooks/useServerInfo';
+import { useEmailSignIn, useSignInMail } from '@/hooks/accounts/useEmailSignIn';
+import { useServerInfo } from '@/hooks/accounts/useServerInfo';
 
 function CodeStep({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();

@@ -10,9 +10,9 @@ import { GoogleSignInButton } from 'react-native-nitro-google-signin';
 import { Banner } from '@/components/shared/Banner';
 import { NIGHT } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { useProviderSignIn } from '@/hooks/useProviderSignIn';
-import { useServerInfo } from '@/hooks/useServerInfo';
-import { obstacleTo } from '@/services/provider-sign-in';
+import { useProviderSignIn } from '@/hooks/accounts/useProviderSignIn';
+import { useServerInfo } from '@/hooks/accounts/useServerInfo';
+import { obstacleTo } from '@/services/accounts/provider-sign-in';
 import { ClosedProvider } from './ClosedProvider';
 
 const PROVIDERS = ['apple', 'google'] as const;

@@ -6,7 +6,7 @@ import { Card } from '@/components/shared/Card';
 import { Remote } from '@/components/shared/Remote';
 import { Tag } from '@/components/shared/Tag';
 import { Words } from '@/components/shared/Words';
-import { useSampleDrivers } from '@/hooks/useSampleDrivers';
+import { useSampleDrivers } from '@/hooks/accounts/useSampleDrivers';
 
 export function SamplePicker(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/shared/Icon';
+import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
 
 const KINDS = {
@@ -26,7 +27,7 @@ interface Props {
 export function CallKey({ icon, label, kind, checked, disabled, onPress }: Props): ReactElement {
   const { surface, tone } = KINDS[kind];
   return (
-    <Pressable
+    <Tappable
       role={checked === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={checked}
@@ -43,6 +44,6 @@ export function CallKey({ icon, label, kind, checked, disabled, onPress }: Props
       <Words kind="label" tone="onHeader" className="text-center">
         {label}
       </Words>
-    </Pressable>
+    </Tappable>
   );
 }

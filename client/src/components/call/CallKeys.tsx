@@ -2,9 +2,9 @@ import type { NameCard } from '@tds/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/shared/Icon';
-import { calls } from '@/services/call';
-import type { Switch } from '@/services/call/line';
-import type { CallView } from '@/services/call/view';
+import { useSession } from '@/context/session';
+import type { Switch } from '@/services/calls/line';
+import type { CallView } from '@/services/calls/view';
 import { CallKey } from './CallKey';
 
 export const MEDIA_ICONS = { audio: 'call', video: 'videocam' } as const;
@@ -17,6 +17,7 @@ const SWITCH_ICONS: Record<Switch, Record<'on' | 'off', IconName>> = {
 
 export function CallKeys({ call, person }: { call: CallView; person: NameCard }): ReactElement {
   const { t } = useTranslation();
+  const { calls } = useSession();
   const { phase, media } = call;
   if (phase === 'incoming')
     return (

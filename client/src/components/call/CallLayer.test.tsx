@@ -1,18 +1,15 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Linking, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
-import { calls } from '@/services/call';
-import { emit, onPush } from '@/services/socket';
+import { devices } from '@/services/calls/devices';
 import { incoming, RTC } from '../../../testing/calls';
+import { testDevice } from '../../../testing/device';
+import { fakeServer } from '../../../testing/fake-server';
+import { renderIn, signIn } from '../../../testing/session';
 import { CallLayer } from './CallLayer';
 
 // The Call screen over the phone's own device module, whose native libraries are mocked.
-jest.mock('@/services/socket', () => ({
-  emit: jest.fn(),
-  onPush: jest.fn(() => () => {}),
-  onConnect: () => () => {},
-}));
 
 const track = { stop: jest.fn() };
 const stream = {
@@ -23,25 +20,21 @@ const stream = {
   release: jest.fn(),
 };
 const press = (name, role = 'button') => act(async () => fireEvent.press(screen.getByRole(role, { name })));
-let stop;
 
 async function ring(media) {
-  const [, hear] = onPush.mock.calls.find(([event]) => event === 'call:incoming');
-  await act(async () => hear({ ...incoming('ringing'), media }));
+  await act(async () => fakeServer.push('call:incoming', { ...incoming('ringing'), media }));
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.clearAllMocks();
   jest.spyOn(BackHandler, 'addEventListener');
   jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
-  emit.mockResolvedValue({ rtc: RTC });
+  fakeServer.answers['call:accept'] = { rtc: RTC };
   mediaDevices.getUserMedia.mockResolvedValue(stream);
   RTCPeerConnection.mockImplementation(() => ({ addTrack() {}, close() {} }));
-  stop = calls.run();
-  render(<CallLayer>{null}</CallLayer>);
+  renderIn(await signIn({}, testDevice({ calls: devices })), <CallLayer>{null}</CallLayer>);
 });
-afterEach(() => act(async () => stop()));
 
 test('a phone rings, answers on the relay alone, and gives the camera and the sound back', async () => {
   await ring('video');
@@ -72,7 +65,7 @@ test('going back hides the call behind a button, and does not end it', async () 
   else await press('Hide the call');
   await press('Back to call');
   expect(screen.getByText('Connecting…')).toBeTruthy();
-  expect(emit.mock.calls.map(([event]) => event)).toEqual(['call:accept']);
+  expect(fakeServer.requests.map(({ name }) => name).filter((name) => name !== 'catchUp')).toEqual(['call:accept']);
 });
 
 test('a refused microphone leads to the phone’s settings', async () => {

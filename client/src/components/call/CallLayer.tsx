@@ -1,16 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/shared/Icon';
+import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
-import { useCall } from '@/hooks/useCall';
-import { calls } from '@/services/call';
+import { useSession } from '@/context/session';
+import { useCall } from '@/hooks/calls/useCall';
 import { CallScreen } from './CallScreen';
 
 /** Lies over every screen and sheet, so that a call leaves a half-written activity or message as it was. */
 export function CallLayer({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const { calls } = useSession();
   const call = useCall();
   const { person, inFront } = call;
   const insets = useSafeAreaInsets();
@@ -26,7 +28,7 @@ export function CallLayer({ children }: { children: ReactNode }): ReactElement {
       </View>
       {person && inFront && <CallScreen call={call} person={person} />}
       {behind && (
-        <Pressable
+        <Tappable
           role="button"
           aria-label={t('calls.ongoing')}
           onPress={() => calls.bringToFront(true)}
@@ -37,7 +39,7 @@ export function CallLayer({ children }: { children: ReactNode }): ReactElement {
           <Words kind="label" tone="onAccent">
             {t('calls.ongoing')}
           </Words>
-        </Pressable>
+        </Tappable>
       )}
     </View>
   );

@@ -1,29 +1,31 @@
 import type { NameCard } from '@tds/contract';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/shared/Avatar';
 import { RoundButton } from '@/components/shared/RoundButton';
+import { useCover } from '@/components/shared/tap-guard';
 import { Words } from '@/components/shared/Words';
+import { useSession } from '@/context/session';
 import { useBackButton } from '@/hooks/useBackButton';
 import { usePalette } from '@/hooks/usePalette';
-import { calls } from '@/services/call';
-import type { CallView } from '@/services/call/view';
+import type { CallView } from '@/services/calls/view';
 import { CallKeys } from './CallKeys';
 import { CallStatus } from './CallStatus';
 import { CallVideo } from './CallVideo';
 import { DeviceHelp } from './DeviceHelp';
 
-/** The call goes on behind the app, with a button that leads back to it. */
-const hide = (): void => calls.bringToFront(false);
-
 export function CallScreen({ call, person }: { call: CallView; person: NameCard }): ReactElement {
   const { t } = useTranslation();
+  const { calls } = useSession();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  // The call goes on behind the app, with a button that leads back to it.
+  const hide = useCallback(() => calls.bringToFront(false), [calls]);
   useBackButton(hide);
+  useCover();
   useEffect(() => Keyboard.dismiss(), []);
   const { phase, media, local, remote, cameraOn, theirs, lacking } = call;
   const picture = phase === 'talking' && theirs.cameraOn ? remote : undefined;

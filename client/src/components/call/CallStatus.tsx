@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Words } from '@/components/shared/Words';
-import type { CallView } from '@/services/call/view';
+import type { CallView } from '@/services/calls/view';
 
 function Elapsed({ since }: { since: number }): ReactElement {
   const [now, setNow] = useState(Date.now);

@@ -6,25 +6,25 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/shared/Banner';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Words } from '@/components/shared/Words';
+import { useSession } from '@/context/session';
 import { usePalette } from '@/hooks/usePalette';
-import { chatDrafts, keepChatDraft } from '@/services/chat-drafts';
-import { queueMessage } from '@/services/outbox';
 
 const Body = events['message:send'].input.shape.body;
 
 /** The field to write in, or why there is none. */
 export function ChatFooter({ id, kind, canSend }: Conversation): ReactElement {
   const { t } = useTranslation();
+  const { chatDrafts, outbox } = useSession();
   const palette = usePalette();
   const text = useStore(chatDrafts, (drafts) => drafts[id] ?? '');
-  const setText = (typed: string): void => keepChatDraft(id, typed);
+  const setText = (typed: string): void => chatDrafts.setState({ [id]: typed || undefined });
   if (!canSend)
     return <Banner kind="note" message={t(kind === 'direct' ? 'social.chat.notFriends' : 'social.chat.closed')} />;
 
   const { data: body, error } = Body.safeParse(text);
   function send(): void {
     if (!body) return;
-    void queueMessage(id, body);
+    outbox.send(id, body);
     setText('');
   }
   return (

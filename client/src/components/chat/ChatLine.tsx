@@ -1,19 +1,22 @@
 import type { Message } from '@tds/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
+import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
-import type { Line } from '@/hooks/useTranscript';
-import { dropUnsent, retryUnsent } from '@/services/outbox';
+import { useSession } from '@/context/session';
+import type { Line } from '@/hooks/chat/useTranscript';
+import { unsentText } from '@/services/chat/outbox';
 import { messageTime } from '@/utils/message-time';
 
 const BUBBLE = 'max-w-[80%] gap-0.5 rounded-2xl px-4 py-2';
 
 export function OwnLine({ line }: { line: Line }): ReactElement {
   const { t } = useTranslation();
+  const { outbox } = useSession();
   const failed = 'status' in line && line.status === 'failed';
-  const footnote = 'status' in line ? (line.refusal ?? t(`social.chat.${line.status}`)) : messageTime(line.sentAt);
+  const footnote = 'status' in line ? (line.refusal ?? unsentText(line)) : messageTime(line.sentAt);
   return (
     <View className="items-end px-4 py-1">
       <View className={`${BUBBLE} rounded-br-sm ${failed ? 'bg-dangerSoft' : 'bg-action'}`}>
@@ -24,8 +27,8 @@ export function OwnLine({ line }: { line: Line }): ReactElement {
       </View>
       {failed && (
         <View className="flex-row">
-          <Button kind="plain" label={t('social.chat.discard')} onPress={() => dropUnsent(line.clientId)} />
-          <Button kind="plain" icon="refresh" label={t('common.retry')} onPress={() => retryUnsent(line.clientId)} />
+          <Button kind="plain" label={t('social.chat.discard')} onPress={() => outbox.drop(line.clientId)} />
+          <Button kind="plain" icon="refresh" label={t('common.retry')} onPress={() => outbox.retry(line.clientId)} />
         </View>
       )}
     </View>
@@ -44,7 +47,7 @@ export function TheirLine({
   const { t } = useTranslation();
   return (
     <View className="items-start px-4 py-1">
-      <Pressable
+      <Tappable
         onLongPress={onReport}
         accessibilityHint={t('social.chat.reportHint')}
         accessibilityActions={[{ name: 'longpress', label: t('social.chat.report') }]}
@@ -60,7 +63,7 @@ export function TheirLine({
         <Words kind="caption" tone="muted">
           {messageTime(message.sentAt)}
         </Words>
-      </Pressable>
+      </Tappable>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButtons } from '@/components/call/CallButtons';
 import { Button } from '@/components/shared/Button';
-import { useFriendship, type FriendAction } from '@/hooks/useFriendship';
+import { useFriendship, type FriendAction } from '@/hooks/friends/useFriendship';
 
 type Offer = { action: FriendAction } & Pick<ComponentProps<typeof Button>, 'kind' | 'icon' | 'className'>;
 

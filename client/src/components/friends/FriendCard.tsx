@@ -2,13 +2,14 @@ import type { Person } from '@tds/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
 import { Card } from '@/components/shared/Card';
 import { RoundButton } from '@/components/shared/RoundButton';
+import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
-import { useDistanceLabel } from '@/hooks/useDistanceLabel';
-import { useFriendship } from '@/hooks/useFriendship';
+import { useUnits } from '@/hooks/accounts/useUnits';
+import { useFriendship } from '@/hooks/friends/useFriendship';
 import { FriendActions } from './FriendActions';
 
 function FriendButtons({ person }: { person: Person }): ReactElement {
@@ -37,15 +38,15 @@ function FriendButtons({ person }: { person: Person }): ReactElement {
 /** A friend, or a driver with whom a request is pending. */
 export function FriendCard({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
-  const distanceLabel = useDistanceLabel();
+  const units = useUnits();
   const { id, displayName, distanceKm, truckType, relation } = person;
-  const details = [distanceKm && distanceLabel(distanceKm), truckType && t(`common.trucks.${truckType}`)].filter(
+  const details = [distanceKm && units.distance(distanceKm), truckType && t(`common.trucks.${truckType}`)].filter(
     Boolean,
   );
   return (
     <Card className="mx-4 mb-3">
       <View className="flex-row items-center gap-2">
-        <Pressable
+        <Tappable
           role="link"
           onPress={() => router.push(`/driver/${id}`)}
           className="flex-1 flex-row items-center gap-2.5 active:opacity-70"
@@ -61,7 +62,7 @@ export function FriendCard({ person }: { person: Person }): ReactElement {
               </Words>
             )}
           </View>
-        </Pressable>
+        </Tappable>
         {relation === 'friends' && <FriendButtons key={id} person={person} />}
       </View>
       {relation !== 'friends' && <FriendActions key={id} person={person} />}

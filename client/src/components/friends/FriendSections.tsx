@@ -5,26 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { Empty } from '@/components/shared/Empty';
 import { List } from '@/components/shared/List';
 import { Words } from '@/components/shared/Words';
+import { ShowMore } from '@/components/shell/ShowMore';
 import { useTabBarRoom } from '@/components/shell/TabPage';
-import type { FriendLists } from '@/hooks/useSocialLists';
+import type { FriendLists } from '@/hooks/friends/useFriendLists';
 import { FriendCard } from './FriendCard';
 
 function section(title: string, people: Person[]): (string | Person)[] {
   return people.length > 0 ? [title, ...people] : [];
 }
 
-export function FriendSections({ incoming, sent, friends }: FriendLists): ReactElement {
+export function FriendSections({ incoming, sent, friends, more }: FriendLists): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useTabBarRoom();
   const rows = [
-    ...section(
-      t('social.friends.incoming'),
-      incoming.map(({ person }) => person),
-    ),
-    ...section(
-      t('social.friends.sent'),
-      sent.map(({ person }) => person),
-    ),
+    ...section(t('social.friends.incoming'), incoming),
+    ...section(t('social.friends.sent'), sent),
     ...section(t('social.friends.all'), friends),
   ];
   return (
@@ -43,6 +38,7 @@ export function FriendSections({ incoming, sent, friends }: FriendLists): ReactE
       }
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingTop: 8, paddingBottom }}
+      ListFooterComponent={<ShowMore {...more} />}
       ListEmptyComponent={
         <Empty
           icon="people"

@@ -1,25 +1,23 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { camera } from '../../../testing/maps-mock';
-import { api } from '@/services/api';
-import { blurredPoint } from '@/services/location';
+import { renderIn, signIn } from '../../../testing/session';
 import { ActivityMap } from './ActivityMap';
 
-const mockComposer = { open: false, pin: null, startAt: jest.fn(), movePin: jest.fn() };
+const mockComposer = { open: false, draft: null, startAt: jest.fn(), movePin: jest.fn() };
 
 jest.mock('react-native-maps', () => require('../../../testing/maps-mock'));
 jest.mock('expo-haptics');
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
-jest.mock('@/services/api', () => ({ api: { findActivities: jest.fn(), geocode: jest.fn() } }));
-jest.mock('@/services/location', () => ({ blurredPoint: jest.fn() }));
-jest.mock('@/hooks/useUnreadCounts', () => ({ useUnreadCounts: () => ({ notices: 0 }) }));
-jest.mock('@/hooks/useComposer', () => ({ useComposer: () => mockComposer }));
+jest.mock('@/hooks/activities/useComposer', () => ({ useComposer: () => mockComposer }));
 jest.mock('@/components/activity/ComposerSheet', () => ({ ComposerSheet: () => null }));
 jest.mock('@/components/activity/ActivityCard', () => {
   const { Text } = require('react-native');
   return { ActivityCard: ({ activity }) => <Text>Card: {activity.title}</Text> };
 });
+
+const api = { findActivities: jest.fn(), geocode: jest.fn() };
+const blurredPoint = jest.fn();
 
 const activity = (title, more = {}) => ({
   id: title,
@@ -46,12 +44,10 @@ const panTo = (longitude, longitudeDelta = 1) =>
 
 async function openMap(answer = found()) {
   api.findActivities.mockResolvedValue(answer);
-  const client = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: Infinity } } });
-  render(
-    <QueryClientProvider client={client}>
-      <ActivityMap />
-    </QueryClientProvider>,
-  );
+  const app = await signIn();
+  Object.assign(app.api, api);
+  Object.assign(app.sensor, { blurredPoint });
+  renderIn(app, <ActivityMap />);
   await waitFor(
     () =>
       expect(
@@ -68,7 +64,7 @@ async function openMap(answer = found()) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  Object.assign(mockComposer, { open: false, pin: null });
+  Object.assign(mockComposer, { open: false, draft: null });
   blurredPoint.mockResolvedValue({ lat: 41.6, lng: -90.8 });
 });
 
@@ -107,7 +103,7 @@ test('starts an activity at a long press, or at a tap after the button', async (
 });
 
 test('hands a dragged pin to the composer', async () => {
-  Object.assign(mockComposer, { open: true, pin: { lat: 39.7, lng: -105 } });
+  Object.assign(mockComposer, { open: true, draft: { pin: { lat: 39.7, lng: -105 } } });
   await openMap();
   fireEvent(await button(/Meeting point/), 'dragEnd', at(39.8, -104.9));
   expect(mockComposer.movePin).toHaveBeenCalledWith({ lat: 39.8, lng: -104.9 });

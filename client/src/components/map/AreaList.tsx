@@ -6,7 +6,7 @@ import { Button } from '@/components/shared/Button';
 import { Empty } from '@/components/shared/Empty';
 import { List } from '@/components/shared/List';
 import { Remote } from '@/components/shared/Remote';
-import { useListInArea } from '@/hooks/useActivitiesInArea';
+import { useListInArea } from '@/hooks/map/useActivitiesInArea';
 import type { Area } from '@/utils/map-area';
 import type { MapFilter } from '@/utils/map-filter';
 

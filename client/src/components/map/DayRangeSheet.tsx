@@ -1,5 +1,7 @@
 import { MAX_DAYS_AHEAD } from '@tds/contract';
-import { addDays, eachDayOfInterval, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';

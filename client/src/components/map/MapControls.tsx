@@ -8,9 +8,9 @@ export function MapControls({ onZoom, onMyArea }: { onZoom(levels: number): void
   const { t } = useTranslation();
   return (
     <View pointerEvents="box-none" className="flex-1 flex-wrap-reverse content-start gap-2 px-3">
-      <RoundButton kind="floating" icon="add" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
-      <RoundButton kind="floating" icon="remove" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
-      <RoundButton kind="floating" icon="locate" label={t('map.myArea')} onPress={onMyArea} />
+      <RoundButton repeatable kind="floating" icon="add" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
+      <RoundButton repeatable kind="floating" icon="remove" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
+      <RoundButton repeatable kind="floating" icon="locate" label={t('map.myArea')} onPress={onMyArea} />
     </View>
   );
 }

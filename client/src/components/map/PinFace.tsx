@@ -1,3 +1,4 @@
+import { isFull } from '@tds/contract';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Words } from '@/components/shared/Words';
 import { CATEGORY_ICONS } from '@/constants/categories';
-import { isFull } from '@/utils/activity-state';
 import type { MapMarker } from '@/utils/map-markers';
 
 export function markerLabel(marker: MapMarker, t: TFunction): string {

@@ -1,11 +1,12 @@
 import { SEARCH_LENGTH, type Place, type Point } from '@tds/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, TextInput, View } from 'react-native';
+import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
+import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
 import { usePalette } from '@/hooks/usePalette';
-import { usePlaceSearch } from '@/hooks/usePlaceSearch';
+import { usePlaceSearch } from '@/hooks/map/usePlaceSearch';
 
 interface Props {
   near: Point;
@@ -52,20 +53,20 @@ export function PlaceSearch({ near, typed, onType, onChoose }: Props): ReactElem
           className="min-h-12 min-w-0 flex-1 pr-3 font-body text-base text-ink web:outline-none"
         />
         {text !== '' && (
-          <Pressable
+          <Tappable
             role="button"
             aria-label={t('map.search.clear')}
             onPress={() => type('')}
             className="h-12 w-12 items-center justify-center active:opacity-70"
           >
             <Icon name="close-circle" tone="muted" />
-          </Pressable>
+          </Tappable>
         )}
       </View>
       {typed.trim() !== '' && (
         <ScrollView keyboardShouldPersistTaps="handled" className="max-h-[272px] border-t border-line">
           {places.map((place) => (
-            <Pressable
+            <Tappable
               key={`${place.label} ${place.lat} ${place.lng}`}
               role="button"
               aria-label={place.label}
@@ -74,7 +75,7 @@ export function PlaceSearch({ near, typed, onType, onChoose }: Props): ReactElem
             >
               <Icon name="location-outline" tone="brand" size={20} />
               <Words className="flex-1">{place.label}</Words>
-            </Pressable>
+            </Tappable>
           ))}
           {places.length === 0 && (
             <View role="status" className="px-4 py-3">

@@ -1,8 +1,7 @@
 import type { Point } from '@tds/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/services/feedback';
-import { blurredPoint } from '@/services/location';
+import { useSession } from '@/context/session';
 import { areaAround, SPAN, UNITED_STATES, type Area } from '@/utils/map-area';
 import type { MapCamera } from './surface';
 
@@ -25,6 +24,7 @@ interface Steering {
 
 export function useMapCamera(draftPin: Point | null): Steering {
   const { t } = useTranslation();
+  const { sensor, feedback } = useSession();
   const [camera, setCamera] = useState<MapCamera | null>(null);
   const [start, setStart] = useState<Area>();
   const [area, setArea] = useState<Area>();
@@ -35,9 +35,9 @@ export function useMapCamera(draftPin: Point | null): Steering {
       setStart((known) => known ?? (point ? areaAround(point, SPAN.region) : UNITED_STATES));
     if (firstPin.current) return open(firstPin.current);
     const patience = setTimeout(() => open(null), PATIENCE_MS);
-    void blurredPoint().then(open);
+    void sensor.blurredPoint().then(open);
     return () => clearTimeout(patience);
-  }, []);
+  }, [sensor]);
 
   const { lat, lng } = draftPin ?? {};
   useEffect(() => {
@@ -47,9 +47,9 @@ export function useMapCamera(draftPin: Point | null): Steering {
   /** Without a map to move, the list still follows a search. */
   const show = (next: Area): void => (camera ? camera.show(next) : setArea(next));
   async function showMyArea(): Promise<void> {
-    const point = await blurredPoint();
+    const point = await sensor.blurredPoint();
     if (point) show(areaAround(point, SPAN.region));
-    else toast(t('map.noPosition'));
+    else feedback.toast(t('map.noPosition'));
   }
   return { start, area, camera, setCamera, setArea, show, showMyArea };
 }

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/shared/Avatar';
 import { Card } from '@/components/shared/Card';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { Words } from '@/components/shared/Words';
-import { useDistanceLabel } from '@/hooks/useDistanceLabel';
+import { useUnits } from '@/hooks/accounts/useUnits';
 import { InterestTags, unsharedInterests } from './InterestTags';
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
@@ -23,7 +23,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
 /** `children` stand right under the name, where a small phone shows them without scrolling. */
 export function DriverProfile({ person, children }: { person: Person; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const distanceLabel = useDistanceLabel();
+  const units = useUnits();
   const { displayName, bio, truckType, distanceKm, sharedInterests } = person;
   const others = unsharedInterests(person);
   const sharesAny = sharedInterests.length > 0;
@@ -35,7 +35,7 @@ export function DriverProfile({ person, children }: { person: Person; children?:
           {displayName}
         </Words>
         <View className="flex-row flex-wrap justify-center gap-x-5 gap-y-1">
-          {distanceKm !== null && <Fact icon="radio-outline" text={distanceLabel(distanceKm)} />}
+          {distanceKm !== null && <Fact icon="radio-outline" text={units.distance(distanceKm)} />}
           {truckType && <Fact icon="bus-outline" text={t(`common.trucks.${truckType}`)} />}
         </View>
       </View>

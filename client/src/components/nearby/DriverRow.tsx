@@ -6,14 +6,14 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
 import { Card } from '@/components/shared/Card';
 import { Words } from '@/components/shared/Words';
-import { useDistanceLabel } from '@/hooks/useDistanceLabel';
+import { useUnits } from '@/hooks/accounts/useUnits';
 import { InterestTags, unsharedInterests } from './InterestTags';
 
 const TAGS_IN_ROW = 3;
 
 export function DriverRow({ driver }: { driver: NearbyDriver }): ReactElement {
   const { t } = useTranslation();
-  const distanceLabel = useDistanceLabel();
+  const units = useUnits();
   const { id, displayName, truckType, relation, distanceKm } = driver;
   return (
     <Card className="mx-4 mb-3" onPress={() => router.push(`/driver/${id}`)}>
@@ -26,7 +26,7 @@ export function DriverRow({ driver }: { driver: NearbyDriver }): ReactElement {
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             {distanceKm !== null && (
               <Words kind="strong" tone="brand">
-                {distanceLabel(distanceKm)}
+                {units.distance(distanceKm)}
               </Words>
             )}
             {truckType && (

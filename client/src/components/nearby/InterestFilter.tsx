@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Chip } from '@/components/shared/Chip';
 import { Sheet } from '@/components/shared/Sheet';
-import { useMe } from '@/hooks/useMe';
+import { useMe } from '@/hooks/accounts/useMe';
 
 interface Props {
   value: Interest | undefined;

@@ -3,15 +3,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+import { GoWithout } from '@/components/privacy/GoWithout';
 import { PermissionRefused } from '@/components/privacy/PermissionRefused';
 import { Empty } from '@/components/shared/Empty';
 import { useTabBarRoom } from '@/components/shell/TabPage';
-import { useLocationPermission } from '@/hooks/useLocationPermission';
-import { syncLocation, type LocationStatus } from '@/services/location';
+import { useSession } from '@/context/session';
+import { useLocationPermission } from '@/hooks/location/useLocationPermission';
 
 function Denied(): ReactElement {
   const { t } = useTranslation();
-  const { refused, ask } = useLocationPermission(syncLocation);
+  const { refused, ask } = useLocationPermission();
   return (
     <>
       <Empty
@@ -22,19 +24,42 @@ function Denied(): ReactElement {
       />
       {refused && (
         <View className="px-4">
-          <PermissionRefused />
+          <PermissionRefused why={refused} />
         </View>
       )}
     </>
   );
 }
 
-function Reason({ standing, failed }: LocationStatus): ReactElement {
+function Reason(): ReactElement {
   const { t } = useTranslation();
-  const retry = { label: t('common.retry'), onPress: syncLocation };
+  const { reporter } = useSession();
+  const { standing, behind } = useStore(reporter.state);
+  const retry = { label: t('common.retry'), onPress: reporter.check };
   const browse = { label: t('privacy.nearby.browse'), onPress: () => router.navigate('/activities') };
   const minutes = REPORT_INTERVAL / MINUTE;
   if (standing === 'denied') return <Denied />;
+  if (standing === 'off')
+    return (
+      <Empty
+        icon="location-outline"
+        title={t('privacy.nearby.off')}
+        hint={t('privacy.permission.refused.off')}
+        action={retry}
+      />
+    );
+  if (standing === 'lacking')
+    return (
+      <>
+        <Empty
+          icon="home-outline"
+          title={t('privacy.nearby.lacking')}
+          hint={t('privacy.places.lacking')}
+          action={{ label: t('privacy.places.setAgain'), onPress: () => router.push('/visibility') }}
+        />
+        <GoWithout />
+      </>
+    );
   if (standing === 'checking') return <Empty icon="locate-outline" title={t('privacy.nearby.locating')} />;
   if (standing === 'private')
     return (
@@ -54,7 +79,7 @@ function Reason({ standing, failed }: LocationStatus): ReactElement {
         action={retry}
       />
     );
-  if (failed)
+  if (behind)
     return (
       <Empty
         icon="cloud-offline-outline"
@@ -74,10 +99,10 @@ function Reason({ standing, failed }: LocationStatus): ReactElement {
 }
 
 /** Says why there is no list, and what to do about it. */
-export function NoLocation({ status }: { status: LocationStatus }): ReactElement {
+export function NoLocation(): ReactElement {
   return (
     <ScrollView contentContainerStyle={{ paddingBottom: useTabBarRoom() }}>
-      <Reason {...status} />
+      <Reason />
     </ScrollView>
   );
 }

@@ -1,13 +1,13 @@
+import type { NotificationSwitches } from '@tds/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Card } from '@/components/shared/Card';
 import type { IconName } from '@/components/shared/Icon';
 import { SettingRow } from '@/components/shared/SettingRow';
 import { Words } from '@/components/shared/Words';
-import { notificationChoices, type PushTopic } from '@/services/push';
+import { useSettings } from '@/hooks/accounts/useSettings';
 
-const TOPICS: [PushTopic, IconName][] = [
+const TOPICS: [keyof NotificationSwitches, IconName][] = [
   ['messages', 'chatbubble'],
   ['friends', 'person-add'],
   ['activities', 'calendar'],
@@ -15,7 +15,7 @@ const TOPICS: [PushTopic, IconName][] = [
 
 export function NotificationToggles(): ReactElement {
   const { t } = useTranslation();
-  const choices = useStore(notificationChoices);
+  const { notifications: choices, change } = useSettings();
   return (
     <Card>
       <Words kind="heading">{t('social.notices.toggles')}</Words>
@@ -26,7 +26,7 @@ export function NotificationToggles(): ReactElement {
           icon={icon}
           title={t(`social.notices.topics.${topic}`)}
           checked={choices[topic]}
-          onPress={() => notificationChoices.setState({ [topic]: !choices[topic] })}
+          onPress={() => change({ notifications: { [topic]: !choices[topic] } })}
         />
       ))}
       <Words kind="caption" tone="muted">

@@ -6,12 +6,17 @@ import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
 import { Card } from '@/components/shared/Card';
 import { Words } from '@/components/shared/Words';
 import { FONTS } from '@/constants/theme';
+import { useUnits } from '@/hooks/accounts/useUnits';
 import { usePalette } from '@/hooks/usePalette';
 
-const FIGURES = { metres: SQUARE_KM.usual * 1000, floor: DISTANCE_FLOOR_KM };
+function useFigures(): Record<'side' | 'floor', string> {
+  const { short, length } = useUnits();
+  return { side: short(SQUARE_KM.usual), floor: length(DISTANCE_FLOOR_KM) };
+}
 
 function BlurDrawing(): ReactElement {
   const { t } = useTranslation();
+  const figures = useFigures();
   const palette = usePalette();
   const text = { fontFamily: FONTS.strong, fontSize: 13, fill: palette.ink };
   return (
@@ -39,7 +44,7 @@ function BlurDrawing(): ReactElement {
           {t('privacy.permission.sent')}
         </Text>
         <Text x={160} y={123} textAnchor="middle" {...text} fill={palette.muted}>
-          {t('privacy.permission.side', FIGURES)}
+          {t('privacy.permission.side', figures)}
         </Text>
       </Svg>
     </View>
@@ -48,12 +53,13 @@ function BlurDrawing(): ReactElement {
 
 export function BlurExplainer(): ReactElement {
   const { t } = useTranslation();
+  const figures = useFigures();
   return (
     <Card>
       <Words kind="heading">{t('privacy.permission.heading')}</Words>
       <BlurDrawing />
-      <Words>{t('privacy.permission.how', FIGURES)}</Words>
-      <Words tone="muted">{t('privacy.permission.limit', FIGURES)}</Words>
+      <Words>{t('privacy.permission.how', figures)}</Words>
+      <Words tone="muted">{t('privacy.permission.limit', figures)}</Words>
     </Card>
   );
 }

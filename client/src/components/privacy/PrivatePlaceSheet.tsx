@@ -5,20 +5,23 @@ import { Button } from '@/components/shared/Button';
 import { Field } from '@/components/shared/Field';
 import { Sheet } from '@/components/shared/Sheet';
 import { Words } from '@/components/shared/Words';
-import { useSafeguardChange } from '@/hooks/useSafeguards';
-import { toast } from '@/services/feedback';
-import { addPrivatePlace, askPermission, PLACE_NAME_LENGTH, PlaceName } from '@/services/location';
-
-async function addAskingIfNeeded(name: string): ReturnType<typeof addPrivatePlace> {
-  const outcome = await addPrivatePlace(name);
-  return outcome === 'denied' && (await askPermission()) ? addPrivatePlace(name) : outcome;
-}
+import { useSession } from '@/context/session';
+import { useSafeguardChange } from '@/hooks/location/useSafeguards';
+import { PLACE_NAME_LENGTH, PlaceName } from '@/services/location/safeguards';
 
 export function PrivatePlaceSheet({ first, onClose }: { first: boolean; onClose(): void }): ReactElement {
   const { t } = useTranslation();
+  const { sensor, device, feedback } = useSession();
   const [name, setName] = useState<string>(first ? t('privacy.places.defaultName') : '');
   const [problem, setProblem] = useState<string>();
-  const { mutate, data: outcome, isPending } = useSafeguardChange(addAskingIfNeeded);
+  const {
+    mutate,
+    data: outcome,
+    isPending,
+  } = useSafeguardChange(async (name: string) => {
+    const first = await sensor.addPrivatePlace(name);
+    return first === 'denied' && (await device.positioning.ask()) === 'granted' ? sensor.addPrivatePlace(name) : first;
+  });
   function save(): void {
     const parsed = PlaceName.safeParse(name);
     setProblem(parsed.error?.issues[0]?.message);
@@ -26,7 +29,7 @@ export function PrivatePlaceSheet({ first, onClose }: { first: boolean; onClose(
     mutate(parsed.data, {
       onSuccess(result) {
         if (result !== 'added') return;
-        toast(t('privacy.places.added'));
+        feedback.toast(t('privacy.places.added'));
         onClose();
       },
     });

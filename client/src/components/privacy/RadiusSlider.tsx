@@ -5,17 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Words } from '@/components/shared/Words';
+import { useUnits } from '@/hooks/accounts/useUnits';
 import { usePalette } from '@/hooks/usePalette';
 
 /** `onChange` comes when the thumb is let go. The buttons serve gloves, keyboards and single steps. */
-export function RadiusSlider({ value, onChange }: { value: number; onChange(km: number): void }): ReactElement {
+export function RadiusSlider({ km, onChange }: { km: number; onChange(km: number): void }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const [dragged, setDragged] = useState<number>();
-  const { min, max } = RADIUS_KM;
-  const km = dragged ?? value;
+  // It moves in whole units of the driver's own.
+  const { whole, toKm, length } = useUnits();
+  const [value, min, max] = [whole(km), whole(RADIUS_KM.min), whole(RADIUS_KM.max)];
+  const shown = length(toKm(dragged ?? value));
   function release(at: number): void {
-    onChange(Math.round(at));
+    onChange(toKm(Math.round(at)));
     setDragged(undefined);
   }
   return (
@@ -23,11 +26,12 @@ export function RadiusSlider({ value, onChange }: { value: number; onChange(km: 
       <View className="flex-row justify-between">
         <Words kind="strong">{t('privacy.radius.label')}</Words>
         <Words kind="strong" tone="brand" aria-live="polite">
-          {t('privacy.radius.km', { km })}
+          {shown}
         </Words>
       </View>
       <View className="flex-row items-center gap-3">
         <RoundButton
+          repeatable
           icon="remove"
           label={t('privacy.radius.less')}
           disabled={value <= min}
@@ -46,13 +50,14 @@ export function RadiusSlider({ value, onChange }: { value: number; onChange(km: 
           aria-label={t('privacy.radius.label')}
           aria-valuemin={min}
           aria-valuemax={max}
-          aria-valuenow={km}
-          aria-valuetext={t('privacy.radius.km', { km })}
+          aria-valuenow={dragged ?? value}
+          aria-valuetext={shown}
           minimumTrackTintColor={palette.brand}
           maximumTrackTintColor={palette.outline}
           thumbTintColor={palette.brand}
         />
         <RoundButton
+          repeatable
           icon="add"
           label={t('privacy.radius.more')}
           disabled={value >= max}

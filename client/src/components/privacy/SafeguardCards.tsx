@@ -1,4 +1,4 @@
-import { MINUTE, PRIVATE_PLACE, REPORT_INTERVAL, SQUARE_KM } from '@tds/contract';
+import { PRIVATE_PLACE, SQUARE_KM } from '@tds/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,16 +9,23 @@ import { Icon } from '@/components/shared/Icon';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { SettingRow } from '@/components/shared/SettingRow';
 import { Words } from '@/components/shared/Words';
-import { useSafeguardChange, useSafeguards } from '@/hooks/useSafeguards';
-import { confirm } from '@/services/feedback';
-import { changeSafeguards, type PrivatePlace } from '@/services/location';
+import { useSession } from '@/context/session';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useUnits } from '@/hooks/accounts/useUnits';
+import { useIntent } from '@/hooks/intents/useIntent';
+import { useSafeguardChange, useSafeguards } from '@/hooks/location/useSafeguards';
+import { lacksPlaces, type Kept, type PrivatePlace } from '@/services/location/safeguards';
+import { GoWithout } from './GoWithout';
 import { PrivatePlaceSheet } from './PrivatePlaceSheet';
-import { WithdrawalWarning } from './WithdrawalWarning';
 
-function PrivatePlaces({ places }: { places: PrivatePlace[] }): ReactElement {
+function PrivatePlaces({ kept }: { kept: Kept }): ReactElement {
   const { t } = useTranslation();
+  const { safeguards, feedback } = useSession();
   const [adding, setAdding] = useState(false);
-  const { mutate } = useSafeguardChange(changeSafeguards);
+  const { mutate } = useSafeguardChange(safeguards.remove);
+  const lacking = lacksPlaces(kept, useMe());
+  const { length } = useUnits();
+  const { places } = kept;
   async function remove({ id, name }: PrivatePlace): Promise<void> {
     const question = {
       title: t('privacy.places.removeTitle', { name }),
@@ -26,12 +33,13 @@ function PrivatePlaces({ places }: { places: PrivatePlace[] }): ReactElement {
       confirmLabel: t('privacy.places.removeYes'),
       destructive: true,
     };
-    if (await confirm(question)) mutate((current) => ({ places: current.places.filter((place) => place.id !== id) }));
+    if (await feedback.confirm(question)) mutate(id);
   }
   return (
     <Card>
       <Words kind="heading">{t('privacy.places.title')}</Words>
-      <Words tone="muted">{t('privacy.places.about', { km: PRIVATE_PLACE.radiusKm })}</Words>
+      <Words tone="muted">{t('privacy.places.about', { radius: length(PRIVATE_PLACE.radiusKm) })}</Words>
+      {lacking && <Banner kind="warning" message={t('privacy.places.lacking')} />}
       {places.map((place) => (
         <View key={place.id} className="flex-row items-center gap-3">
           <Icon name="home-outline" tone="brand" />
@@ -52,34 +60,41 @@ function PrivatePlaces({ places }: { places: PrivatePlace[] }): ReactElement {
           {t('privacy.places.full', { most: PRIVATE_PLACE.most })}
         </Words>
       )}
+      {lacking && <GoWithout some={places.length > 0} />}
       {adding && <PrivatePlaceSheet first={places.length === 0} onClose={() => setAdding(false)} />}
     </Card>
   );
 }
 
-/** Wide blur and private places: the two settings that live on the phone alone. */
-export function SafeguardCards(): ReactElement | null {
+function WideBlur(): ReactElement {
   const { t } = useTranslation();
-  const { safeguards, unreadable, retry } = useSafeguards();
-  const { mutate } = useSafeguardChange(changeSafeguards);
-  if (unreadable)
-    return <Banner message={t('privacy.storeFailed')} action={{ label: t('common.retry'), onPress: retry }} />;
-  if (!safeguards) return null;
-  const sizes = { km: SQUARE_KM.wide, metres: SQUARE_KM.usual * 1000, minutes: REPORT_INTERVAL / MINUTE };
+  const [{ wideBlur }, { length, short }] = [useMe(), useUnits()];
+  const { ask } = useIntent('changeVisibility');
+  return (
+    <Card>
+      <SettingRow
+        role="switch"
+        icon="grid-outline"
+        title={t('privacy.wideBlur.title')}
+        detail={t('privacy.wideBlur.detail', { wide: length(SQUARE_KM.wide), usual: short(SQUARE_KM.usual) })}
+        checked={wideBlur}
+        onPress={() => ask({ wideBlur: !wideBlur })}
+      />
+    </Card>
+  );
+}
+
+export function SafeguardCards(): ReactElement {
+  const { t } = useTranslation();
+  const { safeguards } = useSession();
+  const kept = useSafeguards();
   return (
     <>
-      <WithdrawalWarning />
-      <Card>
-        <SettingRow
-          role="switch"
-          icon="grid-outline"
-          title={t('privacy.wideBlur.title')}
-          detail={t('privacy.wideBlur.detail', sizes)}
-          checked={safeguards.wideBlur}
-          onPress={() => mutate(({ wideBlur }) => ({ wideBlur: !wideBlur }))}
-        />
-      </Card>
-      <PrivatePlaces places={safeguards.places} />
+      <WideBlur />
+      {kept && <PrivatePlaces kept={kept} />}
+      {kept === null && (
+        <Banner message={t('privacy.storeFailed')} action={{ label: t('common.retry'), onPress: safeguards.share }} />
+      )}
     </>
   );
 }

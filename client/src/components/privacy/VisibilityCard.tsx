@@ -1,13 +1,17 @@
-import { HOUR, type MeChanges, type Visibility } from '@tds/contract';
+import { DEPARTURE_KM, HOUR } from '@tds/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/shared/Banner';
 import { Card } from '@/components/shared/Card';
 import { Chip, ChipGroup } from '@/components/shared/Chip';
+import { SettingRow } from '@/components/shared/SettingRow';
 import { Words } from '@/components/shared/Words';
-import { useChangeMe } from '@/hooks/useMe';
-import { useVisibility } from '@/hooks/useVisibility';
+import { useSession } from '@/context/session';
+import { useUnits } from '@/hooks/accounts/useUnits';
+import { useIntent } from '@/hooks/intents/useIntent';
+import { usePrivacyStatus } from '@/hooks/location/usePrivacyStatus';
+import { messageTime } from '@/utils/message-time';
 import { RadiusSlider } from './RadiusSlider';
 import { VisibilityModes } from './VisibilityModes';
 
@@ -16,34 +20,23 @@ const TIMER_HOURS = [2, 10, 34];
 
 export function VisibilityCard(): ReactElement {
   const { t } = useTranslation();
-  const { visibility, radiusKm: savedKm, visibleUntil, endsAt } = useVisibility();
-  const { mutate, error, variables } = useChangeMe();
-  // The radius runs ahead of the server, so that quick taps add up. The mode never does.
-  const [draftKm, setDraftKm] = useState<number>();
+  const { clock } = useSession();
+  const { length } = useUnits();
+  const { visibility, radiusKm: savedKm, visibleUntil, hideOnDeparture } = usePrivacyStatus();
+  const { ask, pending, error } = useIntent('changeVisibility', { inPlace: true });
   const [hours, setHours] = useState<number>();
-  const radiusKm = draftKm ?? savedKm;
+  // The slider runs ahead of the server, so that quick taps add up. What the screen says never does.
+  const radiusKm = pending?.input.radiusKm ?? savedKm;
 
-  function save(changes: MeChanges, onSuccess?: () => void): void {
-    setDraftKm(changes.radiusKm);
-    mutate(changes, { onSuccess, onSettled: () => setDraftKm(undefined) });
-  }
-  function chooseMode(mode: Visibility): void {
-    // The server ends the timer with a change of mode, unless it is sent again.
-    save({ visibility: mode, visibleUntil: mode === 'hidden' ? null : visibleUntil });
-  }
   function hideAfter(chosen: number): void {
-    save({ visibleUntil: new Date(Date.now() + chosen * HOUR).toISOString() }, () => setHours(chosen));
+    ask({ visibleForMin: chosen * 60, until: clock.now() + chosen * HOUR }, () => setHours(chosen));
   }
+
   return (
     <Card>
-      {error && (
-        <Banner
-          message={t('privacy.status.notSaved', { reason: error.message })}
-          action={{ label: t('common.retry'), onPress: () => save(variables) }}
-        />
-      )}
-      <VisibilityModes value={visibility} radiusKm={radiusKm} onChange={chooseMode} />
-      {visibility === 'radius' && <RadiusSlider value={radiusKm} onChange={(km) => save({ radiusKm: km })} />}
+      {error && <Banner message={t('privacy.status.notSaved', { reason: error.message })} />}
+      <VisibilityModes value={visibility} radiusKm={savedKm} onChange={(mode) => ask({ visibility: mode })} />
+      {visibility === 'radius' && <RadiusSlider km={radiusKm} onChange={(km) => ask({ radiusKm: km })} />}
       {visibility !== 'hidden' && (
         <View className="gap-2 border-t border-line pt-3">
           <ChipGroup label={t('privacy.timer.label')}>
@@ -51,7 +44,7 @@ export function VisibilityCard(): ReactElement {
               className="grow basis-[45%]"
               label={t('privacy.timer.never')}
               selected={!visibleUntil}
-              onPress={() => save({ visibleUntil: null })}
+              onPress={() => ask({ visibleForMin: null })}
             />
             {TIMER_HOURS.map((option) => (
               <Chip
@@ -64,8 +57,16 @@ export function VisibilityCard(): ReactElement {
             ))}
           </ChipGroup>
           <Words kind="caption" tone="muted">
-            {endsAt ? t('privacy.timer.set', { time: endsAt }) : t('privacy.timer.hint')}
+            {visibleUntil ? t('privacy.timer.set', { time: messageTime(visibleUntil) }) : t('privacy.timer.hint')}
           </Words>
+          <SettingRow
+            role="switch"
+            icon="flag-outline"
+            title={t('privacy.thisStop.title')}
+            detail={t('privacy.thisStop.detail', { distance: length(DEPARTURE_KM) })}
+            checked={hideOnDeparture}
+            onPress={() => ask({ hideOnDeparture: !hideOnDeparture })}
+          />
         </View>
       )}
     </Card>

@@ -6,7 +6,7 @@ import { Button } from '@/components/shared/Button';
 import { Chip, ChipGroup } from '@/components/shared/Chip';
 import { Field } from '@/components/shared/Field';
 import { Page, Scroll, type PageProps } from '@/components/shared/Page';
-import type { ProfileForm } from '@/hooks/useProfileForm';
+import type { ProfileForm } from '@/hooks/accounts/useProfileForm';
 import { PhotoPicker } from './PhotoPicker';
 
 interface Props extends Omit<PageProps, 'children' | 'footer'> {
@@ -27,7 +27,7 @@ export function ProfileEditor({ form, progress, ...page }: Props): ReactElement 
   return (
     <Page {...page} footer={footer}>
       <Scroll>
-        <PhotoPicker displayName={values.displayName} />
+        <PhotoPicker {...form} />
         <Field
           label={t('account.name')}
           value={values.displayName}

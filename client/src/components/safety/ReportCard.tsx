@@ -9,14 +9,15 @@ import { Card } from '@/components/shared/Card';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Tag } from '@/components/shared/Tag';
 import { Words } from '@/components/shared/Words';
-import { useRuling } from '@/hooks/useModeration';
-import { confirm } from '@/services/feedback';
+import { useSession } from '@/context/session';
+import { useIntent } from '@/hooks/intents/useIntent';
 
 const VERDICTS = ['dismiss', 'remove', 'suspend'] as const;
 
 export function ReportCard({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
-  const ruling = useRuling(report.id);
+  const { feedback } = useSession();
+  const ruling = useIntent('ruleOnReport', { about: ({ id }) => id === report.id });
   // Only deletion takes a name away.
   const deleted = report.author.displayName === '';
   const name = report.author.displayName || t('safety.moderation.deleted');
@@ -33,8 +34,8 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
 
   async function rule(verdict: Verdict): Promise<void> {
     const confirmLabel = t(`safety.moderation.${verdict}`);
-    if (verdict === 'dismiss' || (await confirm({ ...questions[verdict], confirmLabel, destructive: true })))
-      ruling.mutate(verdict);
+    if (verdict === 'dismiss' || (await feedback.confirm({ ...questions[verdict], confirmLabel, destructive: true })))
+      ruling.ask({ id: report.id, verdict });
   }
 
   return (
@@ -71,7 +72,7 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
             kind={verdict === 'suspend' ? 'danger' : 'soft'}
             className="grow"
             label={t(`safety.moderation.${verdict}`)}
-            disabled={ruling.isPending}
+            disabled={ruling.busy}
             onPress={() => rule(verdict)}
           />
         ))}

@@ -1,16 +1,13 @@
-import { REASON_LENGTH, type NamedDriver, type ReportTarget } from '@tds/contract';
+import { NewReport, REASON_LENGTH, type NamedDriver, type ReportTarget } from '@tds/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { Chip, ChipGroup } from '@/components/shared/Chip';
 import { Field } from '@/components/shared/Field';
 import { SettingRow } from '@/components/shared/SettingRow';
 import { Sheet } from '@/components/shared/Sheet';
 import { Words } from '@/components/shared/Words';
-import { useBlock } from '@/hooks/useBlocks';
-import { useSendReport } from '@/hooks/useSendReport';
-import { confirm, toast } from '@/services/feedback';
+import { useSession } from '@/context/session';
 
 const REASONS = ['harassment', 'spam', 'danger', 'offensive', 'fake', 'other'] as const;
 /** The chosen reason is sent on a line of its own, ahead of the details. */
@@ -26,13 +23,13 @@ interface Props {
 
 export function ReportSheet({ targetType, targetId, author, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const report = useSendReport();
-  const block = useBlock();
+  const { intents, feedback } = useSession();
   const [alsoBlock, setAlsoBlock] = useState(false);
   const [picked, setPicked] = useState<(typeof REASONS)[number]>();
   const [details, setDetails] = useState('');
   const [tried, setTried] = useState(false);
-  const detailsError = report.error?.fields.reason;
+  const reason = `${t(`safety.report.reasons.${picked ?? 'other'}`)}\n${details}`;
+  const { data: report, error } = NewReport.safeParse({ targetType, targetId, reason });
   const written = details.trim() !== '';
 
   async function close(): Promise<void> {
@@ -42,26 +39,16 @@ export function ReportSheet({ targetType, targetId, author, onClose }: Props): R
       cancelLabel: t('account.keepEditing'),
       destructive: true,
     };
-    if (!written || (await confirm(question))) onClose();
+    if (!written || (await feedback.confirm(question))) onClose();
   }
 
-  function finish(news: string): void {
-    toast(news);
-    onClose();
-  }
-
-  function onSuccess(): void {
-    if (!author || !alsoBlock) return finish(t('safety.report.sent'));
-    block.mutate(author.id, {
-      onSuccess: () => finish(t('safety.report.sentAndBlocked', { name: author.displayName })),
-    });
-  }
-
+  /** Both go by themselves once there is a signal, so the sheet need not wait. */
   function send(): void {
     setTried(true);
-    if (!picked) return;
-    const reason = `${t(`safety.report.reasons.${picked}`)}\n${details}`;
-    report.mutate({ targetType, targetId, reason }, { onSuccess });
+    if (!picked || !report) return;
+    void intents.ask('report', { report, driver: author });
+    if (author && alsoBlock) void intents.ask('block', { driver: author });
+    onClose();
   }
 
   return (
@@ -82,7 +69,7 @@ export function ReportSheet({ targetType, targetId, author, onClose }: Props): R
         value={details}
         onChangeText={setDetails}
         max={REASON_LENGTH.max - REASON_LINE_ROOM}
-        error={detailsError}
+        error={error?.issues[0]?.message}
       />
       {author && (
         <SettingRow
@@ -97,8 +84,7 @@ export function ReportSheet({ targetType, targetId, author, onClose }: Props): R
       <Words kind="caption" tone="muted">
         {t('safety.report.privacy')}
       </Words>
-      {report.error && !detailsError && <Banner message={report.error.message} />}
-      <Button label={t('safety.report.send')} busy={report.isPending || block.isPending} onPress={send} />
+      <Button label={t('safety.report.send')} onPress={send} />
     </Sheet>
   );
 }

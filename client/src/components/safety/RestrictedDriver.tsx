@@ -5,9 +5,9 @@ import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Words } from '@/components/shared/Words';
-import { useUnblock } from '@/hooks/useBlocks';
-import { useLiftSuspension } from '@/hooks/useModeration';
-import { confirm, type Question } from '@/services/feedback';
+import { useSession } from '@/context/session';
+import { useIntent } from '@/hooks/intents/useIntent';
+import type { Question } from '@/services/session/feedback';
 
 interface Props {
   name: string;
@@ -17,8 +17,9 @@ interface Props {
 }
 
 function RestrictedDriver({ name, question, busy, onRelease }: Props): ReactElement {
+  const { feedback } = useSession();
   async function ask(): Promise<void> {
-    if (await confirm(question)) onRelease();
+    if (await feedback.confirm(question)) onRelease();
   }
   return (
     <Card className="flex-row flex-wrap items-center">
@@ -33,23 +34,26 @@ function RestrictedDriver({ name, question, busy, onRelease }: Props): ReactElem
 
 export function BlockedDriver({ driver: { id, displayName: name } }: { driver: NamedDriver }): ReactElement {
   const { t } = useTranslation();
-  const unblock = useUnblock();
+  const unblock = useIntent('unblock', { about: ({ driver }) => driver.id === id });
   const question = {
     title: t('safety.block.undoQuestion', { name }),
     message: t('safety.block.undoEffect'),
     confirmLabel: t('safety.block.undo'),
   };
   return (
-    <RestrictedDriver name={name} question={question} busy={unblock.isPending} onRelease={() => unblock.mutate(id)} />
+    <RestrictedDriver
+      name={name}
+      question={question}
+      busy={unblock.busy}
+      onRelease={() => unblock.ask({ driver: { id, displayName: name } })}
+    />
   );
 }
 
 export function SuspendedDriver({ driver }: { driver: NamedDriver }): ReactElement {
   const { t } = useTranslation();
-  const lift = useLiftSuspension();
+  const lift = useIntent('liftSuspension', { about: (input) => input.driver.id === driver.id });
   const name = driver.displayName || t('safety.unnamed');
   const question = { title: t('safety.moderation.liftQuestion', { name }), confirmLabel: t('safety.moderation.lift') };
-  return (
-    <RestrictedDriver name={name} question={question} busy={lift.isPending} onRelease={() => lift.mutate(driver.id)} />
-  );
+  return <RestrictedDriver name={name} question={question} busy={lift.busy} onRelease={() => lift.ask({ driver })} />;
 }

@@ -4,20 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { goBack } from '@/components/shared/Page';
-import { useBlock } from '@/hooks/useBlocks';
-import { confirm, toast } from '@/services/feedback';
+import { useSession } from '@/context/session';
+import { useIntent } from '@/hooks/intents/useIntent';
 import { ReportSheet } from './ReportSheet';
 
 export function SafetyActions({ person }: { person: NamedDriver }): ReactElement {
   const { t } = useTranslation();
-  const block = useBlock();
+  const { feedback } = useSession();
+  const block = useIntent('block', { about: ({ driver }) => driver.id === person.id });
   const [reporting, setReporting] = useState(false);
   const name = person.displayName;
-
-  function onSuccess(): void {
-    toast(t('safety.block.done', { name }));
-    goBack();
-  }
 
   async function askToBlock(): Promise<void> {
     const question = {
@@ -26,7 +22,7 @@ export function SafetyActions({ person }: { person: NamedDriver }): ReactElement
       confirmLabel: t('safety.block.action'),
       destructive: true,
     };
-    if (await confirm(question)) block.mutate(person.id, { onSuccess });
+    if (await feedback.confirm(question)) block.ask({ driver: { id: person.id, displayName: name } }, goBack);
   }
 
   return (
@@ -36,7 +32,7 @@ export function SafetyActions({ person }: { person: NamedDriver }): ReactElement
         icon="ban-outline"
         className="flex-1"
         label={t('safety.block.action')}
-        busy={block.isPending}
+        busy={block.busy}
         onPress={askToBlock}
       />
       <Button

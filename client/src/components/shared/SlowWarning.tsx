@@ -2,14 +2,15 @@ import { SECOND } from '@tds/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { restartWaitingQueries } from '@/services/queries';
+import { useVisit } from '@/context/session';
 import { Banner } from './Banner';
 
 const PATIENCE = 8 * SECOND;
 
 /** Mount it while an answer is awaited. It shows once the wait is long, and the request goes on meanwhile. */
-export function SlowWarning({ className }: { className: string }): ReactElement | null {
+export function SlowWarning({ className, onRetry }: { className: string; onRetry?(): void }): ReactElement | null {
   const { t } = useTranslation();
+  const { queries } = useVisit();
   const [slow, setSlow] = useState(false);
   useEffect(() => {
     if (slow) return;
@@ -19,7 +20,8 @@ export function SlowWarning({ className }: { className: string }): ReactElement 
   if (!slow) return null;
   function retry(): void {
     setSlow(false);
-    void restartWaitingQueries();
+    queries.restartWaiting();
+    onRetry?.();
   }
   return (
     <View className={className}>

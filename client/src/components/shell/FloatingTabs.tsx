@@ -2,14 +2,15 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Badge } from '@/components/shared/Badge';
 import { Icon } from '@/components/shared/Icon';
+import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
+import { useSession } from '@/context/session';
 import { usePalette } from '@/hooks/usePalette';
-import { useUnreadCounts } from '@/hooks/useUnreadCounts';
-import { composer } from '@/services/activity-draft';
+import { useUnreadCounts } from '@/hooks/notices/useUnreadCounts';
 
 const TABS = [
   { name: 'index', icon: 'compass' },
@@ -22,7 +23,7 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
   const { t } = useTranslation();
   const palette = usePalette();
   const unread = useUnreadCounts();
-  const composing = useStore(composer).open;
+  const composing = useStore(useSession().composer.sheet).open;
   const current = state.routes[state.index]?.name;
   // The form needs the room, and has its own way out.
   if (composing && current === 'activities') return null;
@@ -45,9 +46,10 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
             const tone = active ? 'brand' : 'muted';
             const [label, count] = [t(`common.tabs.${name}`), counts[name]];
             return (
-              <Pressable
+              <Tappable
                 key={name}
                 role="tab"
+                repeatable
                 aria-selected={active}
                 aria-label={count ? t('common.unread', { label, count }) : label}
                 onPress={() => navigation.navigate(name)}
@@ -60,7 +62,7 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
                 <Words kind={active ? 'label' : 'caption'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                   {label}
                 </Words>
-              </Pressable>
+              </Tappable>
             );
           })}
         </LinearGradient>

@@ -1,40 +1,42 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, Keyboard, Modal, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
+import { useReducedMotion } from '@/components/shared/motion';
 import { Rise } from '@/components/shared/Rise';
+import { useCover } from '@/components/shared/tap-guard';
+import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
 import { MOTION_MS } from '@/constants/theme';
-import { useCall } from '@/hooks/useCall';
-import { dialog } from '@/services/feedback';
+import { useVisit } from '@/context/session';
+import type { OpenQuestion } from '@/services/session/feedback';
 
 const TOASTS: ToastConfig = {
   plain: ({ text1, onPress }) => (
-    <Pressable
+    <Tappable
       role="alert"
+      action={text1}
       onPress={onPress}
       className="w-11/12 max-w-phone rounded-2xl border border-brand bg-brandSoft p-4 shadow-lg shadow-shade"
     >
       <Words kind="strong" numberOfLines={4}>
         {text1}
       </Words>
-    </Pressable>
+    </Tappable>
   ),
 };
 
 const DIALOG = { width: '100%', maxWidth: 384 } as const;
 
-function Dialog(): ReactElement | null {
+function Dialog({ open }: { open: OpenQuestion }): ReactElement {
   const { t } = useTranslation();
-  const { open } = useStore(dialog);
-  // A modal lies over everything, so the question waits for the Call screen to go.
-  const { inFront: calling } = useCall();
-  if (!open || calling) return null;
+  useCover();
+  // The keyboard would cover the answers.
+  useEffect(() => void (Platform.OS !== 'web' && Keyboard.dismiss()), []);
   return (
     <Modal transparent aria-label={open.title} onRequestClose={() => open.answer(false)}>
       <ScrollView className="bg-scrim" contentContainerClassName="grow items-center justify-center px-6 py-16">
@@ -55,12 +57,20 @@ function Dialog(): ReactElement | null {
   );
 }
 
-export function Overlays(): ReactElement {
+/** A dialog lies over everything, so a question waits while the Call screen is in front. */
+export function Overlays({ calling = false }: { calling?: boolean }): ReactElement {
+  const { toast, question } = useStore(useVisit().feedback.shown);
+  useEffect(() => {
+    if (!toast) return;
+    Toast.show({ type: 'plain', text1: toast.message, onPress: () => [Toast.hide(), toast.onPress?.()] });
+    // A phone's screen reader does not read out an alert by itself.
+    AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
   const { top } = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : MOTION_MS;
   return (
     <>
-      <Dialog />
+      {question && !calling && <Dialog key={question.title} open={question} />}
       <Toast config={TOASTS} topOffset={top + 80} animationConfig={{ type: 'timing', duration }} />
     </>
   );

@@ -1,16 +1,18 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { CallLayer } from '@/components/call/CallLayer';
+import { OfflineShell } from '@/components/shared/OfflineShell';
 import { Page } from '@/components/shared/Page';
 import { Remote } from '@/components/shared/Remote';
-import { SignedInAccount } from '@/context/account';
-import { useAccountStage, type Stage } from '@/hooks/useAccountStage';
-import { useIncomingCalls } from '@/hooks/useCall';
-import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import { useLocationReporting } from '@/hooks/useLocationReporting';
-import { useSessionSocket } from '@/hooks/useSessionSocket';
+import { SheetHost } from '@/components/shared/Sheet';
+import { useSession, useSessionIfAny } from '@/context/session';
+import { useAccountStage, type Stage } from '@/hooks/accounts/useAccountStage';
+import { useCall } from '@/hooks/calls/useCall';
+import { useNotifications } from '@/hooks/notices/useNotifications';
+import { Overlays } from './Overlays';
+import { PendingBar } from './PendingBar';
 
 /** The stages in which each screen exists. A driver lands on the first one that is open to them. */
 const SCREENS: Record<string, Stage[]> = {
@@ -33,39 +35,57 @@ const SCREENS: Record<string, Stage[]> = {
   '(settings)/delete-account': ['ready', 'suspended'],
 };
 
-/** The work that goes on behind every screen of a signed-in driver. */
-function Background(): null {
-  useLiveUpdates();
-  useIncomingCalls();
-  useSessionSocket();
-  useLocationReporting();
-  return null;
+function Routes({ stage }: { stage: Stage }): ReactElement {
+  return (
+    <SheetHost>
+      <Stack screenOptions={{ headerShown: false }}>
+        {Object.entries(SCREENS).map(([name, stages]) => (
+          <Stack.Protected key={name} guard={stages.includes(stage)}>
+            <Stack.Screen name={name} />
+          </Stack.Protected>
+        ))}
+      </Stack>
+    </SheetHost>
+  );
 }
 
-export function Screens(): ReactElement | null {
+function AccountLoading(): ReactElement {
   const { t } = useTranslation();
-  const { stage, lastAccount, query } = useAccountStage();
-  if (stage === 'starting') return null;
-  if (stage === 'unknown')
-    return (
-      <Page title={t('common.appName')} back={false}>
-        <Remote query={query}>{() => null}</Remote>
-      </Page>
-    );
+  const { replica } = useSession();
+  const query = { data: undefined, error: useStore(replica.state).failure, refetch: replica.catchUpAfresh };
   return (
-    <SignedInAccount value={lastAccount}>
+    <Page title={t('common.appName')} back={false}>
+      <Remote query={query}>{() => null}</Remote>
+    </Page>
+  );
+}
+
+function SignedIn(): ReactElement {
+  const { reporter } = useSession();
+  const stage = useAccountStage();
+  const { inFront } = useCall();
+  useNotifications();
+  useEffect(() => (stage === 'ready' ? reporter.run() : undefined), [reporter, stage]);
+  if (!stage) return <AccountLoading />;
+  return (
+    <>
       <CallLayer>
-        <BottomSheetModalProvider>
-          {stage === 'ready' && <Background />}
-          <Stack screenOptions={{ headerShown: false }}>
-            {Object.entries(SCREENS).map(([name, stages]) => (
-              <Stack.Protected key={name} guard={stages.includes(stage)}>
-                <Stack.Screen name={name} />
-              </Stack.Protected>
-            ))}
-          </Stack>
-        </BottomSheetModalProvider>
+        <PendingBar>
+          <Routes stage={stage} />
+        </PendingBar>
       </CallLayer>
-    </SignedInAccount>
+      <Overlays calling={inFront} />
+      {stage === 'ready' && <OfflineShell />}
+    </>
+  );
+}
+
+export function Screens(): ReactElement {
+  if (useSessionIfAny()) return <SignedIn />;
+  return (
+    <>
+      <Routes stage="signedOut" />
+      <Overlays />
+    </>
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Page, type PageProps } from '@/components/shared/Page';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { TAB_BAR_ROOM } from '@/constants/theme';
-import { useUnreadCounts } from '@/hooks/useUnreadCounts';
+import { useUnreadCounts } from '@/hooks/notices/useUnreadCounts';
 
 /** The padding that keeps a tab's content clear of the floating bar. */
 export function useTabBarRoom(): number {

@@ -32,7 +32,6 @@ export const safety = {
     alsoBlock: 'Also block {{name}}',
     send: 'Send report',
     sent: 'Report sent. Thank you',
-    sentAndBlocked: 'Report sent, and {{name}} is blocked',
   },
   moderation: {
     title: 'Moderation queue',

@@ -1,208 +1,168 @@
 import { haversineKm, MINUTE, SECOND, snapToGrid, SQUARE_KM, travel } from '@tds/contract';
+import fc from 'fast-check';
+import { testDevice } from '../../../testing/device';
+import { fakeServer, ME } from '../../../testing/fake-server';
+import { launch, signIn } from '../../../testing/session';
 
 const SPOT = { lat: 41.6187341, lng: -90.7812957 };
 const CENTRE = snapToGrid(SPOT, SQUARE_KM.usual);
 
-/** What lies outside the app, and so survives a restart. */
-let mockPhone;
-
-jest.mock('expo-location', () => ({
-  Accuracy: { Balanced: 3 },
-  getForegroundPermissionsAsync: async () => ({ granted: mockPhone.granted, android: { accuracy: 'coarse' } }),
-  hasServicesEnabledAsync: async () => mockPhone.servicesOn,
-  getLastKnownPositionAsync: async () => null,
-  getCurrentPositionAsync: () =>
-    new Promise(
-      (resolve) => mockPhone.at && resolve({ coords: { latitude: mockPhone.at.lat, longitude: mockPhone.at.lng } }),
-    ),
-}));
-jest.mock('expo-crypto', () => ({
-  randomUUID: () => String(Date.now()),
-  getRandomValues: (array) => array.fill(0.36 * 2 ** 32),
-}));
-jest.mock('@react-native-async-storage/async-storage', () => ({
-  getItem: async (key) => mockPhone.storage[key] ?? null,
-  setItem: async (key, value) => void (mockPhone.storage[key] = value),
-  multiRemove: async (keys) => keys.forEach((key) => delete mockPhone.storage[key]),
-}));
-jest.mock('../vault', () => ({
-  vault: {
-    get: async (key) => (mockPhone.vaultLocked ? Promise.reject(new Error('Locked')) : (mockPhone.vault[key] ?? null)),
-    set: async (key, value) => void (mockPhone.vault[key] = value),
-    remove: async (key) => void delete mockPhone.vault[key],
-  },
-}));
-jest.mock('../api', () => {
-  const actual = jest.requireActual('../api');
-  async function send(request) {
-    if (mockPhone.offline) throw new actual.ApiError({ code: 'offline', message: 'No connection' });
-    mockPhone.requests.push(request);
-  }
-  return { ...actual, api: { reportLocation: ({ body }) => send(body), withdrawLocation: () => send('withdrawal') } };
-});
+let phone;
+let stop;
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+const sent = () => fakeServer.requestsTo('reportLocation', 'withdrawLocation').map(({ body }) => body ?? 'withdrawal');
 
-/** A fresh process on the same phone. */
-async function launch(accountId = 'ann') {
-  const now = Date.now();
-  jest.clearAllTimers();
-  jest.setSystemTime(now);
-  jest.resetModules();
-  const appState = { currentState: 'active', addEventListener: () => ({ remove: jest.fn() }) };
-  jest.doMock('react-native/Libraries/AppState/AppState', () => ({ __esModule: true, default: appState }));
-  const { beginSession, endSession } = jest.requireActual('../session');
-  const { queryClient, rememberMe, KEEP_OFFLINE } = jest.requireActual('../queries');
-  const location = jest.requireActual('./index');
-  await beginSession('token');
-  queryClient.setQueryDefaults(['me'], KEEP_OFFLINE);
-  rememberMe({ id: accountId });
-  location.startReporting();
+/** A fresh process on the same phone, signed in as `account` if one is given. */
+async function start(account?) {
+  stop?.();
+  const app = await (account ? signIn(account, phone) : launch(phone));
+  stop = app.reporter.run();
   await pass(0);
-  return { ...location, appState, endSession, status: () => location.locationStatus.getState() };
+  return { ...app, status: app.reporter.state.getState };
 }
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-03-05T12:00:00Z') });
-  mockPhone = { at: SPOT, granted: true, servicesOn: true, storage: {}, vault: {}, requests: [] };
+  phone = testDevice({ at: SPOT, random: () => 0.36 });
 });
+afterEach(() => stop());
 
 test('sends the centre of the square, and keeps the exact position nowhere', async () => {
-  const app = await launch();
-  expect(mockPhone.requests).toEqual([CENTRE]);
-  expect(await app.blurredPoint()).toEqual(CENTRE);
-  await app.addPrivatePlace('Home');
-  expect(JSON.stringify([mockPhone.storage, mockPhone.vault])).not.toMatch(/41\.6187|90\.7812/);
+  const { sensor } = await start(ME);
+  expect(sent()).toEqual([CENTRE]);
+  expect(await sensor.blurredPoint()).toEqual(CENTRE);
+  await sensor.addPrivatePlace('Home');
+  expect(JSON.stringify([phone.stored, phone.secrets, fakeServer.requests])).not.toMatch(/41\.6187|90\.7812/);
 });
 
-test('sends at most every 5 minutes, across restarts too', async () => {
-  await launch();
-  await pass(2 * MINUTE);
-  await (await launch()).syncLocation();
-  await pass(3 * MINUTE - 1);
-  expect(mockPhone.requests).toHaveLength(1);
+test('sends every 5 minutes and no sooner, across restarts too', async () => {
+  await start(ME);
+  await pass(150 * SECOND);
+  await (await start()).reporter.check();
+  await pass(150 * SECOND - 1);
+  expect(sent()).toHaveLength(1);
   await pass(1);
-  expect(mockPhone.requests).toHaveLength(2);
+  expect(sent()).toHaveLength(2);
 });
 
 test('sends nothing from the background', async () => {
-  const app = await launch();
-  app.appState.currentState = 'background';
+  await start(ME);
+  phone.foreground = false;
   await pass(30 * MINUTE);
-  expect(mockPhone.requests).toHaveLength(1);
+  expect(sent()).toHaveLength(1);
 });
 
 test('keeps its point just over an edge, across a restart, and moves on further out', async () => {
-  await launch();
-  mockPhone.at = travel(CENTRE, 0.3, 0);
-  await launch();
+  await start(ME);
+  phone.at = travel(CENTRE, 0.3, 0);
+  await start();
   await pass(5 * MINUTE);
-  mockPhone.at = travel(CENTRE, 0.6, 0);
+  phone.at = travel(CENTRE, 0.6, 0);
   await pass(5 * MINUTE);
-  expect(mockPhone.requests).toEqual([CENTRE, CENTRE, snapToGrid(mockPhone.at, SQUARE_KM.usual)]);
+  expect(sent()).toEqual([CENTRE, CENTRE, snapToGrid(phone.at, SQUARE_KM.usual)]);
 });
 
-test.each(['granted', 'servicesOn'])('withdraws its point once when %s turns false', async (setting) => {
-  const app = await launch();
-  mockPhone[setting] = false;
-  await pass(20 * MINUTE);
-  expect(mockPhone.requests).toEqual([CENTRE, 'withdrawal']);
-  expect(app.status().standing).toBe('denied');
-  expect(await app.blurredPoint()).toBeNull();
+test.each(['denied', 'off'])(
+  'withdraws when location is %s, and again in the foreground, but not for a push',
+  async (access) => {
+    const app = await start(ME);
+    phone.access = access;
+    await pass(MINUTE);
+    fakeServer.push('me:changed', { ...ME, revision: 9, located: true });
+    await pass(20 * MINUTE);
+    expect([sent(), app.status().standing, await app.sensor.blurredPoint()]).toEqual([
+      [CENTRE, 'withdrawal'],
+      access,
+      null,
+    ]);
+    phone.comeToFront();
+    await pass(0);
+    expect(sent()).toEqual([CENTRE, 'withdrawal', 'withdrawal']);
+  },
+);
+
+test('repeats a withdrawal that did not arrive after a restart, even once it has left the place', async () => {
+  const app = await start(ME);
+  fakeServer.setOnline(false);
+  phone.access = 'denied';
+  await app.reporter.check();
+  await pass(0);
+  Object.assign(phone, { access: 'granted', at: null });
+  fakeServer.online = true;
+  await start();
+  expect(sent()).toEqual([CENTRE, 'withdrawal']);
 });
 
-test('owns up to a withdrawal that did not arrive, and repeats it after a restart', async () => {
-  const app = await launch();
-  Object.assign(mockPhone, { granted: false, offline: true });
-  await app.syncLocation();
-  expect(app.status().failed).toBe('withdrawal');
-  mockPhone.offline = false;
-  expect((await launch()).status().failed).toBeNull();
-  expect(mockPhone.requests).toEqual([CENTRE, 'withdrawal']);
-});
-
-test('tries a point again at the next check when there was no signal', async () => {
-  mockPhone.offline = true;
-  expect((await launch()).status().failed).toBe('report');
-  mockPhone.offline = false;
+test('a point that was not stored goes again within a minute', async () => {
+  fakeServer.answers.reportLocation = () => Promise.reject(new Error('Lost'));
+  const { status } = await start(ME);
+  await pass(5 * SECOND);
+  expect(status().behind).toBe(true);
+  delete fakeServer.answers.reportLocation;
   await pass(MINUTE);
-  expect(mockPhone.requests).toEqual([CENTRE]);
+  expect([sent(), status().behind]).toEqual([[CENTRE, CENTRE], false]);
 });
 
-test('gives up on a position that never comes', async () => {
-  mockPhone.at = null;
-  const app = await launch();
-  await pass(15 * SECOND);
-  expect(app.status().standing).toBe('unavailable');
-});
-
-test('wide blur withdraws the finer point at once, and outlives a sign-out', async () => {
-  const app = await launch();
-  await app.changeSafeguards(() => ({ wideBlur: true }));
-  await app.syncLocation();
-  expect(mockPhone.requests).toEqual([CENTRE, 'withdrawal']);
-  await pass(5 * MINUTE);
-  await app.endSession();
-  await launch();
-  const wide = snapToGrid(SPOT, SQUARE_KM.wide);
-  expect(mockPhone.requests.slice(2)).toEqual([wide, wide]);
-});
-
-test('after a withdrawal, the next point does not wait for the next check', async () => {
-  await launch();
-  await pass(30 * SECOND);
-  const app = await launch();
-  await app.changeSafeguards(() => ({ wideBlur: true }));
-  await app.syncLocation();
-  await pass(5 * MINUTE - 30 * SECOND - 1);
-  expect(mockPhone.requests).toEqual([CENTRE, 'withdrawal']);
-  await pass(1);
-  expect(mockPhone.requests).toEqual([CENTRE, 'withdrawal', snapToGrid(SPOT, SQUARE_KM.wide)]);
+test("a new phone sends the wide square from the start, if that is the account's choice", async () => {
+  await start({ wideBlur: true });
+  expect(sent()).toEqual([snapToGrid(SPOT, SQUARE_KM.wide)]);
 });
 
 test('is silent inside a private place, and reports again outside', async () => {
-  const app = await launch();
-  expect(await app.addPrivatePlace('Home')).toBe('added');
-  expect(await app.addPrivatePlace('Home again')).toBe('covered');
-  const { places } = await app.readSafeguards();
-  expect(haversineKm(places[0].centre, SPOT)).toBeCloseTo(1.8, 2);
+  const { sensor, safeguards, status } = await start(ME);
+  expect([await sensor.addPrivatePlace('Home'), await sensor.addPrivatePlace('Again')]).toEqual(['added', 'covered']);
+  expect(haversineKm((await safeguards.read()).places[0].centre, SPOT)).toBeCloseTo(1.8, 2);
   await pass(20 * MINUTE);
-  expect(mockPhone.requests).toEqual([CENTRE, 'withdrawal']);
-  expect(app.status().standing).toBe('private');
-  expect(await app.blurredPoint()).toBeNull();
-  mockPhone.at = travel(SPOT, 9, 90);
+  expect([sent(), status().standing, await sensor.blurredPoint()]).toEqual([[CENTRE, 'withdrawal'], 'private', null]);
+  phone.at = travel(SPOT, 9, 90);
   await pass(MINUTE);
-  expect(mockPhone.requests).toHaveLength(3);
+  expect(sent()).toHaveLength(3);
+});
+
+test('at home, a fix is private however far off it is, and a rough one cannot make a place', async () => {
+  const { sensor } = await start(ME);
+  await sensor.addPrivatePlace('Home');
+  const share = fc.double({ min: 0, max: 1, noNaN: true });
+  const staysPrivate = fc.asyncProperty(share, share, share, async (size, off, bearing) => {
+    Object.assign(phone, { errorKm: 10 * size, at: travel(SPOT, 10 * size * off, 360 * bearing) });
+    expect(await sensor.read('fresh')).toBe('private');
+  });
+  await fc.assert(staysPrivate, { seed: 3 });
+  Object.assign(phone, { errorKm: 5, at: travel(SPOT, 100, 0) });
+  expect(await sensor.addPrivatePlace('Yard')).toBe('rough');
 });
 
 test('a private place belongs to one account and outlives a sign-out', async () => {
-  const app = await launch('ann');
-  await app.addPrivatePlace('Home');
-  await app.endSession();
-  expect(JSON.stringify(mockPhone.storage)).not.toContain(String(CENTRE.lat));
-  expect((await launch('ann')).status().standing).toBe('private');
-  expect((await launch('bob')).status().standing).toBe('located');
+  const { sensor, gate, session } = await start({ id: 'ann' });
+  await sensor.addPrivatePlace('Home');
+  await gate.leave(session);
+  expect(JSON.stringify(phone.stored)).not.toContain(String(CENTRE.lat));
+  expect((await start({ id: 'ann' })).status().standing).toBe('private');
+  expect((await start({ id: 'bob' })).status().standing).toBe('located');
 });
 
 test('sends nothing while the private places cannot be read', async () => {
-  mockPhone.vaultLocked = true;
-  await launch();
+  const { get } = phone.vault;
+  phone.vault.get = (key) => (key === 'token' ? get(key) : Promise.reject(new Error('Locked')));
+  await start(ME);
   await pass(10 * MINUTE);
-  expect(mockPhone.requests).toEqual([]);
+  expect(sent()).toEqual([]);
 });
 
 test('says what a pin would give away', async () => {
-  const app = await launch();
-  expect(await app.pinExposure(travel(SPOT, 0.19, 45))).toBe('near-me');
-  expect(await app.pinExposure(travel(SPOT, 0.21, 45))).toBeNull();
-  await app.addPrivatePlace('Home');
-  mockPhone.granted = false;
-  expect(await app.pinExposure(SPOT)).toBe('private-place');
+  const { sensor } = await start(ME);
+  expect(await sensor.pinExposure(travel(SPOT, 0.19, 45))).toBe('near-me');
+  expect(await sensor.pinExposure(travel(SPOT, 0.21, 45))).toBeNull();
+  await sensor.addPrivatePlace('Home');
+  phone.access = 'denied';
+  expect(await sensor.pinExposure(SPOT)).toBe('private-place');
 });
 
 test('a sample driver stays parked across a restart, with no permission', async () => {
-  mockPhone.granted = false;
-  (await launch()).parkAtSample(SPOT);
-  await launch();
-  expect(mockPhone.requests).toEqual([CENTRE]);
+  phone.access = 'denied';
+  (await signIn(ME, phone)).sensor.parkAtSample(SPOT);
+  await pass(0);
+  await start();
+  expect(sent()).toEqual([CENTRE]);
 });

@@ -1,106 +1,114 @@
-/** The only file that holds an exact position. Nothing that it exports returns, stores or logs one. */
+/** The only service that sees an exact position. It stores none, and gives one out only to be drawn as the own dot. */
 import {
   haversineKm,
   isInPrivatePlace,
-  MINUTE,
+  Point,
   PRIVATE_PLACE,
   privateCentre,
-  SECOND,
+  shownKm,
   SQUARE_KM,
   squareFor,
-  type Point,
   type Square,
 } from '@tds/contract';
-import { getRandomValues, randomUUID } from 'expo-crypto';
-import { Accuracy, getCurrentPositionAsync, getLastKnownPositionAsync, type LocationObject } from 'expo-location';
-import { stored } from '../stored';
-import { isPermitted } from './permission';
-import { changeSafeguards, readSafeguards } from './safeguards';
+import { z } from 'zod';
+import { newClientId } from '../device/client-id';
+import type { Fix } from '../device/device';
+import type { Intents } from '../intents/intents';
+import type { Core } from '../session/core';
+import { defineStore } from '../storage/stores';
+import { lacksPlaces, type Kept, type Safeguards } from './safeguards';
 
-const FIX_PATIENCE = 12 * SECOND;
-const RECENT = 2 * MINUTE;
 const CLOSE_KM = 0.2;
-
-/** `maximumAge` is for browsers, where expo-location would otherwise accept a position of any age. */
-const FIX_OPTIONS = { accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false, maximumAge: 0 };
+/** With a worse fix, a circle that is set off centre might miss the spot that it was made for. */
+const WORST_FIX_KM = PRIVATE_PLACE.radiusKm - PRIVATE_PLACE.shiftKm;
 
 /** The square outlives a restart, or each start at an edge could pick the other side. */
-const held = stored('square', { square: null as Square | null, sample: null as Point | null });
+const SQUARE = defineStore({
+  name: 'square',
+  version: 0,
+  schema: z.object({ square: z.object({ centre: Point, sideKm: z.number() }).nullable(), sample: Point.nullable() }),
+  initial: { square: null, sample: null },
+});
 
-type NoPosition = 'denied' | 'unavailable';
-export type Reading = Square | NoPosition | 'private';
+export type NoPosition = 'denied' | 'off' | 'unavailable';
+/** `lacking`: the phone may be in a private place that only another device knows. */
+export type Reading = Square | NoPosition | 'private' | 'lacking';
 
-function recentFix(): Promise<LocationObject | null> {
-  return getLastKnownPositionAsync({ maxAge: RECENT }).catch(() => null);
+export interface Sensor {
+  /** The square that the phone is in, or why there is none to give. `ready` is awaited before the fix is judged. */
+  read(age: 'fresh' | 'recent', ready?: Promise<unknown>): Promise<Reading>;
+  /** Null without permission or a fix, and inside a private place. Never prompts. */
+  blurredPoint(): Promise<Point | null>;
+  /** The label of a pin's distance from the last square. */
+  distanceTo(pin: Point): number | null;
+  /** What an activity's exact, public pin would give away about its host. */
+  pinExposure(pin: Point): Promise<'near-me' | 'private-place' | null>;
+  /** Makes a spot private: the given one, or else the one where the phone is. */
+  addPrivatePlace(name: string, spot?: Point): Promise<'added' | 'covered' | 'rough' | NoPosition>;
+  /** For the demo: stands in for the sensor until sign-out, with no permission needed. */
+  parkAtSample(point: Point): void;
 }
 
-/** A request for a position can hang under a roof. */
-function freshFix(): Promise<LocationObject | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), FIX_PATIENCE);
-    void getCurrentPositionAsync(FIX_OPTIONS)
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
-  });
-}
+export async function createSensor(core: Core, intents: Intents, safeguards: Safeguards): Promise<Sensor> {
+  const { device, replica } = core;
+  const held = await core.stores.open(SQUARE);
 
-async function exactPosition(age: 'fresh' | 'recent'): Promise<Point | NoPosition> {
-  await held.loaded;
-  const { sample } = held.getState();
-  if (sample) return sample;
-  if (!(await isPermitted())) return 'denied';
-  const [first, second] = age === 'fresh' ? [freshFix, recentFix] : [recentFix, freshFix];
-  const fix = (await first()) ?? (await second());
-  return fix ? { lat: fix.coords.latitude, lng: fix.coords.longitude } : 'unavailable';
-}
-
-/** The square that the phone is in, or why there is none to give. */
-export async function readSquare(age: 'fresh' | 'recent'): Promise<Reading> {
-  const position = await exactPosition(age);
-  if (typeof position === 'string') return position;
-  const safeguards = await readSafeguards().catch(() => null);
-  if (!safeguards) return 'unavailable';
-  if (safeguards.places.some(({ centre }) => isInPrivatePlace(position, centre))) {
-    held.setState({ square: null });
-    return 'private';
+  async function exactPosition(age: 'fresh' | 'recent'): Promise<Fix | NoPosition> {
+    const { sample } = held.getState();
+    if (sample) return { ...sample, errorKm: 0 };
+    const access = await device.positioning.access();
+    return access === 'granted' ? ((await device.positioning.fix(age)) ?? 'unavailable') : access;
   }
-  const square = squareFor(position, SQUARE_KM[safeguards.wideBlur ? 'wide' : 'usual'], held.getState().square);
-  held.setState({ square });
-  return square;
-}
 
-/** Null without permission or a fix, and inside a private place. Never prompts. */
-export async function blurredPoint(): Promise<Point | null> {
-  const reading = await readSquare('recent');
-  return typeof reading === 'string' ? null : reading.centre;
-}
+  /** Wide blur holds on this phone from the tap, before the server has heard of it. */
+  function isWide(kept: Kept): boolean {
+    const asked = intents.state.getState().pending.some(({ input }) => 'wideBlur' in input && input.wideBlur);
+    return asked || kept.wideBlur || replica.state.getState().held!.me.wideBlur;
+  }
 
-/** What an activity's exact, public pin would give away about its host. */
-export async function pinExposure(pin: Point): Promise<'near-me' | 'private-place' | null> {
-  const safeguards = await readSafeguards().catch(() => null);
-  if (safeguards?.places.some(({ centre }) => isInPrivatePlace(pin, centre))) return 'private-place';
-  const position = await exactPosition('recent');
-  return typeof position !== 'string' && haversineKm(position, pin) <= CLOSE_KM ? 'near-me' : null;
-}
+  async function judge(fix: Fix): Promise<Reading> {
+    const kept = await safeguards.read().catch(() => null);
+    if (!kept) return 'unavailable';
+    if (kept.places.some(({ centre }) => isInPrivatePlace(fix, centre, fix.errorKm))) return 'private';
+    if (lacksPlaces(kept, replica.state.getState().held!.me)) return 'lacking';
+    return squareFor(fix, SQUARE_KM[isWide(kept) ? 'wide' : 'usual'], held.getState().square);
+  }
 
-function secureRandom(): number {
-  const [value = 0] = getRandomValues(new Uint32Array(1));
-  return value / 2 ** 32;
-}
+  const read: Sensor['read'] = async (age, ready) => {
+    const fix = await exactPosition(age);
+    let reading = typeof fix === 'string' ? fix : await judge(fix);
+    // A reason to send nothing holds at once. Only a square has to wait.
+    if (ready && typeof fix !== 'string' && typeof reading !== 'string') reading = await ready.then(() => judge(fix));
+    if (reading !== 'unavailable') held.setState({ square: typeof reading === 'string' ? null : reading });
+    return reading;
+  };
 
-/** Makes the spot where the phone is now private. */
-export async function addPrivatePlace(name: string): Promise<'added' | 'covered' | NoPosition> {
-  const position = await exactPosition('fresh');
-  if (typeof position === 'string') return position;
-  // Each further circle drawn around one spot would narrow down where that spot is.
-  const { places } = await readSafeguards();
-  if (places.some(({ centre }) => haversineKm(position, centre) <= PRIVATE_PLACE.shiftKm)) return 'covered';
-  const place = { id: randomUUID(), name, centre: privateCentre(position, secureRandom) };
-  await changeSafeguards((current) => ({ places: [...current.places, place] }));
-  return 'added';
-}
-
-/** For the demo: stands in for the sensor until sign-out, with no permission needed. */
-export function parkAtSample(point: Point): void {
-  held.setState({ sample: point, square: null });
+  return {
+    read,
+    async blurredPoint() {
+      const reading = await read('recent');
+      return typeof reading === 'string' ? null : reading.centre;
+    },
+    distanceTo(pin) {
+      const { square } = held.getState();
+      return square && shownKm(haversineKm(square.centre, pin));
+    },
+    async pinExposure(pin) {
+      const kept = await safeguards.read().catch(() => null);
+      if (kept?.places.some(({ centre }) => isInPrivatePlace(pin, centre))) return 'private-place';
+      const position = await exactPosition('recent');
+      return typeof position !== 'string' && haversineKm(position, pin) <= CLOSE_KM ? 'near-me' : null;
+    },
+    async addPrivatePlace(name, spot) {
+      const position = spot ? { ...spot, errorKm: 0 } : await exactPosition('fresh');
+      if (typeof position === 'string') return position;
+      if (position.errorKm > WORST_FIX_KM) return 'rough';
+      // Each further circle drawn around one spot would narrow down where that spot is.
+      const { places } = await safeguards.read();
+      if (places.some(({ centre }) => haversineKm(position, centre) <= PRIVATE_PLACE.shiftKm)) return 'covered';
+      await safeguards.add({ id: newClientId(device), name, centre: privateCentre(position, device.random) });
+      return 'added';
+    },
+    parkAtSample: (sample) => held.setState({ sample, square: null }),
+  };
 }

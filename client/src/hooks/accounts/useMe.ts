@@ -1,0 +1,6 @@
+import type { Me } from '@tds/contract';
+import { useReplica } from '../replica/useHeld';
+
+export function useMe(): Me {
+  return useReplica(({ me }) => me);
+}

@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useSession } from '@/context/session';
+import type { Sensor } from '@/services/location/sensor';
+import { coordinatesText } from '@/utils/activity-state';
+import { placeTime } from '@/utils/activity-time';
+import type { Draft } from '@/utils/draft-shape';
+import { useAnswer } from '../session/useAnswer';
+
+interface DraftPlace {
+  /** The pin's own label, or its coordinates until the server has named it. */
+  label: string;
+  exposure: Awaited<ReturnType<Sensor['pinExposure']>>;
+}
+
+/** Looks up what lies under the pin, and keeps the draft's zone in step with it. */
+export function useDraftPlace({ pin, zone, start }: Draft): DraftPlace {
+  const { composer, sensor } = useSession();
+  const { data: place } = useAnswer('reverse', { query: pin }, { staleTime: Infinity });
+  const { data: exposure = null } = useQuery({
+    queryKey: ['device', 'pin-exposure', pin],
+    queryFn: () => sensor.pinExposure(pin),
+    gcTime: 0,
+  });
+  useEffect(() => {
+    if (!place || place.timeZone === zone) return;
+    const day = 'clock' in start && new Date(`${start.clock}Z`);
+    const crossed = day && zone && placeTime(day, zone)?.offsetMin !== placeTime(day, place.timeZone)?.offsetMin;
+    composer.change({ zone: place.timeZone, ...(crossed && { crossedZone: true }) });
+  }, [composer, place, zone, start]);
+  return { label: place?.label ?? coordinatesText(pin), exposure };
+}

@@ -1,0 +1,64 @@
+import type { ActivityDetail } from '@tds/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useSession } from '@/context/session';
+import { subjectOf } from '@/services/activities/composer';
+import { vibrate } from '@/services/haptics';
+import { checkDraft, type DraftErrors } from '@/utils/activity-draft';
+import type { Draft } from '@/utils/draft-shape';
+import { useRefusal, useWatched } from '../intents/useIntent';
+import { useNow } from '../useNow';
+
+interface Publishing {
+  publish(): Promise<void>;
+  busy: boolean;
+  errors: DraftErrors;
+  /** What stopped the last attempt, for the top of the sheet, since its field may be out of view. */
+  problem?: string;
+}
+
+function usePhase(draft: Draft): string | undefined {
+  const subject = subjectOf(draft);
+  return useStore(useSession().intents.state, ({ pending }) => pending.find((one) => one.subject === subject)?.phase);
+}
+
+/** "Not published yet" is said only when it is known. */
+export function useDraftStanding(draft: Draft): string {
+  const { t } = useTranslation();
+  const phase = usePhase(draft);
+  if (phase) return t(phase === 'sending' ? 'intents.sending' : 'intents.checking');
+  return t(draft.editing ? 'activity.notSaved' : 'activity.notPublished');
+}
+
+export function usePublishing(draft: Draft, onPublished: (activity: ActivityDetail) => void): Publishing {
+  const { t } = useTranslation();
+  const session = useSession();
+  const watched = useWatched();
+  const checked = checkDraft(draft, useNow());
+  const [tried, setTried] = useState<string>();
+  const [refusal, setRefusal] = useRefusal();
+  const typed = JSON.stringify(checked.fields ?? null);
+
+  async function publish(): Promise<void> {
+    setTried(typed);
+    setRefusal(undefined);
+    const outcome = await session.publish(watched);
+    if (outcome?.done === false) setRefusal(outcome.error);
+    else if (outcome?.answer && watched()) {
+      vibrate('success');
+      onPublished(outcome.answer);
+    }
+  }
+
+  // The server's objections stand until the driver changes something.
+  const failure = typed === tried && refusal?.code !== 'edit_conflict' ? refusal : undefined;
+  const errors: DraftErrors = { ...failure?.fields, ...checked.errors };
+  // A new form is not marked as wrong for what has yet to be filled in.
+  if (!tried) delete errors.category;
+  if ((!tried || !draft.category) && draft.title === '') delete errors.title;
+  const reason =
+    failure?.code === 'offline' ? t('activity.keptOffline', { reason: failure.message }) : failure?.message;
+  const busy = usePhase(draft) === 'sending';
+  return { publish, busy, errors, problem: tried ? (Object.values(errors)[0] ?? reason) : undefined };
+}

@@ -1,0 +1,100 @@
+import type { ActivityDetail, Point } from '@tds/contract';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { i18next } from '@/locales';
+import { blankDraft, copyOf, editOf, isBlank, withTypingOf } from '@/utils/activity-draft';
+import type { Draft } from '@/utils/draft-shape';
+import { newClientId } from '../device/client-id';
+import type { Intents } from '../intents/intents';
+import type { Core } from '../session/core';
+import { DISCLOSED, DRAFT } from './drafts';
+import { activitySubject, publicationSubject } from './intents';
+
+export function subjectOf({ editing, clientId }: Draft): string {
+  return editing ? activitySubject(editing) : publicationSubject(clientId);
+}
+
+/** The one draft that a driver has. */
+export interface Composer {
+  drafts: StoreApi<{ draft: Draft | null }>;
+  /** Not stored: after a restart a draft waits in a bar, and does not cover the map. */
+  sheet: StoreApi<{ open: boolean }>;
+  disclosed: StoreApi<typeof DISCLOSED.initial>;
+  change(changes: Partial<Draft>): void;
+  show(draft: Draft | null): void;
+  close(): void;
+  /** Asks first, unless there is nothing to lose. Resolves to whether the draft is gone. */
+  discard(): Promise<boolean>;
+  movePin(pin: Point): void;
+  /** An unpublished draft moves to the new spot with all that was typed. */
+  startAt(pin: Point): Promise<void>;
+  /** False if the driver chose to keep another draft. */
+  startFrom(activity: ActivityDetail, purpose: 'edit' | 'again'): Promise<boolean>;
+}
+
+export async function createComposer({ stores, feedback, clock, device }: Core, intents: Intents): Promise<Composer> {
+  const [drafts, disclosed] = await Promise.all([stores.open(DRAFT), stores.open(DISCLOSED)]);
+  const sheet = createStore(() => ({ open: false }));
+
+  /** It has been sent, and may or may not have arrived. */
+  const isInDoubt = (draft: Draft): boolean =>
+    intents.state.getState().pending.some(({ subject }) => subject === subjectOf(draft));
+
+  function change(changes: Partial<Draft>): void {
+    drafts.setState(({ draft }) => ({ draft: draft && { ...draft, ...changes } }));
+  }
+
+  function show(draft: Draft | null): void {
+    drafts.setState({ draft });
+    sheet.setState({ open: draft !== null });
+  }
+
+  async function discard(): Promise<boolean> {
+    const { draft } = drafts.getState();
+    if (!draft) return true;
+    const { t } = i18next;
+    const mayBePublic = !draft.editing && isInDoubt(draft);
+    const question = {
+      title: t('activity.discardQuestion'),
+      message: t(mayBePublic ? 'activity.discardUnsure' : 'activity.discardWhy'),
+      confirmLabel: t('activity.discardYes'),
+      cancelLabel: t('activity.keep'),
+      destructive: true,
+    };
+    if (!isBlank(draft) && !(await feedback.confirm(question))) return false;
+    if (mayBePublic) void intents.ask('discardPublication', { clientId: draft.clientId, title: draft.title });
+    show(null);
+    return true;
+  }
+
+  return {
+    drafts,
+    sheet,
+    disclosed,
+    change,
+    show,
+    discard,
+    close() {
+      const { draft } = drafts.getState();
+      if (draft && isBlank(draft) && !isInDoubt(draft)) show(null);
+      else sheet.setState({ open: false });
+    },
+    movePin: ({ lat, lng }) => change({ pin: { lat, lng } }),
+    async startAt({ lat, lng }) {
+      const { draft } = drafts.getState();
+      const pin = { lat, lng };
+      // One that may be public already keeps its place and its guests, so this is another activity.
+      if (draft && !draft.editing) show({ ...draft, pin, ...(isInDoubt(draft) && { clientId: newClientId(device) }) });
+      else if (draft && sheet.getState().open) change({ pin });
+      else if (await discard()) show(blankDraft(newClientId(device), pin, clock.now()));
+    },
+    async startFrom(activity, purpose) {
+      const { draft } = drafts.getState();
+      const fresh = (purpose === 'edit' ? editOf : copyOf)(activity, newClientId(device), clock.now());
+      if (purpose === 'edit' && draft?.editing?.id === activity.id)
+        show(isInDoubt(draft) ? draft : withTypingOf(draft, editOf(draft.editing, draft.clientId), activity));
+      else if (await discard()) show(fresh);
+      else return false;
+      return true;
+    },
+  };
+}

@@ -1,2 +1,0 @@
-/** For tests outside the client, whose packages they cannot name. */
-export { QueryObserver } from '@tanstack/react-query';
