@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
 import { testProviders } from '../../testing/providers';
-import { addPhoto, befriend, findInTables, hostActivity, report, say, STOP } from '../../testing/safety';
+import { addPhoto, befriend, findInTables, heardBy, hostActivity, report, say, STOP } from '../../testing/safety';
 import { openSession } from '../model/accounts/sign-in';
 
 const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com,zebra@icloud.com' } });
@@ -101,6 +101,16 @@ test('after the job, no table holds the id, name, address or words of a driver w
   expect(providers.revoked).toEqual([refreshToken]);
   expect(await tablesHolding('These words stay')).toEqual(['messages']);
   expect((await friend.get('/conversations')).status).toBe(200);
+});
+
+test("the erasure takes a cancelled activity off its guest's phone", async () => {
+  const [host, guest] = await drivers('Host', 'Guest');
+  const { id } = await hostActivity(host, [guest]);
+  await host.delete('/me');
+  server.advance(ERASURE_DAYS * DAY);
+  expect((await guest.get('/me/replica')).text).toContain(id);
+  expect(await heardBy(guest, server.runJobs)).toContain('replica:changed');
+  expect((await guest.get('/me/replica')).text).not.toContain(id);
 });
 
 test('the rows of every table follow their driver by a foreign key, but for these', async () => {

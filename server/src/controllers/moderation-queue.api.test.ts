@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, REPORT_HOLDS } from '@tds/contract';
 import { beforeEach, expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
-import { addPhoto, befriend, heardBy, hostActivity, idsOf, report, say } from '../../testing/safety';
+import { addPhoto, heardBy, hostActivity, idsOf, report, say } from '../../testing/safety';
 
 const server = testServer({ env: { MODERATOR_EMAILS: 'mod@example.com,second@example.com' } });
 const drivers = (count) => Promise.all(Array.from({ length: count }, () => server.driver()));

@@ -39,18 +39,21 @@ rights that the law gives you.`;
 const AFTER_DELETION = `
 - At once, you are signed out everywhere. Your email address, profile, photo, location, runs, links and friendships are
   erased, and your activities are cancelled.
-- After ${ERASURE_DAYS} days, your messages, your activities and the reports by or about you are erased.
-- The account's random id and the dates of its deletion are kept. If you were suspended or blocked, keyed hashes of what
-  you signed in with are kept too, so that a new account does not get round that.
+- After ${ERASURE_DAYS} days, your messages, your activities, your name in others' blocks and closed chats, and the
+  reports by or about you are erased.
+- The account's random id and the dates of its deletion are kept. If you were suspended or blocked, scrambled codes made
+  from what you signed in with are kept too, so that a new account does not get round that.
 - The operator's backups can hold your data for up to 30 days in all. What other drivers wrote in their own group chats stays.`;
 
 const PRIVACY = `
 The operator, named below, holds your data in order to run this service. The app has no advertising and no tracking.
 
 # Your location
-Your exact position never leaves your phone. While the app is open, the phone sends the centre of the
+Your exact position never leaves your phone, unless you publish an activity on it.
+While the app is open, the phone sends the centre of the
 ${SQUARE_KM.usual * 1000} m square that you are in, at most every ${REPORT_INTERVAL / MINUTE} minutes. With wide blur, the square is
-${SQUARE_KM.wide} km. The server uses only the latest square, and erases it after ${LOCATION_LIFETIME / HOUR} hours.
+${SQUARE_KM.wide} km. The server keeps the latest square and, under "Only at this stop", the square of that stop.
+It erases both when the phone has sent none for ${LOCATION_LIFETIME / HOUR} hours.
 
 You are hidden until you choose otherwise. If you are visible, other drivers get a rounded distance, never under
 ${DISTANCE_FLOOR_KM} km. Somebody determined could still work out your square. Inside a private place, your phone sends
@@ -62,7 +65,7 @@ after it ends, with its notices and waiting mails. Backups and logs hold neither
 
 # What else the server holds
 
-- Your email address, or a keyed hash of your Apple or Google id, your profile and your settings.
+- Your email address, a scrambled code made from your Apple or Google id if you use one, your profile and your settings.
 - Your friends, requests, blocks, reports, activities, links and notices.
 - Your messages. They are encrypted on their way, but not end to end, so the operator could read them.
 - Who called whom and when, for 30 days. Calls are encrypted and never recorded.

@@ -13,6 +13,7 @@ import { lockUser, replacePhoto } from '../../database/accounts/users';
 import type { Driver } from '../accounts/account';
 import { revokeDueAppleTokens } from '../accounts/apple-tokens';
 import { transaction, type World } from '../world';
+import { announceSightOf } from './announcing';
 import { withdrawDriver } from './withdrawal';
 
 /** The address is given up at once, so that it can sign up afresh. */
@@ -42,8 +43,10 @@ export function deleteAccount(world: World, { id, email }: Driver): Promise<void
 async function eraseNext(world: World): Promise<boolean> {
   const now = world.now();
   const userId = await claimDueDeletion(world.db, new Date(now.getTime() - ERASURE_DAYS * DAY), now);
-  if (userId) await eraseUser(world.db, userId);
-  return userId !== undefined;
+  if (!userId) return false;
+  await announceSightOf(world, userId);
+  await eraseUser(world.db, userId);
+  return true;
 }
 
 /**
