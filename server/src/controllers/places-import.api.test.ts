@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
 import { read, scratchFiles, STOPS_CSV } from '../../testing/places';
+import { EXTRACT, osmPbf } from '../../testing/places-pbf';
 import { listSources, readSources, removeSource, saveSources } from '../admin/import/commands';
 import { storeSources } from '../admin/import/store';
 import { labelAt } from '../model/places/places';
@@ -58,6 +59,11 @@ test('a second import replaces the first of its name, and keeps its credit', asy
   expect(await load('tuesday.csv', OTHER_CSV, { name: 'ours' })).toContain('ours: 2 added, 0 merged, 1 skipped');
   expect(await printed(listSources)).toEqual([expect.stringMatching(/^ours: 2 imported on [\d-]+, credit "Us"$/)]);
   expect((await driver.get('/stops?bbox=-180,-90,180,90')).body.stops).toHaveLength(2);
+});
+
+test('an OpenStreetMap extract is credited without being asked', async () => {
+  await load('state.osm.pbf', osmPbf(EXTRACT));
+  expect((await driver.get('/map')).body.credits).toEqual(['© OpenStreetMap contributors']);
 });
 
 test('two imports of one name at once leave one', async () => {

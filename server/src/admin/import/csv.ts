@@ -23,7 +23,12 @@ interface Layout {
 }
 
 function rowsOf(file: SourceFile, options: Options, sink?: Sink): AsyncIterable<Row> {
-  const lenient = { relax_column_count: true, relax_quotes: true, skip_records_with_empty_values: true };
+  const lenient = {
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    skip_records_with_empty_values: true,
+  };
   // A failure reaches the caller through the rows.
   return pipeline(piecesOf(file, sink), parse({ bom: true, info: true, ...lenient, ...options }), () => {});
 }
@@ -38,6 +43,13 @@ async function findLayout(file: SourceFile): Promise<Layout> {
       if (columns.point !== undefined) return { delimiter, headings: record, columns, line: info.lines };
     }
   throw new Error('it has no coordinates. A CSV file needs columns headed "latitude" and "longitude"');
+}
+
+/** A number with an exponent or in wide digits, written plainly. Any other text stays as it is. */
+function plainly(cell: string): string {
+  const text = cell.normalize('NFKC');
+  if (/^\s*-?[\d.,]+e[-+]\d+\s*$/i.test(text)) return String(Number(text.replace(',', '.')));
+  return /^[-\d\s.,]+$/.test(text) ? text : cell;
 }
 
 function pointOfRow({ lat, lng, point }: Columns, cells: string[]): Point | Skip {
@@ -70,7 +82,8 @@ export async function readCsv(file: SourceFile, sink: Sink): Promise<void> {
       if (record.some((cell) => cell.includes('\uFFFD')))
         throw new Error(`line ${info.lines} is not UTF-8 text. Save the file as "CSV UTF-8"`);
       if (!last) columns.name ??= guessNameColumn(headings, columns, record);
-      sink.take(entryOfRow(columns, record), pointOfRow(columns, record));
+      const cells = record.map(plainly);
+      sink.take(entryOfRow(columns, cells), pointOfRow(columns, cells));
       last = row;
     }
   } catch (error) {

@@ -19,6 +19,8 @@ export const NO_NUMBER: Skip = 'that are exits without a number';
 /** What a reader hands its findings to. */
 export interface Sink {
   take(entry: Entry | Skip, point: Point | Skip): void;
+  /** What the format's licence asks for. */
+  credit(text: string): void;
   /** How far the current pass over the file has come, from 0 to 1. */
   progress(share: number, pass?: string): void;
 }
@@ -34,7 +36,7 @@ function tidy(text = ''): string {
   return text
     .slice(0, LONGEST_TEXT)
     .normalize('NFC')
-    .replace(/[\p{Cf}\p{Cs}]/gu, '')
+    .replace(/[^\P{Cf}\p{Join_Control}]|\p{Cs}/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }

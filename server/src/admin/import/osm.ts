@@ -91,6 +91,7 @@ export async function readOsm(file: SourceFile, sink: Sink): Promise<void> {
       },
     );
 
+  sink.credit('© OpenStreetMap contributors');
   await pass('stops', (item) => noteStop(wanted, sink, item));
   const lacksWays = [...wanted.ways.values()].includes(undefined);
   if (wanted.exits.size + wanted.areas.length > 0) await pass('roads and outlines', (item) => notePart(wanted, item));

@@ -17,6 +17,8 @@ test.each([
   ['clean', CLEAN],
   ['with a byte-order mark and CRLF', `\uFEFF${CLEAN.replaceAll('\n', '\r\n')}`],
   ['as UTF-16 with tabs', Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
+  ['with mixed line breaks', CLEAN.replace('\n', '\r\n') + ',,,\r'],
+  ['with exponents and wide digits', 'name,ref,lat,lng\nCafé Diesel,1.035E+03,３５.３,-7.86E+01\n'],
   ['without a last line break', CLEAN.trim()],
   ['with semicolons and decimal commas', 'sep=;\nname;ref;lat;lng\nCafé Diesel;1.035;35,3;-78,6\n'],
   ['with a title and empty rows', `Our stops\n,,,\n\n${CLEAN},,,\n`],

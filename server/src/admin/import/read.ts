@@ -14,6 +14,7 @@ import { readOsm } from './osm';
 export interface Reading {
   records: StopRecord[];
   skipped: Map<Skip, number>;
+  usualCredit?: string;
 }
 
 const addressIn = (source: string): URL | null => (/^[a-z]+:\/\//i.test(source) ? URL.parse(source) : null);
@@ -64,9 +65,10 @@ export async function readSource(source: string, into: Reading, progress: Sink['
     if (typeof record === 'string') skipped.set(record, (skipped.get(record) ?? 0) + 1);
     else records.push(record);
   };
+  const sink: Sink = { take, progress, credit: (text) => (into.usualCredit = text) };
   try {
     const url = addressIn(source);
-    await (url ? readAddress(url, { take, progress }) : readFile(source, { take, progress }));
+    await (url ? readAddress(url, sink) : readFile(source, sink));
     if (records.length === before)
       throw new Error(
         `it holds no stops or exits${skipped.size > 0 ? `, only ${reasons(skipped).join(' and ')}` : ''}`,

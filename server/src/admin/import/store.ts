@@ -8,6 +8,7 @@ export interface NewSource {
   name: string;
   /** Left out, it stays as it was: a licence still wants it. An empty one removes it. */
   credit?: string;
+  usualCredit?: string;
   records: StopRecord[];
 }
 
@@ -27,9 +28,10 @@ export async function countNew(db: Db, sources: NewSource[]): Promise<number[]> 
 export async function storeSources(outer: Db, sources: NewSource[], importedAt: Date): Promise<void> {
   await outer.transaction().execute(async (db) => {
     await lockSources(db);
-    for (const { name, credit, records } of sources) {
+    for (const { name, credit, usualCredit, records } of sources) {
       const replaced = await deleteSource(db, name);
-      await insertSource(db, { id: newId(), name, credit: (credit ?? replaced?.credit) || null, importedAt }, records);
+      const shown = credit ?? replaced?.credit ?? usualCredit;
+      await insertSource(db, { id: newId(), name, credit: shown || null, importedAt }, records);
     }
   });
 }

@@ -1,9 +1,10 @@
-import { haversineKm, MOST_PLACES, type Place, type Point } from '@tds/contract';
+import { EARTH_RADIUS_KM, MOST_PLACES, type Place, type Point } from '@tds/contract';
 import { Best } from '../best';
 import { gazetteer, regionOf, townAt, type Region, type Town } from '../gazetteer';
 import { boxAround } from '../geometry';
 import { reachKm } from '../label';
 import { once } from '../once';
+import { onGlobe } from '../roads/course';
 import { keysEqualTo, keysOneTypoFrom, keysStartingWith } from '../sorted-keys';
 import { keyOf } from '../spelling';
 
@@ -35,12 +36,14 @@ const keyFacts = once(() => {
   const { keyTowns, towns } = gazetteer();
   const points = new Float32Array(keyTowns.length);
   const regions = new Uint16Array(keyTowns.length);
+  const globe = new Float32Array(3 * keyTowns.length);
   keyTowns.forEach((entry, key) => {
     const at = entry < 0 ? ~entry : entry;
     points[key] = Math.log10(towns.population[at]! + 100) + (entry < 0 ? POINTS.otherName : 0);
     regions[key] = towns.region[at]!;
+    globe.set(onGlobe({ lat: towns.lat[at]!, lng: towns.lng[at]! }), 3 * key);
   });
-  return { points, regions };
+  return { points, regions, globe };
 });
 
 const regionIndex = once(() => {
@@ -74,16 +77,18 @@ function keysFor(name: string[], hasRegion: boolean, fit: TownTerms['fit']): Ite
 
 /** For a town's name and, if they follow it, its state and country. Best first: by fit, by size and by nearness. */
 export function findTowns(words: string[], { fit, near, isLikely }: TownTerms): FoundTown[] {
-  const { keys, keyTowns, towns, regions: allRegions } = gazetteer();
+  const { keys, keyTowns, regions: allRegions } = gazetteer();
   const facts = keyFacts();
-  const mostToGain = (near ? POINTS.atTheView : 0) + (isLikely ? POINTS.likelyRegion : 0);
+  const [x, y, z] = near ? onGlobe(near) : [0, 0, 0];
   const best = new Best(MOST_PLACES);
   const wholes = new Set<number>();
 
-  function gainOf(at: number): number {
-    const km = near ? haversineKm(near, { lat: towns.lat[at]!, lng: towns.lng[at]! }) : Infinity;
-    const forPostcode = isLikely?.(allRegions[towns.region[at]!]!) ? POINTS.likelyRegion : 0;
-    return POINTS.atTheView / (1 + km / HALF_NEARNESS_KM) + forPostcode;
+  function gainOf(key: number): number {
+    const { globe, regions } = facts;
+    // Straight through the globe, which ranks as the way over it does.
+    const apart = (globe[3 * key]! - x) ** 2 + (globe[3 * key + 1]! - y) ** 2 + (globe[3 * key + 2]! - z) ** 2;
+    const forView = near ? POINTS.atTheView / (1 + (EARTH_RADIUS_KM * Math.sqrt(apart)) / HALF_NEARNESS_KM) : 0;
+    return forView + (isLikely?.(allRegions[regions[key]!]!) ? POINTS.likelyRegion : 0);
   }
 
   function lookUp(typed: string, regions?: Map<number, number>): void {
@@ -93,11 +98,11 @@ export function findTowns(words: string[], { fit, near, isLikely }: TownTerms): 
       const forRegion = regions ? regions.get(facts.regions[key]!) : 0;
       if (forRegion === undefined) continue;
       const forName = fit === 'typo' ? POINTS.typo : key < wholeTo ? POINTS.wholeName : 0;
-      const points = facts.points[key]! + forRegion + forName;
-      if (points + mostToGain <= best.floor) continue;
+      const points = facts.points[key]! + forRegion + forName + gainOf(key);
+      if (points <= best.floor) continue;
       const at = keyTowns[key]! < 0 ? ~keyTowns[key]! : keyTowns[key]!;
       if (forName > 0) wholes.add(at);
-      best.offer(at, points + gainOf(at));
+      best.offer(at, points);
     }
   }
 

@@ -23,6 +23,8 @@ export interface Atlas {
   /** The most useful first: chains, then in the order of `StopKind`. */
   stops: Layer & {
     tree: KDBush;
+    lats: Float64Array;
+    lngs: Float64Array;
     bySign: WordIndex;
     byTown: WordIndex; /** Room for one search's notes on each stop. */
     marks: Uint32Array;
@@ -70,6 +72,8 @@ export async function buildAtlas(records: StoredStop[], credits: string[]): Prom
       ...layerOf(stops),
       bySign: await indexWords(stops, wordsOnSign),
       tree: treeOf(stops),
+      lats: Float64Array.from(stops, ({ lat }) => lat),
+      lngs: Float64Array.from(stops, ({ lng }) => lng),
       marks: new Uint32Array(stops.length),
       byTown: await indexWords(stops, ({ town, region, nearestTown }) =>
         wordsOf([town, region, nearestTown].join(' ')),
@@ -89,10 +93,13 @@ export function labelIn(atlas: Atlas, point: Point): string {
   return nearestStop(atlas, point, AT_STOP_KM)?.label ?? labelFor(point);
 }
 
-export function stopsIn({ stops: { tree, records } }: Atlas, [west, south, east, north]: Box): Stop[] {
-  const found =
-    west <= east
-      ? tree.range(west, south, east, north)
-      : tree.range(west, south, 180, north).concat(tree.range(-180, south, east, north));
-  return Array.from(Int32Array.from(found).sort().subarray(0, MOST_STOPS), (at) => shapeStop(records[at]!));
+/** Going through them in order is quick for a box of any size. The tree would give a continent's stops, unsorted. */
+export function stopsIn({ stops: { lats, lngs, records } }: Atlas, [west, south, east, north]: Box): Stop[] {
+  const found: Stop[] = [];
+  for (let at = 0; at < records.length && found.length < MOST_STOPS; at++) {
+    if (lats[at]! < south || lats[at]! > north) continue;
+    const lng = lngs[at]!;
+    if (west <= east ? lng >= west && lng <= east : lng >= west || lng <= east) found.push(shapeStop(records[at]!));
+  }
+  return found;
 }
