@@ -64,6 +64,5 @@ test('twelve huge photos at once cost under 400 MB, and Nearby stays quick for o
     expect(answers.map((answer) => answer.status)).toEqual(Array(12).fill(status));
     expect(slowestMs).toBeLessThan(1000);
     expect(growth()).toBeLessThan(MOST_GROWTH_MB);
-    console.log('TMP', slowestMs, growth());
   }
 });

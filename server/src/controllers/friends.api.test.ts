@@ -168,8 +168,8 @@ test("a driver's link lets a request through while both are hidden, but not past
   const { id } = (await use(bo)).body;
   expect((await use(bo)).body).toEqual({ id, state: 'pending' });
   expect((await ann.get('/friend-requests')).body.incoming).toMatchObject([{ id, person: { distanceKm: null } }]);
-  await use(blocked);
-  await ann.post('/blocks', { userId: blocked.id });
+  await ann.post('/friend-requests', { key: (await blocked.post('/me/link')).body.key });
+  await blocked.post('/blocks', { userId: ann.id });
   expect([(await use(blocked)).status, (await use(ann)).status]).toEqual([404, 400]);
   for (const body of [{}, { key, toId: ann.id }]) expect((await late.post('/friend-requests', body)).status).toBe(400);
   await ann.delete('/me/link');

@@ -6,8 +6,6 @@ import { listProfileHolders } from '../../database/people/ties';
 import type { User } from '../../database/tables/accounts';
 import { transaction, type World } from '../world';
 
-export { isProfileComplete };
-
 /** The signed-in caller, as stored when the request began. */
 export interface Driver extends User {
   sessionId: string;
@@ -25,7 +23,7 @@ export function nameCard(world: World, user: Pick<User, 'id' | 'displayName' | '
 }
 
 /** Fields are named one by one, since no schema closes a push. */
-export function describeMe(world: World, user: User, located = false): Me {
+export function describeMe(world: World, user: User, located: boolean): Me {
   const { visibility, visibleUntil, hideOnDeparture } = exposureAt(user, world.now());
   return {
     ...nameCard(world, user),
