@@ -34,7 +34,7 @@ export const profileController: Controller = ({ route }) => {
   route(
     routes.setPhoto,
     ({ world, driver, upload }) => setPhoto(world, driver, upload),
-    (request, callerId) => queuePhoto(callerId, photoChunks(request)),
+    (request: FastifyRequest, callerId: string) => queuePhoto(callerId, photoChunks(request)),
   );
   route(routes.removePhoto, ({ world, driver }) => setPhoto(world, driver));
   route(routes.getPhoto, async ({ world, params, query }) => {

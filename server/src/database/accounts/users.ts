@@ -51,7 +51,3 @@ export async function findPhoto(db: Db, id: string, size: PhotoSize): Promise<Ui
   const row = await db.selectFrom('photos').select(size).where('id', '=', id).executeTakeFirst();
   return row?.[size];
 }
-
-export async function ping(db: Db): Promise<void> {
-  await sql`select 1`.execute(db);
-}
