@@ -5,7 +5,7 @@ import { DAY, FONTS } from '@/constants/theme';
 import { thisDevice } from '@/services/device/this-device';
 import { ANSWERS, REPLICA } from './answers';
 import { fakeServer, ME } from './fake-server';
-import { launch } from './session';
+import { launch, tap } from './session';
 
 // Every screen as a phone draws it, without a signal and with fixed answers. The browser tests use a real server.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -105,7 +105,7 @@ test('a long-press on a message opens its report, which offers to block the writ
   await open('/chat/one', {}, true);
   await find('Any room?');
   fireEvent(screen.getByHintText('Press and hold to report'), 'longPress');
-  fireEvent.press(await find('Also block Hank'));
+  await tap(await find('Also block Hank'));
   expect(screen.getByRole('switch')).toBeChecked();
   expect(await find(/They get no notice/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, fireEvent, render, waitFor } from '@testing-library/react-native';
 import { SessionProvider } from '@/context/session';
 import { createGate } from '@/services/session/gate';
 import { testDevice } from './device';
@@ -29,4 +29,10 @@ export async function signIn(account = {}, device = testDevice()) {
 
 export function renderIn({ gate }, element) {
   return render(<SessionProvider gate={gate}>{element}</SessionProvider>);
+}
+
+/** Waits for a control that has only just taken its place, as a thumb would. */
+export async function tap(control) {
+  await waitFor(() => expect(control).toBeEnabled(), { timeout: 5000 });
+  await act(async () => fireEvent.press(control));
 }

@@ -15,7 +15,7 @@ export default function NoticesRoute(): ReactElement {
         {(notices) => (
           <Scroll>
             {notices.length === 0 && (
-              <Empty icon="notifications" title={t('social.notices.empty')} hint={t('social.notices.emptyHint')} />
+              <Empty icon="notifications" title={t('notices.empty')} hint={t('notices.emptyHint')} />
             )}
             {notices.map((notice) => (
               <NoticeCard key={notice.id} notice={notice} fresh={!notice.read || fresh.includes(notice.id)} />

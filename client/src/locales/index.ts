@@ -4,13 +4,31 @@ import { account } from './en/account';
 import { activity } from './en/activity';
 import { calls } from './en/calls';
 import { common } from './en/common';
+import { help } from './en/help';
 import { intents } from './en/intents';
+import { links } from './en/links';
 import { map } from './en/map';
+import { notices } from './en/notices';
 import { privacy } from './en/privacy';
+import { runs } from './en/runs';
 import { safety } from './en/safety';
 import { social } from './en/social';
 
-const translation = { common, intents, account, privacy, map, activity, social, calls, safety };
+const translation = {
+  common,
+  intents,
+  account,
+  privacy,
+  map,
+  activity,
+  social,
+  calls,
+  safety,
+  help,
+  links,
+  notices,
+  runs,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

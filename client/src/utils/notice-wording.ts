@@ -10,13 +10,13 @@ export interface NoticeWording {
 
 export function wordNotice({ kind, person, activityId, activityTitle }: Notice): NoticeWording {
   const { switch: topic, wording } = NOTICE_KINDS[kind];
-  const name = person?.displayName ?? i18next.t('social.notices.someDriver');
+  const name = person?.displayName ?? i18next.t('notices.someDriver');
   if (kind === 'missed_call')
     return { topic, text: i18next.t('calls.missedFrom', { name }), path: `/driver/${person?.id}` };
-  const text = i18next.t(`social.notices.kinds.${kind}`, {
+  const text = i18next.t(`notices.kinds.${kind}`, {
     name,
     defaultValue: wording,
-    activity: activityTitle ?? i18next.t('social.notices.someActivity'),
+    activity: activityTitle ?? i18next.t('notices.someActivity'),
   });
   return activityId ? { topic, text, path: `/activity/${activityId}` } : { topic, text, path: '/friends' };
 }

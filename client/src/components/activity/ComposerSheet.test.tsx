@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { blankDraft } from '@/utils/activity-draft';
 import { denverDinner } from '../../../testing/activities';
 import { fakeServer } from '../../../testing/fake-server';
-import { renderIn, signIn } from '../../../testing/session';
+import { renderIn, signIn, tap } from '../../../testing/session';
 import { ComposerSheet } from './ComposerSheet';
 
 jest.mock('expo-router', () => ({ useFocusEffect: jest.fn() }));
@@ -21,7 +21,7 @@ const PIN = { lat: 39.74, lng: -104.99 };
 let app;
 
 async function openComposer() {
-  fakeServer.answers.reverse = { label: 'Denver, CO', timeZone: 'America/Denver', stop: null, road: null };
+  fakeServer.answers.reverse = { label: 'Denver, CO', timeZone: 'America/Denver', stop: null, road: null, town: null };
   app.composer.show(blankDraft('c1', PIN, Date.now()));
   renderIn(app, <ComposerSheet onPublished={onPublished} />);
   await screen.findByDisplayValue('Denver, CO');
@@ -35,16 +35,16 @@ beforeEach(async () => {
 test("the phone's time picker sets the clock at the pin", async () => {
   fakeServer.answers.publishActivity = denverDinner;
   await openComposer();
-  fireEvent.press(screen.getByLabelText('Meal'));
-  fireEvent.press(screen.getByLabelText('Tonight'));
+  await tap(screen.getByLabelText('Meal'));
+  await tap(screen.getByLabelText('Tonight'));
   const choice = [{ type: 'set' } as never, new Date('2000-01-01T20:15:00Z')] as const;
   if (Platform.OS === 'ios') fireEvent(screen.getByLabelText('Time at the pin'), 'change', ...choice);
   else {
-    fireEvent.press(screen.getByLabelText('7:00 PM'));
+    await tap(screen.getByLabelText('7:00 PM'));
     act(() => jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onChange?.(...choice));
   }
   expect(screen.getByText('Fri, Jan 15, 8:15 PM MST')).toBeTruthy();
-  fireEvent.press(screen.getByLabelText('Publish'));
+  await tap(screen.getByLabelText('Publish'));
   await waitFor(() => expect(onPublished).toHaveBeenCalledWith(denverDinner));
   expect(fakeServer.requestsTo('publishActivity')).toMatchObject([
     { body: { startAt: '2027-01-15T20:15', clientId: 'c1' } },

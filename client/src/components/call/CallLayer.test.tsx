@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Linking, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
@@ -6,7 +6,7 @@ import { devices } from '@/services/calls/devices';
 import { incoming, RTC } from '../../../testing/calls';
 import { testDevice } from '../../../testing/device';
 import { fakeServer } from '../../../testing/fake-server';
-import { renderIn, signIn } from '../../../testing/session';
+import { renderIn, signIn, tap } from '../../../testing/session';
 import { CallLayer } from './CallLayer';
 
 // The Call screen over the phone's own device module, whose native libraries are mocked.
@@ -19,7 +19,7 @@ const stream = {
   toURL: () => 'own-stream',
   release: jest.fn(),
 };
-const press = (name, role = 'button') => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const press = (name, role = 'button') => tap(screen.getByRole(role, { name }));
 
 async function ring(media) {
   await act(async () => fakeServer.push('call:incoming', { ...incoming('ringing'), media }));

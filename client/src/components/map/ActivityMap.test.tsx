@@ -51,7 +51,7 @@ async function openMap(answer = found()) {
   await waitFor(
     () =>
       expect(
-        client
+        app.queries.client
           .getQueryCache()
           .getAll()
           .some(({ state }) => state.data),

@@ -29,7 +29,7 @@ export function NoticeCard({ notice, fresh }: { notice: Notice; fresh: boolean }
           <Words kind="caption" tone="muted">
             {messageTime(notice.createdAt)}
           </Words>
-          {fresh && <Tag kind="common" label={t('social.notices.unread')} />}
+          {fresh && <Tag kind="common" label={t('notices.unread')} />}
         </View>
       </View>
     </Card>

@@ -18,19 +18,19 @@ export function NotificationToggles(): ReactElement {
   const { notifications: choices, change } = useSettings();
   return (
     <Card>
-      <Words kind="heading">{t('social.notices.toggles')}</Words>
+      <Words kind="heading">{t('notices.toggles')}</Words>
       {TOPICS.map(([topic, icon]) => (
         <SettingRow
           key={topic}
           role="switch"
           icon={icon}
-          title={t(`social.notices.topics.${topic}`)}
+          title={t(`notices.topics.${topic}`)}
           checked={choices[topic]}
           onPress={() => change({ notifications: { [topic]: !choices[topic] } })}
         />
       ))}
       <Words kind="caption" tone="muted">
-        {t('social.notices.togglesHint')}
+        {t('notices.togglesHint')}
       </Words>
     </Card>
   );

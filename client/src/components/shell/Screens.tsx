@@ -9,7 +9,9 @@ import { Remote } from '@/components/shared/Remote';
 import { SheetHost } from '@/components/shared/Sheet';
 import { useSession, useSessionIfAny } from '@/context/session';
 import { useAccountStage, type Stage } from '@/hooks/accounts/useAccountStage';
+import { useReminders } from '@/hooks/activities/useReminders';
 import { useCall } from '@/hooks/calls/useCall';
+import { useWaitingLink } from '@/hooks/links/useWaitingLink';
 import { useNotifications } from '@/hooks/notices/useNotifications';
 import { Overlays } from './Overlays';
 import { PendingBar } from './PendingBar';
@@ -17,7 +19,6 @@ import { PendingBar } from './PendingBar';
 /** The stages in which each screen exists. A driver lands on the first one that is open to them. */
 const SCREENS: Record<string, Stage[]> = {
   'auth/welcome': ['signedOut'],
-  'auth/link': ['signedOut'],
   suspended: ['suspended'],
   'onboarding/profile': ['profile'],
   'onboarding/location': ['location'],
@@ -33,9 +34,16 @@ const SCREENS: Record<string, Stage[]> = {
   '(settings)/blocked': ['ready'],
   '(settings)/moderation': ['ready'],
   '(settings)/delete-account': ['ready', 'suspended'],
+  '(settings)/private-place': ['ready'],
+  '(settings)/help': ['signedOut', 'suspended', 'ready'],
+  '(settings)/closed-chats': ['ready'],
+  run: ['ready'],
+  link: ['signedOut', 'ready'],
+  'auth/link': ['signedOut', 'suspended', 'profile', 'location', 'ready'],
 };
 
 function Routes({ stage }: { stage: Stage }): ReactElement {
+  useWaitingLink(stage);
   return (
     <SheetHost>
       <Stack screenOptions={{ headerShown: false }}>
@@ -65,6 +73,7 @@ function SignedIn(): ReactElement {
   const stage = useAccountStage();
   const { inFront } = useCall();
   useNotifications();
+  useReminders();
   useEffect(() => (stage === 'ready' ? reporter.run() : undefined), [reporter, stage]);
   if (!stage) return <AccountLoading />;
   return (

@@ -36,7 +36,7 @@ export function useFriendship({ id, displayName }: NameCard): {
     const theirs = ({ person }: Conversation): boolean => person?.id === id;
     const chat =
       replica.state.getState().held?.chats.conversations.find(theirs) ??
-      (await api.conversations({ query: {} })).conversations.find(theirs);
+      (await api.conversations({ query: { personId: id } })).conversations[0];
     if (!chat) throw new Error(t('social.friends.chatGone'));
     router.push(`/chat/${chat.id}`);
   }

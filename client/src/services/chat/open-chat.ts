@@ -70,7 +70,8 @@ export function openChat({ api, socket, replica }: Core, id: string): OpenChat {
         replica.include(id),
         replica.state.subscribe(({ held }, before) => {
           if (held?.transcripts[id] === before.held?.transcripts[id]) return;
-          inDoubt ||= firstLatest() > (shown().at(-1)?.seq ?? Infinity);
+          const isOneMore = latest()?.messages.at(-2) === shown().at(-1);
+          inDoubt ||= !isOneMore;
           show(view.getState().transcript);
         }),
         replica.onCaughtUp(refetchEarlier),

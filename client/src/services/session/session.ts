@@ -15,6 +15,7 @@ import { createIntents, type Intents } from '../intents/intents';
 import { createReporter, type Reporter } from '../location/reporter';
 import { createSafeguards, type Safeguards } from '../location/safeguards';
 import { createSensor, type Sensor } from '../location/sensor';
+import { MAP_MEMORY } from '../map/memory';
 import { localPushGateway, type PushGateway } from '../notices/push';
 import { followServer } from '../replica/following';
 import { createReplica } from '../replica/replica';
@@ -36,6 +37,7 @@ export interface Session extends Core {
   outbox: Outbox;
   reading: Reading;
   chatDrafts: StoreApi<typeof CHAT_DRAFTS.initial>;
+  mapMemory: StoreApi<typeof MAP_MEMORY.initial>;
   composer: Composer;
   publish: Publish;
   safeguards: Safeguards;
@@ -78,12 +80,13 @@ export async function openSession(device: Device, signIn: SignIn): Promise<Sessi
   const intents = await createIntents(core);
   await handOverFirstRelease(device.storage, intents);
   const safeguards = createSafeguards(core, intents);
-  const [outbox, reading, composer, sensor, chatDrafts, onboarding] = await Promise.all([
+  const [outbox, reading, composer, sensor, chatDrafts, mapMemory, onboarding] = await Promise.all([
     createOutbox(core),
     createReading(core),
     createComposer(core, intents),
     createSensor(core, intents, safeguards),
     core.stores.open(CHAT_DRAFTS),
+    core.stores.open(MAP_MEMORY),
     core.stores.open(ONBOARDING),
   ]);
   // Written anew, without what has been handed over.
@@ -118,6 +121,7 @@ export async function openSession(device: Device, signIn: SignIn): Promise<Sessi
     outbox,
     reading,
     chatDrafts,
+    mapMemory,
     composer,
     publish,
     calls,

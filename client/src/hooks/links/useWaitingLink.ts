@@ -1,0 +1,3 @@
+import type { Stage } from '../accounts/useAccountStage';
+
+export function useWaitingLink(_stage: Stage): void {}
