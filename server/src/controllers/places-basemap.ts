@@ -18,7 +18,7 @@ export function serveBasemap(app: FastifyInstance, file: string): void {
         .send();
     });
     scope.get(BASEMAP_PATH, { schema: { hide: true }, compress: false, logLevel: 'silent' }, (_, reply) =>
-      reply.header('cache-control', 'private, no-transform, max-age=86400').sendFile(basename(file)),
+      reply.header('cache-control', 'private, no-cache, no-transform').sendFile(basename(file)),
     );
   });
 }
