@@ -21,7 +21,9 @@ test('three processes start together on an empty database, and share their limit
   expect(await accepted(9, (on) => on.post('/me/location', { lat: 35.1912, lng: -101.7534 }))).toEqual(
     Array(5).fill(204),
   );
-  expect(await accepted(330, (on) => on.get('/nearby'))).toEqual(Array(300).fill(200));
+  const reads = [];
+  for (let round = 0; round < 11; round++) reads.push(...(await accepted(30, (on) => on.get('/nearby'))));
+  expect(reads).toEqual(Array(300).fill(200));
 
   const redis = new Redis(engines.redis.url);
   const keys = await redis.keys('*');

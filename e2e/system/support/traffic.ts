@@ -37,7 +37,7 @@ function openChat(phone, chat, insist) {
 }
 
 /**
- * Two friends chat, publish, join and cancel activities, edit their profiles and read, without a break. Each repeats
+ * Two friends chat, publish, join and cancel activities, edit their profiles and read. Each repeats
  * what went unanswered, and notes what was acknowledged. `finish` then holds the server to those notes.
  */
 export async function startTraffic(ann, bo) {
@@ -59,9 +59,12 @@ export async function startTraffic(ann, bo) {
   }
 
   const rounds = [];
-  async function repeat(step) {
+  let goals = [];
+  /** A `scarce` step would use up its rate, so it runs only as often as `flows` asks. */
+  async function repeat(step, { scarce = false } = {}) {
     const index = rounds.push(0) - 1;
-    for (; running; await sleep(PAUSE_MS)) await step(rounds[index]).then(() => rounds[index]++);
+    for (; running; await sleep(PAUSE_MS))
+      if (!scarce || rounds[index] < goals[index]) await step(rounds[index]).then(() => rounds[index]++);
   }
 
   const drivers = [ann, bo].map((phone) => ({ phone, said: [], bio: '', shown: openChat(phone, chat, insist) }));
@@ -71,30 +74,38 @@ export async function startTraffic(ann, bo) {
       await insist(() => driver.phone.emit('message:send', draft));
       driver.said.push(draft.body);
     }),
-    repeat(async (round) => {
-      await insist(() => ask(driver.phone.put('/me', { bio: `Edit ${round}` })));
-      driver.bio = `Edit ${round}`;
-      const reads = ['/conversations', '/nearby', '/friends', '/activities?bbox=-92,41,-90,42'];
-      await insist(() => ask(driver.phone.get(reads[round % reads.length])));
-    }),
+    repeat(
+      async (round) => {
+        await insist(() => ask(driver.phone.put('/me', { bio: `Edit ${round}` })));
+        driver.bio = `Edit ${round}`;
+        const reads = ['/conversations', '/nearby', '/friends', '/activities?bbox=-92,41,-90,42'];
+        await insist(() => ask(driver.phone.get(reads[round % reads.length])));
+      },
+      { scarce: true },
+    ),
   ]);
   loops.push(
-    repeat(async (round) => {
-      const { id } = (await insist(() => ask(ann.post('/activities', { ...COFFEE, clientId: `a${round}` })))) ?? {};
-      // A driver may join only so many in a day.
-      const joined = round % 4 === 0 && round < 100;
-      if (joined) await insist(() => ask(bo.post(`/activities/${id}/join`)));
-      await insist(() => ask(ann.post(`/activities/${id}/cancel`)));
-      activities.push({ id, state: 'cancelled', participantCount: joined ? 2 : 1 });
-    }),
+    repeat(
+      async (round) => {
+        const { id } = (await insist(() => ask(ann.post('/activities', { ...COFFEE, clientId: `a${round}` })))) ?? {};
+        // A driver may join only so many in a day.
+        const joined = round % 4 === 0 && round < 100;
+        if (joined) await insist(() => ask(bo.post(`/activities/${id}/join`)));
+        await insist(() => ask(ann.post(`/activities/${id}/cancel`)));
+        activities.push({ id, state: 'cancelled', participantCount: joined ? 2 : 1 });
+      },
+      { scarce: true },
+    ),
   );
   for (const phone of [ann, bo]) await ask(phone.post('/me/location', STOP));
 
   return {
     /** Waits until every kind of traffic has got through afresh. */
     async flows() {
-      const before = [...rounds];
-      await eventually(() => expect(rounds.filter((count, index) => count < before[index] + 2)).toEqual([]));
+      goals = rounds.map((count) => count + 2);
+      await eventually(() => expect(rounds.filter((count, index) => count < goals[index])).toEqual([]));
+      // One more round starts now, so that the next fault finds it under way.
+      goals = goals.map((count) => count + 1);
     },
     async finish() {
       running = false;

@@ -12,6 +12,12 @@ test('moderators are read as people type them', () => {
   expect(MODERATOR_EMAILS).toEqual(['ann@example.com', 'bo@example.com']);
 });
 
+test('certificate fingerprints are read as people paste them', () => {
+  const clean = Array(32).fill('0A').join(':');
+  const pasted = { ANDROID_APP_ID: 'com.example.drivers', ANDROID_CERT_SHA256: `SHA256: ${clean}, ${'0a'.repeat(32)}` };
+  expect(readSettings(pasted).ANDROID_CERT_SHA256).toEqual([clean, clean]);
+});
+
 test.each([
   ['PORT', { PORT: 'eighty' }],
   ['HOST', { HOST: '0.0.0.0' }],
@@ -23,6 +29,8 @@ test.each([
   ['DATABASE_URL', { DATABASE_URL: 'mysql://localhost/x' }],
   ['PUBLIC_URL', { ...PUBLIC, PUBLIC_URL: 'http://drivers.example.com' }],
   ['SMTP_URL', PUBLIC],
+  ['ANDROID_CERT_SHA256', { ANDROID_APP_ID: 'com.example.drivers' }],
+  ['ANDROID_CERT_SHA256', { ANDROID_APP_ID: 'com.example.drivers', ANDROID_CERT_SHA256: 'ab'.repeat(20) }],
   ['TLS_CERT', { TLS_CERT: 'missing.pem' }],
 ])('a bad %s is named', (name, env) => {
   expect(() => readSettings(env)).toThrow(name);
