@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AllowLocation } from '@/components/privacy/AllowLocation';
 import { BlurExplainer } from '@/components/privacy/BlurExplainer';
 import { MilesOffer } from '@/components/privacy/MilesOffer';
 import { RadiusSlider } from '@/components/privacy/RadiusSlider';
@@ -14,6 +13,7 @@ import { Words } from '@/components/shared/Words';
 import { useSession } from '@/context/session';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useIntent } from '@/hooks/intents/useIntent';
+import { useLocationPermission } from '@/hooks/location/useLocationPermission';
 
 export default function LocationPermissionRoute(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +22,13 @@ export default function LocationPermissionRoute(): ReactElement {
   const [visibility, setVisibility] = useState(me.visibility);
   const [radiusKm, setRadiusKm] = useState(me.radiusKm);
   const { ask, busy, error } = useIntent('changeVisibility', { inPlace: true });
-  const finish = (): void => ask({ visibility, radiusKm }, () => onboarding.setState({ locationStepDue: false }));
+  const permission = useLocationPermission();
+
+  /** The only way on leads to the system's prompt, as Apple requires. Its answer does not hold the driver up. */
+  function finish(): void {
+    void permission.ask();
+    ask({ visibility, radiusKm }, () => onboarding.setState({ locationStepDue: false }));
+  }
   // Continue comes after the modes, not in a fixed footer, so that nobody passes them unseen on a small phone.
   return (
     <Page title={t('privacy.permission.title')} back={false}>
@@ -30,7 +36,6 @@ export default function LocationPermissionRoute(): ReactElement {
         <StepDots step={2} />
         <MilesOffer />
         <BlurExplainer />
-        <AllowLocation />
         <Card>
           <Words kind="heading">{t('privacy.whoCanFindMe')}</Words>
           <VisibilityModes value={visibility} radiusKm={radiusKm} onChange={setVisibility} />

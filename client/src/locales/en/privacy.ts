@@ -53,7 +53,6 @@ export const privacy = {
     sent: 'What is sent',
     side: '{{side}}',
     allow: 'Allow location',
-    allowed: 'Location is on',
     refused: {
       denied:
         'Location is off. You can still browse activities on the map. To see drivers, allow location in your settings.',
@@ -61,7 +60,8 @@ export const privacy = {
     },
     openSettings: 'Open settings',
     continue: 'Continue',
-    later: 'Wide blur and private places, such as home, are in Settings.',
+    later:
+      'Next, your phone asks whether the app may use its location. Wide blur and private places, such as home, are in Settings.',
   },
   wideBlur: {
     title: 'Wide blur',
