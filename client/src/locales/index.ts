@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { isolate } from '@/utils/isolate';
 import { account } from './en/account';
 import { activity } from './en/activity';
 import { calls } from './en/calls';
@@ -40,8 +41,8 @@ void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation } },
   initAsync: false,
-  // React shows values as text, so HTML escapes would appear on screen.
-  interpolation: { escapeValue: false },
+  // React shows values as text, so they need no HTML escapes. Each is isolated in their place.
+  interpolation: { escape: isolate },
 });
 
 export { i18next };

@@ -1,37 +1,53 @@
 import type { NameCard } from '@tds/contract';
 import type { ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import { useCategoryLook } from '@/hooks/useCategoryLook';
+import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Words } from './Words';
 
-const LIST_SIZE = 56;
-const TINTS = ['bg-brandSoft', 'bg-commonSoft', 'bg-warnSoft', 'bg-infoSoft'];
+/** The largest face that the small copy of a photo fills sharply. */
+const SMALL_PHOTO = 72;
+const TINTS = ['watch-party', 'meal', 'walk', 'coffee', 'games', 'workout', 'cookout'] as const;
 
-/** A driver without a photo keeps one tint, which helps to tell the rows of a list apart. */
-function tintOf(name: string): string | undefined {
-  return TINTS[[...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % TINTS.length];
+/** A driver without a photo keeps one gradient, which helps to tell the rows of a list apart. */
+function tintOf(name: string): (typeof TINTS)[number] {
+  return TINTS[[...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % TINTS.length]!;
 }
 
-export function Avatar({ person, size = LIST_SIZE }: { person: Omit<NameCard, 'id'>; size?: number }): ReactElement {
+/** Of the first and the last word, past any quotation mark or emoji. */
+function initialsOf(name: string): string {
+  const [first = '', ...rest] = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  return (first + (rest.pop() ?? '')).toUpperCase();
+}
+
+/** The initials also stand in while a photo loads, or when it cannot. */
+export function Avatar({ person, size = 56 }: { person: Omit<NameCard, 'id'>; size?: number }): ReactElement {
   const { displayName, photoUrl } = person;
-  const uri = photoUrl && size > LIST_SIZE ? `${photoUrl}?size=large` : photoUrl;
-  const initial = [...displayName.trim()][0]?.toUpperCase();
-  const box = { width: size, height: size };
+  const { gradient, on } = useCategoryLook(tintOf(displayName));
+  const uri = photoUrl?.startsWith('http') && size > SMALL_PHOTO ? `${photoUrl}?size=large` : photoUrl;
+  const initials = initialsOf(displayName);
+  const letters = { color: on, fontSize: size * 0.36, lineHeight: size * 0.52 };
   return (
-    <View
+    <Gradient
       aria-hidden
-      style={box}
-      className={`items-center justify-center overflow-hidden rounded-full ${tintOf(displayName)}`}
+      colours={gradient}
+      style={{ width: size, height: size }}
+      className="items-center justify-center rounded-full"
     >
-      {uri ? (
-        <Image source={{ uri }} style={box} alt="" />
-      ) : initial ? (
-        <Words kind="heading" allowFontScaling={false} style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}>
-          {initial}
+      {initials ? (
+        <Words kind="name" allowFontScaling={false} style={letters}>
+          {initials}
         </Words>
       ) : (
-        <Icon name="person" tone="brand" size={size / 2} />
+        <Icon name="person" colour={on} size={size * 0.45} />
       )}
-    </View>
+      {uri && (
+        <>
+          <Image source={{ uri }} style={StyleSheet.absoluteFill} alt="" />
+          <View className="absolute inset-0 bg-dimmer" />
+        </>
+      )}
+    </Gradient>
   );
 }

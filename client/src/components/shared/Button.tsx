@@ -9,7 +9,10 @@ const KINDS = {
   main: { surface: 'bg-action', tone: 'onAccent' },
   soft: { surface: 'bg-brandSoft', tone: 'brand' },
   outlined: { surface: 'border border-line bg-surface', tone: 'ink' },
-  chosen: { surface: 'bg-common', tone: 'onAccent' },
+  chosen: { surface: 'border border-common bg-chosen', tone: 'onChosen' },
+  quiet: { surface: 'bg-sunken', tone: 'ink' },
+  veiled: { surface: 'bg-veil', tone: 'ink' },
+  floating: { surface: 'border border-line bg-surface shadow-md shadow-shade', tone: 'ink' },
   plain: { surface: '', tone: 'brand' },
   danger: { surface: 'bg-dangerSoft', tone: 'danger' },
 } as const;
@@ -19,6 +22,9 @@ interface Props extends Pick<TappableProps, 'action' | 'repeatable'> {
   onPress(): void;
   kind?: keyof typeof KINDS;
   icon?: IconName;
+  /** For a screen's main action. */
+  large?: boolean;
+  pill?: boolean;
   busy?: boolean;
   disabled?: boolean;
   className?: string;
@@ -29,6 +35,8 @@ export function Button({
   onPress,
   kind = 'main',
   icon,
+  large,
+  pill,
   busy,
   disabled,
   className = '',
@@ -44,14 +52,14 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`min-h-12 flex-row items-center justify-center gap-1.5 rounded-xl px-3.5 py-2.5 active:opacity-70 ${surface} ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`${large ? 'min-h-14' : 'min-h-12'} ${pill ? 'rounded-full px-4' : 'rounded-[14px] px-3.5'} flex-row items-center justify-center gap-2 py-2.5 active:opacity-70 ${surface} ${disabled ? 'opacity-50' : ''} ${className}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (
         icon && <Icon name={icon} tone={tone} size={20} />
       )}
-      <Words kind="strong" tone={tone} className="shrink text-center">
+      <Words kind={large && kind === 'main' ? 'large' : 'strong'} tone={tone} className="shrink text-center">
         {label}
       </Words>
     </Tappable>

@@ -13,6 +13,7 @@ interface Props {
   /** Leaves the label to screen readers. */
   iconOnly?: boolean;
   role?: 'radio' | 'checkbox';
+  disabled?: boolean;
   className?: string;
 }
 
@@ -23,9 +24,10 @@ export function Chip({
   icon,
   iconOnly,
   role = 'radio',
+  disabled,
   className = '',
 }: Props): ReactElement {
-  const tone = selected ? 'onAccent' : 'ink';
+  const tone = selected ? 'onChosen' : 'ink';
   function press(): void {
     vibrate('choice');
     onPress();
@@ -35,10 +37,11 @@ export function Chip({
       role={role}
       aria-label={label}
       aria-checked={selected}
+      disabled={disabled}
       onPress={press}
-      className={`min-h-12 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border ${iconOnly ? '' : 'px-3.5'} active:opacity-70 ${selected ? 'border-common bg-common' : 'border-line bg-surface'} ${className}`}
+      className={`min-h-12 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border ${iconOnly ? '' : 'px-4'} active:opacity-70 ${selected ? 'border-common bg-chosen' : 'border-line bg-surface'} ${disabled ? 'opacity-50' : ''} ${className}`}
     >
-      {icon && <Icon name={icon} tone={tone} size={iconOnly ? 22 : 18} />}
+      {icon && <Icon name={icon} tone={selected ? tone : 'onCommonSoft'} size={iconOnly ? 22 : 20} />}
       {!iconOnly && (
         <Words kind={selected ? 'strong' : 'body'} tone={tone} className="shrink py-1 text-center">
           {label}

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { EmptyDrawing, type EmptyDrawingName } from './EmptyDrawing';
+import type { IconName } from './Icon';
 import { Words } from './Words';
 
 interface Props {
-  icon: IconName;
+  /** What the pin in the drawing shows, if not the drawing's own sign. */
+  icon?: IconName;
+  drawing?: EmptyDrawingName;
   title: string;
   hint?: string;
   action?: { label: string; onPress(): void };
 }
 
-export function Empty({ icon, title, hint, action }: Props): ReactElement {
+export function Empty({ icon, drawing = 'road', title, hint, action }: Props): ReactElement {
   return (
     <View className="items-center gap-3 px-6 py-6">
-      <View className="h-20 w-20 items-center justify-center rounded-full bg-brandSoft">
-        <Icon name={icon} tone="brand" size={36} />
-      </View>
+      <EmptyDrawing name={drawing} icon={icon} />
       <Words kind="heading" className="text-center">
         {title}
       </Words>

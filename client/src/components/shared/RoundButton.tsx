@@ -8,7 +8,9 @@ const KINDS = {
   header: { surface: 'bg-headerButton', tone: 'onHeader' },
   floating: { surface: 'border border-line bg-surface shadow-md shadow-shade', tone: 'ink' },
   soft: { surface: 'bg-sunken', tone: 'ink' },
-  chosen: { surface: 'bg-common shadow-md shadow-shade', tone: 'onAccent' },
+  chosen: { surface: 'border border-common bg-chosen shadow-md shadow-shade', tone: 'onChosen' },
+  veiled: { surface: 'bg-veil', tone: 'ink' },
+  plain: { surface: '', tone: 'brand' },
   main: { surface: 'bg-action', tone: 'onAccent' },
 } as const;
 

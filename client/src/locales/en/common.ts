@@ -13,6 +13,8 @@ export const common = {
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   weekdays: 'Sun Mon Tue Wed Thu Fri Sat',
+  months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+  time: { am: '{{time}} AM', pm: '{{time}} PM', dayFirst: '{{day}} {{month}}', monthFirst: '{{month}} {{day}}' },
   settings: 'Settings',
   notices: 'Notices',
   unread: '{{label}}, {{count}} new',
