@@ -1,12 +1,12 @@
 import { DAY, HOUR, MINUTE } from '@tds/contract';
-import { format } from 'date-fns/format';
-import { isToday } from 'date-fns/isToday';
 import { i18next } from '@/locales';
+import { dateText, hourText, phoneClock } from './time-format';
 
 /** The clock time for today. An earlier day has its date, and the time too unless `brief`. */
-export function messageTime(instant: string | number, { brief = false } = {}): string {
-  if (isToday(instant)) return format(instant, 'p');
-  return format(instant, brief ? 'MMM d' : 'MMM d, p');
+export function messageTime(instant: string | number, { now = Date.now(), brief = false } = {}): string {
+  const clock = phoneClock(instant);
+  if (clock.slice(0, 10) === phoneClock(now).slice(0, 10)) return hourText(clock);
+  return brief ? dateText(clock) : `${dateText(clock)}, ${hourText(clock)}`;
 }
 
 /** Such as "6 hours ago". */
