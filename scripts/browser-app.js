@@ -102,7 +102,8 @@ async function precompress(file, quality) {
 /** A draft is the same app, packed loosely and so made sooner. It lacks index.html.br, by which a full build is known. */
 export async function buildBrowserApp({ draft }) {
   run('node client/scripts/build-basemap.js');
-  run('node client/scripts/build-icon-fonts.js');
+  run('node client/scripts/build-fonts.js');
+  run('node client/scripts/build-zod.js');
   listRoutes();
   run('npx expo export --platform web --output-dir dist/web', {
     folder: 'client',

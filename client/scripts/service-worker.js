@@ -1,4 +1,4 @@
-/* global self, caches, clients */
+/* global clients */
 // Keeps the browser app's own files, so that it opens without a signal. The API is outside its scope.
 
 const { scope } = self.registration;

@@ -5,6 +5,17 @@ import { BROWSER_APP, launchServer } from './server';
 
 export { expect };
 
+const isForeign = (url) => url.protocol.startsWith('http') && url.hostname !== '127.0.0.1';
+
+async function routeRequests(page) {
+  await page.context().route(isForeign, (route) => route.abort());
+  // In the service worker's stead, for a page without a signal. offline-shell.spec.ts tests the real one.
+  await page.context().route(/\/_expo\/static\/js\/web\/(?!index|__)/, async (route) => {
+    if (await page.evaluate(() => navigator.onLine).catch(() => true)) return route.fallback();
+    return route.fulfill({ path: join(BROWSER_APP, route.request().url().split('/app/')[1]) });
+  });
+}
+
 /** Each test has a server of its own. */
 export const test = base.extend<any, any>({
   server: [
@@ -17,35 +28,31 @@ export const test = base.extend<any, any>({
     { timeout: 120_000 },
   ],
 
-  /** `phone({at, ...contextOptions})`: a signed-out page. It fails the test on a script error or a request to another host. */
+  /**
+   * `phone({at, ...contextOptions})`: a signed-out page. It fails the test on a script error or a request to another host.
+   * With `asShipped` it has the browser's cache and the offline shell, and the test must route none of its requests.
+   */
   async phone({ browser }, use) {
     const contexts = [];
     const faults = [];
-    await use(async ({ at, ...options }: any = {}) => {
+    await use(async ({ at, asShipped, ...options }: any = {}) => {
       const located = at && { geolocation: { latitude: at.lat, longitude: at.lng }, permissions: ['geolocation'] };
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         locale: 'en-US',
         timezoneId: 'America/Chicago',
         // A service worker's requests would pass the routes by.
-        serviceWorkers: 'block',
+        serviceWorkers: asShipped ? 'allow' : 'block',
         ...located,
         ...options,
       });
       contexts.push(context);
-      await context.route(
-        (url) => url.protocol.startsWith('http') && url.hostname !== '127.0.0.1',
-        (route) => {
-          faults.push(`Request to ${route.request().url()}`);
-          return route.abort();
-        },
+      context.on(
+        'request',
+        (request) => isForeign(new URL(request.url())) && faults.push(`Request to ${request.url()}`),
       );
       const page = await context.newPage();
-      // In the worker's stead, for a page without a signal. offline-shell.spec.ts tests the real one.
-      await context.route(/\/_expo\/static\/js\/web\/(?!index|__)/, async (route) => {
-        if (await page.evaluate(() => navigator.onLine).catch(() => true)) return route.fallback();
-        return route.fulfill({ path: join(BROWSER_APP, route.request().url().split('/app/')[1]) });
-      });
+      if (!asShipped) await routeRequests(page);
       page.on('pageerror', (error) => faults.push(`${error.name}: ${error.message}\n${error.stack}`));
       return page;
     });

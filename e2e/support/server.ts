@@ -16,10 +16,10 @@ export function launchServer(...args) {
 
 /**
  * The same with more settings, such as `DATABASE_URL` and `REDIS_URL`. After `kill`, `start` takes the same port.
- * `WRAPPER` is a command to run it under. With `BRIEF`, V8 does not optimise the embedded database's code, which takes
- * longer than a test's few queries do.
+ * `WRAPPER` is a command to run it under, and `FROM` another copy of the program. With `BRIEF`, V8 does not optimise
+ * the embedded database's code, which takes longer than a test's few queries do.
  */
-export async function launchServerWith({ WRAPPER = [], BRIEF = false, ...settings }: any, ...args) {
+export async function launchServerWith({ WRAPPER = [], BRIEF = false, FROM = PROGRAM, ...settings }: any, ...args) {
   const dataDir = settings.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'tds-e2e-'));
   if (process.env.DATA_TEMPLATE && !settings.DATA_DIR) cpSync(process.env.DATA_TEMPLATE, dataDir, { recursive: true });
   let child;
@@ -35,13 +35,7 @@ export async function launchServerWith({ WRAPPER = [], BRIEF = false, ...setting
       const PORT = server.url ? new URL(server.url).port : '0';
       const usual = { PATH: process.env.PATH, PORT, DATA_DIR: dataDir, MODERATOR_EMAILS: MODERATOR, LOG_LEVEL: 'info' };
       const env = { ...usual, ...settings };
-      const [command, ...words] = [
-        ...WRAPPER,
-        process.execPath,
-        ...(BRIEF ? ['--liftoff-only'] : []),
-        PROGRAM,
-        ...args,
-      ];
+      const [command, ...words] = [...WRAPPER, process.execPath, ...(BRIEF ? ['--liftoff-only'] : []), FROM, ...args];
       child = spawn(command, words, { env, stdio: ['ignore', 'pipe', 'pipe'] });
       server.pid = child.pid;
       ended = once(child, 'close');
