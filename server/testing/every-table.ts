@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { withDatabase } from '../src/admin/backup';
 import { seed } from '../src/admin/demo/seed';
 import { openServer } from '../src/admin/open';
 import { readSettings } from '../src/config/settings';
@@ -40,6 +41,9 @@ function valueFor({ type, parent, parentColumn, rule, position }) {
   return type.endsWith('[]') ? `'{}'` : `'1'`;
 }
 
+/** Columns that may be null, but not together with another. */
+const ALSO_NEEDED = { links: 'owner_id' };
+
 async function addRow(db, table) {
   const columns = await ask(
     db,
@@ -50,26 +54,26 @@ async function addRow(db, table) {
      from pg_attribute a
      left join pg_constraint f on f.conrelid = a.attrelid and f.contype = 'f' and f.conkey = array[a.attnum]
      left join pg_attribute p on p.attrelid = f.confrelid and p.attnum = f.confkey[1]
-     where a.attrelid = '${table}'::regclass and a.attnum > 0 and a.attnotnull and not a.atthasdef`,
+     where a.attrelid = '${table}'::regclass and a.attnum > 0
+       and (a.attnotnull and not a.atthasdef or a.attname = '${ALSO_NEEDED[table]}')`,
   );
   await ask(db, `insert into ${table} (${columns.map(({ name }) => name)}) values (${columns.map(valueFor)})`);
 }
 
 /** The demo's records, then a made-up row in each table that those leave empty, so that a new table counts too. */
 export async function fillEveryTable(env) {
-  const server = await openServer(readSettings({ PORT: '0', ...env }));
-  try {
-    const { db } = server.world;
-    const samples = await seed(server.world);
+  const settings = readSettings({ PORT: '0', ...env });
+  const server = await openServer(settings, { mail: async () => {} });
+  const samples = await seed(server.world).finally(server.close);
+  // With the server closed, so that no job changes a row after it has been read.
+  return withDatabase(settings, async (db) => {
     const inOrderMade = `select relname from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace order by oid`;
     const contents = await contentsOf(db);
     for (const { relname } of await ask(db, inOrderMade))
       if (contents[relname]?.length === 0) await addRow(db, relname);
     await placeSecretly(db, samples);
-    return await contentsOf(db);
-  } finally {
-    await server.close();
-  }
+    return contentsOf(db);
+  });
 }
 
 const SECRET_POINTS = {

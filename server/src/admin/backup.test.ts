@@ -57,9 +57,9 @@ describe('a database with every table filled', () => {
     expect(tracesIn(gunzipSync(readFileSync(file)))).toEqual([]);
   });
 
-  test("keeps coordinates in no other table than the activities' public pins", () => {
+  test('keeps coordinates only in public pins and stops, and in tables that a backup leaves out', () => {
     const located = Object.keys(before).filter((table) => /"\w*(lat|lng)": /.test(before[table][0]));
-    expect(located.sort()).toEqual(['activities', 'locations']);
+    expect(located.sort()).toEqual(['activities', 'locations', 'plans', 'stops']);
   });
 
   test('has a backup that only its owner can read', () => expect(statSync(file).mode & 0o777).toBe(0o600));
