@@ -7,3 +7,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* The browser's own parts, such as scroll bars and autofill, go dark by night too. */
+#root {
+  color-scheme: light dark;
+}

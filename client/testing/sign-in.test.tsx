@@ -3,9 +3,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { GoogleOneTapSignIn as google } from 'react-native-nitro-google-signin';
 import WelcomeRoute from '@/app/auth/welcome';
+import { awaitedMail, keepAwaitedMail } from '@/services/accounts/awaited-mail';
 import { ApiError } from '@/services/connection/api-error';
 import { thisDevice } from '@/services/device/this-device';
 import { vault } from '@/services/device/vault';
+import { testDevice } from './device';
 import { launch, renderIn } from './session';
 
 // Apple's library is real down to its native module. The providers' sheets answer as the libraries' source says they do.
@@ -62,6 +64,12 @@ async function tap(name) {
   await waitFor(() => expect(option(name)).toBeEnabled(), SLOW);
   await act(async () => fireEvent(option(name), name === 'Apple' ? 'buttonPress' : 'press'));
   await settled();
+}
+
+async function tapClosed(name, reason) {
+  await act(async () => fireEvent.press(option(name)));
+  expect(app.gate.state.getState().visit.feedback.shown.getState().toast.message).toContain(reason);
+  expect(SHEETS[name].opened).not.toHaveBeenCalled();
 }
 
 beforeEach(async () => {
@@ -131,11 +139,11 @@ test("Google is asked for the server's client id, and its library keeps no accou
   expect(google.signOut).toHaveBeenCalled();
 });
 
-test('what the server does not offer is disabled, with the reason', async () => {
+test('a tap on what the server does not offer says why, and opens no sheet', async () => {
   api.serverInfo.mockResolvedValue({ ...OFFERED, appleSignIn: false, googleClientId: null });
   await openWelcome();
-  expect(await screen.findAllByText('Not set up on this server', {}, SLOW)).toHaveLength(onIphone ? 2 : 1);
-  for (const name of ['Apple', 'Google']) expect(option(name)).toBeDisabled();
+  await tapClosed('Google', 'not set up on this server');
+  await tapClosed('Apple', onIphone ? 'not set up on this server' : 'only in the iPhone app');
   expect(screen.getByLabelText('Email me a sign-in link')).toBeEnabled();
 });
 
@@ -143,17 +151,28 @@ test('Apple needs an iPhone, and there Google needs a client id in the build', a
   process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID = '';
   await openWelcome();
   await waitFor(() => expect(option(onIphone ? 'Apple' : 'Google')).toBeEnabled(), SLOW);
-  expect(option(onIphone ? 'Google' : 'Apple')).toBeDisabled();
-  screen.getByText(onIphone ? 'Not set up in this version of the app' : 'Only in the iPhone app');
+  if (onIphone) await tapClosed('Google', 'not set up in this version of the app');
+  else await tapClosed('Apple', 'only in the iPhone app');
 });
 
 test('without a network a banner offers Retry, which opens the options', async () => {
   api.serverInfo.mockRejectedValueOnce(OFFLINE);
   await openWelcome();
   await screen.findByText('No connection', {}, SLOW);
-  expect(option('Google')).toBeDisabled();
+  await tapClosed('Google', 'Still waiting for the server');
   fireEvent.press(screen.getByText('Retry'));
   await tap('Google');
   await signedIn();
   expect(screen.queryByText('No connection')).toBeNull();
+});
+
+test.each([
+  [14, 'ann@example.com'],
+  [15, null],
+])('%i minutes after a mail, the code is awaited for %s', async (minutes, email) => {
+  const device = testDevice();
+  await keepAwaitedMail(device, 'ann@example.com');
+  device.clockAheadMs = minutes * 60_000;
+  expect(await awaitedMail(device)).toBe(email);
+  expect(JSON.stringify(device.stored).includes('ann@')).toBe(email !== null);
 });

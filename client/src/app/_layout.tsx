@@ -11,6 +11,7 @@ import { FONT_FILES } from '@/constants/fonts';
 import { NIGHT } from '@/constants/theme';
 import { SessionProvider } from '@/context/session';
 import { usePalette } from '@/hooks/usePalette';
+import { useTimeHabits } from '@/hooks/useTimeHabits';
 
 // The router would lift the splash screen before the fonts are there, and show an empty one.
 void preventAutoHideAsync();
@@ -19,6 +20,7 @@ export default function RootRoute(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const drawable = fontsLoaded || Boolean(fontError);
   const palette = usePalette();
+  useTimeHabits();
   useEffect(() => void (drawable && hideAsync()), [drawable]);
   return (
     <View style={{ flex: 1, backgroundColor: palette.ground }}>

@@ -61,6 +61,7 @@ export const DAY = {
   shield: '#3949AB',
   shieldCrown: '#DC2626',
   onShield: '#FFFFFF',
+  mapDot: '#2F7DE1',
   pinEdge: '#FFFFFF',
   pinLabel: '#0F172A',
   onPinLabel: '#FFFFFF',
@@ -158,4 +159,4 @@ export const MOTION_MS = 250;
 export const SHEET_SPRING = { stiffness: 700, damping: 50, mass: 1, overshootClamping: true };
 
 /** What a tab's content leaves free at the bottom, beside the safe area. */
-export const TAB_BAR_ROOM = 96;
+export const TAB_BAR_ROOM = 88;

@@ -17,6 +17,15 @@ export function setTimeHabits(phone: TimeHabits): void {
   habits = phone;
 }
 
+export function writesDayFirst(locale: string): boolean {
+  // Hermes gives no reliable parts of a date, and digits differ by script, so this looks at what changes first.
+  const dates = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'numeric', timeZone: 'UTC' });
+  const sample = [...dates.format(Date.UTC(2000, 10, 11))];
+  const firstChange = (other: number): number =>
+    [...dates.format(other)].findIndex((letter, at) => letter !== sample[at]);
+  return firstChange(Date.UTC(2000, 10, 12)) < firstChange(Date.UTC(2000, 11, 11));
+}
+
 /** A "clock" is `YYYY-MM-DDTHH:mm` as some place shows it. This one is the phone's own. */
 export function phoneClock(instant: Date | string | number): string {
   const time = new Date(instant);
@@ -38,7 +47,7 @@ export function weekdayText(clock: string): string {
 
 /** "Jan 15" or "15 Jan" */
 export function dateText(clock: string): string {
-  const month = i18next.t('common.months').split(' ')[Number(clock.slice(5, 7)) - 1];
+  const month = i18next.t('common.months').split(' ')[Number(clock.slice(5, 7)) - 1]!;
   return i18next.t(habits.dayFirst ? 'common.time.dayFirst' : 'common.time.monthFirst', {
     month,
     day: Number(clock.slice(8, 10)),

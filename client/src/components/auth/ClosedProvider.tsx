@@ -1,30 +1,24 @@
 import type { Provider } from '@tds/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
-import { Words } from '@/components/shared/Words';
+import { useVisit } from '@/context/session';
 
 const LOGOS = { apple: 'logo-apple', google: 'logo-google' } as const;
 
-/** A way in that cannot be taken just now, with the reason. Without one, a sign-in is under way. */
+/** A way in that cannot be taken here. A tap gives the reason. Without one, a sign-in is under way. */
 export function ClosedProvider({ provider, reason }: { provider: Provider; reason?: string }): ReactElement {
   const { t } = useTranslation();
+  const { feedback } = useVisit();
   return (
-    <View className="gap-1">
-      <Button
-        disabled
-        kind="soft"
-        icon={LOGOS[provider]}
-        label={t(`account.providers.${provider}.action`)}
-        busy={!reason}
-        onPress={() => {}}
-      />
-      {reason && (
-        <Words kind="caption" tone="muted" className="text-center">
-          {reason}
-        </Words>
-      )}
-    </View>
+    <Button
+      kind="quiet"
+      icon={LOGOS[provider]}
+      label={t(`account.providers.${provider}.name`)}
+      name={t(`account.providers.${provider}.action`)}
+      busy={!reason}
+      onPress={() => feedback.toast(reason!)}
+      className="min-w-[45%] grow"
+    />
   );
 }

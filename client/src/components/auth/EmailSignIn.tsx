@@ -1,45 +1,40 @@
-import { SIGN_IN_MINUTES } from '@tds/contract';
+import { Email } from '@tds/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { Field } from '@/components/shared/Field';
 import { Words } from '@/components/shared/Words';
-import { useEmailSignIn, useSignInMail } from '@/hooks/accounts/useEmailSignIn';
-import { useServerInfo } from '@/hooks/accounts/useServerInfo';
+import { useVisit } from '@/context/session';
+import { useAwaitedMail } from '@/hooks/accounts/useAwaitedMail';
+import { useSignInMail } from '@/hooks/accounts/useEmailSignIn';
+import { useShortScreen } from '@/hooks/useShortScreen';
+import { CodeStep } from './CodeStep';
 
-function CodeStep({ email }: { email: string }): ReactElement {
+/** `children`, the other ways in, make room for the code once a mail is sent. */
+export function EmailSignIn({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const [code, setCode] = useState('');
-  const signIn = useEmailSignIn();
-  const info = useServerInfo();
-  const submit = (): void => signIn.mutate({ email, code });
-  return (
-    <>
-      <Words>{t('account.checkMail', { email, minutes: SIGN_IN_MINUTES })}</Words>
-      {info.data?.localMail && <Banner kind="note" message={t('account.localMail')} />}
-      <Field
-        label={t('account.code')}
-        value={code}
-        onChangeText={setCode}
-        onSubmitEditing={submit}
-        error={signIn.error?.message}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-      />
-      <Button label={t('account.signIn')} busy={signIn.isPending} onPress={submit} />
-    </>
-  );
-}
-
-/** The greeting and `children`, the other ways in, make room for the code once a mail is sent. */
-export function EmailSignIn({ greeting, children }: { greeting: ReactNode; children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+  const { feedback } = useVisit();
+  const short = useShortScreen();
   const [email, setEmail] = useState('');
-  const [sentTo, setSentTo] = useState<string>();
+  const [sentTo, setSentTo] = useAwaitedMail();
   const mail = useSignInMail();
-  const send = (): void => mail.mutate(email, { onSuccess: setSentTo });
   const fieldError = mail.error?.fields.email;
+  // The mail may have gone out although its answer was lost, and a driver who has asked too often has earlier ones.
+  const mayHaveCode = mail.error?.mayPass && Email.safeParse(email).data;
+
+  function send(): void {
+    if (mail.isPending) return;
+    if (sentTo) mail.mutate(sentTo, { onSuccess: () => feedback.toast(t('account.sentAgain', { email: sentTo })) });
+    else mail.mutate(email, { onSuccess: setSentTo });
+  }
+
+  function turnTo(address: string | null): void {
+    mail.reset();
+    setSentTo(address);
+  }
+
   return (
     <>
       {mail.error && !fieldError && (
@@ -48,13 +43,21 @@ export function EmailSignIn({ greeting, children }: { greeting: ReactNode; child
       {sentTo ? (
         <>
           <CodeStep email={sentTo} />
-          <Button kind="soft" label={t('account.sendAgain')} busy={mail.isPending} onPress={send} />
-          <Button kind="plain" label={t('account.otherAddress')} onPress={() => setSentTo(undefined)} />
+          <View className="flex-row flex-wrap justify-center">
+            <Button kind="plain" label={t('account.sendAgain')} busy={mail.isPending} onPress={send} />
+            <Button kind="plain" label={t('account.otherAddress')} onPress={() => turnTo(null)} />
+          </View>
         </>
       ) : (
         <>
-          {greeting}
+          {!short && (
+            <Words kind="label" tone="muted" className="-mb-1 mt-0.5">
+              {t('account.signInOrUp')}
+            </Words>
+          )}
           <Field
+            hideLabel
+            icon="mail-outline"
             label={t('account.email')}
             value={email}
             onChangeText={setEmail}
@@ -65,10 +68,8 @@ export function EmailSignIn({ greeting, children }: { greeting: ReactNode; child
             autoCapitalize="none"
             autoCorrect={false}
           />
-          <Button icon="mail" label={t('account.sendLink')} busy={mail.isPending} onPress={send} />
-          <Words tone="muted" className="text-center">
-            {t('account.or')}
-          </Words>
+          <Button large label={t('account.sendLink')} busy={mail.isPending} onPress={send} />
+          {mayHaveCode && <Button kind="soft" label={t('account.haveCode')} onPress={() => turnTo(mayHaveCode)} />}
           {children}
         </>
       )}

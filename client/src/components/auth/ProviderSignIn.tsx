@@ -6,12 +6,13 @@ import {
 } from 'expo-apple-authentication';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { GoogleSignInButton } from 'react-native-nitro-google-signin';
 import { Banner } from '@/components/shared/Banner';
-import { NIGHT } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { useVisit } from '@/context/session';
 import { useProviderSignIn } from '@/hooks/accounts/useProviderSignIn';
 import { useServerInfo } from '@/hooks/accounts/useServerInfo';
+import { useNight } from '@/hooks/useNight';
 import { obstacleTo } from '@/services/accounts/provider-sign-in';
 import { ClosedProvider } from './ClosedProvider';
 
@@ -21,7 +22,7 @@ const FRAME = { width: '100%', height: 48 } as const;
 /** The providers' own buttons, which their store and branding rules ask for. */
 function BrandButton({ provider, onPress }: { provider: Provider; onPress(): void }): ReactElement {
   const { t } = useTranslation();
-  const night = usePalette() === NIGHT;
+  const night = useNight();
   const shared = {
     accessibilityRole: 'button',
     accessibilityLabel: t(`account.providers.${provider}.action`),
@@ -48,23 +49,21 @@ function BrandButton({ provider, onPress }: { provider: Provider; onPress(): voi
 
 export function ProviderSignIn(): ReactElement {
   const { t } = useTranslation();
+  const { feedback } = useVisit();
   const { data: server } = useServerInfo();
   const { mutate, variables, error, isPending } = useProviderSignIn();
 
+  function start(provider: Provider): void {
+    if (!server) feedback.toast(t('account.providers.waiting'));
+    else if (!isPending) mutate({ provider, server });
+  }
+
   function option(provider: Provider): ReactElement {
     const obstacle = obstacleTo(provider, server);
-    if (obstacle || !server)
-      return (
-        <ClosedProvider key={provider} provider={provider} reason={t(`account.providers.${obstacle ?? 'waiting'}`)} />
-      );
+    if (obstacle)
+      return <ClosedProvider key={provider} provider={provider} reason={t(`account.providers.${obstacle}`)} />;
     if (isPending && variables.provider === provider) return <ClosedProvider key={provider} provider={provider} />;
-    return (
-      <BrandButton
-        key={provider}
-        provider={provider}
-        onPress={() => void (isPending || mutate({ provider, server }))}
-      />
-    );
+    return <BrandButton key={provider} provider={provider} onPress={() => start(provider)} />;
   }
 
   return (
@@ -72,7 +71,7 @@ export function ProviderSignIn(): ReactElement {
       {error && (
         <Banner message={error.message} action={{ label: t('common.retry'), onPress: () => mutate(variables) }} />
       )}
-      {PROVIDERS.map(option)}
+      <View className="flex-row flex-wrap gap-2.5">{PROVIDERS.map(option)}</View>
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { INTERESTS, type Interest } from '@tds/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/shared/Button';
+import { Platform, ScrollView, View } from 'react-native';
 import { Chip } from '@/components/shared/Chip';
-import { Sheet } from '@/components/shared/Sheet';
+import { INTEREST_ICONS } from '@/constants/interests';
 import { useMe } from '@/hooks/accounts/useMe';
+import { useShortScreen } from '@/hooks/useShortScreen';
 
 interface Props {
   value: Interest | undefined;
@@ -14,36 +14,32 @@ interface Props {
 
 export function InterestFilter({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
+  const short = useShortScreen();
   const mineFirst = [...new Set([...useMe().interests, ...INTERESTS])];
-  const nameOf = (interest?: Interest): string =>
-    interest ? t(`common.interests.${interest}`) : t('privacy.nearby.allInterests');
-  function choose(interest: Interest | undefined): void {
-    setOpen(false);
-    onChange(interest);
-  }
   return (
-    <>
-      <Button
-        kind={value ? 'chosen' : 'outlined'}
-        icon="options-outline"
-        label={nameOf(value)}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <Sheet title={t('privacy.nearby.filter')} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={t('privacy.nearby.filter')} className="flex-row flex-wrap gap-2">
-            {[undefined, ...mineFirst].map((interest) => (
-              <Chip
-                key={interest ?? 'all'}
-                label={nameOf(interest)}
-                selected={interest === value}
-                onPress={() => choose(interest)}
-              />
-            ))}
-          </View>
-        </Sheet>
-      )}
-    </>
+    <View role="radiogroup" aria-label={t('privacy.nearby.filter')}>
+      {/* A mouse cannot swipe, so it needs the scroll bar. */}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={Platform.OS === 'web'}
+        contentContainerClassName={`gap-2 px-4 ${short ? 'py-2' : 'py-3'}`}
+      >
+        <Chip
+          label={t('common.all')}
+          name={t('privacy.nearby.allInterests')}
+          selected={!value}
+          onPress={() => onChange(undefined)}
+        />
+        {mineFirst.map((interest) => (
+          <Chip
+            key={interest}
+            icon={INTEREST_ICONS[interest]}
+            label={t(`common.interests.${interest}`)}
+            selected={interest === value}
+            onPress={() => onChange(interest === value ? undefined : interest)}
+          />
+        ))}
+      </ScrollView>
+    </View>
   );
 }

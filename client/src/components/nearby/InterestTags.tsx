@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tag } from '@/components/shared/Tag';
+import { Words } from '@/components/shared/Words';
+import { INTEREST_ICONS } from '@/constants/interests';
 
 interface Props {
   shared?: Interest[];
@@ -16,14 +18,18 @@ export function InterestTags({ shared = [], others = [], room = Infinity }: Prop
   const shown = others.slice(0, Math.max(0, room - shared.length));
   const cut = others.length - shown.length;
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="flex-row flex-wrap items-center gap-1.5">
       {shared.map((interest) => (
-        <Tag key={interest} kind="common" label={t(`common.interests.${interest}`)} />
+        <Tag key={interest} icon={INTEREST_ICONS[interest]} kind="common" label={t(`common.interests.${interest}`)} />
       ))}
       {shown.map((interest) => (
-        <Tag key={interest} label={t(`common.interests.${interest}`)} />
+        <Tag key={interest} icon={INTEREST_ICONS[interest]} label={t(`common.interests.${interest}`)} />
       ))}
-      {cut > 0 && <Tag label={t('privacy.nearby.more', { count: cut })} />}
+      {cut > 0 && (
+        <Words kind="caption" tone="muted">
+          {t('privacy.nearby.more', { count: cut })}
+        </Words>
+      )}
     </View>
   );
 }

@@ -17,7 +17,8 @@ function Denied(): ReactElement {
   return (
     <>
       <Empty
-        icon="location-outline"
+        drawing="map"
+        icon="navigate"
         title={t('privacy.nearby.denied')}
         hint={t('privacy.nearby.deniedHint')}
         action={{ label: t('privacy.permission.allow'), onPress: ask }}
@@ -42,7 +43,8 @@ function Reason(): ReactElement {
   if (standing === 'off')
     return (
       <Empty
-        icon="location-outline"
+        drawing="map"
+        icon="navigate"
         title={t('privacy.nearby.off')}
         hint={t('privacy.permission.refused.off')}
         action={retry}
@@ -52,7 +54,7 @@ function Reason(): ReactElement {
     return (
       <>
         <Empty
-          icon="home-outline"
+          icon="home"
           title={t('privacy.nearby.lacking')}
           hint={t('privacy.places.lacking')}
           action={{ label: t('privacy.places.setAgain'), onPress: () => router.push('/visibility') }}
@@ -60,20 +62,16 @@ function Reason(): ReactElement {
         <GoWithout />
       </>
     );
-  if (standing === 'checking') return <Empty icon="locate-outline" title={t('privacy.nearby.locating')} />;
+  if (standing === 'checking') return <Empty drawing="map" icon="locate" title={t('privacy.nearby.locating')} />;
   if (standing === 'private')
     return (
-      <Empty
-        icon="home-outline"
-        title={t('privacy.nearby.private')}
-        hint={t('privacy.nearby.privateHint')}
-        action={browse}
-      />
+      <Empty icon="home" title={t('privacy.nearby.private')} hint={t('privacy.nearby.privateHint')} action={browse} />
     );
   if (standing === 'unavailable')
     return (
       <Empty
-        icon="locate-outline"
+        drawing="map"
+        icon="locate"
         title={t('privacy.nearby.unavailable')}
         hint={t('privacy.nearby.unavailableHint')}
         action={retry}
@@ -81,16 +79,11 @@ function Reason(): ReactElement {
     );
   if (behind)
     return (
-      <Empty
-        icon="cloud-offline-outline"
-        title={t('privacy.nearby.unsent')}
-        hint={t('privacy.nearby.unsentHint')}
-        action={retry}
-      />
+      <Empty drawing="signal" title={t('privacy.nearby.unsent')} hint={t('privacy.nearby.unsentHint')} action={retry} />
     );
   return (
     <Empty
-      icon="time-outline"
+      icon="time"
       title={t('privacy.nearby.waiting', { minutes })}
       hint={t('privacy.nearby.waitingHint', { minutes })}
       action={browse}

@@ -9,13 +9,12 @@ export function PhotoPicker({ values, photoUrl, pickPhoto, removePhoto }: Profil
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-4">
-      <Avatar person={{ displayName: values.displayName, photoUrl }} size={88} />
+      <Avatar person={{ displayName: values.displayName, photoUrl }} size={104} />
       <View className="flex-1">
         <Button
           kind="soft"
           icon="camera"
           label={t(photoUrl ? 'account.changePhoto' : 'account.addPhoto')}
-
           onPress={pickPhoto}
         />
         {photoUrl && <Button kind="plain" label={t('account.removePhoto')} onPress={removePhoto} />}

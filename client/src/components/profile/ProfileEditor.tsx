@@ -1,12 +1,14 @@
-import { BIO_LENGTH, INTEREST_COUNT, INTERESTS, NAME_LENGTH, TRUCK_TYPES } from '@tds/contract';
+import { BIO_LENGTH, INTEREST_COUNT, NAME_LENGTH, TRUCK_TYPES } from '@tds/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Announce } from '@/components/shared/Announce';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { Chip, ChipGroup } from '@/components/shared/Chip';
 import { Field } from '@/components/shared/Field';
 import { Page, Scroll, type PageProps } from '@/components/shared/Page';
 import type { ProfileForm } from '@/hooks/accounts/useProfileForm';
+import { InterestPicker } from './InterestPicker';
 import { PhotoPicker } from './PhotoPicker';
 
 interface Props extends Omit<PageProps, 'children' | 'footer'> {
@@ -20,8 +22,13 @@ export function ProfileEditor({ form, progress, ...page }: Props): ReactElement 
   const { interests, truckType } = values;
   const footer = (
     <>
+      {interests.length >= INTEREST_COUNT.max && (
+        <Announce kind="caption" tone="muted" maxFontSizeMultiplier={1.3} className="text-center">
+          {t('account.interestsFull', { max: INTEREST_COUNT.max })}
+        </Announce>
+      )}
       {form.failure ? <Banner message={form.failure} /> : progress}
-      <Button label={t('common.save')} busy={form.saving} onPress={form.save} />
+      <Button large label={t('common.save')} busy={form.saving} onPress={form.save} />
     </>
   );
   return (
@@ -36,24 +43,7 @@ export function ProfileEditor({ form, progress, ...page }: Props): ReactElement 
           max={NAME_LENGTH.max}
           autoCapitalize="words"
         />
-        <ChipGroup
-          label={t('account.interests', { count: interests.length, max: INTEREST_COUNT.max })}
-          error={errors.interests}
-        >
-          {INTERESTS.map((interest) => {
-            const picked = interests.includes(interest);
-            const next = picked ? interests.filter((other) => other !== interest) : [...interests, interest];
-            return (
-              <Chip
-                key={interest}
-                role="checkbox"
-                label={t(`common.interests.${interest}`)}
-                selected={picked}
-                onPress={() => set({ interests: next })}
-              />
-            );
-          })}
-        </ChipGroup>
+        <InterestPicker value={interests} error={errors.interests} onChange={(picked) => set({ interests: picked })} />
         <Field
           multiline
           label={t('account.bio')}

@@ -19,6 +19,8 @@ const KINDS = {
 
 interface Props extends Pick<TappableProps, 'action' | 'repeatable'> {
   label: string;
+  /** For screen readers, where the label alone says too little. */
+  name?: string;
   onPress(): void;
   kind?: keyof typeof KINDS;
   icon?: IconName;
@@ -32,6 +34,7 @@ interface Props extends Pick<TappableProps, 'action' | 'repeatable'> {
 
 export function Button({
   label,
+  name = label,
   onPress,
   kind = 'main',
   icon,
@@ -48,7 +51,7 @@ export function Button({
     <Tappable
       {...guard}
       role="button"
-      aria-label={label}
+      aria-label={name}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

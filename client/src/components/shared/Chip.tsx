@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { vibrate } from '@/services/haptics';
+import { Announce } from './Announce';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 interface Props {
   label: string;
+  /** For screen readers, where the label alone says too little. */
+  name?: string;
   selected: boolean;
   onPress(): void;
   icon?: IconName;
@@ -19,6 +22,7 @@ interface Props {
 
 export function Chip({
   label,
+  name = label,
   selected,
   onPress,
   icon,
@@ -35,7 +39,7 @@ export function Chip({
   return (
     <Tappable
       role={role}
-      aria-label={label}
+      aria-label={name}
       aria-checked={selected}
       disabled={disabled}
       onPress={press}
@@ -64,9 +68,9 @@ export function ChipGroup({
     <View role="group" aria-label={label} className="gap-2">
       <Words kind="strong">{label}</Words>
       {error && (
-        <Words role="alert" kind="label" tone="danger">
+        <Announce role="alert" kind="label" tone="danger">
           {error}
-        </Words>
+        </Announce>
       )}
       <View className="flex-row flex-wrap gap-2">{children}</View>
     </View>

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import Calendar, { type CalendarProps } from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars/src/types';
 import { usePalette } from '@/hooks/usePalette';
+import { timeHabits } from '@/utils/time-format';
 import { RoundButton } from './RoundButton';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
@@ -19,6 +20,8 @@ interface MonthProps {
 
 function MonthHeader({ month, addMonth, testID }: MonthProps): ReactElement {
   const { t } = useTranslation();
+  const weekdays = t('common.weekdays').split(' ');
+  const { firstWeekday } = timeHabits();
   return (
     <View className="gap-1 pb-1">
       <View className="flex-row items-center gap-2 p-2">
@@ -31,13 +34,11 @@ function MonthHeader({ month, addMonth, testID }: MonthProps): ReactElement {
         </View>
       </View>
       <View aria-hidden className="flex-row">
-        {t('common.weekdays')
-          .split(' ')
-          .map((weekday) => (
-            <Words key={weekday} kind="caption" tone="muted" maxFontSizeMultiplier={1.3} className="flex-1 text-center">
-              {weekday}
-            </Words>
-          ))}
+        {[...weekdays.slice(firstWeekday), ...weekdays.slice(0, firstWeekday)].map((weekday) => (
+          <Words key={weekday} kind="caption" tone="muted" maxFontSizeMultiplier={1.3} className="flex-1 text-center">
+            {weekday}
+          </Words>
+        ))}
       </View>
     </View>
   );
@@ -67,11 +68,11 @@ function Day({ date, state, marking = {}, onPress, testID }: DayProps): ReactEle
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress?.(date)}
-      className={`h-12 w-full items-center justify-center active:opacity-70 ${selected ? 'bg-common' : ''} ${startingDay ? 'rounded-l-xl' : ''} ${endingDay ? 'rounded-r-xl' : ''}`}
+      className={`h-12 w-full items-center justify-center active:opacity-70 border-y-2 ${selected ? 'border-common bg-chosen' : 'border-transparent'} ${startingDay ? 'rounded-l-xl border-l-2' : ''} ${endingDay ? 'rounded-r-xl border-r-2' : ''}`}
     >
       <Words
         kind={selected || today ? 'strong' : 'body'}
-        tone={selected ? 'onAccent' : disabled ? 'outline' : today ? 'brand' : 'ink'}
+        tone={selected ? 'onChosen' : disabled ? 'outline' : today ? 'brand' : 'ink'}
         maxFontSizeMultiplier={1.5}
         className={today && !selected ? 'underline' : ''}
       >
@@ -87,6 +88,7 @@ export function DayCalendar(props: CalendarProps): ReactElement {
     <View className="overflow-hidden rounded-2xl border border-line bg-surface pb-1">
       <Calendar
         hideExtraDays
+        firstDay={timeHabits().firstWeekday}
         customHeader={MonthHeader}
         dayComponent={Day}
         theme={{ calendarBackground: 'transparent', weekVerticalMargin: 0 }}

@@ -6,7 +6,7 @@ import type { IconName } from './Icon';
 import { Words } from './Words';
 
 interface Props {
-  /** What the pin in the drawing shows, if not the drawing's own sign. */
+  /** What the pin shows, in the drawings that have one: `road` and `map`. */
   icon?: IconName;
   drawing?: EmptyDrawingName;
   title: string;
@@ -16,7 +16,7 @@ interface Props {
 
 export function Empty({ icon, drawing = 'road', title, hint, action }: Props): ReactElement {
   return (
-    <View className="items-center gap-3 px-6 py-6">
+    <View className="items-center gap-3 px-6 py-5">
       <EmptyDrawing name={drawing} icon={icon} />
       <Words kind="heading" className="text-center">
         {title}
@@ -26,7 +26,7 @@ export function Empty({ icon, drawing = 'road', title, hint, action }: Props): R
           {hint}
         </Words>
       )}
-      {action && <Button className="mt-1 min-w-[60%]" {...action} />}
+      {action && <Button className="mt-1 min-w-60 max-w-full" {...action} />}
     </View>
   );
 }

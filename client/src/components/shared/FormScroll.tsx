@@ -29,7 +29,7 @@ export function FormScroll({ children, ...props }: ScrollViewProps): ReactElemen
       scrollEventThrottle={16}
       {...props}
     >
-      <View ref={content} collapsable={false}>
+      <View ref={content} collapsable={false} className="grow">
         {children}
       </View>
     </ScrollView>

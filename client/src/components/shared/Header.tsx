@@ -1,9 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
+import { useShortScreen } from '@/hooks/useShortScreen';
+import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
 import { RoundButton } from './RoundButton';
 import { Tappable } from './Tappable';
@@ -14,6 +15,12 @@ export interface HeaderProps {
   subtitle?: string;
   /** Makes the subtitle a link. The title is part of the target, since one small line is too low for a thumb. */
   subtitleLink?: { icon: IconName; hint: string; onPress(): void };
+  /** Before the title, such as a face. */
+  leading?: ReactNode;
+  /** Right after the title. */
+  trailing?: ReactNode;
+  /** Under the title's row, on the gradient. */
+  below?: ReactNode;
   /** Round buttons at the right. */
   actions?: ReactNode;
   /** Leaves only the strip behind the status bar, whose text is light. */
@@ -21,15 +28,23 @@ export interface HeaderProps {
 }
 
 /** The header does not scroll, so large text must leave room for the page. */
-const GROWTH = 1.3;
+export const HEADER_GROWTH = 1.3;
 
-function Titles({ title, subtitle, subtitleLink: link, large }: HeaderProps & { large: boolean }): ReactElement {
+function Titles({
+  title,
+  subtitle,
+  subtitleLink: link,
+  trailing,
+  large,
+}: HeaderProps & { large: boolean }): ReactElement {
+  const short = useShortScreen();
   const heading = (
     <Words
       kind={large ? 'title' : 'heading'}
       tone="onHeader"
       numberOfLines={link ? 1 : 2}
-      maxFontSizeMultiplier={GROWTH}
+      className="shrink"
+      maxFontSizeMultiplier={HEADER_GROWTH}
     >
       {title}
     </Words>
@@ -37,9 +52,12 @@ function Titles({ title, subtitle, subtitleLink: link, large }: HeaderProps & { 
   if (!link)
     return (
       <View className="flex-1">
-        {heading}
+        <View className="flex-row items-center">
+          {heading}
+          {trailing}
+        </View>
         {subtitle && (
-          <Words kind="caption" tone="onHeader" maxFontSizeMultiplier={GROWTH}>
+          <Words kind={large && !short ? 'body' : 'caption'} tone="onHeader" maxFontSizeMultiplier={HEADER_GROWTH}>
             {subtitle}
           </Words>
         )}
@@ -53,9 +71,9 @@ function Titles({ title, subtitle, subtitleLink: link, large }: HeaderProps & { 
       className="min-h-12 flex-1 active:opacity-70"
     >
       {heading}
-      <View aria-live="polite" className="flex-row items-center gap-1">
+      <View className="flex-row items-center gap-1">
         <Icon name={link.icon} tone="onHeader" size={16} />
-        <Words kind="label" tone="onHeader" maxFontSizeMultiplier={GROWTH} className="shrink">
+        <Words kind="label" tone="onHeader" maxFontSizeMultiplier={HEADER_GROWTH} className="shrink">
           {subtitle}
         </Words>
         <Icon name="chevron-forward" tone="onHeader" size={14} />
@@ -64,24 +82,35 @@ function Titles({ title, subtitle, subtitleLink: link, large }: HeaderProps & { 
   );
 }
 
-export function Header({ onBack, actions, folded, ...titles }: HeaderProps & { onBack?(): void }): ReactElement {
+export function Header({
+  onBack,
+  leading,
+  actions,
+  below,
+  folded,
+  ...titles
+}: HeaderProps & { onBack?(): void }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const short = useShortScreen();
   const { top } = useSafeAreaInsets();
   return (
-    <LinearGradient
-      colors={[palette.headerFrom, palette.headerTo]}
-      start={[0, 0]}
-      end={[1, 1]}
+    <Gradient
+      colours={[palette.headerFrom, palette.headerTo]}
+      className={folded ? '' : 'rounded-b-3xl'}
       style={{ paddingTop: top }}
     >
       {!folded && (
-        <View className="min-h-[72px] w-full max-w-phone flex-row items-center gap-2 self-center px-4 py-2">
-          {onBack && <RoundButton kind="header" icon="arrow-back" label={t('common.back')} onPress={onBack} />}
-          <Titles {...titles} large={!onBack} />
-          {actions}
+        <View className={`w-full max-w-phone self-center px-4 ${short ? 'gap-1.5 py-2' : 'gap-3 py-3'}`}>
+          <View className="min-h-[52px] flex-row items-center gap-2">
+            {onBack && <RoundButton kind="header" icon="arrow-back" label={t('common.back')} onPress={onBack} />}
+            {leading}
+            <Titles {...titles} large={!onBack} />
+            {actions}
+          </View>
+          {below}
         </View>
       )}
-    </LinearGradient>
+    </Gradient>
   );
 }

@@ -44,7 +44,7 @@ export function Remote<T>({ query: { data, error, refetch, asOf }, missing, chil
       {asOf !== undefined && !error && <Age asOf={asOf} />}
       {data !== undefined && !gone && <Rise style={FILL}>{children(data)}</Rise>}
       {data === undefined && error?.code === 'offline' && (
-        <Empty icon="cloud-offline-outline" title={t('common.noSignal')} hint={t('common.noSignalHint')} />
+        <Empty drawing="signal" title={t('common.noSignal')} hint={t('common.noSignalHint')} />
       )}
       {data === undefined && !error && (
         <>

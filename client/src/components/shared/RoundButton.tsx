@@ -6,6 +6,7 @@ import { Tappable, type TappableProps } from './Tappable';
 
 const KINDS = {
   header: { surface: 'bg-headerButton', tone: 'onHeader' },
+  bare: { surface: '', tone: 'onHeader' },
   floating: { surface: 'border border-line bg-surface shadow-md shadow-shade', tone: 'ink' },
   soft: { surface: 'bg-sunken', tone: 'ink' },
   chosen: { surface: 'border border-common bg-chosen shadow-md shadow-shade', tone: 'onChosen' },

@@ -38,8 +38,8 @@ export function SettingRow({ icon, title, detail, onPress, role = 'link', checke
       onPress={press}
       className="min-h-12 flex-row items-center gap-3 py-0.5 active:opacity-70"
     >
-      <View className={`h-10 w-10 items-center justify-center rounded-xl ${chosen ? 'bg-common' : 'bg-brandSoft'}`}>
-        <Icon name={icon} tone={chosen ? 'onAccent' : 'brand'} />
+      <View className={`h-10 w-10 items-center justify-center rounded-full ${chosen ? 'bg-chosen' : 'bg-brandSoft'}`}>
+        <Icon name={icon} tone={chosen ? 'onChosen' : 'brand'} />
       </View>
       <View className="flex-1">
         <Words kind="strong">{title}</Words>

@@ -11,8 +11,8 @@ export function Skeleton(): ReactElement {
     <Breathe>
       <View role="progressbar" aria-label={t('common.loading')} className="gap-3 p-4">
         {[0, 1, 2].map((row) => (
-          <Card key={row} className="flex-row items-center">
-            <View className="h-14 w-14 rounded-full bg-line" />
+          <Card key={row} tight className="flex-row items-center">
+            <View className="h-[72px] w-[72px] rounded-full bg-line" />
             <View className="flex-1 gap-2.5">
               <View className="h-4 w-3/5 rounded-full bg-line" />
               <View className="h-3 w-2/5 rounded-full bg-line" />

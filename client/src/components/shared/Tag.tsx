@@ -1,13 +1,30 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
 
-const SURFACES = { plain: 'bg-sunken', common: 'bg-common', live: 'bg-live', info: 'bg-info' };
+const KINDS = {
+  plain: { surface: 'bg-sunken', tone: 'muted' },
+  common: { surface: 'bg-commonSoft', tone: 'onCommonSoft' },
+  live: { surface: 'bg-live', tone: 'onAccent' },
+  info: { surface: 'bg-infoSoft', tone: 'ink' },
+  danger: { surface: 'bg-dangerSoft', tone: 'danger' },
+} as const;
 
-export function Tag({ label, kind = 'plain' }: { label: string; kind?: keyof typeof SURFACES }): ReactElement {
+interface Props {
+  label: string;
+  kind?: keyof typeof KINDS;
+  icon?: IconName;
+}
+
+export function Tag({ label, kind = 'plain', icon }: Props): ReactElement {
+  const { surface, tone } = KINDS[kind];
   return (
-    <View className={`self-start rounded-full px-2.5 py-1 ${SURFACES[kind]}`}>
-      <Words kind="label" tone={kind === 'plain' ? 'muted' : 'onAccent'}>
+    <View
+      className={`max-w-full flex-row items-center gap-1 self-start rounded-full py-1 pr-2.5 ${icon ? 'pl-2' : 'pl-2.5'} ${surface}`}
+    >
+      {icon && <Icon name={icon} tone={tone} size={16} />}
+      <Words kind="label" tone={tone} className="shrink">
         {label}
       </Words>
     </View>

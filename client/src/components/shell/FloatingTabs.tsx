@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Badge } from '@/components/shared/Badge';
+import { Gradient } from '@/components/shared/Gradient';
 import { Icon } from '@/components/shared/Icon';
 import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
@@ -34,13 +34,8 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
       className="absolute w-full max-w-phone self-center px-3"
       style={{ bottom: insets.bottom + 8 }}
     >
-      <View role="tablist" className="rounded-[32px] border border-line bg-surface shadow-lg shadow-shade">
-        <LinearGradient
-          colors={[palette.tabFrom, palette.tabTo]}
-          start={[0, 0]}
-          end={[1, 1]}
-          style={{ flexDirection: 'row', borderRadius: 32, padding: 4 }}
-        >
+      <View role="tablist" className="rounded-full border border-line bg-surface shadow-lg shadow-shade">
+        <Gradient colours={[palette.tabFrom, palette.tabTo]} direction="across" className="flex-row rounded-full px-1">
           {TABS.map(({ name, icon }) => {
             const active = name === current;
             const tone = active ? 'brand' : 'muted';
@@ -53,11 +48,13 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
                 aria-selected={active}
                 aria-label={count ? t('common.unread', { label, count }) : label}
                 onPress={() => navigation.navigate(name)}
-                className="flex-1 items-center pb-1 active:opacity-70"
+                className="flex-1 items-center py-[7px] active:opacity-70"
               >
-                <View className={`h-12 w-12 items-center justify-center rounded-full ${active ? 'bg-brandSoft' : ''}`}>
-                  <Icon name={active ? icon : `${icon}-outline`} tone={tone} size={26} />
-                  <Badge count={count} className="absolute -right-1 top-0" />
+                <View
+                  className={`h-9 w-[52px] items-center justify-center rounded-full ${active ? 'bg-brandSoft' : ''}`}
+                >
+                  <Icon name={active ? icon : `${icon}-outline`} tone={tone} size={24} />
+                  <Badge count={count} className="absolute -right-0.5 -top-0.5" />
                 </View>
                 <Words kind={active ? 'label' : 'caption'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                   {label}
@@ -65,7 +62,7 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
               </Tappable>
             );
           })}
-        </LinearGradient>
+        </Gradient>
       </View>
     </View>
   );

@@ -30,6 +30,7 @@ const TOASTS: ToastConfig = {
   ),
 };
 
+const TOAST_MS = { least: 4000, perLetter: 70 };
 const DIALOG = { width: '100%', maxWidth: 384 } as const;
 
 function Dialog({ open }: { open: OpenQuestion }): ReactElement {
@@ -49,7 +50,7 @@ function Dialog({ open }: { open: OpenQuestion }): ReactElement {
               label={open.confirmLabel}
               onPress={() => open.answer(true)}
             />
-            <Button kind="plain" label={open.cancelLabel ?? t('common.cancel')} onPress={() => open.answer(false)} />
+            <Button kind="quiet" label={open.cancelLabel ?? t('common.cancel')} onPress={() => open.answer(false)} />
           </Card>
         </Rise>
       </ScrollView>
@@ -62,7 +63,13 @@ export function Overlays({ calling = false }: { calling?: boolean }): ReactEleme
   const { toast, question } = useStore(useVisit().feedback.shown);
   useEffect(() => {
     if (!toast) return;
-    Toast.show({ type: 'plain', text1: toast.message, onPress: () => [Toast.hide(), toast.onPress?.()] });
+    const visibilityTime = Math.max(TOAST_MS.least, toast.message.length * TOAST_MS.perLetter);
+    Toast.show({
+      type: 'plain',
+      text1: toast.message,
+      visibilityTime,
+      onPress: () => [Toast.hide(), toast.onPress?.()],
+    });
     // A phone's screen reader does not read out an alert by itself.
     AccessibilityInfo.announceForAccessibility(toast.message);
   }, [toast]);

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { Announce } from '@/components/shared/Announce';
 import { Icon } from '@/components/shared/Icon';
-import { Words } from '@/components/shared/Words';
 import { useSession } from '@/context/session';
 import { nameOf } from '@/services/intents/telling';
 
@@ -26,10 +26,10 @@ export function PendingBar({ children }: { children: ReactNode }): ReactElement 
           style={{ paddingBottom: insets.bottom + 8 }}
         >
           <Icon name="cloud-offline-outline" size={18} />
-          <Words kind="label" numberOfLines={2} className="shrink" aria-live="polite">
-            {t(first.phase === 'waiting' ? 'intents.waitingFor' : 'intents.checkingOn', { what: nameOf(first)! })}
-            {others.length > 0 && t('intents.more', { count: others.length })}
-          </Words>
+          <Announce kind="label" numberOfLines={2} className="shrink">
+            {t(first.phase === 'waiting' ? 'intents.waitingFor' : 'intents.checkingOn', { what: nameOf(first)! }) +
+              (others.length > 0 ? t('intents.more', { count: others.length }) : '')}
+          </Announce>
         </View>
       )}
     </>

@@ -23,6 +23,8 @@ export const common = {
   tabs: { index: 'Nearby', activities: 'Activities', chats: 'Chats', friends: 'Friends' },
   lengths: { km: '{{length}} km', mi: '{{length}} mi', m: '{{length}} m', yd: '{{length}} yd' },
   about: '≈ {{length}}',
+  all: 'All',
+  aroundYou: 'Drivers around you',
   showMore: 'Show more',
   asOf: 'No connection. This is from {{ago}}.',
   ago: {
@@ -59,6 +61,13 @@ export const common = {
     mechanics: 'Mechanics',
     business: 'Business',
     languages: 'Languages',
+  },
+  interestGroups: {
+    food: 'Food and drink',
+    outside: 'Out of the cab',
+    play: 'Sports and games',
+    cab: 'Downtime',
+    life: 'Life and work',
   },
   trucks: {
     'dry-van': 'Dry van',

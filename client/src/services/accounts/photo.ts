@@ -1,7 +1,10 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-const MAX_WIDTH = 1024;
+const CAMERA_TYPES = /^image\/(jpeg|hei[cf])$/;
+const OPAQUE = { format: SaveFormat.JPEG, maxWidth: 1024 };
+/** A JPEG would turn transparent parts black, while the server makes them white. A PNG is heavy, so it is smaller. */
+const MAYBE_TRANSPARENT = { format: SaveFormat.PNG, maxWidth: 640 };
 
 /**
  * Lets the driver choose a photo, and gives its address on the device. The picker strips no metadata and iOS can hand
@@ -11,8 +14,9 @@ export async function choosePhoto(): Promise<string | undefined> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', allowsEditing: true, aspect: [1, 1] });
   const [picked] = assets ?? [];
   if (!picked) return undefined;
+  const { format, maxWidth } = CAMERA_TYPES.test(picked.mimeType ?? '') ? OPAQUE : MAYBE_TRANSPARENT;
   const image = await ImageManipulator.manipulate(picked.uri)
-    .resize({ width: Math.min(picked.width || MAX_WIDTH, MAX_WIDTH) })
+    .resize({ width: Math.min(picked.width || maxWidth, maxWidth) })
     .renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
+  return (await image.saveAsync({ format, compress: 0.85 })).uri;
 }
