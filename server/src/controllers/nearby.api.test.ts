@@ -129,3 +129,12 @@ test('a withdrawn point, a suspension and an unfinished profile each keep a driv
   expect(await labels(a)).toEqual([]);
   for (const { id } of [suspended, unfinished]) expect((await a.get(`/users/${id}`)).status).toBe(404);
 });
+
+test('a row of Nearby equals the profile, whatever was typed as a name', async () => {
+  const a = await server.driver({ at: STOP });
+  const b = await server.driver({ at: STOP, displayName: 'Bo\t"B"\n\\t {ü},', truckType: 'dry-van' });
+  await server.world.db.updateTable('users').set({ photoId: 'face' }).where('id', '=', b.id).execute();
+  await a.post('/friend-requests', { toId: b.id });
+  const { drivers } = (await a.get('/nearby')).body;
+  expect(drivers.map((driver) => ({ ...driver, bio: '' }))).toEqual([(await a.get(`/users/${b.id}`)).body]);
+});
