@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import { events, fillPath, routes, snapToGrid, SQUARE_KM, travel } from '@tds/contract';
 import { io } from 'socket.io-client';
+import { dayAhead } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { MODERATOR } from './support/server';
 
@@ -50,7 +51,7 @@ test('a marked position leaves no trace anywhere, and its square reaches nobody 
   await page.getByRole('tab', { name: 'Activities' }).click();
   await expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
 
-  async function ask(caller, name, { params = {}, query = {}, body = undefined }: any = {}) {
+  async function ask(caller, name, { params = {}, query = {}, body = undefined, found = true }: any = {}) {
     const { method, path, produces } = routes[name];
     const answer = await fetch(`${server.url}${fillPath(path, params)}?${new URLSearchParams(query)}`, {
       method,
@@ -58,7 +59,7 @@ test('a marked position leaves no trace anywhere, and its square reaches nobody 
       body: body instanceof FormData ? body : body && JSON.stringify(body),
     });
     const text = await answer.text();
-    expect(answer.ok, `${name}: ${text}`).toBe(true);
+    expect(answer.ok, `${name}: ${text}`).toBe(found);
     covered.add(name);
     received.push(text);
     return text && !produces && JSON.parse(text);
@@ -84,11 +85,31 @@ test('a marked position leaves no trace anywhere, and its square reaches nobody 
   await ask(bea, 'acceptFriendRequest', by(request));
 
   const fields = { title: 'Coffee', category: 'coffee', startAt: 'now', durationMin: 60, ...PIN };
-  const activity = await ask(ann, 'publishActivity', { body: fields });
+  const activity = await ask(ann, 'publishActivity', { body: { ...fields, clientId: 'first' } });
+  await ask(ann, 'getPublication', { params: { clientId: 'first' } });
+  await ask(ann, 'withdrawPublication', { params: { clientId: 'second' } });
+  await ask(ann, 'inviteFriends', { ...by(activity), body: { userIds: [bea.id] } });
+  for (const [share, revoke] of [
+    ['shareActivity', 'revokeActivityLink'],
+    ['shareMe', 'revokeMyLink'],
+  ]) {
+    const { key } = await ask(ann, share, by(activity));
+    for (const name of ['previewLink', 'openLink']) await ask(bea, name, { body: { key } });
+    await ask(ann, revoke, by(activity));
+  }
+  const asking = await ask(ann, 'publishActivity', { body: { ...fields, audience: 'ask' } });
+  for (const answer of ['acceptAsker', 'declineAsker']) {
+    const asker = await driver();
+    await ask(asker, 'joinActivity', by(asking));
+    await ask(ann, answer, { params: { id: asking.id, userId: asker.id } });
+  }
+  const plan = await ask(bea, 'createPlan', { body: { places: [PIN], from: dayAhead(0), to: dayAhead(2) } });
+  for (const name of ['myPlans', 'planActivities', 'catchUp', 'deletePlan']) await ask(bea, name, by(plan));
   for (const name of ['joinActivity', 'leaveActivity', 'joinActivity', 'getActivity'])
     await ask(bea, name, by(activity));
   await ask(ann, 'editActivity', { ...by(activity), body: { durationMin: 90 } });
   await ask(bea, 'findActivities', { query: { bbox: '130,-13,132,-12' } });
+  await ask(bea, 'stops', { query: { bbox: '130,-13,132,-12' } });
   await ask(bea, 'geocode', { query: { q: 'Darwin' } });
   await ask(bea, 'reverse', { query: PIN });
 
@@ -115,20 +136,32 @@ test('a marked position leaves no trace anywhere, and its square reaches nobody 
     const { call } = await tell(annSocket, 'call:invite', { calleeId: bea.id, media: 'audio' });
     for (const name of steps) await tell(socket, name, { callId: call.id, data: {} });
   }
+  await tell(annSocket, 'conversation:read', { conversationId: chat.id, seq: message.seq });
   annSocket.close();
   await ask(bea, 'markRead', { ...by(chat), body: { seq: message.seq } });
   const { messages } = await ask(bea, 'messages', by(chat));
   const lists = ['health', 'serverInfo', 'getMe', 'friends', 'conversations', 'myActivities', 'notices', 'readNotices'];
-  for (const name of lists) for (const caller of [ann, bea]) await ask(caller, name);
+  const pages = ['termsPage', 'privacyPage', 'supportPage', 'deleteAccountPage'];
+  await ask(ann, 'settleIntent', { body: { subject: 'other', number: 1 } });
+  // These answer 404 here: the files need settings, and the key is a mail's.
+  const missing = ['appleAppLinks', 'androidAppLinks', 'unsubscribePage', 'unsubscribe'];
+  for (const name of missing) await ask(bea, name, { params: { userId: ann.id, key: 'wrong' }, found: false });
+  for (const name of [...lists, ...pages, 'catchUp', 'mapSources'])
+    for (const caller of [ann, bea]) await ask(caller, name);
 
   const report = (targetType, { id }) => ask(bea, 'report', { body: { targetType, targetId: id, reason: 'Spam' } });
   const reports = [await report('activity', activity), await report('message', messages[0]), await report('user', ann)];
-  await ask(moderator, 'openReports');
+  await ask(moderator, 'reportedTargets');
+  const [photo] = (await ask(moderator, 'openReports')).reports.flatMap(({ photoUrls = [] }) => photoUrls);
+  await ask(moderator, 'reportedPhoto', { params: { id: reports[2].id, photoId: photo.split('/').at(-1) } });
   await ask(ann, 'removeGuest', { params: { id: activity.id, userId: bea.id } });
   await ask(ann, 'cancelActivity', by(activity));
   await ask(bea, 'removeFriend', { params: { userId: ann.id } });
   await ask(bea, 'block', { body: { userId: ann.id } });
   await ask(bea, 'blocks');
+  const [closed] = (await ask(ann, 'closedChats')).chats;
+  await ask(ann, 'reportClosedChat', { ...by(closed), body: { reason: 'Spam' } });
+  await ask(ann, 'blockClosedChat', by(closed));
   await ask(bea, 'unblock', { params: { userId: ann.id } });
   await page.close();
   socket.close();
@@ -141,9 +174,11 @@ test('a marked position leaves no trace anywhere, and its square reaches nobody 
   await ask(moderator, 'suspensions');
   await ask(moderator, 'liftSuspension', { params: { userId: ann.id } });
   await ask(ann, 'requestSignInMail', { body: { email: ann.email } });
-  const again = await ask(ann, 'signIn', { body: { provider: 'email', token: server.lastMailTo(ann.email).token } });
+  const { token } = server.lastMailTo(ann.email);
+  await ask(ann, 'signInLinkOwner', { body: { token } });
+  const again = await ask(ann, 'signIn', { body: { provider: 'email', token } });
   for (const name of ['removePhoto', 'withdrawLocation', 'signOut']) await ask(again, name);
-  await ask(ann, 'deleteAccount');
+  for (const name of ['signOutOthers', 'deleteAccount']) await ask(ann, name);
 
   expect([...covered].sort()).toEqual([...Object.keys(routes), ...Object.keys(events)].sort());
   const elsewhere = [...received, ...Object.values(otherTables), server.output].join('\n');

@@ -23,14 +23,17 @@ const accounts = (ok) => [401, ok, ok, ok, ok, ok, ok, 401, ok];
 const active = (ok) => [401, ok, ok, ok, ok, ok, 403, 401, ok];
 const unblocked = (ok) => [401, ok, ok, 404, ok, ok, 403, 401, ok];
 const guests = (ok) => [401, 404, 404, 404, ok, 404, 403, 401, 404];
+const sharers = (ok) => [401, 403, 403, 404, ok, 403, 403, 401, 403];
 const friends = (ok, others) => [401, others, ok, others, others, others, 403, 401, others];
 const moderators = (ok) => [401, 403, 403, 403, 403, 403, 403, 401, ok];
 
 const DRAFT = { title: 'Coffee', category: 'coffee', ...STOP, startAt: 'now', durationMin: 60 };
+const PLAN = { places: [STOP], from: '2027-01-07', to: '2027-01-08' };
 
 /** Rows run from the top, so those that change how the caller stands come last. */
-function rows({ host, third, activity, message, request, reports, call }: any = {}) {
+function rows({ host, third, activity, message, request, reports, call, key, plan }: any = {}) {
   const onActivity = { params: { id: activity?.id } };
+  const onThird = { params: { id: activity?.id, userId: third?.id } };
   const onChat = { params: { id: activity?.chatGroupId } };
   const onRequest = { params: { id: request?.id } };
   const onCall = { body: { callId: call?.id } };
@@ -39,6 +42,16 @@ function rows({ host, third, activity, message, request, reports, call }: any = 
     serverInfo: [everybody(200)],
     requestSignInMail: [everybody(202), { body: { email: 'new@example.com' } }],
     signIn: [everybody(401), { body: { provider: 'email', token: 'wrong' } }],
+    signInLinkOwner: [everybody(401), { body: { token: 'wrong' } }],
+    termsPage: [everybody(200)],
+    privacyPage: [everybody(200)],
+    supportPage: [everybody(200)],
+    deleteAccountPage: [everybody(200)],
+    appleAppLinks: [everybody(404)],
+    androidAppLinks: [everybody(404)],
+    unsubscribePage: [everybody(404), { params: { userId: host?.id, key: 'wrong' } }],
+    unsubscribe: [everybody(404), { params: { userId: host?.id, key: 'wrong' } }],
+    previewLink: [everybody(200), { body: { key } }],
     getPhoto: [everybody(404), { params: { id: 'nothing' } }],
     catchUp: [accounts(200)],
     settleIntent: [accounts(200), { body: { subject: 'me', number: 1 } }],
@@ -51,9 +64,12 @@ function rows({ host, third, activity, message, request, reports, call }: any = 
     getPerson: [unblocked(200), { params: { id: host?.id } }],
     geocode: [active(200), { query: '?q=Walcott' }],
     reverse: [active(200), { query: '?lat=41&lng=-90' }],
+    stops: [active(200), { query: '?bbox=-91,41,-90,42' }],
+    mapSources: [active(200)],
     conversations: [active(200)],
     messages: [guests(200), onChat],
     markRead: [guests(204), { ...onChat, body: { seq: 1 } }],
+    'conversation:read': [guests(200), { body: { conversationId: activity?.chatGroupId, seq: 1 } }],
     'message:send': [guests(200), { body: { conversationId: activity?.chatGroupId, body: 'Hi', clientId: 'one' } }],
     'call:check': [friends(200, 404), onCall],
     'call:accept': [friends(200, 404), onCall],
@@ -66,11 +82,25 @@ function rows({ host, third, activity, message, request, reports, call }: any = 
     readNotices: [active(204)],
     findActivities: [active(200), { query: '?bbox=-91,41,-90,42' }],
     myActivities: [active(200)],
-    publishActivity: [active(200), { body: DRAFT }],
+    publishActivity: [active(200), { body: { ...DRAFT, clientId: 'mine' } }],
+    getPublication: [active(200), { params: { clientId: 'mine' } }],
+    withdrawPublication: [active(204), { params: { clientId: 'mine' } }],
+    createPlan: [active(200), { body: PLAN }],
+    myPlans: [active(200)],
+    planActivities: [active(404), { params: plan }],
+    deletePlan: [active(404), { params: plan }],
+    shareMe: [active(200)],
+    revokeMyLink: [active(204)],
+    shareActivity: [sharers(200), onActivity],
+    inviteFriends: [sharers(200), { ...onActivity, body: { userIds: [third?.id] } }],
+    revokeActivityLink: [unblocked(403), onActivity],
+    openLink: [unblocked(200), { body: { key } }],
+    acceptAsker: [unblocked(403), onThird],
+    declineAsker: [unblocked(403), onThird],
     getActivity: [unblocked(200), onActivity],
     editActivity: [unblocked(403), { ...onActivity, body: { title: 'Taken over' } }],
     cancelActivity: [unblocked(403), onActivity],
-    removeGuest: [unblocked(403), { params: { id: activity?.id, userId: third?.id } }],
+    removeGuest: [unblocked(403), onThird],
     joinActivity: [unblocked(200), onActivity],
     leaveActivity: [unblocked(200), onActivity],
     friends: [active(200)],
@@ -83,6 +113,11 @@ function rows({ host, third, activity, message, request, reports, call }: any = 
     blocks: [active(200)],
     block: [unblocked(200), { body: { userId: host?.id } }],
     unblock: [active(200), { params: { userId: host?.id } }],
+    closedChats: [active(200)],
+    reportClosedChat: [active(404), { ...onChat, body: { reason: 'Rude' } }],
+    blockClosedChat: [active(404), onChat],
+    reportedTargets: [moderators(200)],
+    reportedPhoto: [moderators(404), { params: { ...reports?.[0], photoId: 'nothing' } }],
     openReports: [moderators(200)],
     dismissReport: [moderators(200), { params: reports?.[0] }],
     removeReported: [moderators(200), { params: reports?.[1] }],
@@ -91,6 +126,7 @@ function rows({ host, third, activity, message, request, reports, call }: any = 
     liftSuspension: [moderators(200), { params: { userId: third?.id } }],
     withdrawLocation: [accounts(204)],
     signOut: [accounts(204), { secondSession: true }],
+    signOutOthers: [accounts(204)],
     deleteAccount: [accounts(202)],
   };
 }
@@ -105,7 +141,10 @@ async function stage(kind) {
   const message = await say(host, activity.chatGroupId, 'Welcome');
   const request = (await host.post('/friend-requests', { toId: third.id })).body;
   const reports = [];
-  for (const reason of ['One', 'Two', 'Three']) reports.push((await report(host, 'user', third.id, reason)).body);
+  for (const { id } of [await server.driver(), await server.driver(), third])
+    reports.push((await report(host, 'user', id)).body);
+  const { key } = (await host.post(`/activities/${activity.id}/link`)).body;
+  const plan = (await host.post('/plans', PLAN)).body;
   if (kind === 'signed out') caller = second = { ...server.visitor, connect: () => server.connect('') };
   if (kind === 'friend') await befriend(caller, host);
   if (kind === 'blocked') await host.post('/blocks', { userId: caller.id });
@@ -116,7 +155,7 @@ async function stage(kind) {
   const callee = kind === 'friend' ? caller : await server.driver();
   if (callee !== caller) await befriend(callee, host);
   const { call } = await (await host.connect()).emitWithAck('call:invite', { calleeId: callee.id, media: 'audio' });
-  return { caller, second, host, third, activity, message, request, reports, call };
+  return { caller, second, host, third, activity, message, request, reports, call, key, plan };
 }
 
 async function statusOf(caller, name, { params, query = '', body }) {

@@ -3,6 +3,7 @@ import { RADIUS_KM } from '@tds/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Announce } from '@/components/shared/Announce';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Words } from '@/components/shared/Words';
 import { useUnits } from '@/hooks/accounts/useUnits';
@@ -25,9 +26,9 @@ export function RadiusSlider({ km, onChange }: { km: number; onChange(km: number
     <View className="gap-1 border-t border-line pt-3">
       <View className="flex-row justify-between">
         <Words kind="strong">{t('privacy.radius.label')}</Words>
-        <Words kind="strong" tone="brand" aria-live="polite">
+        <Announce kind="strong" tone="brand">
           {shown}
-        </Words>
+        </Announce>
       </View>
       <View className="flex-row items-center gap-3">
         <RoundButton

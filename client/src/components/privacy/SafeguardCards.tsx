@@ -1,4 +1,5 @@
 import { PRIVATE_PLACE, SQUARE_KM } from '@tds/contract';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -54,7 +55,15 @@ function PrivatePlaces({ kept }: { kept: Kept }): ReactElement {
         </View>
       ))}
       {places.length < PRIVATE_PLACE.most ? (
-        <Button kind="soft" icon="add" label={t('privacy.places.add')} onPress={() => setAdding(true)} />
+        <>
+          <Button kind="soft" icon="add" label={t('privacy.places.add')} onPress={() => setAdding(true)} />
+          <Button
+            kind="plain"
+            icon="map-outline"
+            label={t('privacy.places.pick')}
+            onPress={() => router.push('/private-place')}
+          />
+        </>
       ) : (
         <Words kind="caption" tone="muted">
           {t('privacy.places.full', { most: PRIVATE_PLACE.most })}

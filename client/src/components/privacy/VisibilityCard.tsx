@@ -57,7 +57,9 @@ export function VisibilityCard(): ReactElement {
             ))}
           </ChipGroup>
           <Words kind="caption" tone="muted">
-            {visibleUntil ? t('privacy.timer.set', { time: messageTime(visibleUntil) }) : t('privacy.timer.hint')}
+            {visibleUntil
+              ? t('privacy.timer.set', { time: messageTime(visibleUntil, { now: clock.now() }) })
+              : t('privacy.timer.hint')}
           </Words>
           <SettingRow
             role="switch"

@@ -8,12 +8,13 @@ import { messageTime } from '@/utils/message-time';
 import { useMe } from '../accounts/useMe';
 import { useUnits } from '../accounts/useUnits';
 import { useAge } from '../replica/useHeld';
+import { useNow } from '../useNow';
 
 /** Who can find this driver now, with the one `line` that says so on every screen. */
 export function usePrivacyStatus(): PrivacyStatus & { line: string } {
   const { t } = useTranslation();
   const { reporter, intents, clock } = useSession();
-  const [me, units, asOf] = [useMe(), useUnits(), useAge()];
+  const [me, units, asOf, now] = [useMe(), useUnits(), useAge(), useNow()];
   const [passed, setPassed] = useState(clock.surelyPassed);
   const status = privacyStatus(me, useStore(reporter.state).standing, useStore(intents.state).pending, passed);
   const { is, standing, visibility, visibleUntil, hideOnDeparture } = status;
@@ -28,10 +29,10 @@ export function usePrivacyStatus(): PrivacyStatus & { line: string } {
 
   let line: string = t(`privacy.status.${visibility}`, { radius: units.length(me.radiusKm) });
   if (hideOnDeparture) line = t('privacy.status.atThisStop', { line });
-  if (visibleUntil) line = t('privacy.status.until', { line, time: messageTime(visibleUntil) });
+  if (visibleUntil) line = t('privacy.status.until', { line, time: messageTime(visibleUntil, { now }) });
   if (is === 'unlocated') line = t(`privacy.status.unlocated.${standing}`);
   else if (is !== 'visible' && is !== 'hidden') line = t(`privacy.status.${is}`, { line });
   // Another device may have changed it since.
-  if (asOf && nobodyCanFind(status)) line = t('privacy.status.asOf', { line, time: messageTime(asOf) });
+  if (asOf && nobodyCanFind(status)) line = t('privacy.status.asOf', { line, time: messageTime(asOf, { now }) });
   return { ...status, line };
 }

@@ -72,6 +72,7 @@ export const privacy = {
     about:
       'Around a private place, such as home, your phone sends no location at all. Each is a circle of {{radius}}, set off centre at random. Only this device knows where.',
     add: 'Make this spot private',
+    pick: 'Pick a place on the map',
     name: 'Name',
     defaultName: 'Home',
     save: 'Save private place',
