@@ -1,4 +1,5 @@
 import { activityStateAt, isOpenState, type Activity, type Point } from '@tds/contract';
+import { i18next } from '@/locales';
 
 export function isOpenAt(activity: Pick<Activity, 'state' | 'startAt' | 'endAt'>, now: number): boolean {
   return isOpenState(activityStateAt(activity, now));
@@ -6,4 +7,15 @@ export function isOpenAt(activity: Pick<Activity, 'state' | 'startAt' | 'endAt'>
 
 export function coordinatesText({ lat, lng }: Point): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+/** "3 spots left" or "Full", and null without a cap. */
+export function roomText({ cap, participantCount }: Pick<Activity, 'cap' | 'participantCount'>): string | null {
+  if (cap === null) return null;
+  const count = cap - participantCount;
+  return count > 0 ? i18next.t('activity.spotsLeft', { count }) : i18next.t('activity.full');
+}
+
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
 }

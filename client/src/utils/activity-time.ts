@@ -1,5 +1,6 @@
-import { MINUTE, offsetMinutesAt, type Activity } from '@tds/contract';
+import { activityStateAt, DAY, MINUTE, offsetMinutesAt, type Activity } from '@tds/contract';
 import { i18next } from '@/locales';
+import { clockText, dateText, hourText, weekdayText } from './time-format';
 
 /** An instant as the clocks of one place show it. */
 export interface PlaceTime {
@@ -10,15 +11,6 @@ export interface PlaceTime {
 
 export type Schedule = Pick<Activity, 'startAt' | 'endAt' | 'startOffsetMin' | 'endOffsetMin' | 'timeZone'>;
 
-// A clock time is formatted as if in UTC, so that the phone's own clock changes cannot shift it.
-const DAY_FORMAT = new Intl.DateTimeFormat('en-US', {
-  timeZone: 'UTC',
-  weekday: 'short',
-  month: 'short',
-  day: 'numeric',
-});
-const HOUR_FORMAT = new Intl.DateTimeFormat('en-US', { timeZone: 'UTC', hour: 'numeric', minute: '2-digit' });
-
 export const phoneOffsetAt = (instant: Date): number => 0 - instant.getTimezoneOffset();
 
 /** `YYYY-MM-DDTHH:mm` on a clock that is `offsetMin` east of UTC. */
@@ -26,9 +18,6 @@ export function clockOf(instant: Date, offsetMin: number): string {
   return new Date(instant.getTime() + offsetMin * MINUTE).toISOString().slice(0, 16);
 }
 
-export const dayText = (clock: string): string => DAY_FORMAT.format(new Date(`${clock}Z`));
-export const hourText = (clock: string): string => HOUR_FORMAT.format(new Date(`${clock}Z`)).replace(/\s/g, ' ');
-export const clockText = (clock: string): string => `${dayText(clock)}, ${hourText(clock)}`;
 const sameDay = (a: string, b: string): boolean => a.slice(0, 10) === b.slice(0, 10);
 
 /** Null for a zone that this phone does not know, on which Hermes throws. */
@@ -71,22 +60,26 @@ export function yourTimeText(
   });
 }
 
-export function startOf({ startAt, startOffsetMin, timeZone }: Schedule): PlaceTime {
+type Starting = Pick<Activity, 'startAt' | 'startOffsetMin' | 'timeZone'>;
+
+export function startOf({ startAt, startOffsetMin, timeZone }: Starting): PlaceTime {
   return { instant: new Date(startAt), offsetMin: startOffsetMin, zone: timeZone };
 }
 
-/** The day, and under it the start and the end, naming the end's day and zone only where they differ from the start's. */
-export function spanText(schedule: Schedule): string {
-  const start = startOf(schedule);
-  const end = { instant: new Date(schedule.endAt), offsetMin: schedule.endOffsetMin, zone: schedule.timeZone };
-  const clock = clockOf(end.instant, end.offsetMin);
-  const startClock = clockOf(start.instant, start.offsetMin);
-  const time = sameDay(clock, startClock) ? hourText(clock) : clockText(clock);
-  return i18next.t('activity.span', {
-    day: dayText(startClock),
-    from: `${hourText(startClock)} ${zoneText(start)}`,
-    to: end.offsetMin === start.offsetMin ? time : `${time} ${zoneText(end)}`,
-  });
+/** How many midnights at the place lie between now and then. */
+export function daysAhead({ instant, offsetMin }: PlaceTime, now: number): number {
+  const dayOf = (time: number): number => Math.floor((time + offsetMin * MINUTE) / DAY);
+  return dayOf(instant.getTime()) - dayOf(now);
+}
+
+/** "Live", "6 PM" for today, "Fri" within a week, and then "Jan 22". */
+export function pinTimeText(activity: Starting & Pick<Activity, 'state' | 'endAt'>, now: number): string {
+  const state = activityStateAt(activity, now);
+  if (state !== 'scheduled') return i18next.t(state === 'live' ? 'activity.live' : `activity.states.${state}`);
+  const start = startOf(activity);
+  const [clock, days] = [clockOf(start.instant, start.offsetMin), daysAhead(start, now)];
+  if (days === 0) return hourText(clock, { brief: true });
+  return days < 7 ? weekdayText(clock) : dateText(clock);
 }
 
 export function durationText(durationMin: number): string {

@@ -17,6 +17,8 @@ export type Start = z.infer<typeof Start>;
 export const Draft = z.object({
   clientId: z.string(),
   pin: Point,
+  /** The pin is where the phone is, so no request may carry it until Publish. */
+  fromDot: z.boolean().optional(),
   /** The pin's zone, as last heard from the server. */
   zone: z.string().optional(),
   /** True once the pin has crossed into a zone other than the one in which the start was chosen. */
@@ -26,6 +28,12 @@ export const Draft = z.object({
   description: z.string(),
   /** Null while the label follows the pin. */
   placeLabel: z.string().nullable(),
+  /** Where the pin was when the label was typed, once it has moved. */
+  labelPin: Point.optional(),
+  /** The label came with a stop or an exit that was picked, and holds only while the pin stays on it. */
+  labelPicked: z.boolean().optional(),
+  /** The typed label that a move has cleared. */
+  clearedLabel: z.string().optional(),
   start: Start,
   duration: z.string(),
   cap: z.string(),

@@ -10,7 +10,8 @@ import { useUnits } from '@/hooks/accounts/useUnits';
 import { offerCalendarFile } from '@/services/activities/calendar';
 import { calendarFile } from '@/utils/activity-ics';
 import { coordinatesText } from '@/utils/activity-state';
-import { durationText, spanText, startOf, yourTimeText } from '@/utils/activity-time';
+import { spanText } from '@/utils/activity-when';
+import { durationText, startOf, yourTimeText } from '@/utils/activity-time';
 import { ActivityTags } from './ActivityTags';
 import { CategoryBadge } from './CategoryBadge';
 import { DirectionsButton } from './DirectionsButton';
@@ -18,7 +19,7 @@ import { Fact } from './Fact';
 
 export function ActivityFacts({ activity, open }: { activity: Activity; open: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { feedback } = useSession();
+  const { feedback, clock } = useSession();
   const units = useUnits();
   const { title, category, description, placeLabel, distanceKm, durationMin } = activity;
   return (
@@ -33,7 +34,7 @@ export function ActivityFacts({ activity, open }: { activity: Activity; open: bo
       <ActivityTags activity={activity} />
       {description !== '' && <Words selectable>{description}</Words>}
       <View className="h-px bg-line" />
-      <Fact icon="time-outline" text={spanText(activity)} notes={[yourTimeText(startOf(activity))]} />
+      <Fact icon="time-outline" text={spanText(activity, clock.now())} notes={[yourTimeText(startOf(activity))]} />
       <Fact
         icon="location-outline"
         text={units.place(placeLabel)}

@@ -19,7 +19,7 @@ import { takeBackButton } from '@/hooks/useBackButton';
 import { useDraftPlace } from '@/hooks/activities/useDraftPlace';
 import { useDraftStanding, usePublishing } from '@/hooks/activities/usePublishing';
 import { conflictText } from '@/utils/activity-conflict';
-import { clockText, hourText } from '@/utils/activity-time';
+import { clockText, hourText } from '@/utils/time-format';
 import type { Draft } from '@/utils/draft-shape';
 import { Caution } from './Caution';
 import { DraftFields } from './DraftFields';
@@ -48,9 +48,13 @@ function Brief({ icon, text }: { icon: IconName; text: string }): ReactElement {
 export function ComposerForm({
   draft,
   onPublished,
+  panel,
+  onHeight,
 }: {
   draft: Draft;
   onPublished(activity: ActivityDetail): void;
+  panel?: boolean;
+  onHeight?(height: number): void;
 }): ReactElement {
   const { t } = useTranslation();
   const { composer } = useSession();
@@ -72,9 +76,10 @@ export function ComposerForm({
   }
 
   return (
-    <Rise style={{ ...DOCKED, height: tall ? '100%' : '68%' }}>
+    <Rise style={{ ...DOCKED, height: tall || panel ? '100%' : '68%' }}>
       <View
         role="dialog"
+        onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
         aria-label={name}
         className={`flex-1 border border-b-0 border-line bg-ground shadow-lg shadow-shade ${tall ? '' : 'rounded-t-3xl'}`}
       >

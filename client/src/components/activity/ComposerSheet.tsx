@@ -14,13 +14,21 @@ function Standing({ draft }: { draft: Draft }): ReactElement {
   return <Words kind="caption">{useDraftStanding(draft)}</Words>;
 }
 
+export interface ComposerProps {
+  onPublished(activity: ActivityDetail): void;
+  /** Fills its parent, which lies beside the map. */
+  panel?: boolean;
+  /** Tells how much of the map the open form covers. */
+  onHeight?(height: number): void;
+}
+
 /** The form over the lower part of the map or, while a draft waits, a bar that opens it again. */
-export function ComposerSheet({ onPublished }: { onPublished(activity: ActivityDetail): void }): ReactElement | null {
+export function ComposerSheet(props: ComposerProps): ReactElement | null {
   const { t } = useTranslation();
   const bottom = useTabBarRoom();
   const { open, draft, show } = useComposer();
   if (!draft) return null;
-  if (open) return <ComposerForm key={draft.clientId} draft={draft} onPublished={onPublished} />;
+  if (open) return <ComposerForm key={draft.clientId} draft={draft} {...props} />;
   return (
     <View pointerEvents="box-none" className="absolute w-full max-w-phone self-center px-3" style={{ bottom }}>
       <View className="flex-row items-center gap-2 rounded-2xl border border-line bg-warnSoft py-2 pl-4 pr-2 shadow-md shadow-shade">

@@ -14,7 +14,8 @@ import {
   startInstants,
   type StartKind,
 } from '@/utils/activity-start';
-import { clockText, hourText, placeTime, placeTimeText, yourTimeText, zoneText } from '@/utils/activity-time';
+import { clockText, hourText } from '@/utils/time-format';
+import { placeTime, placeTimeText, yourTimeText, zoneText } from '@/utils/activity-time';
 import type { Draft, Start } from '@/utils/draft-shape';
 import { ClockPicker } from './ClockPicker';
 import { Fact } from './Fact';

@@ -5,7 +5,7 @@ import DateTimePicker, {
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '@/components/shared/Button';
-import { hourText } from '@/utils/activity-time';
+import { hourText } from '@/utils/time-format';
 
 export interface TimeFieldProps {
   label: string;

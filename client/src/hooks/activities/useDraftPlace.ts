@@ -14,9 +14,9 @@ interface DraftPlace {
 }
 
 /** Looks up what lies under the pin, and keeps the draft's zone in step with it. */
-export function useDraftPlace({ pin, zone, start }: Draft): DraftPlace {
+export function useDraftPlace({ pin, zone, start, fromDot }: Draft): DraftPlace {
   const { composer, sensor } = useSession();
-  const { data: place } = useAnswer('reverse', { query: pin }, { staleTime: Infinity });
+  const { data: place } = useAnswer('reverse', { query: pin }, { staleTime: Infinity, enabled: !fromDot });
   const { data: exposure = null } = useQuery({
     queryKey: ['device', 'pin-exposure', pin],
     queryFn: () => sensor.pinExposure(pin),

@@ -2,7 +2,8 @@ import type { ActivityDetail, Point } from '@tds/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { i18next } from '@/locales';
 import { blankDraft, copyOf, editOf, isBlank, withTypingOf } from '@/utils/activity-draft';
-import type { Draft } from '@/utils/draft-shape';
+import { withPin, type PinSource } from '@/utils/draft-place';
+import type { Draft, Start } from '@/utils/draft-shape';
 import { newClientId } from '../device/client-id';
 import type { Intents } from '../intents/intents';
 import type { Core } from '../session/core';
@@ -11,6 +12,14 @@ import { activitySubject, publicationSubject } from './intents';
 
 export function subjectOf({ editing, clientId }: Draft): string {
   return editing ? activitySubject(editing) : publicationSubject(clientId);
+}
+
+interface Placing extends PinSource {
+  start?: Start;
+}
+
+function placed(draft: Draft, pin: Point, { start = draft.start, ...source }: Placing = {}): Draft {
+  return { ...withPin(draft, pin, source), start };
 }
 
 /** The one draft that a driver has. */
@@ -24,9 +33,9 @@ export interface Composer {
   close(): void;
   /** Asks first, unless there is nothing to lose. Resolves to whether the draft is gone. */
   discard(): Promise<boolean>;
-  movePin(pin: Point): void;
+  movePin(pin: Point, how?: Placing): void;
   /** An unpublished draft moves to the new spot with all that was typed. */
-  startAt(pin: Point): Promise<void>;
+  startAt(pin: Point, how?: Placing): Promise<void>;
   /** False if the driver chose to keep another draft. */
   startFrom(activity: ActivityDetail, purpose: 'edit' | 'again'): Promise<boolean>;
 }
@@ -41,6 +50,10 @@ export async function createComposer({ stores, feedback, clock, device }: Core, 
 
   function change(changes: Partial<Draft>): void {
     drafts.setState(({ draft }) => ({ draft: draft && { ...draft, ...changes } }));
+  }
+
+  function movePin(pin: Point, how?: Placing): void {
+    drafts.setState(({ draft }) => ({ draft: draft && placed(draft, pin, how) }));
   }
 
   function show(draft: Draft | null): void {
@@ -78,14 +91,14 @@ export async function createComposer({ stores, feedback, clock, device }: Core, 
       if (draft && isBlank(draft) && !isInDoubt(draft)) show(null);
       else sheet.setState({ open: false });
     },
-    movePin: ({ lat, lng }) => change({ pin: { lat, lng } }),
-    async startAt({ lat, lng }) {
+    movePin,
+    async startAt(pin, how) {
       const { draft } = drafts.getState();
-      const pin = { lat, lng };
       // One that may be public already keeps its place and its guests, so this is another activity.
-      if (draft && !draft.editing) show({ ...draft, pin, ...(isInDoubt(draft) && { clientId: newClientId(device) }) });
-      else if (draft && sheet.getState().open) change({ pin });
-      else if (await discard()) show(blankDraft(newClientId(device), pin, clock.now()));
+      if (draft && !draft.editing)
+        show({ ...placed(draft, pin, how), ...(isInDoubt(draft) && { clientId: newClientId(device) }) });
+      else if (draft && sheet.getState().open) movePin(pin, how);
+      else if (await discard()) show(placed(blankDraft(newClientId(device), pin, clock.now()), pin, how));
     },
     async startFrom(activity, purpose) {
       const { draft } = drafts.getState();
