@@ -12,7 +12,7 @@ import {
 } from './support/calls';
 import { button, confirm, row, shown } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
-import { befriend } from './support/social';
+import { aimAt, befriend, say, tapTwice, unreadOf } from './support/social';
 
 test.describe.configure({ timeout: 240_000 });
 
@@ -20,8 +20,7 @@ const toggle = (page, name) => page.getByRole('switch', { name });
 
 async function friends(driver) {
   const [ann, bo] = [await driver({ displayName: 'Ann Okafor' }), await driver({ displayName: 'Bo Lindqvist' })];
-  await befriend(ann, bo);
-  return [ann, bo];
+  return [ann, bo, await befriend(ann, bo)];
 }
 
 async function inspect(page, name) {
@@ -136,4 +135,52 @@ test('a second device stops ringing when the first answers, and can end the call
   expect(await isRinging(tablet)).toBe(false);
   await button(tablet, 'End call').click();
   await callSays(phone, 'Call ended');
+});
+
+const sent = (page, event) =>
+  page.evaluate((name) => window.seen.sent.filter((frame) => frame.includes(`"${name}"`)).length, event);
+
+test('two taps on Answer or on End call are one, and End call just after the friend’s rings nobody', async ({
+  driver,
+}) => {
+  const [ann, bo] = await friends(driver);
+  const [annPage, boPage] = [await openForCalls(ann, '/friends'), await openForCalls(bo, '/friends')];
+  await button(annPage, 'Call Bo Lindqvist').click();
+  await tapTwice(button(boPage, 'Answer'));
+  for (const page of [annPage, boPage]) await callSays(page, 'Connected');
+  expect([await sent(boPage, 'call:accept'), await sent(boPage, 'call:end')]).toEqual([1, 0]);
+
+  const endCall = await aimAt(button(annPage, 'End call'));
+  await tapTwice(button(boPage, 'End call'));
+  for (const page of [annPage, boPage]) await callSays(page, 'Call ended');
+  // Even a tap that comes after the keys have stopped resting.
+  await expect(button(annPage, 'Call again')).toBeEnabled();
+  await endCall();
+  await expect(callScreen(annPage)).toHaveCount(0);
+  expect([await sent(annPage, 'call:invite'), await sent(boPage, 'call:invite')]).toEqual([1, 0]);
+});
+
+test('a message under the Call screen stays unread with a cue, and a hidden call says that it was declined', async ({
+  driver,
+  server,
+}) => {
+  const [ann, bo, chat] = await friends(driver);
+  const [annPage, boPage] = [await openForCalls(ann, `/chat/${chat}`), await openForCalls(bo, '/friends')];
+  await button(annPage, 'Voice call').click();
+  await callSays(annPage, 'Ringing…');
+  await say(server, bo, chat, 'Backing in, one minute');
+  await expect(button(callScreen(annPage), 'New message')).toBeEnabled();
+  await snap(annPage, 'call-new-message');
+  expect([await unreadOf(ann), await sent(annPage, 'conversation:read')]).toEqual([1, 0]);
+  await button(annPage, 'New message').click();
+  await expect(shown(annPage, 'Backing in, one minute')).toBeInViewport();
+  await expect.poll(() => unreadOf(ann)).toBe(0);
+
+  await expect(button(annPage, 'Back to call')).toContainText('Ringing…');
+  await button(boPage, 'Decline').click();
+  const bar = row(annPage, 'Bo Lindqvist · Call declined');
+  await expect(bar).toBeVisible();
+  await snap(annPage, 'call-hidden-declined');
+  await bar.click();
+  await expect(bar).toHaveCount(0);
 });

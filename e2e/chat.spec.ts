@@ -1,9 +1,7 @@
-import { button, confirm, radio, row, shown, tab, write } from './support/controls';
+import { button, row, shown, tab, write } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
 import { MODERATOR } from './support/server';
-import { befriend, cuttableSocket, say } from './support/social';
-
-const SUPPER = { title: 'Supper', category: 'meal', lat: 46.87, lng: -113.99, startAt: 'now', durationMin: 60 };
+import { befriend, cuttableSocket, say, SUPPER } from './support/social';
 
 test('after a minute without a link a message fails, survives a restart, and goes out once on Retry', async ({
   driver,
@@ -29,7 +27,7 @@ test('after a minute without a link a message fails, survives a restart, and goe
   link.mend();
   await page.reload();
   await expect(shown(page, 'Not sent')).toHaveCount(2);
-  await button(shown(page, 'Never mind').locator('../..'), 'Delete').click();
+  await button(shown(page, 'Never mind').locator('../../..'), 'Delete').click();
   await button(page, 'Retry').click();
   await expect.poll(received).toEqual(['Pulling in now', 'Parked in row C']);
   await expect(page.getByText(/Not sent|Sending…|Never mind/).filter({ visible: true })).toHaveCount(0);
@@ -65,75 +63,13 @@ test('the Chats list follows new messages from the socket alone', async ({ drive
   await say(server, bo, withBo, 'Evening');
   await expect(tab(page, 'Chats, 1 new')).toBeVisible();
 
-  await page.route('**/conversations', () => {});
+  await page.route('**/me/replica*', () => {});
   await say(server, cy, withCy, 'Row F');
   await say(server, ann, withCy, 'On my way');
   await expect(row(page, '^Cy')).toContainText('On my way');
   await expect(tab(page, 'Chats, 2 new')).toBeVisible();
   const top = async (name) => (await row(page, `^${name}`).boundingBox()).y;
   await expect.poll(async () => (await top('Cy')) < (await top('Bo'))).toBe(true);
-});
-
-test('a long-press reports a message, closing asks first, and removal takes it off the screen', async ({
-  driver,
-  server,
-}) => {
-  const [ann, bo] = [await driver({ displayName: 'Ann' }), await driver({ displayName: 'Bo' })];
-  const chat = await befriend(ann, bo);
-  await say(server, bo, chat, 'Good evening', 'Send me your fuel card');
-  const page = await ann.open(`/chat/${chat}`);
-  const details = page.getByLabel('Details (optional)');
-  const hold = () => shown(page, 'Send me your fuel card').click({ delay: 900 });
-
-  await hold();
-  await button(page, 'Close').click();
-  await expect(details).toHaveCount(0);
-  await hold();
-  await details.fill('A first thought');
-  await button(page, 'Close').click();
-  await confirm(page, 'Discard');
-  await expect(details).toHaveCount(0);
-
-  await hold();
-  await radio(page, 'Spam or scam').click();
-  await details.fill('He keeps asking');
-  await page.mouse.click(195, 10);
-  await expect(shown(page, 'Discard this report?')).toBeVisible();
-  await snap(page, 'report-discard');
-  await confirm(page, 'Keep editing');
-  await expect(details).toHaveValue('He keeps asking');
-  await button(page, 'Send report').click();
-  await expect(shown(page, 'Report sent. Thank you')).toBeVisible();
-
-  const queue = await (await driver({ email: MODERATOR })).open('/moderation');
-  await expect(shown(queue, 'Send me your fuel card')).toBeVisible();
-  await button(queue, 'Remove content').click();
-  await confirm(queue, 'Remove content');
-  await expect(shown(page, 'Send me your fuel card')).toHaveCount(0);
-  await expect(shown(page, 'Good evening')).toBeVisible();
-});
-
-test('reporting a message can block its writer, even one who is hidden and has left', async ({ driver, server }) => {
-  const name = 'Bartholomew Featherstonehaugh';
-  const [host, writer] = [await driver(), await driver({ displayName: name })];
-  const { id, chatGroupId } = await host.call('POST', '/activities', SUPPER);
-  await writer.call('PUT', '/me', { visibility: 'hidden' });
-  await writer.call('POST', `/activities/${id}/join`);
-  await say(server, writer, chatGroupId, 'A parting insult');
-  await writer.call('POST', `/activities/${id}/leave`);
-
-  const page = await host.open(`/chat/${chatGroupId}`);
-  await shown(page, 'A parting insult').click({ delay: 900 });
-  await radio(page, 'Harassment').click();
-  await page.getByRole('switch', { name: `Also block ${name}` }).click();
-  await snap(page, 'report-and-block');
-  await button(page, 'Send report').click();
-  await expect(shown(page, `Report sent, and ${name} is blocked`)).toBeVisible();
-  await expect(shown(page, 'A parting insult')).toHaveCount(0);
-  const queue = await (await driver({ email: MODERATOR })).open('/moderation');
-  await expect(shown(queue, 'A parting insult')).toBeVisible();
-  await button(queue, 'Dismiss').click();
-  await expect(shown(queue, 'No open reports')).toBeVisible();
 });
 
 test('an open group chat follows blocks, and what changed while the link was down', async ({ driver, server }) => {
@@ -171,7 +107,7 @@ test('a chat opens without a connection, as it stood when the phone was last con
   const [, rude] = await say(server, bo, chat, 'Gate code 4417', 'Rude words');
   await say(server, cy, other, 'Soon blocked');
   const page = await ann.open(`/chat/${other}`);
-  const saved = () => page.evaluate(() => localStorage.getItem('saved-chats'));
+  const saved = () => page.evaluate(() => localStorage.getItem('replica-chats'));
   await expect.poll(saved).toContain('Soon blocked');
   await page.goto(`${server.url}/app/chat/${chat}`);
   await expect.poll(saved).toContain('Rude words');
@@ -194,62 +130,61 @@ test('a chat opens without a connection, as it stood when the phone was last con
   await row(page, '^Bo').click();
   await expect(shown(page, 'Gate code 4417')).toBeInViewport();
   await expect(shown(page, 'Dock 12')).toBeInViewport();
-  await expect(button(page, 'Retry')).toBeVisible();
+  await expect(page.getByRole('alert').filter({ visible: true, hasText: /ago/ })).toBeVisible();
   await snap(page, 'chat-offline');
 });
 
-test('each notification toggle silences its own kind, lasts a restart, and leaves the counts alone', async ({
+test('a failed message marks its row in Chats, stays where it was written, and asks before it follows a newer one', async ({
   driver,
   server,
 }) => {
-  const [ann, bo] = [await driver({ displayName: 'Ann' }), await driver({ displayName: 'Bo' })];
-  const chat = await befriend(bo, ann);
-  const { id } = await bo.call('POST', '/activities', SUPPER);
-  await ann.call('POST', `/activities/${id}/join`);
-  let round = 0;
-  const kinds = {
-    Messages: [/^Bo: /, () => say(server, bo, chat, `Hello ${round}`)],
-    'Friend requests': [
-      /sent you a friend request/,
-      async () => (await driver()).call('POST', '/friend-requests', { toId: ann.id }),
-    ],
-    'Activity changes': [
-      /The host changed/,
-      () => bo.call('PATCH', `/activities/${id}`, { durationMin: 60 + 15 * round }),
-    ],
-  };
-  const page = await ann.open('/settings');
-  const toggle = (name) => page.getByRole('switch', { name });
+  const [ann, bo] = [await driver(), await driver({ displayName: 'Bo' })];
+  const chat = await befriend(ann, bo);
+  await say(server, bo, chat, 'What time?');
+  const page = await ann.open('/chats');
+  await page.clock.install();
+  const link = await cuttableSocket(page);
+  await row(page, '^Bo').click();
+  await link.cut();
+  await write(page, 'Meet at 5');
+  await button(page, 'Back').click();
+  await page.clock.fastForward(60_000);
+  await expect(row(page, '^Bo')).toContainText('Not sent: Meet at 5');
 
-  for (const [silenced, [words, cause]] of Object.entries<any>(kinds)) {
-    round++;
-    await toggle(silenced).click();
-    const connected = page
-      .waitForEvent('websocket')
-      .then((socket) => socket.waitForEvent('framereceived', ({ payload }) => payload.startsWith('40')));
-    await page.reload();
-    await connected;
-    await expect(toggle(silenced)).not.toBeChecked();
-    await page.evaluate(() => {
-      const note = () => (window.announced += document.querySelector('[role=alert]')?.textContent + '\n');
-      new MutationObserver(note).observe(document.body, { subtree: true, childList: true, characterData: true });
-    });
-    await cause();
-    for (const [name, [otherWords, otherCause]] of Object.entries<any>(kinds)) {
-      if (name === silenced) continue;
-      await otherCause();
-      await expect(page.getByRole('alert').getByText(otherWords)).toBeInViewport();
-    }
-    expect((await page.evaluate(() => window.announced)).split('\n')).not.toContainEqual(expect.stringMatching(words));
-    await toggle(silenced).click();
+  link.mend();
+  await page.reload();
+  await row(page, '^Bo').click();
+  await write(page, 'No, make it 6');
+  await expect(shown(page, 'Sending…')).toHaveCount(0);
+  const tops = await Promise.all(
+    ['What time?', 'Meet at 5', 'No, make it 6'].map(async (body) => (await shown(page, body).boundingBox()).y),
+  );
+  expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+  await button(page, 'Retry').click();
+  await expect(shown(page, 'Send it after your newer messages?')).toBeVisible();
+});
+
+test('Chats stays current at 3 messages a second on a slow link', async ({ driver, server }) => {
+  const [host, guest] = [await driver(), await driver()];
+  const { id, chatGroupId } = await host.call('POST', '/activities', SUPPER);
+  await guest.call('POST', `/activities/${id}/join`);
+  const page = await guest.open('/chats');
+  await expect(row(page, '^Supper')).toBeVisible();
+  await say(server, host, chatGroupId, 'Line 1.');
+  await expect(row(page, '^Supper')).toContainText('Line 1.');
+
+  // No answer arrives for as long as the messages flow.
+  const waiting = [];
+  await page.route(
+    (url) => !url.pathname.startsWith('/app/'),
+    (route) => void waiting.push(route),
+  );
+  for (let count = 2; count <= 12; count++) {
+    const beat = page.waitForTimeout(333);
+    await say(server, host, chatGroupId, `Line ${count}.`);
+    await expect(row(page, '^Supper')).toContainText(`Line ${count}.`);
+    await beat;
   }
-
-  await button(page, 'Back').click();
-  await expect(tab(page, 'Chats, 3 new')).toBeVisible();
-  await say(server, bo, chat, 'Tap me');
-  await shown(page, 'Bo: Tap me').click();
-  await expect(page.getByLabel('Write a message')).toBeVisible();
-  await button(page, 'Back').click();
-  await row(page, 'Notices, \\d+ new').click();
-  await expect(shown(page, 'Driver sent you a friend request')).toHaveCount(3);
+  await expect(tab(page, 'Chats, 12 new')).toBeVisible();
+  expect(waiting.length).toBeLessThanOrEqual(1);
 });

@@ -1,6 +1,10 @@
+import { routes } from '@tds/contract';
+import sharp from 'sharp';
 import { button, confirm, radio, shown, tab } from './support/controls';
 import { expect, snap, test as base } from './support/fixtures';
+import { inspect } from './support/inspect';
 import { launchServerWith, MODERATOR } from './support/server';
+import { befriend, say, tapTwice } from './support/social';
 
 const test = base.extend({
   server: [
@@ -14,7 +18,7 @@ const test = base.extend({
   ],
 });
 
-test('Settings lists a blocked driver, and unblocks', async ({ driver }) => {
+test('Settings lists a blocked driver, who can be reported and unblocked', async ({ driver }) => {
   const [ann, bo] = [await driver({ displayName: 'Ann Ruiz' }), await driver()];
   await bo.call('POST', '/blocks', { userId: ann.id });
   const page = await bo.open('/settings');
@@ -22,6 +26,14 @@ test('Settings lists a blocked driver, and unblocks', async ({ driver }) => {
   await page.getByRole('link', { name: 'Blocked users' }).click();
   await expect(shown(page, 'Ann Ruiz')).toBeVisible();
   await snap(page, 'blocked');
+  await button(page, 'Report').click();
+  await radio(page, 'Something else').click();
+  await page.getByLabel('Details (optional)').fill('x'.repeat(600));
+  await expect(shown(page, '600 / 450')).toBeVisible();
+  await expect(shown(page, 'Use at most 450 characters')).toBeVisible();
+  await page.getByLabel('Details (optional)').fill('x'.repeat(450));
+  await button(page, 'Send report').click();
+  await shown(page, 'Report sent. Thank you').click();
   await button(page, 'Unblock').click();
   await confirm(page, 'Unblock');
   await expect(shown(page, 'You have blocked nobody')).toBeVisible();
@@ -32,7 +44,11 @@ test('a host who is reported and deletes the account is suspended all the same',
   const plan = { title: 'Cheap fuel', category: 'other', lat: -31.95, lng: 115.86, startAt: 'now', durationMin: 60 };
   const { id } = await host.call('POST', '/activities', plan);
   const witness = await (await driver()).open(`/activity/${id}`);
-  await button(witness, 'Report').click();
+  await witness.getByRole('button', { name: /^More/ }).click();
+  await witness
+    .getByRole('dialog')
+    .getByText(/^Report/)
+    .click();
   await radio(witness, 'Spam or scam').click();
   await button(witness, 'Send report').click();
   await expect(shown(witness, 'Report sent. Thank you')).toBeVisible();
@@ -43,6 +59,7 @@ test('a host who is reported and deletes the account is suspended all the same',
   await snap(queue, 'moderation-deleted');
   await button(queue, 'Suspend').click();
   await confirm(queue, 'Suspend');
+  await button(queue, 'Done').click();
   await expect(shown(queue, 'No open reports')).toBeVisible();
 
   await server.call('POST', '/auth/email', { email: host.email });
@@ -90,4 +107,80 @@ test('a report reaches the moderator, whose suspension shows at once and can be 
   await expect(shown(queue, 'Suspended drivers')).toHaveCount(0);
   await button(sellerPage, 'Check again').click();
   await expect(sellerPage.getByRole('tab', { name: 'Nearby' })).toBeVisible();
+});
+
+test('the queue has a badge, one card for each target, and pages, and two taps on Dismiss are one', async ({
+  driver,
+  server,
+}) => {
+  const [ann, bo, moderator] = [await driver(), await driver(), await driver({ email: MODERATOR })];
+  const page = await moderator.open('/friends');
+  await expect(button(page, 'Settings')).toBeVisible();
+  const messages = await say(
+    server,
+    bo,
+    await befriend(ann, bo),
+    ...Array.from({ length: 22 }, (_, index) => `Insult ${index + 1}`),
+  );
+  for (const { id } of messages)
+    await ann.call('POST', '/reports', { targetType: 'message', targetId: id, reason: 'Rude' });
+  await button(page, 'Settings, 22 new').click();
+  await page.getByRole('link', { name: /Moderation queue.*22/ }).click();
+  await expect(button(page, 'Dismiss')).toHaveCount(20);
+
+  await tapTwice(button(page, 'Dismiss').first());
+  await expect(shown(page, 'Insult 21')).toBeAttached();
+  await button(page, 'Show more').click();
+  await expect(button(page, 'Dismiss')).toHaveCount(21);
+  expect((await moderator.call('GET', '/moderation/reports')).reports).toHaveLength(21);
+});
+
+test('a card shows the photo as it was reported, opens a blocker’s profile, and takes Suspend and then Remove', async ({
+  driver,
+  server,
+}) => {
+  const [seller, moderator] = [
+    await driver({ displayName: 'Dex Miller', bio: 'Cheap fuel cards' }),
+    await driver({ email: MODERATOR }),
+  ];
+  const body = new FormData();
+  body.set(
+    'photo',
+    new Blob([
+      await sharp({ create: { width: 200, height: 200, channels: 3, background: 'teal' } })
+        .jpeg()
+        .toBuffer(),
+    ]),
+  );
+  const upload = await fetch(server.url + routes.setPhoto.path, {
+    method: routes.setPhoto.method,
+    headers: { authorization: `Bearer ${seller.token}` },
+    body,
+  });
+  expect(upload.status).toBe(200);
+  for (const [displayName, reason] of [
+    ['Eve Brandt', 'Asked me for money'],
+    ['Otis Bell', 'Not his photo'],
+  ])
+    await (await driver({ displayName })).call('POST', '/reports', { targetType: 'user', targetId: seller.id, reason });
+  await seller.call('DELETE', '/me/photo');
+  await seller.call('POST', '/blocks', { userId: moderator.id });
+
+  const page = await moderator.open('/moderation');
+  const card = page.getByRole('group', { name: 'Dex Miller' });
+  await expect(card).toContainText(/2 reports.*Asked me for money.*Not his photo/s);
+  await expect.poll(() => card.locator('img').evaluate((photo) => photo.naturalWidth)).toBeGreaterThan(0);
+  await inspect(page, 'moderation-card');
+  await button(card, 'Open profile').click();
+  await expect(shown(page, 'Cheap fuel cards')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(card, 'Suspend').click();
+  await confirm(page, 'Suspend');
+  await expect(button(page, 'Lift suspension')).toBeVisible();
+  await snap(page, 'moderation-second-verdict');
+  await button(card, 'Remove content').click();
+  await confirm(page, 'Remove content');
+  await expect(shown(page, 'No open reports')).toBeVisible();
+  expect(await seller.call('GET', '/me')).toMatchObject({ status: 'suspended', bio: '' });
 });

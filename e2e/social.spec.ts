@@ -1,6 +1,7 @@
-import { button, confirm, shown, write } from './support/controls';
+import { button, confirm, row, shown, tab, write } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
-import { befriend, say } from './support/social';
+import { inspect } from './support/inspect';
+import { befriend, say, scrollUpTo, SUPPER } from './support/social';
 
 const at = { lat: 46.87, lng: -113.99 };
 
@@ -82,16 +83,9 @@ test('a long group chat opens at its end, pages back, and rides out a server res
 
   const page = await guest.open(`/chat/${chatGroupId}`);
   await expect(shown(page, '#110')).toBeInViewport();
-  async function scrollUpTo(target) {
-    await page.mouse.move(195, 400);
-    await expect(async () => {
-      await page.mouse.wheel(0, -20_000);
-      await expect(target).toBeInViewport({ timeout: 1000 });
-    }).toPass();
-  }
-  await scrollUpTo(button(page, 'Show earlier messages'));
+  await scrollUpTo(page, button(page, 'Show earlier messages'));
   await button(page, 'Show earlier messages').click();
-  await scrollUpTo(shown(page, '#1'));
+  await scrollUpTo(page, shown(page, '#1'));
 
   await server.kill();
   await write(page, 'Save me a seat');
@@ -105,4 +99,85 @@ test('a long group chat opens at its end, pages back, and rides out a server res
 
   await guest.call('POST', `/activities/${id}/leave`);
   await expect(shown(page, 'This chat is not available')).toBeVisible();
+});
+
+test('Friends keeps a very long surname in one piece on a small phone, and offers My link', async ({ driver }) => {
+  const surname = 'Featherstonehaugh';
+  const ann = await driver({ at });
+  await befriend(ann, await driver({ displayName: `Bartholomew ${surname}`, at, truckType: 'tanker' }));
+  await befriend(ann, await driver({ displayName: 'W'.repeat(30) }));
+  await (
+    await driver({ displayName: 'Amrit Sohal', at, truckType: 'flatbed' })
+  ).call('POST', '/friend-requests', { toId: ann.id });
+  const page = await ann.open('/friends');
+  const name = shown(page, `Bartholomew ${surname}`);
+  await expect(name).toBeVisible();
+  await inspect(page, 'friends-long-names');
+  const pieces = await name.evaluate(({ firstChild: text }, { length }) => {
+    const range = new Range();
+    range.setStart(text, text.length - length);
+    range.setEnd(text, text.length);
+    return range.getClientRects().length;
+  }, surname);
+  expect(pieces).toBe(1);
+  await button(page, 'My link').click();
+  await expect(page.getByLabel('QR code of the link')).toBeVisible();
+});
+
+test('each notification toggle silences its own kind, lasts a restart, and leaves the counts alone', async ({
+  driver,
+  server,
+}) => {
+  const [ann, bo] = [await driver({ displayName: 'Ann' }), await driver({ displayName: 'Bo' })];
+  const chat = await befriend(bo, ann);
+  const { id } = await bo.call('POST', '/activities', SUPPER);
+  await ann.call('POST', `/activities/${id}/join`);
+  let round = 0;
+  const kinds = {
+    Messages: [/^Bo: /, () => say(server, bo, chat, `Hello ${round}`)],
+    'Friend requests': [
+      /sent you a friend request/,
+      async () => (await driver()).call('POST', '/friend-requests', { toId: ann.id }),
+    ],
+    'Activity changes': [/Supper/, () => bo.call('PATCH', `/activities/${id}`, { durationMin: 60 + 15 * round })],
+  };
+  const page = await ann.open('/settings');
+  const toggle = (name) => page.getByRole('switch', { name });
+  async function flip(name, leftOn) {
+    await toggle(name).click();
+    const on = async () => Object.values((await ann.call('GET', '/me')).notifications).filter(Boolean).length;
+    await expect.poll(on).toBe(leftOn);
+  }
+
+  for (const [silenced, [words, cause]] of Object.entries<any>(kinds)) {
+    round++;
+    await flip(silenced, 2);
+    const connected = page
+      .waitForEvent('websocket')
+      .then((socket) => socket.waitForEvent('framereceived', ({ payload }) => payload.startsWith('40')));
+    await page.reload();
+    await connected;
+    await expect(toggle(silenced)).not.toBeChecked();
+    await page.evaluate(() => {
+      const note = () => (window.announced += document.querySelector('[role=alert]')?.textContent + '\n');
+      new MutationObserver(note).observe(document.body, { subtree: true, childList: true, characterData: true });
+    });
+    await cause();
+    for (const [name, [otherWords, otherCause]] of Object.entries<any>(kinds)) {
+      if (name === silenced) continue;
+      await otherCause();
+      await expect(page.getByRole('alert').getByText(otherWords)).toBeInViewport();
+    }
+    expect((await page.evaluate(() => window.announced)).split('\n')).not.toContainEqual(expect.stringMatching(words));
+    await flip(silenced, 3);
+  }
+
+  await button(page, 'Back').click();
+  await expect(tab(page, 'Chats, 3 new')).toBeVisible();
+  await say(server, bo, chat, 'Tap me');
+  await shown(page, 'Bo: Tap me').click();
+  await expect(page.getByLabel('Write a message')).toBeVisible();
+  await button(page, 'Back').click();
+  await row(page, 'Notices, \\d+ new').click();
+  await expect(shown(page, 'Driver sent you a friend request')).toHaveCount(3);
 });

@@ -30,6 +30,10 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(holds(['--brandSoft', '#3b2d57'])).toHaveLength(2);
   });
 
+  test('makes no link with the custom scheme, which any app can claim', () => {
+    expect(holds(['truckdriversocial:'])).toEqual([]);
+  });
+
   test("holds none of the browser's map or renderer, and nothing of the server's", () => {
     expect(holds(['maplibregl', '__reactFiber$', 'react-native-stylesheet', 'DATABASE_URL'])).toEqual([]);
   });

@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
+import { APP_LINK_PATHS } from '@tds/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 const ROOT = resolve(import.meta.dirname, '../..');
@@ -16,6 +17,7 @@ const [plist, semver] = [fromPlugins('@expo/plist').default, fromPlugins('semver
 
 const SETTINGS = {
   APP_ID: 'org.example.drivers',
+  EXPO_PUBLIC_API_URL: 'https://drivers.example.org',
   GOOGLE_MAPS_ANDROID_KEY: 'android-maps-key',
   GOOGLE_MAPS_IOS_KEY: 'ios-maps-key',
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: '123-abc.apps.googleusercontent.com',
@@ -67,6 +69,10 @@ const mapsKeys = (application) =>
   application['meta-data']
     .filter(({ $ }) => $['android:name'] === 'com.google.android.geo.API_KEY')
     .map(({ $ }) => $['android:value']);
+const webLinks = (application) =>
+  application.activity[0]['intent-filter'].filter(({ data = [] }) =>
+    data.some(({ $ }) => $['android:scheme'] === 'https'),
+  );
 
 let built: Awaited<ReturnType<typeof prebuild>>;
 let android: Map<string, string[]>;
@@ -89,7 +95,8 @@ describe('Android', () => {
     for (const name of named(own.filter(({ $ }) => $['tools:node'] === 'remove'))) asked.delete(name);
     expect([...asked].sort().join(' ')).toBe(
       'ACCESS_COARSE_LOCATION ACCESS_FINE_LOCATION ACCESS_NETWORK_STATE ACCESS_WIFI_STATE BLUETOOTH ' +
-        'BLUETOOTH_CONNECT CAMERA INTERNET MODIFY_AUDIO_SETTINGS RECORD_AUDIO VIBRATE WAKE_LOCK',
+        'BLUETOOTH_CONNECT CAMERA INTERNET MODIFY_AUDIO_SETTINGS POST_NOTIFICATIONS RECEIVE_BOOT_COMPLETED ' +
+        'RECORD_AUDIO VIBRATE WAKE_LOCK',
     );
   });
 
@@ -98,6 +105,28 @@ describe('Android', () => {
     expect(mapsKeys(built.application)).toEqual([SETTINGS.GOOGLE_MAPS_ANDROID_KEY]);
     const links = built.application.activity[0]['intent-filter'].flatMap(({ data = [] }) => data);
     expect(links.map(({ $ }) => $['android:scheme'])).toContain('truckdriversocial');
+  });
+
+  test('opens the server’s own links, once Android has verified them, and no other page of it', () => {
+    const filters = webLinks(built.application);
+    expect(filters.map(({ $ }) => $['android:autoVerify'])).toEqual(APP_LINK_PATHS.map(() => 'true'));
+    const addresses = filters
+      .flatMap(({ data }) => data)
+      .map(({ $ }) => `https://${$['android:host']}${$['android:path'] ?? `${$['android:pathPrefix']}*`}`);
+    expect(addresses).toEqual(APP_LINK_PATHS.map((path) => SETTINGS.EXPO_PUBLIC_API_URL + path));
+  });
+
+  test('cannot receive a push', () => {
+    const removed = built.manifest['uses-permission'].filter(({ $ }) => $['tools:node'] === 'remove');
+    expect(named(removed)).toContain('com.google.android.c2dm.permission.RECEIVE');
+    expect(built.read('android/app/build.gradle')).not.toContain('google-services');
+  });
+
+  test('has an icon in three layers, and a darker splash screen by night', () => {
+    const resource = (path) => built.read(`android/app/src/main/res/${path}`);
+    expect(resource('mipmap-anydpi-v26/ic_launcher.xml').match(/@mipmap\/\w+/g)).toHaveLength(3);
+    expect(resource('values/colors.xml')).toContain('"splashscreen_background">#3B2D57');
+    expect(resource('values-night/colors.xml')).toContain('"splashscreen_background">#0F172A');
   });
 
   test('allows cleartext traffic in a development build alone', () => {
@@ -130,6 +159,11 @@ describe('iOS', () => {
       NSMicrophoneUsageDescription: 'Your friend hears you during a call.',
       NSLocationWhenInUseUsageDescription: expect.stringContaining('Your position is blurred on this phone'),
       NSPhotoLibraryUsageDescription: 'Choose a profile photo.',
+      NSCalendarsUsageDescription: 'Adds an activity to your calendar when you ask.',
+      // Never asked for, but expo-calendar looks for these three at launch.
+      NSCalendarsFullAccessUsageDescription: 'Adds an activity to your calendar when you ask.',
+      NSRemindersUsageDescription: 'This app never reads or changes your reminders.',
+      NSRemindersFullAccessUsageDescription: 'This app never reads or changes your reminders.',
       NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
     });
     expect(built.read(`${IOS}.xcodeproj/project.pbxproj`)).toContain('Strip Local Network Keys for Release');
@@ -139,9 +173,12 @@ describe('iOS', () => {
     expect(built.info.UIBackgroundModes).toEqual(['audio']);
   });
 
-  test('is entitled to Sign in with Apple alone', () => {
+  test('is entitled to Sign in with Apple and to the server’s links, and not to push', () => {
     const entitlements = plist.parse(built.read(`${IOS}/TruckDriverSocial.entitlements`));
-    expect({ ...entitlements }).toEqual({ 'com.apple.developer.applesignin': ['Default'] });
+    expect({ ...entitlements }).toEqual({
+      'com.apple.developer.applesignin': ['Default'],
+      'com.apple.developer.associated-domains': ['applinks:drivers.example.org'],
+    });
   });
 
   test('has its id, Maps key and link schemes', () => {
@@ -167,6 +204,8 @@ describe('iOS', () => {
 test('a build without any setting succeeds, and the app knows that it has no map', async () => {
   const bare = await prebuild({});
   expect(mapsKeys(bare.application)).toEqual([]);
+  expect(webLinks(bare.application)).toEqual([]);
+  expect(bare.read(`${IOS}/TruckDriverSocial.entitlements`)).not.toContain('associated-domains');
   expect(bare.extra.withoutMapsKey).toEqual({ android: true, ios: true });
   expect(built.extra.withoutMapsKey).toEqual({ android: false, ios: false });
   expect(bare.read('ios/Podfile')).toContain("pod 'GoogleUtilities', :modular_headers => true");

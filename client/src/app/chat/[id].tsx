@@ -1,46 +1,72 @@
+import type { Conversation } from '@tds/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallButtons } from '@/components/call/CallButtons';
+import { ActivityStrip } from '@/components/chat/ActivityStrip';
 import { ChatFooter } from '@/components/chat/ChatFooter';
 import { ChatLines } from '@/components/chat/ChatLines';
+import { MessageMenu } from '@/components/chat/MessageMenu';
+import { Button } from '@/components/shared/Button';
 import { Empty } from '@/components/shared/Empty';
-import { Page } from '@/components/shared/Page';
+import { Page, Scroll } from '@/components/shared/Page';
 import { Remote } from '@/components/shared/Remote';
-import { useTranscript } from '@/hooks/chat/useTranscript';
+import { useTranscript, type OpenTranscript } from '@/hooks/chat/useTranscript';
+import type { Line } from '@/services/chat/lines';
 
-export default function ConversationRoute(): ReactElement {
+function NoChat({ query }: { query: OpenTranscript['conversation'] }): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const transcript = useTranscript(id);
-  const conversation = transcript.conversation.data;
+  const action = { label: t('social.chat.toChats'), onPress: () => router.dismissTo('/chats') };
+  return (
+    <Page title={t('social.chat.title')}>
+      <Remote query={query}>
+        {() => (
+          <Scroll>
+            <Empty drawing="quiet" title={t('social.chat.gone')} hint={t('social.chat.goneHint')} action={action} />
+            <Button kind="plain" label={t('safety.closed.title')} onPress={() => router.push('/closed-chats')} />
+          </Scroll>
+        )}
+      </Remote>
+    </Page>
+  );
+}
 
-  if (!conversation) {
-    const action = { label: t('social.chat.toChats'), onPress: () => router.dismissTo('/chats') };
-    return (
-      <Page title={t('social.chat.title')}>
-        <Remote query={transcript.conversation}>
-          {() => (
-            <Empty icon="chatbubbles" title={t('social.chat.gone')} hint={t('social.chat.goneHint')} action={action} />
-          )}
-        </Remote>
-      </Page>
-    );
-  }
-
-  const { title, person, activityId } = conversation;
-  const about = person
-    ? { icon: 'person-outline' as const, hint: t('social.chat.openProfile'), path: `/driver/${person.id}` }
-    : { icon: 'calendar-outline' as const, hint: t('social.chat.openActivity'), path: `/activity/${activityId}` };
+function ChatPage({ chat, children }: { chat: Conversation; children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const { title, person, activityId, activity, canSend } = chat;
+  const hint = t('social.chat.openProfile');
   return (
     <Page
       title={title}
-      subtitle={person ? about.hint : t('social.chat.group')}
-      subtitleLink={{ ...about, onPress: () => router.navigate(about.path) }}
-      actions={conversation.canSend && person && <CallButtons person={person} inHeader />}
-      footer={<ChatFooter key={id} {...conversation} />}
+      subtitle={person ? hint : undefined}
+      subtitleLink={
+        person ? { icon: 'person-outline', hint, onPress: () => router.navigate(`/driver/${person.id}`) } : undefined
+      }
+      actions={canSend && person && <CallButtons person={person} inHeader />}
+      below={activityId && activity && <ActivityStrip id={activityId} activity={activity} />}
+      footer={<ChatFooter {...chat} />}
     >
-      <ChatLines key={id} chat={conversation} transcript={transcript} />
+      {children}
     </Page>
+  );
+}
+
+export default function ConversationRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const transcript = useTranscript(id);
+  const chat = transcript.conversation.data;
+  const [held, setHeld] = useState<Line>();
+  return (
+    <>
+      {chat ? (
+        <ChatPage key={id} chat={chat}>
+          <ChatLines chat={chat} transcript={transcript} onHold={setHeld} />
+        </ChatPage>
+      ) : (
+        <NoChat query={transcript.conversation} />
+      )}
+      {/* Outside the chat, so that a half-written report outlasts a block by the driver whom it is about. */}
+      {held && <MessageMenu line={held} onClose={() => setHeld(undefined)} />}
+    </>
   );
 }

@@ -1,8 +1,10 @@
+import type { NamedDriver } from '@tds/contract';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FriendActions, RemoveFriend } from '@/components/friends/FriendActions';
 import { DriverProfile } from '@/components/nearby/DriverProfile';
+import { ReportSheet } from '@/components/safety/ReportSheet';
 import { SafetyActions } from '@/components/safety/SafetyActions';
 import { Empty } from '@/components/shared/Empty';
 import { goBack, Page, Scroll } from '@/components/shared/Page';
@@ -15,9 +17,10 @@ export default function DriverRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePerson(id);
   const isSelf = useMe().id === id;
+  const [reported, setReported] = useState<NamedDriver>();
   const missing = (
     <Empty
-      icon="person-outline"
+      drawing="quiet"
       title={t('privacy.profile.missing')}
       hint={t('privacy.profile.missingHint')}
       action={{ label: t('privacy.profile.leave'), onPress: goBack }}
@@ -30,10 +33,20 @@ export default function DriverRoute(): ReactElement {
           <Scroll>
             <DriverProfile person={person}>{!isSelf && <FriendActions person={person} />}</DriverProfile>
             {person.relation === 'friends' && <RemoveFriend person={person} />}
-            {!isSelf && <SafetyActions person={person} />}
+            {!isSelf && (
+              <SafetyActions person={person} onReport={() => setReported({ id, displayName: person.displayName })} />
+            )}
           </Scroll>
         )}
       </Remote>
+      {reported && (
+        <ReportSheet
+          targetType="user"
+          targetId={reported.id}
+          author={reported}
+          onClose={() => setReported(undefined)}
+        />
+      )}
     </Page>
   );
 }

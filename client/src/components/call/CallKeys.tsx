@@ -29,13 +29,14 @@ export function CallKeys({ call, person }: { call: CallView; person: NameCard })
   if (phase === 'ended')
     return (
       <>
-        <CallKey kind="off" icon="close" label={t('calls.close')} onPress={() => calls.bringToFront(false)} />
         <CallKey
           kind="go"
           icon={MEDIA_ICONS[media]}
           label={t('calls.again')}
           onPress={() => calls.dial(person, media)}
         />
+        {/* Where End call was, so that a tap which comes too late rings nobody. */}
+        <CallKey kind="off" icon="close" label={t('calls.close')} onPress={() => calls.bringToFront(false)} />
       </>
     );
   const switches: Switch[] = media === 'video' ? ['muted', 'cameraOn', 'speakerOn'] : ['muted', 'speakerOn'];

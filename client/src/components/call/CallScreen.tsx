@@ -16,6 +16,7 @@ import { CallKeys } from './CallKeys';
 import { CallStatus } from './CallStatus';
 import { CallVideo } from './CallVideo';
 import { DeviceHelp } from './DeviceHelp';
+import { NewMessages } from './NewMessages';
 
 export function CallScreen({ call, person }: { call: CallView; person: NameCard }): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +62,11 @@ export function CallScreen({ call, person }: { call: CallView; person: NameCard 
           ) : (
             <ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
               <View className="grow items-center justify-center gap-3">
-                {!lacking && <Avatar person={person} size={128} />}
+                {!lacking && (
+                  <View className="mb-2 rounded-full bg-headerButton p-3">
+                    <Avatar person={person} size={136} />
+                  </View>
+                )}
                 <Words kind="title" tone="onHeader" className="text-center">
                   {person.displayName}
                 </Words>
@@ -75,6 +80,7 @@ export function CallScreen({ call, person }: { call: CallView; person: NameCard 
             </View>
           )}
         </View>
+        <NewMessages />
         {lacking && <DeviceHelp lacking={lacking} />}
         <View className="flex-row pt-3">
           <CallKeys call={call} person={person} />

@@ -2,7 +2,9 @@ import { SECOND } from '@tds/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Announce } from '@/components/shared/Announce';
 import { Words } from '@/components/shared/Words';
+import { i18next } from '@/locales';
 import type { CallView } from '@/services/calls/view';
 
 function Elapsed({ since }: { since: number }): ReactElement {
@@ -19,16 +21,20 @@ function Elapsed({ since }: { since: number }): ReactElement {
   );
 }
 
-export function CallStatus({ call }: { call: CallView }): ReactElement | null {
+export function statusText({ phase, outcome = 'ended', refusal }: CallView): string {
+  const over = phase === 'ended' || phase === 'idle';
+  return over ? (refusal ?? i18next.t(`calls.outcomes.${outcome}`)) : i18next.t(`calls.phases.${phase}`);
+}
+
+export function CallStatus({ call }: { call: CallView }): ReactElement {
   const { t } = useTranslation();
-  const { phase, outcome = 'ended', refusal, talkingSince, theirs } = call;
-  if (phase === 'idle') return null;
+  const { phase, talkingSince, theirs } = call;
   return (
     <View className="items-center gap-1">
       <View className="flex-row flex-wrap justify-center gap-x-2">
-        <Words role="status" aria-live="polite" tone="onHeader" className="shrink text-center">
-          {phase === 'ended' ? (refusal ?? t(`calls.outcomes.${outcome}`)) : t(`calls.phases.${phase}`)}
-        </Words>
+        <Announce role="status" tone="onHeader" className="shrink text-center">
+          {statusText(call)}
+        </Announce>
         {phase === 'talking' && talkingSince !== undefined && <Elapsed since={talkingSince} />}
       </View>
       {theirs.muted && (

@@ -1,15 +1,28 @@
 import { events, type Conversation } from '@tds/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, TextInput, View } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
+import { Announce } from '@/components/shared/Announce';
 import { Banner } from '@/components/shared/Banner';
 import { RoundButton } from '@/components/shared/RoundButton';
-import { Words } from '@/components/shared/Words';
 import { useSession } from '@/context/session';
 import { usePalette } from '@/hooks/usePalette';
 
 const Body = events['message:send'].input.shape.body;
+
+/** With a real keyboard, Enter sends and Shift+Enter starts a line. A touch screen's Enter starts a line, as on a phone. */
+function inBrowser(text: string, send: () => void): TextInputProps {
+  return {
+    numberOfLines: text.split('\n').length,
+    onKeyPress(event) {
+      const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
+      if (key !== 'Enter' || shiftKey || isComposing || matchMedia('(pointer: coarse)').matches) return;
+      event.preventDefault();
+      send();
+    },
+  };
+}
 
 /** The field to write in, or why there is none. */
 export function ChatFooter({ id, kind, canSend }: Conversation): ReactElement {
@@ -30,9 +43,9 @@ export function ChatFooter({ id, kind, canSend }: Conversation): ReactElement {
   return (
     <>
       {error && text.trim() !== '' && (
-        <Words role="alert" kind="label" tone="danger">
-          {error.issues[0]?.message}
-        </Words>
+        <Announce role="alert" kind="label" tone="danger">
+          {error.issues[0]!.message}
+        </Announce>
       )}
       <View className="flex-row items-end gap-2">
         <TextInput
@@ -41,13 +54,11 @@ export function ChatFooter({ id, kind, canSend }: Conversation): ReactElement {
           placeholderTextColor={palette.muted}
           value={text}
           onChangeText={setText}
-          // A browser's text area does not grow with its text, and there Enter is expected to send.
-          multiline={Platform.OS !== 'web'}
-          onSubmitEditing={send}
-          blurOnSubmit={false}
-          className="max-h-32 min-h-12 min-w-0 flex-1 rounded-3xl border border-outline bg-surface px-4 py-3 font-body text-base text-ink"
+          multiline
+          {...(Platform.OS === 'web' && inBrowser(text, send))}
+          className="max-h-36 min-h-12 min-w-0 flex-1 rounded-3xl border border-outline bg-surface px-4 py-[11px] font-body text-base text-ink web:[field-sizing:content]"
         />
-        <RoundButton kind="main" icon="send" label={t('social.chat.send')} disabled={!body} onPress={send} />
+        <RoundButton repeatable kind="main" icon="send" label={t('social.chat.send')} disabled={!body} onPress={send} />
       </View>
     </>
   );

@@ -7,45 +7,76 @@ import { useStore } from 'zustand';
 import { Avatar } from '@/components/shared/Avatar';
 import { Badge } from '@/components/shared/Badge';
 import { Card } from '@/components/shared/Card';
+import { CategoryDisc } from '@/components/shared/CategoryDisc';
 import { Empty } from '@/components/shared/Empty';
 import { List } from '@/components/shared/List';
-import { Icon } from '@/components/shared/Icon';
+import { Tag } from '@/components/shared/Tag';
 import { Words } from '@/components/shared/Words';
 import { ShowMore } from '@/components/shell/ShowMore';
 import { useTabBarRoom } from '@/components/shell/TabPage';
 import { useSession } from '@/context/session';
+import { useChatActivity, type ChatActivity } from '@/hooks/chat/useChatActivity';
 import type { More } from '@/hooks/replica/useLaterPages';
+import { useNow } from '@/hooks/useNow';
 import { unsentText } from '@/services/chat/outbox';
 import { messageTime } from '@/utils/message-time';
 
-function ConversationRow({ id, title, person, lastMessageAt, lastMessageBody, unread }: Conversation): ReactElement {
-  const { t } = useTranslation();
-  const failed = useStore(useSession().outbox.state, ({ unsent }) =>
-    unsent.find(({ conversationId, status }) => conversationId === id && status === 'failed'),
-  );
+const FACE = 60;
+
+function DayAndPlace({ activity, now }: { activity: ChatActivity; now: number }): ReactElement {
+  const { when, place, tag } = useChatActivity(activity, now);
   return (
-    <Card className="mx-4 mb-3 flex-row items-center" onPress={() => router.push(`/chat/${id}`)}>
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <Words kind="label" tone="brand">
+          {when}
+        </Words>
+        <Words kind="caption" tone="muted" numberOfLines={1}>
+          {place}
+        </Words>
+      </View>
+      <View>{tag && <Tag {...tag} />}</View>
+    </View>
+  );
+}
+
+function ConversationRow({ chat, now }: { chat: Conversation; now: number }): ReactElement {
+  const { t } = useTranslation();
+  const { id, title, person, activity, lastMessageAt, lastMessageBody, unread } = chat;
+  const unsent = useStore(useSession().outbox.state, (outbox) => {
+    const here = outbox.unsent.filter(({ conversationId }) => conversationId === id);
+    return here.find(({ status }) => status === 'failed') ?? here.at(-1);
+  });
+  const preview = unsent
+    ? t(`social.chat.unsentPreview.${unsent.status}`, { status: unsentText(unsent), body: unsent.body })
+    : (lastMessageBody ?? t('social.chat.silent'));
+  return (
+    <Card tight action={id} className="mx-4 mb-2.5 flex-row items-center" onPress={() => router.push(`/chat/${id}`)}>
       {person ? (
-        <Avatar person={person} />
+        <Avatar person={person} size={FACE} />
       ) : (
-        <View className="h-[56px] w-[56px] items-center justify-center rounded-2xl bg-common">
-          <Icon name="people" tone="onAccent" size={26} />
-        </View>
+        <CategoryDisc category={activity?.category ?? 'other'} size={FACE} />
       )}
-      <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
-          <Words kind="strong" numberOfLines={1} className="flex-1">
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-baseline gap-2">
+          <Words kind="name" numberOfLines={1} className="flex-1">
             {title}
           </Words>
           {lastMessageAt && (
-            <Words kind="caption" tone="muted">
-              {messageTime(lastMessageAt, { brief: true })}
+            <Words kind="caption" tone="muted" maxFontSizeMultiplier={1.4}>
+              {messageTime(lastMessageAt, { now, brief: true })}
             </Words>
           )}
         </View>
+        {activity && <DayAndPlace activity={activity} now={now} />}
         <View className="flex-row items-center gap-2">
-          <Words tone={failed ? 'danger' : unread ? 'ink' : 'muted'} numberOfLines={1} className="flex-1">
-            {failed ? `${unsentText(failed)}: ${failed.body}` : (lastMessageBody ?? t('social.chat.silent'))}
+          <Words
+            kind={unread ? 'strong' : 'body'}
+            tone={unsent?.status === 'failed' ? 'danger' : unread ? 'ink' : 'muted'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {preview}
           </Words>
           <Badge count={unread} />
         </View>
@@ -56,18 +87,19 @@ function ConversationRow({ id, title, person, lastMessageAt, lastMessageBody, un
 
 export function ConversationRows({ conversations, more }: { conversations: Conversation[]; more: More }): ReactElement {
   const { t } = useTranslation();
+  const now = useNow();
   const paddingBottom = useTabBarRoom();
   return (
     <List
       data={conversations}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ConversationRow {...item} />}
+      renderItem={({ item }) => <ConversationRow chat={item} now={now} />}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingTop: 16, paddingBottom }}
       ListFooterComponent={<ShowMore {...more} />}
       ListEmptyComponent={
         <Empty
-          icon="chatbubbles"
+          drawing="chat"
           title={t('social.chat.empty')}
           hint={t('social.chat.emptyHint')}
           action={{ label: t('social.chat.browse'), onPress: () => router.navigate('/activities') }}

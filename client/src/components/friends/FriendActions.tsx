@@ -6,13 +6,13 @@ import { CallButtons } from '@/components/call/CallButtons';
 import { Button } from '@/components/shared/Button';
 import { useFriendship, type FriendAction } from '@/hooks/friends/useFriendship';
 
-type Offer = { action: FriendAction } & Pick<ComponentProps<typeof Button>, 'kind' | 'icon' | 'className'>;
+type Offer = { action: FriendAction } & Pick<ComponentProps<typeof Button>, 'kind' | 'icon' | 'large' | 'className'>;
 
 const OFFERS: Record<Relation, Offer[]> = {
-  none: [{ action: 'add', icon: 'person-add' }],
-  sent: [{ action: 'cancel', kind: 'soft' }],
-  received: [{ action: 'accept' }, { action: 'decline', kind: 'soft' }],
-  friends: [{ action: 'message', icon: 'chatbubble', className: 'w-full' }],
+  none: [{ action: 'add', icon: 'person-add', large: true }],
+  sent: [{ action: 'cancel', kind: 'quiet' }],
+  received: [{ action: 'accept' }, { action: 'decline', kind: 'quiet' }],
+  friends: [{ action: 'message', icon: 'chatbubble', large: true, className: 'w-full' }],
 };
 
 export function FriendActions({ person }: { person: Person }): ReactElement {

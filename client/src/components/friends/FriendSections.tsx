@@ -2,6 +2,7 @@ import type { Person } from '@tds/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MyLinkButton } from '@/components/links/MyLinkButton';
 import { Empty } from '@/components/shared/Empty';
 import { List } from '@/components/shared/List';
 import { Words } from '@/components/shared/Words';
@@ -29,7 +30,7 @@ export function FriendSections({ incoming, sent, friends, more }: FriendLists): 
       getItemType={(row) => (typeof row === 'string' ? 'title' : row.relation)}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
-          <Words kind="heading" className="px-4 pb-3 pt-2">
+          <Words kind="heading" className="px-4 pb-2.5 pt-2">
             {item}
           </Words>
         ) : (
@@ -38,10 +39,11 @@ export function FriendSections({ incoming, sent, friends, more }: FriendLists): 
       }
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingTop: 8, paddingBottom }}
+      ListHeaderComponent={<MyLinkButton className="mx-4 my-2" />}
       ListFooterComponent={<ShowMore {...more} />}
       ListEmptyComponent={
         <Empty
-          icon="people"
+          drawing="friends"
           title={t('social.friends.empty')}
           hint={t('social.friends.emptyHint')}
           action={{ label: t('social.friends.find'), onPress: () => router.navigate('/') }}

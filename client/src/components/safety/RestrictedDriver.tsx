@@ -1,6 +1,7 @@
 import type { NamedDriver } from '@tds/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
@@ -14,27 +15,35 @@ interface Props {
   question: Question;
   busy: boolean;
   onRelease(): void;
+  /** Another button. */
+  children?: ReactNode;
 }
 
-function RestrictedDriver({ name, question, busy, onRelease }: Props): ReactElement {
+function RestrictedDriver({ name, question, busy, onRelease, children }: Props): ReactElement {
   const { feedback } = useSession();
   async function ask(): Promise<void> {
     if (await feedback.confirm(question)) onRelease();
   }
   return (
-    <Card className="flex-row flex-wrap items-center">
-      <Avatar person={{ displayName: name, photoUrl: null }} size={44} />
-      <Words kind="strong" className="shrink grow basis-32">
-        {name}
-      </Words>
-      <Button kind="soft" className="grow" label={question.confirmLabel} busy={busy} onPress={ask} />
+    <Card tight>
+      <View className="flex-row items-center gap-3">
+        <Avatar person={{ displayName: name, photoUrl: null }} size={52} />
+        <Words kind="name" className="flex-1">
+          {name}
+        </Words>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {children}
+        <Button kind="quiet" className="grow" label={question.confirmLabel} busy={busy} onPress={ask} />
+      </View>
     </Card>
   );
 }
 
-export function BlockedDriver({ driver: { id, displayName: name } }: { driver: NamedDriver }): ReactElement {
+export function BlockedDriver({ driver, onReport }: { driver: NamedDriver; onReport(): void }): ReactElement {
   const { t } = useTranslation();
-  const unblock = useIntent('unblock', { about: ({ driver }) => driver.id === id });
+  const unblock = useIntent('unblock', { about: (input) => input.driver.id === driver.id });
+  const name = driver.displayName || t('safety.unnamed');
   const question = {
     title: t('safety.block.undoQuestion', { name }),
     message: t('safety.block.undoEffect'),
@@ -45,8 +54,10 @@ export function BlockedDriver({ driver: { id, displayName: name } }: { driver: N
       name={name}
       question={question}
       busy={unblock.busy}
-      onRelease={() => unblock.ask({ driver: { id, displayName: name } })}
-    />
+      onRelease={() => unblock.ask({ driver: { id: driver.id, displayName: name } })}
+    >
+      <Button kind="soft" icon="flag-outline" className="grow" label={t('safety.report.action')} onPress={onReport} />
+    </RestrictedDriver>
   );
 }
 

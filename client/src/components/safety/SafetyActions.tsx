@@ -1,18 +1,16 @@
 import type { NamedDriver } from '@tds/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { goBack } from '@/components/shared/Page';
 import { useSession } from '@/context/session';
 import { useIntent } from '@/hooks/intents/useIntent';
-import { ReportSheet } from './ReportSheet';
 
-export function SafetyActions({ person }: { person: NamedDriver }): ReactElement {
+export function SafetyActions({ person, onReport }: { person: NamedDriver; onReport(): void }): ReactElement {
   const { t } = useTranslation();
   const { feedback } = useSession();
   const block = useIntent('block', { about: ({ driver }) => driver.id === person.id });
-  const [reporting, setReporting] = useState(false);
   const name = person.displayName;
 
   async function askToBlock(): Promise<void> {
@@ -40,9 +38,8 @@ export function SafetyActions({ person }: { person: NamedDriver }): ReactElement
         icon="flag-outline"
         className="flex-1"
         label={t('safety.report.action')}
-        onPress={() => setReporting(true)}
+        onPress={onReport}
       />
-      {reporting && <ReportSheet targetType="user" targetId={person.id} onClose={() => setReporting(false)} />}
     </View>
   );
 }

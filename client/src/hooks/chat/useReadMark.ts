@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useSession } from '@/context/session';
 import { useCall } from '../calls/useCall';
 
@@ -15,5 +16,12 @@ export function useReadMark(conversationId: string, seq: number | undefined, atE
     if (device.inForeground()) mark();
     return device.onForeground(mark);
   }, [reading, device, inSight, conversationId, seq]);
-  useEffect(() => reading.tellNow, [reading, inSight]);
+  useEffect(() => {
+    // Timers stop in the background, where a mark that waits for its turn would never go.
+    const leaving = AppState.addEventListener('change', reading.tellNow);
+    return () => {
+      leaving.remove();
+      reading.tellNow();
+    };
+  }, [reading, inSight]);
 }

@@ -1,20 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
-import type { Conversation, Message } from '@tds/contract';
+import type { Conversation } from '@tds/contract';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '@/context/session';
 import { findChat } from '@/services/chat/amendments';
+import { linesOf, type Line } from '@/services/chat/lines';
 import { openChat } from '@/services/chat/open-chat';
-import type { Unsent } from '@/services/chat/outbox';
 import { useAge, useReplica, type Loading } from '../replica/useHeld';
-
-export type Line = Message | Unsent;
 
 export interface OpenTranscript {
   /** Null once the server has said that there is none. */
   conversation: Loading<Conversation | null>;
-  /** The stored messages, then the driver's own that are not stored yet. */
   lines: Loading<Line[]>;
+  /** Of the last stored message among the lines. */
+  lastSeq?: number;
   showOlder?(): void;
   loadingOlder: boolean;
 }
@@ -31,10 +30,11 @@ export function useTranscript(id: string): OpenTranscript {
   const { unsent } = useStore(outbox.state);
   const failure = useStore(replica.state, (state) => state.failure);
   const asOf = useAge();
-  const lines = useMemo(
-    () => [...(transcript?.messages ?? []), ...unsent.filter(({ conversationId }) => conversationId === id)],
-    [transcript, unsent, id],
-  );
+  const myId = useReplica(({ me }) => me.id);
+  const lines = useMemo(() => {
+    const waiting = unsent.filter(({ conversationId }) => conversationId === id);
+    return linesOf(transcript?.messages ?? [], waiting, myId);
+  }, [transcript, unsent, id, myId]);
   const older = useMutation({ mutationFn: chat.loadOlder, onError: feedback.toastError });
 
   const loading = <T>(data: T | undefined): Loading<T> => ({
@@ -46,6 +46,7 @@ export function useTranscript(id: string): OpenTranscript {
   return {
     conversation: loading(conversation ?? (asked === id ? null : undefined)),
     lines: loading(transcript || lines.length > 0 || conversation?.lastSeq === 0 ? lines : undefined),
+    lastSeq: transcript?.messages.at(-1)?.seq,
     showOlder: transcript?.hasOlder ? () => older.mutate() : undefined,
     loadingOlder: older.isPending,
   };

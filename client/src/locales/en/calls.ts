@@ -25,6 +25,9 @@ export const calls = {
   close: 'Close',
   hide: 'Hide the call',
   ongoing: 'Back to call',
+  bar: '{{name}} · {{status}}',
+  barIncoming: '{{name}} {{status}}',
+  closeBar: '{{news}}. Close',
   switches: { muted: 'Mute', cameraOn: 'Camera', speakerOn: 'Speaker' },
   theyMuted: 'Their microphone is off',
   lacking: {

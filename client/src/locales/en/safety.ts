@@ -1,5 +1,5 @@
 export const safety = {
-  unnamed: 'Driver without a name',
+  unnamed: 'A driver',
   block: {
     action: 'Block',
     question: 'Block {{name}}?',
@@ -28,10 +28,24 @@ export const safety = {
     },
     pickReason: 'Pick a reason',
     details: 'Details (optional)',
+    tooLong: 'Use at most {{max}} characters',
     discardQuestion: 'Discard this report?',
     alsoBlock: 'Also block {{name}}',
     send: 'Send report',
     sent: 'Report sent. Thank you',
+  },
+  closed: {
+    title: 'Report a chat that has closed',
+    intro:
+      'These chats closed to you in the last {{days}} days. They are listed by date alone. Pick one to report the other driver.',
+    on: 'Closed {{day}}',
+    none: 'No chat has closed',
+    noneHint: 'One that does is listed here for {{days}} days. In an open chat, press and hold a message to report it.',
+    report: 'Report this chat',
+    evidence: 'The other driver’s last messages go to the moderators with your report.',
+    alsoBlock: 'Also block this driver',
+    block: 'Block the driver of a closed chat',
+    blocked: 'That driver is blocked',
   },
   moderation: {
     title: 'Moderation queue',
@@ -41,6 +55,16 @@ export const safety = {
     target: { user: 'Driver', activity: 'Activity', message: 'Message' },
     deleted: 'Deleted account',
     by: 'Reported by {{name}}, {{ago}}',
+    waiting: '{{count}} to review',
+    reports: '{{count}} reports',
+    moreReasons: 'Show more reasons',
+    photo: 'The reported photo',
+    loadPhoto: 'Load the photo',
+    applied: {
+      remove: 'The content is removed. You can also suspend its author.',
+      suspend: 'The driver is suspended. Remove the content too, or it returns if the suspension is lifted.',
+    },
+    done: 'Done',
     openProfile: 'Open profile',
     dismiss: 'Dismiss',
     remove: 'Remove content',

@@ -2,13 +2,12 @@ import { RING_TIME, SECOND } from '@tds/contract';
 import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import * as WebRTC from 'react-native-webrtc';
+import { openSound } from './sound';
 import type { CallDevices } from './view';
 
 const BUZZ = SECOND;
 /** Pauses and buzzes in turn. The library plays a pattern once. */
 const VIBRATION = [0, ...Array<number>(RING_TIME / BUZZ).fill(BUZZ)];
-/** To incall-manager `false` forces the earpiece, even past a headset, and anything but a boolean is "as usual". */
-const USUAL_ROUTE = null as unknown as boolean;
 const ANDROID_12 = 31;
 
 let headsetAsked = false;
@@ -45,15 +44,5 @@ export const devices: CallDevices = {
     return () => InCallManager.stopRingtone();
   },
 
-  openSound(media) {
-    const video = media === 'video';
-    InCallManager.start({ media });
-    return {
-      startsOnSpeaker: video,
-      // A phone plays remote sound by itself.
-      play: () => undefined,
-      setSpeaker: (on) => InCallManager.setForceSpeakerphoneOn(on || video ? on : USUAL_ROUTE),
-      close: () => InCallManager.stop(),
-    };
-  },
+  openSound,
 };

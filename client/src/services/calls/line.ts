@@ -54,7 +54,7 @@ export class Line {
       return false;
     }
     this.local = local;
-    this.sound = this.devices.openSound(media);
+    this.sound = this.devices.openSound(media, (speakerOn) => this.view.setState({ speakerOn }));
     const cameraOn = local.getVideoTracks().length > 0;
     const lacking = media === 'video' && !cameraOn ? 'camera' : undefined;
     this.view.setState({ local, cameraOn, lacking, speakerOn: this.sound.startsOnSpeaker });

@@ -41,15 +41,12 @@ export function createCallMachine({ emit, onPush, onConnect }: Socket, devices: 
     return line;
   }
 
-  /** With an ending, the screen stays to show it. */
+  /** With an ending, the Call screen, or the bar of a hidden call, stays to show it. */
   function finish(ending?: Pick<CallView, 'outcome' | 'refusal' | 'lacking'>): void {
     const { person, media, inFront } = view.getState();
     line.close();
     line = newLine();
-    view.setState(
-      ending && inFront ? { ...NO_CALL, ...ending, phase: 'ended', person, media, inFront } : NO_CALL,
-      true,
-    );
+    view.setState(ending ? { ...NO_CALL, ...ending, phase: 'ended', person, media, inFront } : NO_CALL, true);
     heardWhileDialing.splice(0).forEach(learn);
   }
 

@@ -59,7 +59,8 @@ export interface CallDevices {
   createPeer(settings: RTCConfiguration): RTCPeerConnection;
   /** Returns the function that silences it. */
   ring(tone: RingTone): () => void;
-  openSound(media: CallMedia): CallSound;
+  /** `onSpeaker` hears when the phone moves the sound by itself, as it does for a headset. */
+  openSound(media: CallMedia, onSpeaker: (on: boolean) => void): CallSound;
 }
 
 export interface CallSound {

@@ -7,7 +7,7 @@ import { newClientId } from '../device/client-id';
 import type { Stop } from '../device/device';
 import type { Core } from '../session/core';
 import { defineStore } from '../storage/stores';
-import { receiveMessage } from './amendments';
+import { findChat, receiveMessage } from './amendments';
 
 const FAILS_AFTER = 60 * SECOND;
 const RETRY_EVERY = SECOND;
@@ -19,6 +19,8 @@ const Unsent = z.object({
   status: z.enum(['sending', 'failed']),
   /** By the phone's clock. */
   queuedAt: z.number(),
+  /** The stored message after which it was written. */
+  afterSeq: z.int().optional(),
   /** It has left the phone, and may have arrived although no acknowledgement did. */
   unconfirmed: z.boolean().optional(),
   /** The server's reason, if it refused the message. */
@@ -65,10 +67,25 @@ export async function createOutbox({ stores, socket, replica, device, clock, fee
     return held?.transcripts[conversationId]?.messages.filter(({ senderId }) => senderId === held.me.id) ?? [];
   }
 
+  /** Takes a stored message out of the queue. Those written after it stay after it. */
+  function noteStored({ clientId, conversationId, seq }: Message): void {
+    const place = unsent().findIndex((item) => item.clientId === clientId);
+    if (place < 0) return;
+    const moved = (item: Unsent): Unsent =>
+      item.conversationId === conversationId ? { ...item, afterSeq: Math.max(item.afterSeq ?? 0, seq) } : item;
+    state.setState({
+      unsent: [
+        ...unsent().slice(0, place),
+        ...unsent()
+          .slice(place + 1)
+          .map(moved),
+      ],
+    });
+  }
+
   /** A message whose acknowledgement was lost turns up in the replica. */
   function dropArrived(): void {
-    for (const { conversationId, clientId } of unsent())
-      if (ownMessages(conversationId).some((message) => message.clientId === clientId)) drop(clientId);
+    for (const { conversationId } of unsent()) ownMessages(conversationId).forEach(noteStored);
   }
 
   /** Marks the overdue as failed, and gives the first of the rest. */
@@ -85,8 +102,9 @@ export async function createOutbox({ stores, socket, replica, device, clock, fee
     amend(clientId, { unconfirmed: true });
     await state.saved();
     try {
-      receiveMessage(replica, (await socket.emit('message:send', { conversationId, body, clientId })).message);
-      drop(clientId);
+      const { message } = await socket.emit('message:send', { conversationId, body, clientId });
+      receiveMessage(replica, message);
+      noteStored(message);
     } catch (error) {
       if ((error as ApiError).mayPass) return false;
       amend(clientId, { status: 'failed', refusal: (error as ApiError).message, unconfirmed: false });
@@ -105,7 +123,10 @@ export async function createOutbox({ stores, socket, replica, device, clock, fee
 
   function enqueue(item: Omit<Unsent, 'status' | 'queuedAt'>): void {
     const others = unsent().filter(({ clientId }) => clientId !== item.clientId);
-    state.setState({ unsent: [...others, { ...item, status: 'sending', queuedAt: device.now(), refusal: undefined }] });
+    const afterSeq = findChat(replica.state.getState().held, item.conversationId)?.lastSeq;
+    state.setState({
+      unsent: [...others, { ...item, afterSeq, status: 'sending', queuedAt: device.now(), refusal: undefined }],
+    });
     void flush();
   }
 

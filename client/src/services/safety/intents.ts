@@ -9,7 +9,10 @@ import { withoutDriver } from './amendments';
 const { t } = i18next;
 const RULINGS = { dismiss: 'dismissReport', remove: 'removeReported', suspend: 'suspendReported' } as const;
 
-const refreshQueue = ({ queries }: Core): void => queries.refresh('openReports', 'suspensions');
+const OfClosedChat = z.object({ id: z.string() });
+const closedChatSubject = ({ id }: { id: string }): string => `closed:${id}`;
+
+const refreshQueue = ({ queries }: Core): void => queries.refresh('reportedTargets', 'suspensions');
 
 export const safetyIntents = {
   block: defineIntent({
@@ -39,6 +42,22 @@ export const safetyIntents = {
     send: (api, { report }) => api.report({ body: report }),
     name: () => t('safety.report.send'),
     news: () => t('safety.report.sent'),
+  }),
+  reportClosedChat: defineIntent({
+    input: OfClosedChat.extend({ reason: z.string() }),
+    subject: closedChatSubject,
+    protects: true,
+    send: (api, { id, reason }) => api.reportClosedChat({ params: { id }, body: { reason } }),
+    name: () => t('safety.report.send'),
+    news: () => t('safety.report.sent'),
+  }),
+  blockClosedChat: defineIntent({
+    input: OfClosedChat,
+    subject: closedChatSubject,
+    protects: true,
+    send: (api, { id }) => api.blockClosedChat({ params: { id } }),
+    name: () => t('safety.closed.block'),
+    news: () => t('safety.closed.blocked'),
   }),
   ruleOnReport: defineIntent({
     input: z.object({ id: z.string(), verdict: Verdict }),
