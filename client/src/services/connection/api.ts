@@ -59,6 +59,7 @@ export function createApi(serverUrl: string, bearer?: Bearer): Api {
         params: query,
         data: body,
         signal,
+        responseType: route.produces?.startsWith('image/') ? 'blob' : undefined,
         timeout: route.upload ? PATIENCE.upload : PATIENCE.usual,
         headers: {
           ...(signedIn && { Authorization: `Bearer ${signedIn.token}` }),
