@@ -61,6 +61,7 @@ test('a skipped or repeated clock time is refused at the field, and an offset se
     skipped.body.message,
   ]);
   server.time = new Date('2027-11-01T12:00:00Z');
+  host = await server.driver();
   expect(outcome(await host.post('/activities', draft({ startAt: '2027-11-07T01:30' })))).toEqual([
     400,
     'time_ambiguous',

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
+import { hiddenFromPlanner } from '../engine/prepared';
 import type { StoredActivity } from '../tables/activities';
 import { isOpenAt, maySee } from './sight';
 import { AWAITS_ANSWER } from './standings';
@@ -73,7 +74,7 @@ export function ownActivities(
   const rows = sql`select * from activities
     where id = any (array(${joinedBy(userId)} union all ${askedBy(userId)})) and end_at > ${endingAfter}
       and (end_at > ${now} or id not in ${askedBy(userId)}) and ${maySee(userId)} and ${later}
-    order by ${order} limit (select ${size ?? null}::int)`;
+    order by ${order} limit ${hiddenFromPlanner(size ?? null, 'int')}`;
   return { rows, order };
 }
 

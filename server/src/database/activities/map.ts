@@ -1,8 +1,9 @@
 import { DAY, MAX_DAYS_AHEAD, type Category } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
+import { hiddenFromPlanner } from '../engine/prepared';
 import { cardColumns, type ActivityCard } from './cards';
-import { maySee } from './sight';
+import { maySeeListed } from './sight';
 
 /** Edges are included. West is greater than east for a view across 180°. */
 export interface Bounds {
@@ -49,8 +50,8 @@ function allOf(conditions: (RawBuilder<unknown> | undefined)[]): RawBuilder<unkn
 
 export function touchesDays({ fromDay, toDay }: MapTerms): RawBuilder<unknown> {
   return allOf([
-    fromDay === undefined ? undefined : sql`last_day >= ${fromDay}`,
-    toDay === undefined ? undefined : sql`first_day <= ${toDay}`,
+    fromDay === undefined ? undefined : sql`last_day >= ${hiddenFromPlanner(fromDay, 'int')}`,
+    toDay === undefined ? undefined : sql`first_day <= ${hiddenFromPlanner(toDay, 'int')}`,
   ]);
 }
 
@@ -58,11 +59,11 @@ export function touchesDays({ fromDay, toDay }: MapTerms): RawBuilder<unknown> {
 export function matchesApartFromPlace(terms: MapTerms): RawBuilder<unknown> {
   const { viewerId, endsAfter, startsBy, category } = terms;
   return allOf([
-    sql`listed and end_at > ${endsAfter}`,
+    sql`end_at > ${endsAfter}`,
     startsBy && sql`start_at <= ${startsBy}`,
     touchesDays(terms),
     category && sql`category = ${category}`,
-    maySee(viewerId),
+    maySeeListed(viewerId),
   ]);
 }
 

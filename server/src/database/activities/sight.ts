@@ -29,12 +29,11 @@ function removedFrom(viewer: Viewer): RawBuilder<unknown> {
  * A pin that vanished after a block would name its host, so an outline stays. But one who could once see the host
  * loses it, or they would follow the pin.
  */
-export function sightOf(viewer: Viewer, table = 'activities'): RawBuilder<Sight> {
+function sightByAudience(viewer: Viewer, table: string): RawBuilder<Sight> {
   const activity = sql.raw(table);
   const knowsHost = sql`exists (select from activity_standings own
     where own.activity_id = ${activity}.id and own.user_id = ${viewer} and knows_host)`;
   return sql`case
-    when ${activity}.closed_as = 'removed' then 'nothing'
     when ${activity}.host_id in ${blockedWith(viewer)} then
       case when ${strangersSee(['outline'], table)} and not ${knowsHost} then 'outline' else 'nothing' end
     when ${strangersSee(['whole'], table)} then 'whole'
@@ -42,6 +41,15 @@ export function sightOf(viewer: Viewer, table = 'activities'): RawBuilder<Sight>
     when ${activity}.id in ${admittedTo(viewer)} or ${activity}.host_id in ${friendIdsOf(viewer)} then 'whole'
     when ${strangersSee(['outline'], table)} then 'outline'
     else 'nothing' end`;
+}
+
+export function sightOf(viewer: Viewer, table = 'activities'): RawBuilder<Sight> {
+  return sql`case when ${sql.raw(table)}.closed_as = 'removed' then 'nothing' else ${sightByAudience(viewer, table)} end`;
+}
+
+/** A listed activity is never a removed one, so the map's index alone can answer this. */
+export function maySeeListed(viewer: Viewer): RawBuilder<boolean> {
+  return sql`activities.listed and ${sightByAudience(viewer, 'activities')} <> 'nothing'`;
 }
 
 export function maySee(viewer: Viewer, table?: string): RawBuilder<boolean> {

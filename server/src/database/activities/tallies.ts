@@ -1,7 +1,8 @@
 import { DAY } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { hiddenFromPlanner } from '../engine/prepared';
 import { matching, touchesDays, type Area, type Bounds, type MapFilter, type Matches } from './map';
-import { mayDifferFromStrangers, maySee, strangersSee } from './sight';
+import { mayDifferFromStrangers, maySeeListed, strangersSee } from './sight';
 
 /** A query for tallies of matches: each has a `count`, a `lat_sum` and a `lng_sum`, and the four edges of a box. */
 export type Tallies = RawBuilder<unknown>;
@@ -38,8 +39,8 @@ function corrections({ viewerId, now, category }: MapFilter, side: RawBuilder<un
   return sql`select floor(date_part('epoch', start_at) / 86400)::int, first_day, last_day,
       floor(lat / ${side})::int * ${side}, floor(lng / ${side})::int * ${side}, change, change * lat, change * lng
     from (
-      select *, (end_at > ${now} and ${maySee(viewerId)})::int - (not ${strangersSee(['nothing'])})::int as change from (
-        select * from activities where listed and end_at between '-infinity' and ${now}
+      select *, (end_at > ${now} and ${maySeeListed(viewerId)})::int - (not ${strangersSee(['nothing'])})::int as change from (
+        select * from activities where listed and end_at between '-infinity' and ${hiddenFromPlanner(now, 'timestamptz')}
         union all ${mayDifferFromStrangers(viewerId)} and end_at > ${now} offset 0
       ) activities ${category ? sql`where category = ${category}` : sql``} offset 0
     ) changes where change <> 0`;
@@ -49,18 +50,18 @@ function corrections({ viewerId, now, category }: MapFilter, side: RawBuilder<un
 function fromTiles(filter: MapFilter, degrees: number, whole: Bounds, beforeDay?: number): Tallies {
   const side = sql.lit(degrees);
   const reach = sql`${sql.lit(degrees - SHORT_OF_EDGE)}::float8`;
-  const edge = (name: keyof Bounds): RawBuilder<unknown> => sql`(select ${whole[name]}::int)`;
+  const edge = (name: keyof Bounds): RawBuilder<unknown> => hiddenFromPlanner(whole[name], 'int');
   const within = filter.bounds.west <= filter.bounds.east ? sql`and` : sql`or`;
   return sql`
     select sum(count)::int, sum(lat_sum), sum(lng_sum), west, south, least(west + ${reach}, 180), south + ${reach}
     from (
       select start_day, first_day, last_day, south, west, count, lat_sum, lng_sum from activity_tiles
-      where side = ${side} and category = (select ${filter.category ?? ''}::text)
+      where side = ${side} and category = ${hiddenFromPlanner(filter.category ?? '', 'text')}
         and not ${strangersSee(['nothing'], 'activity_tiles')}
       union all ${corrections(filter, side)}
     ) tiles
     where south >= ${edge('south')} and south < ${edge('north')} and (west >= ${edge('west')} ${within} west < ${edge('east')})
-      and ${touchesDays(filter)} ${beforeDay === undefined ? sql`` : sql`and start_day < (select ${beforeDay}::int)`}
+      and ${touchesDays(filter)} ${beforeDay === undefined ? sql`` : sql`and start_day < ${hiddenFromPlanner(beforeDay, 'int')}`}
     group by south, west having sum(count) > 0`;
 }
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db, Tables } from '../db';
+import type { Db } from '../db';
 import { blockedBetween } from '../safety/blocked';
 import type { User } from '../tables/accounts';
 import type { StoredActivity } from '../tables/activities';

@@ -60,7 +60,7 @@ create table withdrawn_publications (
 
 drop index activities_on_map;
 create index activities_on_map on activities (week, band, lng, start_at, first_day)
-  include (lat, end_at, last_day, category, host_id, id, audience, closed_as) where listed;
+  include (lat, end_at, last_day, category, host_id, id, audience) where listed;
 create index on activities (host_id) where listed;
 -- Finds those that were taken off the map by a clock that ran ahead.
 create index activities_past on activities (end_at) where not listed and closed_as is null;
