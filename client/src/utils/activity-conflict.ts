@@ -3,10 +3,13 @@ import { i18next } from '@/locales';
 import { durationText, placeTimeText, startOf } from './activity-time';
 
 function factsOf(activity: ActivityDetail): string[] {
-  const { title, placeLabel, durationMin, category, description, cap } = activity;
+  const { title, placeLabel, durationMin, category, description, cap, audience, meetingNote = '' } = activity;
   const places = cap === null ? i18next.t('activity.capHint') : i18next.t('activity.places', { cap });
   const kind = i18next.t(`common.categories.${category}`);
-  return [title, placeTimeText(startOf(activity)), durationText(durationMin), placeLabel, kind, places, description];
+  const who = i18next.t(`activity.audiences.${audience}`);
+  const when = [placeTimeText(startOf(activity)), durationText(durationMin)];
+  const words = [description || i18next.t('activity.noDescription'), meetingNote || i18next.t('activity.noNote')];
+  return [title, ...when, placeLabel, kind, places, who, ...words];
 }
 
 /** Tells a host what another device of theirs has changed. */

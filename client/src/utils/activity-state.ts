@@ -1,4 +1,4 @@
-import { activityStateAt, isOpenState, type Activity, type Point } from '@tds/contract';
+import { activityStateAt, isFull, isOpenState, type Activity, type ActivityDetail, type Point } from '@tds/contract';
 import { i18next } from '@/locales';
 
 export function isOpenAt(activity: Pick<Activity, 'state' | 'startAt' | 'endAt'>, now: number): boolean {
@@ -18,4 +18,16 @@ export function roomText({ cap, participantCount }: Pick<Activity, 'cap' | 'part
 
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** A viewer who may join at once is also told who the host is. */
+export function mustAsk({ audience, host }: ActivityDetail): boolean {
+  return audience === 'ask' && host === null;
+}
+
+/** What a guest who leaves may not get back, if anything. */
+export function costOfLeaving(activity: Activity, { open, hostIsFriend }: { open: boolean; hostIsFriend: boolean }): 'chat' | 'access' | 'place' | null {
+  if (!open) return 'chat';
+  if (activity.audience !== 'anyone' && !hostIsFriend) return 'access';
+  return isFull(activity) ? 'place' : null;
 }

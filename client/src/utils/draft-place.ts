@@ -14,7 +14,7 @@ export interface PinSource {
 export function withPin(draft: Draft, { lat, lng }: Point, { label, fromDot }: PinSource = {}): Draft {
   const { placeLabel, labelPin = draft.pin, labelPicked } = draft;
   const pin = { lat, lng };
-  const moved = { ...draft, pin, fromDot };
+  const moved = { ...draft, pin, fromDot, zone: fromDot ? undefined : draft.zone };
   if (label) return { ...withLabel(moved, label), labelPicked: true };
   if (labelPicked) return withLabel(moved, null);
   if (!placeLabel?.trim()) return moved;

@@ -1,7 +1,7 @@
-import { ActivityDetail, Category, Point } from '@tds/contract';
+import { ActivityDetail, Audience, Category, Point } from '@tds/contract';
 import { z } from 'zod';
 
-/** "Now" and "In 30 min" count from when they were chosen. The others are a clock time, read wherever the pin is. */
+/** "Now" and "In 30 min" count from the tap on Publish. The others are a clock time, read wherever the pin is. */
 export const Start = z.union([
   z.object({ kind: z.enum(['now', 'soon']), chosenAt: z.number() }),
   z.object({
@@ -37,6 +37,10 @@ export const Draft = z.object({
   start: Start,
   duration: z.string(),
   cap: z.string(),
+  audience: Audience.default('anyone'),
+  meetingNote: z.string().default(''),
+  /** The cancelled activity whose guests this one invites. */
+  fromActivityId: z.string().optional(),
   /** The published activity that this draft changes, as last seen. */
   editing: ActivityDetail.optional(),
   /** The activity as it was before another device changed it, until the driver has saved again. */

@@ -1,22 +1,41 @@
-import { NOTICE_KINDS, type Notice, type NoticeRules } from '@tds/contract';
+import type { Notice } from '@tds/contract';
 import { i18next } from '@/locales';
+import { placeTimeText, startOf } from './activity-time';
+import { changeText } from './notice-changes';
+import type { Measures } from './units';
+
+const { t } = i18next;
 
 export interface NoticeWording {
-  topic: NoticeRules['switch'];
-  text: string;
+  headline: string;
+  /** What changed, or else when the activity is. */
+  lines: string[];
   /** The screen that a tap opens. */
   path: string;
 }
 
-export function wordNotice({ kind, person, activityId, activityTitle }: Notice): NoticeWording {
-  const { switch: topic, wording } = NOTICE_KINDS[kind];
-  const name = person?.displayName ?? i18next.t('notices.someDriver');
-  if (kind === 'missed_call')
-    return { topic, text: i18next.t('calls.missedFrom', { name }), path: `/driver/${person?.id}` };
-  const text = i18next.t(`notices.kinds.${kind}`, {
-    name,
-    defaultValue: wording,
-    activity: activityTitle ?? i18next.t('notices.someActivity'),
-  });
-  return activityId ? { topic, text, path: `/activity/${activityId}` } : { topic, text, path: '/friends' };
+function headlineOf({ kind, person, activityTitle, activityRemoved, content, count }: Notice): string {
+  const name = person?.displayName ?? t('notices.someDriver');
+  const activity = activityTitle ?? t('notices.someActivity');
+  if (kind === 'content_removed') return t(`notices.removed.${content ?? 'profile'}`, { activity });
+  if (kind === 'activity_cancelled' && activityRemoved) return t('notices.removed.joined', { activity });
+  return t(`notices.kinds.${kind}`, { name, activity, count, others: count - 1 });
+}
+
+function pathOf({ kind, person, activityId, activityRemoved, planId, content }: Notice): string {
+  if (kind === 'content_removed') return content === 'profile' ? '/edit-profile' : '/help';
+  if (kind === 'missed_call' && person) return `/driver/${person.id}`;
+  if (planId) return `/activities?run=${planId}`;
+  if (activityRemoved) return '/activities';
+  return activityId ? `/activity/${activityId}` : '/friends';
+}
+
+function linesOf({ kind, activity, changes }: Notice, units: Measures): string[] {
+  if (kind === 'content_removed') return [t('notices.removed.why')];
+  if (changes) return changes.map((change) => changeText(change, activity?.timeZone ?? '', units));
+  return activity && kind !== 'activity_changed' ? [placeTimeText(startOf(activity))] : [];
+}
+
+export function wordNotice(notice: Notice, units: Measures): NoticeWording {
+  return { headline: headlineOf(notice), lines: linesOf(notice, units), path: pathOf(notice) };
 }

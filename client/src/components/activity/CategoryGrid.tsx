@@ -1,29 +1,30 @@
-import { CATEGORIES, type Category } from '@tds/contract';
+import type { Category } from '@tds/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/shared/Icon';
+import { CategoryDisc } from '@/components/shared/CategoryDisc';
 import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
-import { CATEGORY_ICONS } from '@/constants/categories';
+import { CATEGORY_ORDER } from '@/constants/categories';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { vibrate } from '@/services/haptics';
 
-/** Three by three, so that all nine are in sight on a small phone and each is always in the same place. */
-export function CategoryGrid({
-  value,
-  onChange,
-}: {
+interface Props {
   value: Category | null | undefined;
   onChange(category: Category): void;
-}): ReactElement {
+}
+
+/** Five and four, so that all nine are in sight on a small phone and each is always in the same place. */
+export function CategoryGrid({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const short = useShortScreen();
   function choose(category: Category): void {
     vibrate('choice');
     onChange(category);
   }
   return (
-    <View className="w-full flex-row flex-wrap gap-1.5">
-      {CATEGORIES.map((category) => {
+    <View className={`w-full flex-row flex-wrap justify-center ${short ? 'gap-y-1' : 'gap-y-2'}`}>
+      {CATEGORY_ORDER.map((category) => {
         const [selected, label] = [category === value, t(`common.categories.${category}`)];
         return (
           <Tappable
@@ -32,12 +33,10 @@ export function CategoryGrid({
             aria-label={label}
             aria-checked={selected}
             onPress={() => choose(category)}
-            className={`min-h-14 grow basis-[30%] items-center justify-center rounded-xl border p-1 active:opacity-70 ${selected ? 'border-common bg-common' : 'border-line bg-surface'}`}
+            className="min-w-[19.9%] items-center gap-[3px] active:opacity-70"
           >
-            <Icon name={CATEGORY_ICONS[category]} tone={selected ? 'onAccent' : 'brand'} />
-            <Words kind="label" tone={selected ? 'onAccent' : 'ink'} className="text-center">
-              {label}
-            </Words>
+            <CategoryDisc category={category} size={short ? 44 : 52} selected={selected} />
+            <Words kind={selected ? 'label' : 'caption'}>{label}</Words>
           </Tappable>
         );
       })}

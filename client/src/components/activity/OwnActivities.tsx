@@ -36,7 +36,7 @@ export function OwnActivities({ activities, more }: { activities: Activity[]; mo
         ({ title, rows }) =>
           rows.length > 0 && (
             <Fragment key={title}>
-              <Words role="heading" kind="strong" tone="muted">
+              <Words kind="heading">
                 {title}
               </Words>
               {rows.map((activity) => (

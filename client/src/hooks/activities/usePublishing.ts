@@ -1,4 +1,4 @@
-import type { ActivityDetail } from '@tds/contract';
+import { TITLE_LENGTH, type ActivityDetail } from '@tds/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -11,10 +11,13 @@ import { useRefusal, useWatched } from '../intents/useIntent';
 import { useNow } from '../useNow';
 
 interface Publishing {
-  publish(): Promise<void>;
+  /** Resolves to what is wrong at the fields, if anything is. */
+  publish(): Promise<DraftErrors>;
   busy: boolean;
+  /** It has been sent, and its outcome is not known. */
+  inDoubt: boolean;
   errors: DraftErrors;
-  /** What stopped the last attempt, for the top of the sheet, since its field may be out of view. */
+  /** Why the last attempt was refused, unless a field says so. */
   problem?: string;
 }
 
@@ -38,17 +41,22 @@ export function usePublishing(draft: Draft, onPublished: (activity: ActivityDeta
   const checked = checkDraft(draft, useNow());
   const [tried, setTried] = useState<string>();
   const [refusal, setRefusal] = useRefusal();
-  const typed = JSON.stringify(checked.fields ?? null);
+  const typed = JSON.stringify({ ...draft, zone: null, fromActivityId: null });
+  const phase = usePhase(draft);
 
-  async function publish(): Promise<void> {
+  async function publish(): Promise<DraftErrors> {
     setTried(typed);
     setRefusal(undefined);
     const outcome = await session.publish(watched);
-    if (outcome?.done === false) setRefusal(outcome.error);
-    else if (outcome?.answer && watched()) {
+    if (outcome?.done === false) {
+      setRefusal(outcome.error);
+      return outcome.error.fields ?? {};
+    }
+    if (outcome?.answer && watched()) {
       vibrate('success');
       onPublished(outcome.answer);
     }
+    return checked.errors;
   }
 
   // The server's objections stand until the driver changes something.
@@ -56,9 +64,9 @@ export function usePublishing(draft: Draft, onPublished: (activity: ActivityDeta
   const errors: DraftErrors = { ...failure?.fields, ...checked.errors };
   // A new form is not marked as wrong for what has yet to be filled in.
   if (!tried) delete errors.category;
-  if ((!tried || !draft.category) && draft.title === '') delete errors.title;
+  if (tried ? !draft.category && draft.title === '' : draft.title.length < TITLE_LENGTH.min) delete errors.title;
   const reason =
     failure?.code === 'offline' ? t('activity.keptOffline', { reason: failure.message }) : failure?.message;
-  const busy = usePhase(draft) === 'sending';
-  return { publish, busy, errors, problem: tried ? (Object.values(errors)[0] ?? reason) : undefined };
+  const problem = Object.keys(failure?.fields ?? {}).length > 0 ? undefined : reason;
+  return { publish, busy: phase === 'sending', inDoubt: phase !== undefined && phase !== 'sending', errors, problem };
 }

@@ -26,7 +26,6 @@ export const links = {
   mine: 'My link',
   mineText: 'Add me as a friend on Truck Driver Social.',
   mineHint: 'A driver who has this can send you a friend request, even while you are hidden. It gives no distance.',
-  title: 'Invitation',
   youAreInvited: 'You are invited',
   activityWaits: 'Sign in to see where it is and who is going. You join nothing until you say so.',
   driver: 'A driver gave you their link',
@@ -38,7 +37,6 @@ export const links = {
   deadHint: 'It may have been revoked, or the activity is over. Ask for a new one.',
   broken: 'This link is not complete',
   brokenHint: 'Part of it was cut off. Ask for it again.',
-  onward: 'Open the app',
   addFriend: 'Add friend',
   standing: {
     none: 'Send a request to stay in touch. They see your profile, and no distance.',

@@ -1,18 +1,21 @@
-import type { ActivityDetail, Point } from '@tds/contract';
+import type { ActivityDetail, Audience, Point } from '@tds/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { i18next } from '@/locales';
-import { blankDraft, copyOf, editOf, isBlank, withTypingOf } from '@/utils/activity-draft';
+import { blankDraft, copyOf, editOf, isBlank, takeoverOf, withTypingOf } from '@/utils/activity-draft';
 import { withPin, type PinSource } from '@/utils/draft-place';
 import type { Draft, Start } from '@/utils/draft-shape';
 import { newClientId } from '../device/client-id';
 import type { Intents } from '../intents/intents';
 import type { Core } from '../session/core';
-import { DISCLOSED, DRAFT } from './drafts';
+import { DRAFT, LAST_AUDIENCE } from './drafts';
 import { activitySubject, publicationSubject } from './intents';
 
 export function subjectOf({ editing, clientId }: Draft): string {
   return editing ? activitySubject(editing) : publicationSubject(clientId);
 }
+
+const DRAFT_FOR = { edit: editOf, again: copyOf, instead: takeoverOf };
+export type Purpose = keyof typeof DRAFT_FOR;
 
 interface Placing extends PinSource {
   start?: Start;
@@ -27,8 +30,9 @@ export interface Composer {
   drafts: StoreApi<{ draft: Draft | null }>;
   /** Not stored: after a restart a draft waits in a bar, and does not cover the map. */
   sheet: StoreApi<{ open: boolean }>;
-  disclosed: StoreApi<typeof DISCLOSED.initial>;
   change(changes: Partial<Draft>): void;
+  /** Also remembers it for the next activity. */
+  chooseAudience(audience: Audience): void;
   show(draft: Draft | null): void;
   close(): void;
   /** Asks first, unless there is nothing to lose. Resolves to whether the draft is gone. */
@@ -37,11 +41,11 @@ export interface Composer {
   /** An unpublished draft moves to the new spot with all that was typed. */
   startAt(pin: Point, how?: Placing): Promise<void>;
   /** False if the driver chose to keep another draft. */
-  startFrom(activity: ActivityDetail, purpose: 'edit' | 'again'): Promise<boolean>;
+  startFrom(activity: ActivityDetail, purpose: Purpose): Promise<boolean>;
 }
 
 export async function createComposer({ stores, feedback, clock, device }: Core, intents: Intents): Promise<Composer> {
-  const [drafts, disclosed] = await Promise.all([stores.open(DRAFT), stores.open(DISCLOSED)]);
+  const [drafts, last] = await Promise.all([stores.open(DRAFT), stores.open(LAST_AUDIENCE)]);
   const sheet = createStore(() => ({ open: false }));
 
   /** It has been sent, and may or may not have arrived. */
@@ -82,8 +86,11 @@ export async function createComposer({ stores, feedback, clock, device }: Core, 
   return {
     drafts,
     sheet,
-    disclosed,
     change,
+    chooseAudience(audience) {
+      change({ audience });
+      last.setState({ audience });
+    },
     show,
     discard,
     close() {
@@ -96,13 +103,13 @@ export async function createComposer({ stores, feedback, clock, device }: Core, 
       const { draft } = drafts.getState();
       // One that may be public already keeps its place and its guests, so this is another activity.
       if (draft && !draft.editing)
-        show({ ...placed(draft, pin, how), ...(isInDoubt(draft) && { clientId: newClientId(device) }) });
+        show({ ...placed(draft, pin, how), ...(isInDoubt(draft) && { clientId: newClientId(device), fromActivityId: undefined }) });
       else if (draft && sheet.getState().open) movePin(pin, how);
-      else if (await discard()) show(placed(blankDraft(newClientId(device), pin, clock.now()), pin, how));
+      else if (await discard()) show(placed({ ...blankDraft(newClientId(device), pin, clock.now()), ...last.getState() }, pin, how));
     },
     async startFrom(activity, purpose) {
       const { draft } = drafts.getState();
-      const fresh = (purpose === 'edit' ? editOf : copyOf)(activity, newClientId(device), clock.now());
+      const fresh = DRAFT_FOR[purpose](activity, newClientId(device), clock.now());
       if (purpose === 'edit' && draft?.editing?.id === activity.id)
         show(isInDoubt(draft) ? draft : withTypingOf(draft, editOf(draft.editing, draft.clientId), activity));
       else if (await discard()) show(fresh);

@@ -1,3 +1,4 @@
+import { Audience } from '@tds/contract';
 import { z } from 'zod';
 import { Draft } from '@/utils/draft-shape';
 import { defineStore } from '../storage/stores';
@@ -15,10 +16,10 @@ export const DRAFT = defineStore({
   },
 });
 
-/** Whether the driver has hosted or joined before, having been told that it shows their name at the pin. */
-export const DISCLOSED = defineStore({
-  name: 'activity-disclosed',
+/** The host's last choice, with which each new draft starts. */
+export const LAST_AUDIENCE = defineStore({
+  name: 'last-audience',
   version: 0,
-  schema: z.object({ hosting: z.boolean(), joining: z.boolean() }),
-  initial: { hosting: false, joining: false },
+  schema: z.object({ audience: Audience }),
+  initial: { audience: 'anyone' },
 });

@@ -35,7 +35,7 @@ export const activityIntents = {
     input: z.object({ draft: Draft, fields: NewActivity }),
     subject: ({ draft }) => publicationSubject(draft.clientId),
     protects: false,
-    send: (api, { draft, fields }) => api.publishActivity({ body: { ...fields, clientId: draft.clientId } }),
+    send: (api, { draft: { clientId, fromActivityId }, fields }) => api.publishActivity({ body: { ...fields, clientId, fromActivityId } }),
     recall: (api, { draft: { clientId } }) => api.getPublication({ params: { clientId } }),
     apply,
     name: ({ fields }) => t('intents.names.publish', { title: fields.title }),
@@ -76,17 +76,43 @@ export const activityIntents = {
   }),
   join: defineIntent({
     ...onActivity,
-    input: Named.extend({ key: z.string().optional() }),
+    input: Named.extend({ asking: z.boolean().optional() }),
     protects: false,
-    send: (api, { id, key }) => api.joinActivity({ params: { id }, body: { key } }),
-    name: ({ title }) => t('intents.names.join', { title }),
+    send: (api, { id }) => api.joinActivity({ params: { id }, body: {} }),
+    name: ({ title, asking }) => t(asking ? 'activity.asking' : 'intents.names.join', { title }),
   }),
   leave: defineIntent({
     ...onActivity,
     input: Named,
     protects: true,
     send: (api, { id }) => api.leaveActivity({ params: { id } }),
+    apply(core, left) {
+      apply(core, left);
+      // One for friends may be closed to this driver from now on.
+      if (left?.audience === 'friends') core.queries.refresh('getActivity');
+    },
     name: ({ title }) => t('intents.names.leave', { title }),
+  }),
+  acceptAsker: defineIntent({
+    ...onGuest,
+    protects: false,
+    send: (api, { id, guest }) => api.acceptAsker({ params: { id, userId: guest.id } }),
+    name: ({ guest }) => t('intents.names.accept', { name: guest.displayName }),
+  }),
+  declineAsker: defineIntent({
+    ...onGuest,
+    protects: true,
+    send: (api, { id, guest }) => api.declineAsker({ params: { id, userId: guest.id } }),
+    name: ({ guest }) => t('intents.names.decline', { name: guest.displayName }),
+  }),
+  inviteFriends: defineIntent({
+    input: Named.extend({ userIds: z.array(z.string()) }),
+    subject: ({ id }) => `invitations:${id}`,
+    protects: false,
+    send: (api, { id, userIds }) => api.inviteFriends({ params: { id }, body: { userIds } }),
+    apply,
+    name: ({ title }) => t('links.inviting', { title }),
+    news: ({ userIds }) => t('links.invited', { count: userIds.length }),
   }),
   removeGuest: defineIntent({
     ...onGuest,

@@ -1,4 +1,3 @@
-import { NamedDriver } from '@tds/contract';
 import { z } from 'zod';
 import { i18next } from '@/locales';
 import { defineIntent } from '../intents/intent';
@@ -17,12 +16,5 @@ export const linkIntents = {
       void queries.client.resetQueries({ queryKey: [id ? 'shareActivity' : 'shareMe'] }),
     name: () => t('links.revoke'),
     news: () => t('links.revoked'),
-  }),
-  requestByLink: defineIntent({
-    input: z.object({ key: z.string(), driver: NamedDriver }),
-    subject: ({ driver }) => `driver:${driver.id}`,
-    protects: false,
-    send: (api, { key }) => api.sendFriendRequest({ body: { key } }),
-    name: ({ driver }) => t('intents.names.addFriend', { name: driver.displayName }),
   }),
 };

@@ -1,6 +1,7 @@
-import type { NotificationSwitches } from '@tds/contract';
+import { NOTICE_KINDS, type NotificationSwitches } from '@tds/contract';
 import { i18next } from '@/locales';
 import { wordNotice } from '@/utils/notice-wording';
+import { measuresIn } from '@/utils/units';
 import type { Stop } from '../device/device';
 import type { Core } from '../session/core';
 
@@ -40,7 +41,11 @@ export function localPushGateway({ socket, replica }: Core): PushGateway {
   return {
     async register() {
       stops.push(
-        socket.onPush('notice:new', (notice) => raise(wordNotice(notice))),
+        socket.onPush('notice:new', (notice) => {
+          const { headline, lines, path } = wordNotice(notice, measuresIn(me()?.units ?? 'km'));
+          const text = [headline, ...(notice.changes ? lines : [])].join('\n');
+          raise({ topic: NOTICE_KINDS[notice.kind].switch, text, path });
+        }),
         socket.onPush('message:new', ({ senderId, senderName, body, conversationId, system }) => {
           const text = i18next.t('social.chat.preview', { name: senderName, body: shorten(body) });
           // A line about a change comes with a notice, which says more.

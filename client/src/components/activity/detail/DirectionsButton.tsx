@@ -2,9 +2,11 @@ import type { Point } from '@tds/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Button } from '@/components/shared/Button';
+import { Icon } from '@/components/shared/Icon';
+import { Tappable } from '@/components/shared/Tappable';
+import { Words } from '@/components/shared/Words';
 import { useSession } from '@/context/session';
-import { openDirections } from '@/services/activities/directions';
+import { copyCoordinates, openDirections } from '@/services/activities/directions';
 import { coordinatesText } from '@/utils/activity-state';
 
 /** Other systems have no app for a map link, and a browser does not tell the page that nothing opened. */
@@ -22,9 +24,7 @@ export function DirectionsButton({ pin }: { pin: Point }): ReactElement {
       confirmLabel: t('activity.copy'),
       cancelLabel: t('common.close'),
     };
-    if (!(await feedback.confirm(question))) return;
-    await navigator.clipboard.writeText(coordinates);
-    feedback.toast(t('activity.copied'));
+    if (await feedback.confirm(question)) await copyCoordinates(pin, feedback);
   }
   function press(): void {
     const copyOnly = Platform.OS === 'web' && !HAS_MAPS_APP.test(navigator.userAgent);
@@ -32,5 +32,10 @@ export function DirectionsButton({ pin }: { pin: Point }): ReactElement {
       feedback.toast(t('activity.noMapsApp', { coordinates })),
     );
   }
-  return <Button kind="soft" className="grow" label={t('activity.directions')} onPress={press} />;
+  return (
+    <Tappable role="button" aria-label={t('activity.directions')} onPress={press} className="min-h-12 items-center justify-center px-3.5 active:opacity-70">
+      <Icon name="navigate" tone="brand" size={24} />
+      <Words kind="label" tone="brand" maxFontSizeMultiplier={1.5}>{t('activity.directions')}</Words>
+    </Tappable>
+  );
 }

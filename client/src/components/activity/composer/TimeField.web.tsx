@@ -5,7 +5,7 @@ import type { TimeFieldProps } from './TimeField';
 
 export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElement {
   const palette = usePalette();
-  const { ink, surface, outline } = palette;
+  const { ink, well, outline } = palette;
   const colorScheme = palette === NIGHT ? 'dark' : 'light';
   return (
     <input
@@ -17,12 +17,12 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElem
       style={{
         minHeight: 48,
         padding: '0 12px',
-        borderRadius: 12,
+        borderRadius: 14,
         border: `1px solid ${outline}`,
         fontSize: 16,
         fontFamily: FONTS.body,
         color: ink,
-        background: surface,
+        background: well,
         colorScheme,
       }}
     />

@@ -5,7 +5,7 @@ import DateTimePicker, {
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '@/components/shared/Button';
-import { hourText } from '@/utils/time-format';
+import { hourText, timeHabits } from '@/utils/time-format';
 
 export interface TimeFieldProps {
   label: string;
@@ -31,7 +31,7 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElem
       kind="soft"
       icon="time-outline"
       label={hourText(clock)}
-      onPress={() => DateTimePickerAndroid.open(picker)}
+      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: timeHabits().clock24 })}
     />
   );
 }
