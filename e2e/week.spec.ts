@@ -1,17 +1,7 @@
-import {
-  button,
-  confirm,
-  dayAhead,
-  longPress,
-  pickDay,
-  radio,
-  row,
-  searchFor,
-  shown,
-  tab,
-  write,
-} from './support/controls';
+import { draftPlace, fromMenu, publishDraft, startOn } from './support/activities';
+import { button, confirm, dayAhead, radio, row, shown, tab, write } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
+import { longPress, searchFor } from './support/map';
 
 const HARRISBURG = { lat: 40.27, lng: -76.88 };
 const CHEYENNE = { lat: 41.14, lng: -104.82 };
@@ -30,11 +20,9 @@ test("a driver's week: plans two zones ahead, loses the signal, runs late, is bl
     await tab(page, 'Activities').click();
     await searchFor(page, 'cheyene wyoming', 'Cheyenne, WY');
     await longPress(page);
-    await expect(page.getByLabel('Place', { exact: true })).toHaveValue(/, (WY|CO)$/);
+    await expect(draftPlace(page)).toHaveText(/, (WY|CO)$/);
     await radio(page, 'Meal').click();
-    await radio(page, 'Day and time').click();
-    await pickDay(page, 'start-day', dayAhead(3, 'America/Denver'));
-    await page.getByLabel('Time at the pin').fill('19:00');
+    await startOn(page, dayAhead(3, 'America/Denver'));
     await expect(page.getByText('9:00 PM your time')).toBeVisible();
     await snap(page, 'week-plan');
   });
@@ -45,22 +33,22 @@ test("a driver's week: plans two zones ahead, loses the signal, runs late, is bl
     await expect(page.getByText('Your draft is safe on this phone')).toBeVisible();
     await snap(page, 'week-offline');
     await page.context().setOffline(false);
-    await button(page, 'Publish').click();
+    await publishDraft(page);
     await row(page, 'Hosting').click();
   });
 
   await test.step('is joined by a driver who is there already', async () => {
     await hankPage.reload();
-    await button(hankPage, 'Grab a meal').click();
-    await row(hankPage, '7:00 PM').click();
+    await row(hankPage, '7 PM.*Grab a meal.*1 going').click();
     await expect(hankPage.getByText('your time')).toHaveCount(0);
     await button(hankPage, 'Join').click();
     await expect(page.getByRole('link', { name: 'Hank' })).toBeVisible();
   });
 
   await test.step('runs late, and says so', async () => {
-    await button(page, 'Delay 30 min').click();
-    await expect(hankPage.getByText(/7:30 PM M[SD]T to/)).toBeVisible();
+    await fromMenu(page, 'Delay');
+    await row(page, '^30 min').click();
+    await expect(hankPage.getByText(/7:30 to 8:30 PM M[SD]T/)).toBeVisible();
     await snap(hankPage, 'week-late');
     await button(page, 'Open group chat').click();
     await write(page, 'Snow on the 80, half an hour behind');

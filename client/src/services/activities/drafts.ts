@@ -17,7 +17,7 @@ export const DRAFT = defineStore({
 });
 
 /** The host's last choice, with which each new draft starts. */
-export const LAST_AUDIENCE = defineStore({
+export const LAST_AUDIENCE = defineStore<{ audience: Audience }>({
   name: 'last-audience',
   version: 0,
   schema: z.object({ audience: Audience }),

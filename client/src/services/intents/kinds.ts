@@ -3,6 +3,7 @@ import { accountIntents } from '../accounts/intents';
 import { activityIntents } from '../activities/intents';
 import type { ApiError } from '../connection/api-error';
 import { friendIntents } from '../friends/intents';
+import { linkIntents } from '../links/intents';
 import { locationIntents } from '../location/intents';
 import { noticeIntents } from '../notices/intents';
 import { planIntents } from '../plans/intents';
@@ -13,6 +14,7 @@ export const INTENTS = {
   ...accountIntents,
   ...activityIntents,
   ...friendIntents,
+  ...linkIntents,
   ...locationIntents,
   ...noticeIntents,
   ...planIntents,

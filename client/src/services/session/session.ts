@@ -17,6 +17,7 @@ import { createSafeguards, type Safeguards } from '../location/safeguards';
 import { createSensor, type Sensor } from '../location/sensor';
 import { MAP_MEMORY } from '../map/memory';
 import { localPushGateway, type PushGateway } from '../notices/push';
+import { CHANGES_SHOWN } from '../notices/shown';
 import { followServer } from '../replica/following';
 import { createReplica } from '../replica/replica';
 import { firstReleaseReplica, handOverFirstRelease } from '../storage/first-release';
@@ -38,6 +39,7 @@ export interface Session extends Core {
   reading: Reading;
   chatDrafts: StoreApi<typeof CHAT_DRAFTS.initial>;
   mapMemory: StoreApi<typeof MAP_MEMORY.initial>;
+  changesShown: StoreApi<typeof CHANGES_SHOWN.initial>;
   composer: Composer;
   publish: Publish;
   safeguards: Safeguards;
@@ -80,20 +82,21 @@ export async function openSession(device: Device, signIn: SignIn): Promise<Sessi
   const intents = await createIntents(core);
   await handOverFirstRelease(device.storage, intents);
   const safeguards = createSafeguards(core, intents);
-  const [outbox, reading, composer, sensor, chatDrafts, mapMemory, onboarding] = await Promise.all([
+  const [outbox, reading, composer, sensor, chatDrafts, mapMemory, changesShown, onboarding] = await Promise.all([
     createOutbox(core),
     createReading(core),
     createComposer(core, intents),
     createSensor(core, intents, safeguards),
     core.stores.open(CHAT_DRAFTS),
     core.stores.open(MAP_MEMORY),
+    core.stores.open(CHANGES_SHOWN),
     core.stores.open(ONBOARDING),
   ]);
   // Written anew, without what has been handed over.
   onboarding.setState({});
   composer.drafts.setState({});
   const reporter = await createReporter(core, { intents, sensor, safeguards });
-  const publish = createPublishing(core, intents, composer);
+  const publish = createPublishing(core, intents, composer, sensor);
   const calls = createCallMachine(core.socket, device.calls);
   const push = localPushGateway(core);
   await push.register();
@@ -122,6 +125,7 @@ export async function openSession(device: Device, signIn: SignIn): Promise<Sessi
     reading,
     chatDrafts,
     mapMemory,
+    changesShown,
     composer,
     publish,
     calls,

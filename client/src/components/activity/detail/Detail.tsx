@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ShareSheet } from '@/components/links/ShareSheet';
-import { ReportSheet } from '@/components/safety/ReportSheet';
 import { Remote } from '@/components/shared/Remote';
 import type { Loading } from '@/hooks/replica/useHeld';
 import { useNow } from '@/hooks/useNow';
@@ -21,7 +20,13 @@ import { MoreSheet, type Tool } from './MoreSheet';
 import { News } from './News';
 import { PlaceCard } from './PlaceCard';
 
-export function Detail({ activity, query }: { activity: ActivityDetail; query: Loading<ActivityDetail> }): ReactElement {
+interface Props {
+  activity: ActivityDetail;
+  query: Loading<ActivityDetail>;
+  onReport(): void;
+}
+
+export function Detail({ activity, query, onReport }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const short = useShortScreen();
   const open = isOpenAt(activity, useNow());
@@ -59,12 +64,11 @@ export function Detail({ activity, query }: { activity: ActivityDetail; query: L
       >
         <JoinActions activity={activity} open={open} />
       </View>
-      {sheet === 'more' && <MoreSheet activity={activity} open={open} onTool={setSheet} onClose={onClose} />}
+      {sheet === 'more' && <MoreSheet activity={activity} open={open} onTool={setSheet} onReport={onReport} onClose={onClose} />}
       {sheet === 'share' && shares && <ShareSheet activity={activity} onClose={onClose} />}
       {sheet === 'guests' && <GuestsSheet activity={activity} open={open} onClose={onClose} />}
       {sheet === 'delay' && <DelaySheet activity={activity} onClose={onClose} />}
       {sheet === 'cancel' && <CancelSheet activity={activity} onClose={onClose} />}
-      {sheet === 'report' && <ReportSheet targetType="activity" targetId={activity.id} onClose={onClose} />}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { addToCalendar } from '@/services/activities/calendar';
 import { copyCoordinates } from '@/services/activities/directions';
 import { eventOf } from '@/utils/activity-event';
 
-export type Tool = 'delay' | 'guests' | 'cancel' | 'report';
+export type Tool = 'delay' | 'guests' | 'cancel';
 
 interface ItemProps {
   icon: IconName;
@@ -44,17 +44,18 @@ interface Props {
   activity: ActivityDetail;
   open: boolean;
   onTool(tool: Tool): void;
+  onReport(): void;
   onClose(): void;
 }
 
-export function MoreSheet({ activity, open, onTool, onClose }: Props): ReactElement {
+export function MoreSheet({ activity, open, onTool, onReport, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { feedback, clock } = useSession();
   const [units, compose] = [useUnits(), useComposeFrom(activity)];
   const { hosting } = activity;
-  const closing = (action: () => Promise<void>) => (): void => {
+  const closing = (action: () => Promise<void> | void) => (): void => {
     onClose();
-    action().catch(feedback.toastError);
+    action()?.catch(feedback.toastError);
   };
   const toCalendar = closing(() => addToCalendar(eventOf(activity, units), clock.now()));
   return (
@@ -73,7 +74,7 @@ export function MoreSheet({ activity, open, onTool, onClose }: Props): ReactElem
         {hosting && open && (
           <Item grave icon="close-circle" label={t('activity.cancel')} onPress={() => onTool('cancel')} />
         )}
-        {!hosting && <Item grave icon="flag" label={t('activity.report')} onPress={() => onTool('report')} />}
+        {!hosting && <Item grave icon="flag" label={t('activity.report')} onPress={closing(onReport)} />}
       </View>
     </Sheet>
   );
