@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { fromMenu, mine, publish, publishDraft } from './support/activities';
 import { button, confirm, row, shown } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
-import { tapTwice } from './support/signal';
+import { tapTwice } from './support/social';
 
 const DENVER = { lat: 39.74, lng: -104.99 };
 const ERIE = { lat: 40.05, lng: -105.05 };
@@ -21,7 +21,10 @@ test('a third driver is told "Activity full", and gets the place when a guest le
     await driver({ displayName: 'Dale Hutchins' }),
     await driver({ at: DENVER }),
   ];
-  const words = { description: 'I have the grill and the ribs. Bring a chair.', meetingNote: 'Red Peterbilt, back row' };
+  const words = {
+    description: 'I have the grill and the ribs. Bring a chair.',
+    meetingNote: 'Red Peterbilt, back row',
+  };
   const { id, chatGroupId } = await publish(host, DENVER, { cap: 2, ...words });
   const hostPage = await host.open(`/activity/${id}`);
   const guestPage = await guest.open(`/activity/${id}`);
@@ -55,7 +58,7 @@ test('two taps 150 ms apart on Leave are one action', async ({ driver }) => {
   const page = await guest.open(`/activity/${id}`);
   const changes = [];
   page.on('request', (request) => request.method() === 'POST' && changes.push(new URL(request.url()).pathname));
-  await tapTwice(page, button(page, 'Leave'));
+  await tapTwice(button(page, 'Leave'));
   await expect(button(page, 'Join')).toBeEnabled();
   expect(changes.filter((path) => path.startsWith('/activities'))).toEqual([`/activities/${id}/leave`]);
   expect(await mine(guest)).toEqual([]);
@@ -109,7 +112,10 @@ test('the host delays, removes a guest, edits, cancels and runs it again', async
   ]);
 });
 
-test('a guest whose app is closed gets one mail about a move and a delay, and reads the old and new values', async ({ driver, server }) => {
+test('a guest whose app is closed gets one mail about a move and a delay, and reads the old and new values', async ({
+  driver,
+  server,
+}) => {
   const { id, startAt, host, guest } = await withGuest(driver);
   const first = await guest.open(`/activity/${id}`, { timezoneId: 'America/Denver' });
   await expect(button(first, 'Leave')).toBeVisible();
@@ -185,7 +191,7 @@ test('strangers ask without learning the host, who accepts one and declines the 
   await row(hostPage, 'Ann asks to join').click();
   await expect(hostPage.getByText('2 drivers ask to join')).toBeVisible();
   await snap(hostPage, 'activity-askers');
-  await tapTwice(hostPage, button(hostPage, 'Accept Ann'));
+  await tapTwice(button(hostPage, 'Accept Ann'));
   await expect(page.getByText('Rosa is hosting')).toBeVisible();
   await expect(button(page, 'Open group chat')).toBeVisible();
   await expect(button(page, 'Share')).toHaveCount(0);

@@ -1,12 +1,13 @@
-import { draftPlace, fromMenu, mine, publish, publishDraft, skipSharing, startOn } from './support/activities';
+import { draftPlace, fromMenu, loseAnswerTo, mine, publish, publishDraft, startOn } from './support/activities';
 import { button, dayAhead, radio, row } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
 import { draftPin, longPress, searchFor } from './support/map';
-import { loseAnswerTo } from './support/signal';
 
 const liveCard = (page) => row(page, 'Live now.*Hosting');
 
-test('coffee here and now takes two taps after the long-press and no typing, on the smallest phone', async ({ driver }) => {
+test('coffee here and now takes two taps after the long-press and no typing, on the smallest phone', async ({
+  driver,
+}) => {
   const host = await driver({ at: { lat: 41.62, lng: -90.78 } });
   const page = await host.open('/activities', { viewport: { width: 360, height: 640 } });
   await longPress(page, 150, 280);
@@ -16,7 +17,9 @@ test('coffee here and now takes two taps after the long-press and no typing, on 
     await expect(part).toBeInViewport({ ratio: 0.9 });
   await publishDraft(page);
   await expect(liveCard(page)).toBeVisible();
-  expect(await mine(host)).toMatchObject([{ title: 'Coffee break', state: 'live', durationMin: 60, audience: 'anyone' }]);
+  expect(await mine(host)).toMatchObject([
+    { title: 'Coffee break', state: 'live', durationMin: 60, audience: 'anyone' },
+  ]);
   await expect(page.getByText('Not published yet')).toBeHidden();
 });
 
@@ -75,7 +78,9 @@ test('a draft survives a dead signal and a restart', async ({ driver }) => {
   expect(await mine(host)).toMatchObject([{ title: 'Stretch your legs', audience: 'ask' }]);
 });
 
-test('a publish with a lost answer says "Checking…", and what is typed meanwhile becomes an edit', async ({ driver }) => {
+test('a publish with a lost answer says "Checking…", and what is typed meanwhile becomes an edit', async ({
+  driver,
+}) => {
   const host = await driver({ at: { lat: 32.78, lng: -96.8 } });
   const page = await host.open('/activities');
   await longPress(page);
@@ -92,17 +97,25 @@ test('a publish with a lost answer says "Checking…", and what is typed meanwhi
   await button(page, 'Save').click({ timeout: 30_000 });
   await expect(liveCard(page)).toContainText('Coffee and pie');
   const [only, ...others] = await mine(host);
-  expect([await host.call('GET', `/activities/${only.id}`), others]).toMatchObject([{ meetingNote: 'Red Peterbilt' }, []]);
+  expect([await host.call('GET', `/activities/${only.id}`), others]).toMatchObject([
+    { meetingNote: 'Red Peterbilt' },
+    [],
+  ]);
 });
 
-test('a pin moved across a zone border keeps its clock time and loses its typed name, and says both', async ({ driver }) => {
+test('a pin moved across a zone border keeps its clock time and loses its typed name, and says both', async ({
+  driver,
+}) => {
   const host = await driver();
   const { id } = await publish(host, { lat: 39.1, lng: -94.58 }, { placeLabel: 'Love’s, Kansas City' });
   const page = await host.open(`/activity/${id}`);
   await fromMenu(page, 'Edit');
   await button(page, 'Change the place').click();
   await page.getByRole('dialog', { name: 'Search for a place' }).locator('input').fill('denver co');
-  await page.getByRole('button', { name: /^Denver, CO/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Denver, CO/ })
+    .first()
+    .click();
   await expect(page.getByText('The clock time stays: 7:00 PM')).toBeInViewport();
   await expect(page.getByText('the name “Love’s, Kansas City” was cleared')).toBeInViewport();
   await radio(page, 'Friends and link').click();

@@ -36,3 +36,18 @@ export async function fromMenu(page, name) {
   await button(page, 'More').click();
   await button(page, name).click();
 }
+
+/** The next request that matches arrives, but its answer is lost, and so is every request until `mend` is called. */
+export async function loseAnswerTo(page, pattern) {
+  let cut = false;
+  const isApi = (url) => !url.pathname.startsWith('/app/');
+  await page.route(isApi, async (route) => {
+    if (!cut && !pattern.test(route.request().url())) return route.fallback();
+    if (!cut) {
+      cut = true;
+      await route.fetch();
+    }
+    await route.abort();
+  });
+  return () => page.unroute(isApi);
+}
