@@ -76,3 +76,12 @@ test('a refused microphone leads to the phone’s settings', async () => {
   await press('Open settings');
   expect(openSettings).toHaveBeenCalled();
 });
+
+test('with the camera refused, a video call goes on with sound and says why', async () => {
+  mediaDevices.getUserMedia.mockResolvedValue({ ...stream, getVideoTracks: () => [] });
+  await ring('video');
+  await press('Answer');
+  expect(screen.getByText(/The camera is not available/)).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Camera' })).not.toBeChecked();
+  expect(fakeServer.requestsTo('call:accept')).toHaveLength(1);
+});

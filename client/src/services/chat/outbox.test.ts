@@ -1,6 +1,7 @@
 import { directChat, said } from '../../../testing/chats';
 import { fakeServer, refusal } from '../../../testing/fake-server';
 import { launch, signIn } from '../../../testing/session';
+import { linesOf } from './lines';
 import { unsentText } from './outbox';
 
 let app;
@@ -94,4 +95,21 @@ test('a rate limit is waited out, and a refusal fails at once with its reason', 
   fakeServer.answers['message:send'] = refusal('chat_closed');
   await wait(1000);
   expect(unsent()).toMatchObject([{ status: 'failed', refusal: 'This chat has closed' }]);
+});
+
+test('a message that waited while timers stood still in the background fails, and does not go late', async () => {
+  fakeServer.setOnline(false);
+  app.outbox.send('one', 'Five minutes out');
+  jest.setSystemTime(Date.now() + 3_600_000);
+  fakeServer.setOnline(true);
+  await wait(0);
+  expect([stored(), unsent().map(unsentText)]).toEqual([[], ['Not sent']]);
+});
+
+test('a refused message keeps its place after the one that was written before it', async () => {
+  const store = fakeServer.answers['message:send'];
+  fakeServer.answers['message:send'] = (draft) => (draft.body === 'two' ? refusal('chat_closed') : store(draft));
+  for (const body of ['one', 'two', 'three']) app.outbox.send('one', body);
+  await wait(0);
+  expect(linesOf(messages, unsent(), 'me').map(({ message }) => message.body)).toEqual(['one', 'two', 'three']);
 });
