@@ -9,6 +9,7 @@ import { injectManifest } from 'workbox-build';
 import { EXPO, ROOT, run } from './run.js';
 
 const BASE = '/app';
+const MAP_DATA = /\.(json|pbf)$/;
 const MADE = join(ROOT, 'client/dist/web');
 const SERVED = join(ROOT, 'dist/web');
 
@@ -94,7 +95,7 @@ async function makeInstallable() {
 async function precompress(file, quality) {
   const content = readFileSync(join(MADE, file));
   const earlier = join(SERVED, file);
-  const same = file.endsWith('.json') && existsSync(`${earlier}.br`) && content.equals(readFileSync(earlier));
+  const same = MAP_DATA.test(file) && existsSync(`${earlier}.br`) && content.equals(readFileSync(earlier));
   const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
   write(`${file}.br`, same ? readFileSync(`${earlier}.br`) : await promisify(brotliCompress)(content, { params }));
 }
@@ -115,7 +116,7 @@ export async function buildBrowserApp({ draft }) {
   await makeInstallable();
   await Promise.all([
     ...filesLike(draft ? /\.js$/ : /\.(js|html|ico)$/).map((file) => precompress(file, draft ? 2 : 11)),
-    ...filesLike(/\.json$/).map((file) => precompress(file, 9)),
+    ...filesLike(MAP_DATA).map((file) => precompress(file, 9)),
   ]);
   // Made aside and moved into place, so that a running server keeps a whole app.
   rmSync(SERVED, { recursive: true, force: true });

@@ -68,7 +68,7 @@ export async function launchServerWith({ WRAPPER = [], BRIEF = false, FROM = PRO
         .sort();
       const { text } = files
         .map((name) => JSON.parse(readFileSync(join(folder, name), 'utf8')))
-        .findLast(({ to }) => to === email);
+        .findLast(({ to, unsubscribeUrl }) => to === email && !unsubscribeUrl);
       return { link: /http\S+/.exec(text)[0], token: /#token=(\S+)/.exec(text)[1], code: /\d{6}/.exec(text)[0] };
     },
     /** Gives the answer's JSON, and throws on a refusal. */

@@ -24,11 +24,7 @@ function LaterScreen({ file }: { file: string }): ReactElement {
   if (code) return createElement(code.routes<{ default: ComponentType }>(file).default);
   return (
     <Page title={t('common.appName')} back={!file.includes('(tabs)')}>
-      {stalled ? (
-        <Empty icon="cloud-offline-outline" title={t('common.noSignal')} hint={t('common.noSignalHint')} />
-      ) : (
-        <Skeleton />
-      )}
+      {stalled ? <Empty drawing="signal" title={t('common.noSignal')} hint={t('common.noSignalHint')} /> : <Skeleton />}
     </Page>
   );
 }
