@@ -15,3 +15,9 @@ export const planNotices = async (driver) =>
   (await driver.get('/notices')).body.notices.filter(({ kind }) => kind === 'activity_on_plan');
 
 export const heldRuns = async (driver) => (await driver.get('/me/replica')).body.changed.plans ?? {};
+
+/** Lets the matching finish first, which would otherwise hold some of the rows. */
+export async function clearRoads(server) {
+  await server.runJobs();
+  for (const table of ['plans', 'activities']) await server.world.db.deleteFrom(table).execute();
+}

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { DENVER, drivers, publish, WALCOTT } from '../../testing/activities';
 import { testServer } from '../../testing/harness';
-import { planNotices, planRun } from '../../testing/plans';
+import { clearRoads, planNotices, planRun } from '../../testing/plans';
 import { matchPublications } from '../model/plans/matching';
 import { notePublication } from '../model/plans/publications';
 import { transaction } from '../model/world';
@@ -15,7 +15,7 @@ const start = server.time;
 let driver, host, plan;
 beforeEach(async () => {
   server.time = start;
-  for (const table of ['plans', 'activities']) await server.world.db.deleteFrom(table).execute();
+  await clearRoads(server);
   [driver, host] = await drivers(server, 2);
   plan = await planRun(driver);
 });
@@ -117,7 +117,10 @@ test('the phone hears of each change to its list, and of none to an activity tha
 });
 
 test('matchers that run side by side tell of each activity once', async () => {
-  for (const { id } of await unannounced(15)) for (const _ of [1, 2, 3]) await notePublication(server.world, id);
+  for (const { id } of Array(3)
+    .fill(await unannounced(15))
+    .flat())
+    await notePublication(server.world, id);
   await Promise.all([1, 2, 3].map(() => matchPublications(server.world)));
   expect(await told()).toEqual([15]);
 });

@@ -3,7 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { draft, drivers, ids, publish, WALCOTT } from '../../testing/activities';
 import { contentsOf } from '../../testing/every-table';
 import { testServer } from '../../testing/harness';
-import { heldRuns, planNotices, planRun } from '../../testing/plans';
+import { clearRoads, heldRuns, planNotices, planRun } from '../../testing/plans';
 import { admit } from '../model/accounts/admission';
 import { publishActivity } from '../model/activities/hosting';
 import { digest } from '../utils/secrets';
@@ -18,7 +18,7 @@ const start = server.time;
 let driver, host;
 beforeEach(async () => {
   server.time = start;
-  for (const table of ['plans', 'activities']) await server.world.db.deleteFrom(table).execute();
+  await clearRoads(server);
   [driver, host] = await drivers(server, 2);
 });
 

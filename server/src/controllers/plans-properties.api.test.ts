@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { drivers, ids, publish } from '../../testing/activities';
 import { travel } from '../../testing/geography';
 import { testServer } from '../../testing/harness';
-import { planNotices, planRun } from '../../testing/plans';
+import { clearRoads, planNotices, planRun } from '../../testing/plans';
 
 const server = testServer();
 
@@ -61,7 +61,7 @@ const anyCase = fc.record({
 });
 
 async function checkCase(centre, { places, days, drafts }) {
-  for (const table of ['plans', 'activities']) await server.world.db.deleteFrom(table).execute();
+  await clearRoads(server);
   const [self, friend, stranger, blocked] = await drivers(server, 4);
   const hosts = { self, friend, stranger, blocked };
   await self.post('/friend-requests', { toId: friend.id });

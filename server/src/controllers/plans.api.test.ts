@@ -2,7 +2,7 @@ import { DAY, EVENING, haversineKm, LIST_PAGE, MAX_OPEN_ACTIVITIES } from '@tds/
 import { beforeEach, describe, expect, test } from 'vitest';
 import { CHICAGO, DENVER, drivers, ids, outcome, publish, WALCOTT } from '../../testing/activities';
 import { testServer } from '../../testing/harness';
-import { heldRuns, planRun, runFields } from '../../testing/plans';
+import { clearRoads, heldRuns, planRun, runFields } from '../../testing/plans';
 import { insertSource } from '../database/places/stops';
 
 const KEARNEY = { lat: 40.6708, lng: -99.1222 };
@@ -11,7 +11,7 @@ const start = server.time;
 let driver, host;
 beforeEach(async () => {
   server.time = start;
-  await server.world.db.deleteFrom('activities').execute();
+  await clearRoads(server);
   [driver, host] = await drivers(server, 2);
 });
 

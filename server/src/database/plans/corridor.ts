@@ -1,7 +1,7 @@
 import { CORRIDOR_KM } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { passing, type Course } from '../../places/roads/course';
-import { stripsAlong, type Strip } from '../../places/roads/strips';
+import { stripsAlong } from '../../places/roads/strips';
 import { BANDS_PER_DEGREE, matchesApartFromPlace, startWeeks, type MapTerms } from '../activities/map';
 import type { Db } from '../db';
 import { hiddenFromPlanner } from '../engine/prepared';
@@ -20,39 +20,43 @@ export interface Hit {
   firstDay: number;
 }
 
-type Candidate = [id: string, lat: number, lng: number, start: number, firstDay: number];
-export const CANDIDATE = sql`json_build_array(id, lat, lng, date_part('epoch', start_at), first_day)`;
+/** By column, which PostgreSQL writes several times quicker than by row. */
+type Candidates = [ids: string[] | null, lats: number[], lngs: number[], starts: number[], firstDays: number[]];
+
+export const CANDIDATES = sql`json_build_array(array_agg(id), array_agg(lat), array_agg(lng),
+  array_agg(date_part('epoch', start_at)::bigint), array_agg(first_day))`;
+
+/** Narrower strips would hold fewer activities that are off the run, but cost more look-ups. */
+const GRID = { bandsPerDegree: BANDS_PER_DEGREE, degreesWide: 2 };
+const STRIP_COLUMNS = ['band', 'west', 'south', 'east', 'north'] as const;
 
 export function termsOf({ userId, firstDay, lastDay }: StoredPlan, now: Date): MapTerms {
   return { viewerId: userId, now, endsAfter: now, fromDay: firstDay, toDay: lastDay };
 }
 
-/** Each strip is one range of the map's index, so the table is not read. */
+/** Each strip is one range of the map's index in each week, so the table is not read. */
 function candidatesOf(run: Run, now: Date): RawBuilder<unknown> {
   const terms = termsOf(run, now);
-  const strips = stripsAlong(run.course, CORRIDOR_KM, BANDS_PER_DEGREE);
-  const column = (name: keyof Strip, type: 'smallint[]' | 'float8[]'): RawBuilder<unknown> =>
+  const strips = stripsAlong(run.course, CORRIDOR_KM, GRID);
+  const columns = STRIP_COLUMNS.map((name) =>
     hiddenFromPlanner(
       strips.map((strip) => strip[name]),
-      type,
-    );
-  return sql`array(
-    select ${CANDIDATE}
-    from unnest(${column('band', 'smallint[]')}, ${column('west', 'float8[]')}, ${column('east', 'float8[]')})
-      strip (band, west, east),
-    lateral (
-      select id, lat, lng, start_at, first_day from activities
-      where week = any (${hiddenFromPlanner(startWeeks(terms), 'smallint[]')}) and activities.band = strip.band
-        and lng between west and east and ${matchesApartFromPlace(terms)} offset 0
-    ) pins)`;
+      'float8[]',
+    ),
+  );
+  return sql`(select ${CANDIDATES} from unnest(${sql.join(columns)}) strip (${sql.raw(STRIP_COLUMNS.join())}), lateral (
+    select id, lat, lng, start_at, first_day from activities
+    where week = any (${hiddenFromPlanner(startWeeks(terms), 'smallint[]')}) and activities.band = strip.band::smallint
+      and lng >= west and lng < east and lat between south and north and ${matchesApartFromPlace(terms)} offset 0
+  ) pins)`;
 }
 
-export function hitsAmong(candidates: Candidate[], course: Course): Hit[] {
+export function hitsAmong([ids, lats, lngs, starts, firstDays]: Candidates, course: Course): Hit[] {
   const hits: Hit[] = [];
-  for (const [id, lat, lng, start, firstDay] of candidates) {
-    const nearest = passing(course, { lat, lng }, CORRIDOR_KM);
-    if (nearest) hits.push({ id, start, firstDay, alongKm: Math.round(nearest.alongKm) });
-  }
+  ids?.forEach((id, at) => {
+    const nearest = passing(course, { lat: lats[at]!, lng: lngs[at]! }, CORRIDOR_KM);
+    if (nearest) hits.push({ id, start: starts[at]!, firstDay: firstDays[at]!, alongKm: Math.round(nearest.alongKm) });
+  });
   return hits.sort((a, b) => a.alongKm - b.alongKm || a.start - b.start || (a.id < b.id ? -1 : 1));
 }
 
@@ -60,5 +64,5 @@ export function hitsAmong(candidates: Candidate[], course: Course): Hit[] {
 export async function findHits(db: Db, runs: Run[], now: Date): Promise<Hit[][]> {
   const { rows } = await sql<{ found: string }>`
     select json_build_array(${sql.join(runs.map((run) => candidatesOf(run, now)))})::text as found`.execute(db);
-  return (JSON.parse(rows[0]!.found) as Candidate[][]).map((candidates, at) => hitsAmong(candidates, runs[at]!.course));
+  return (JSON.parse(rows[0]!.found) as Candidates[]).map((candidates, at) => hitsAmong(candidates, runs[at]!.course));
 }

@@ -6,7 +6,8 @@ import type { StoredPlan } from '../tables/plans';
 import { squareAt } from './plans';
 import type { ChangedActivity } from './queue';
 
-export type NearPlan = Pick<StoredPlan, 'id' | 'userId' | 'path'>;
+/** Its path is left as JSON, since reading hundreds at once would hold up every request. */
+export type NearPlan = Pick<StoredPlan, 'id' | 'userId'> & { path: string };
 
 /**
  * The plans that cross the activity's square on its days, and whose drivers may see it. It is judged at the time of its
@@ -14,7 +15,7 @@ export type NearPlan = Pick<StoredPlan, 'id' | 'userId' | 'path'>;
  */
 export async function findPlansNear(db: Db, activity: ChangedActivity): Promise<NearPlan[]> {
   const { id, firstDay, lastDay, changedAt } = activity;
-  const { rows } = await sql<NearPlan>`select plans.id, plans.user_id, path
+  const { rows } = await sql<NearPlan>`select plans.id, plans.user_id, path::text
     from plans join users on users.id = plans.user_id, activities
     where squares @> ${[squareAt(activity)]}::int[]
       and plans.last_day between ${firstDay} and ${lastDay + MAX_PLAN_DAYS} and plans.first_day <= ${lastDay}

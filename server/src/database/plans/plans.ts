@@ -10,10 +10,8 @@ export function squareAt({ lat, lng }: Point): number {
 }
 
 function squaresAlong(path: StoredPlan['path']): number[] {
-  const squares = new Set<number>();
-  for (const { band, west, east } of stripsAlong(courseOf(path), CORRIDOR_KM, 1))
-    for (let lng = Math.floor(west); lng <= east; lng++) squares.add(squareAt({ lat: band, lng }));
-  return [...squares];
+  const strips = stripsAlong(courseOf(path), CORRIDOR_KM, { bandsPerDegree: 1, degreesWide: 1 });
+  return strips.map(({ band, west }) => squareAt({ lat: band, lng: west }));
 }
 
 export async function insertPlan(db: Db, { places, path, ...plan }: StoredPlan, eraseAt: Date): Promise<void> {

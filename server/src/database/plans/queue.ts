@@ -17,12 +17,18 @@ export async function anyQueued(db: Db): Promise<boolean> {
   return (await db.selectFrom('planQueue').select('id').limit(1).execute()).length > 0;
 }
 
-/** Takes the oldest entries that no other process has taken. They come back if the transaction does not commit. */
+/** Until the transaction ends. Two matchers at once would not see each other's notices, and so could not merge them. */
+export async function tryLockQueue(db: Db): Promise<boolean> {
+  const { rows } = await sql`select where pg_try_advisory_xact_lock('plan_queue'::regclass::oid::bigint)`.execute(db);
+  return rows.length > 0;
+}
+
+/** Takes the oldest entries. They come back if the transaction does not commit. */
 export async function claimQueued(db: Db, most: number): Promise<ChangedActivity[]> {
   const { rows } = await sql<ChangedActivity>`
     with claimed as (
       delete from plan_queue
-      where id = any (array(select id from plan_queue order by changed_at limit ${most} for update skip locked))
+      where id = any (array(select id from plan_queue order by changed_at limit ${most}))
       returning activity_id, changed_at
     )
     select id, host_id, lat, lng, first_day, last_day, max(claimed.changed_at) as changed_at

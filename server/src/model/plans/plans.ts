@@ -60,8 +60,10 @@ export async function myPlans(world: World, driver: Driver): Promise<Plan[]> {
 }
 
 /** The answer is the same for one's own plan, for one already erased, and for somebody else's. */
-export async function erasePlan(world: World, driver: Driver, id: string): Promise<void> {
-  if (await deletePlans(world.db, { userId: driver.id, id })) world.fanout.send([driver.id], 'replica:changed', {});
+export function erasePlan(world: World, driver: Driver, id: string): Promise<void> {
+  return transaction(world, async (world) => {
+    if (await deletePlans(world.db, { userId: driver.id, id })) world.fanout.send([driver.id], 'replica:changed', {});
+  });
 }
 
 /** The day's wait means that a clock which runs a day ahead erases only runs that are over. */

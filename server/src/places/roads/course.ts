@@ -40,9 +40,12 @@ function mix(a: Vector, ofA: number, b: Vector, ofB: number): Vector {
   return [a[0] * ofA + b[0] * ofB, a[1] * ofA + b[1] * ofB, a[2] * ofA + b[2] * ofB];
 }
 
+function chord(a: Vector, b: Vector): number {
+  return Math.sqrt((a[0] - b[0]) * (a[0] - b[0]) + (a[1] - b[1]) * (a[1] - b[1]) + (a[2] - b[2]) * (a[2] - b[2]));
+}
+
 function kmBetween(a: Vector, b: Vector): number {
-  const chord = Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2 + (a[2] - b[2]) ** 2);
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chord / 2));
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chord(a, b) / 2));
 }
 
 /** Towards the same point or the opposite one, every direction is as good as east. */
@@ -90,23 +93,26 @@ export function pointAlong(course: Course, km: number): Point {
   return { lat: degrees(Math.atan2(z, Math.sqrt(x * x + y * y))), lng: degrees(Math.atan2(y, x)) };
 }
 
+function passingOn(leg: Leg, target: Vector): Passing {
+  const abreastKm = EARTH_RADIUS_KM * Math.atan2(dot(target, leg.ahead), dot(target, leg.start));
+  const alongKm = Math.min(leg.toKm, leg.fromKm + Math.max(0, abreastKm));
+  return { alongKm, offKm: kmBetween(vectorAt(leg, alongKm), target) };
+}
+
 /** Undefined if the course stays farther off than `reachKm`. */
 export function passing(course: Course, point: Point, reachKm: number): Passing | undefined {
   const target = onGlobe(point);
   let nearest: Passing | undefined;
   for (let at = 0; at < course.legs.length;) {
-    const leg = course.legs[at]!;
+    const leg = course.legs[at++]!;
+    const toBeatKm = nearest ? nearest.offKm - SAME_KM : reachKm;
     // From 500 km away, a course needs 475 km to come within 25. The legs before that are skipped.
-    const soonestKm = leg.fromKm + kmBetween(leg.start, target) - (nearest?.offKm ?? reachKm);
-    if (soonestKm > leg.toKm) {
-      at = legAt(course, soonestKm);
-      continue;
+    const soonestKm = leg.fromKm + EARTH_RADIUS_KM * chord(leg.start, target) - toBeatKm;
+    if (soonestKm > leg.toKm) at = legAt(course, soonestKm);
+    else if (soonestKm <= leg.fromKm || dot(target, leg.ahead) > 0) {
+      const found = passingOn(leg, target);
+      if (found.offKm <= toBeatKm) nearest = found;
     }
-    const abreastKm = EARTH_RADIUS_KM * Math.atan2(dot(target, leg.ahead), dot(target, leg.start));
-    const alongKm = Math.min(leg.toKm, leg.fromKm + Math.max(0, abreastKm));
-    const offKm = kmBetween(vectorAt(leg, alongKm), target);
-    if (nearest ? offKm < nearest.offKm - SAME_KM : offKm <= reachKm) nearest = { alongKm, offKm };
-    at++;
   }
   return nearest;
 }

@@ -143,8 +143,9 @@ test('each point of a corridor is in exactly one of its strips, at the poles and
     (places, aim, at) => {
       const course = courseThrough(places);
       const { lat, lng } = pointAlong(courseThrough([pointAlong(course, (course.km * at) / 100), aim]), 24.99);
-      const holds = ({ band, west, east }) => band === Math.floor(lat * 2) && west <= lng && lng <= east;
-      expect(stripsAlong(course, 25, 2).filter(holds)).toHaveLength(1);
+      const holds = ({ band, west, south, east, north }) =>
+        band === Math.floor(lat * 2) && west <= lng && lng < east && south <= lat && lat <= north;
+      expect(stripsAlong(course, 25, { bandsPerDegree: 2, degreesWide: 2 }).filter(holds)).toHaveLength(1);
       expect(passing(course, { lat, lng }, 25)).toBeDefined();
     },
   );
