@@ -34,6 +34,8 @@ function layoutFaults(target) {
   const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider'].map((role) => `[role=${role}]`);
   for (const element of inSight(`a, button, input, textarea, ${roles}`)) {
     const { width, height } = element.getBoundingClientRect();
+    // WCAG exempts a link inside a sentence.
+    if (getComputedStyle(element).display === 'inline') continue;
     if (Math.round(Math.min(width, height)) < target) faults.push(`${width} by ${height}: ${name(element)}`);
   }
   return faults;

@@ -28,9 +28,9 @@ export const INTEREST_ICONS = {
 } as const satisfies Record<Interest, string>;
 
 export const INTEREST_GROUPS = [
-  { name: 'food', interests: ['coffee', 'cooking', 'barbecue'] },
+  { name: 'food', interests: ['coffee', 'cooking', 'barbecue', 'pets', 'family', 'faith'] },
   { name: 'outside', interests: ['fitness', 'walking', 'running', 'cycling', 'fishing', 'hunting'] },
   { name: 'play', interests: ['sports', 'motorsport', 'gaming', 'cards'] },
-  { name: 'cab', interests: ['music', 'movies', 'reading', 'podcasts', 'photography', 'languages'] },
-  { name: 'life', interests: ['pets', 'family', 'faith', 'mechanics', 'business'] },
+  { name: 'cab', interests: ['music', 'movies', 'reading', 'podcasts'] },
+  { name: 'skills', interests: ['photography', 'languages', 'mechanics', 'business'] },
 ] as const satisfies { name: string; interests: Interest[] }[];

@@ -68,7 +68,7 @@ export function ScenePage({ long, children }: { long?: boolean; children: ReactN
           >
             <View
               onLayout={({ nativeEvent }) => setPitchHeight(nativeEvent.layout.height)}
-              className="mb-28 pb-2"
+              className="mb-36 pb-2"
               style={{ paddingTop: top }}
             >
               <Pitch wide={wide} />

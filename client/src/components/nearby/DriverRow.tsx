@@ -19,7 +19,7 @@ export function DriverRow({ driver }: { driver: NearbyDriver }): ReactElement {
   return (
     <Card
       tight
-      className={`mx-4 flex-row items-center ${short ? 'mb-2' : 'mb-2.5'}`}
+      className={`mx-4 flex-row items-center ${short ? 'mb-2 py-2.5' : 'mb-2.5'}`}
       onPress={() => router.push(`/driver/${id}`)}
     >
       <Avatar person={driver} size={short ? 64 : 72} />

@@ -43,7 +43,7 @@ export function Chip({
       aria-checked={selected}
       disabled={disabled}
       onPress={press}
-      className={`min-h-12 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border ${iconOnly ? '' : 'px-4'} active:opacity-70 ${selected ? 'border-common bg-chosen' : 'border-line bg-surface'} ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`min-h-12 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border ${iconOnly ? '' : icon ? 'px-3.5' : 'px-4'} active:opacity-70 ${selected ? 'border-common bg-chosen' : 'border-line bg-surface'} ${disabled ? 'opacity-50' : ''} ${className}`}
     >
       {icon && <Icon name={icon} tone={selected ? tone : 'onCommonSoft'} size={iconOnly ? 22 : 20} />}
       {!iconOnly && (

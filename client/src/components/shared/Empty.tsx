@@ -18,7 +18,7 @@ export function Empty({ icon, drawing = 'road', title, hint, action }: Props): R
   return (
     <View className="items-center gap-3 px-6 py-5">
       <EmptyDrawing name={drawing} icon={icon} />
-      <Words kind="heading" className="text-center">
+      <Words kind="heading" className="px-6 text-center">
         {title}
       </Words>
       {hint && (

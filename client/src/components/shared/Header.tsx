@@ -57,7 +57,11 @@ function Titles({
           {trailing}
         </View>
         {subtitle && (
-          <Words kind={large && !short ? 'body' : 'caption'} tone="onHeader" maxFontSizeMultiplier={HEADER_GROWTH}>
+          <Words
+            kind={below && large && !short ? 'body' : 'caption'}
+            tone="onHeader"
+            maxFontSizeMultiplier={HEADER_GROWTH}
+          >
             {subtitle}
           </Words>
         )}

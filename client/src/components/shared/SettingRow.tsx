@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { vibrate } from '@/services/haptics';
+import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
@@ -13,6 +14,7 @@ interface Props {
   /** A link opens another screen. A switch or a radio shows `checked`. */
   role?: 'link' | 'switch' | 'radio';
   checked?: boolean;
+  count?: number;
 }
 
 function Mark({ role, checked }: Pick<Props, 'role' | 'checked'>): ReactElement {
@@ -25,7 +27,7 @@ function Mark({ role, checked }: Pick<Props, 'role' | 'checked'>): ReactElement 
   );
 }
 
-export function SettingRow({ icon, title, detail, onPress, role = 'link', checked }: Props): ReactElement {
+export function SettingRow({ icon, title, detail, onPress, role = 'link', checked, count = 0 }: Props): ReactElement {
   const chosen = role === 'radio' && checked;
   function press(): void {
     if (role !== 'link') vibrate('choice');
@@ -49,6 +51,7 @@ export function SettingRow({ icon, title, detail, onPress, role = 'link', checke
           </Words>
         )}
       </View>
+      <Badge count={count} />
       <Mark role={role} checked={checked} />
     </Tappable>
   );

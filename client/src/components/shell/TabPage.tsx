@@ -6,16 +6,18 @@ import { Page, type PageProps } from '@/components/shared/Page';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { TAB_BAR_ROOM } from '@/constants/theme';
 import { useUnreadCounts } from '@/hooks/notices/useUnreadCounts';
+import { useReplica } from '@/hooks/replica/useHeld';
 
 /** The padding that keeps a tab's content clear of the floating bar. */
 export function useTabBarRoom(): number {
   return TAB_BAR_ROOM + useSafeAreaInsets().bottom;
 }
 
-export function TabPage(props: Omit<PageProps, 'back' | 'actions'>): ReactElement {
+export function TabActions(): ReactElement {
   const { t } = useTranslation();
   const { notices } = useUnreadCounts();
-  const actions = (
+  const reports = useReplica(({ openReports }) => openReports);
+  return (
     <>
       <RoundButton
         kind="header"
@@ -28,9 +30,13 @@ export function TabPage(props: Omit<PageProps, 'back' | 'actions'>): ReactElemen
         kind="header"
         icon="settings-outline"
         label={t('common.settings')}
+        count={reports}
         onPress={() => router.push('/settings')}
       />
     </>
   );
-  return <Page {...props} back={false} actions={actions} />;
+}
+
+export function TabPage(props: Omit<PageProps, 'back' | 'actions'>): ReactElement {
+  return <Page {...props} back={false} actions={<TabActions />} />;
 }

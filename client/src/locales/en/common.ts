@@ -63,11 +63,11 @@ export const common = {
     languages: 'Languages',
   },
   interestGroups: {
-    food: 'Food and drink',
+    food: 'Food and home',
     outside: 'Out of the cab',
     play: 'Sports and games',
     cab: 'Downtime',
-    life: 'Life and work',
+    skills: 'Skills and work',
   },
   trucks: {
     'dry-van': 'Dry van',
