@@ -35,6 +35,7 @@ function Titles({
   subtitle,
   subtitleLink: link,
   trailing,
+  below,
   large,
 }: HeaderProps & { large: boolean }): ReactElement {
   const short = useShortScreen();
