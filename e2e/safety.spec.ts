@@ -1,5 +1,6 @@
 import { routes } from '@tds/contract';
 import sharp from 'sharp';
+import { fromMenu } from './support/activities';
 import { button, confirm, radio, shown, tab } from './support/controls';
 import { expect, snap, test as base } from './support/fixtures';
 import { inspect } from './support/inspect';
@@ -44,11 +45,7 @@ test('a host who is reported and deletes the account is suspended all the same',
   const plan = { title: 'Cheap fuel', category: 'other', lat: -31.95, lng: 115.86, startAt: 'now', durationMin: 60 };
   const { id } = await host.call('POST', '/activities', plan);
   const witness = await (await driver()).open(`/activity/${id}`);
-  await witness.getByRole('button', { name: /^More/ }).click();
-  await witness
-    .getByRole('dialog')
-    .getByText(/^Report/)
-    .click();
+  await fromMenu(witness, 'Report');
   await radio(witness, 'Spam or scam').click();
   await button(witness, 'Send report').click();
   await expect(shown(witness, 'Report sent. Thank you')).toBeVisible();

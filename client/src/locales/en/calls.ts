@@ -37,5 +37,4 @@ export const calls = {
   allowOnPhone: 'Allow it for this app in your phone’s settings, then try again.',
   allowInBrowser: 'Allow it in the site settings beside your browser’s address bar, then try again.',
   openSettings: 'Open settings',
-  missedFrom: 'Missed call from {{name}}',
 } as const;

@@ -32,10 +32,12 @@ export function openChat({ api, socket, replica }: Core, id: string): OpenChat {
 
   /** Fetches all from the first message shown up to the replica's, which includes those since the last one held. */
   async function refetchEarlier(): Promise<void> {
-    const [from = Infinity, before] = [shown()[0]?.seq, firstLatest()];
+    const [first = Infinity, before] = [shown()[0]?.seq, firstLatest()];
     if (!inDoubt) return;
     inDoubt = false;
-    if (from >= before) return;
+    if (first >= before) return;
+    // After an unblock, a chat that was shown from its beginning may begin earlier.
+    const from = view.getState().transcript?.hasOlder ? first : 1;
     const found: Message[] = [];
     for (let page = 0; page < MOST_PAGES; page++) {
       const query = { after: found.at(-1)?.seq ?? from - 1, before };
