@@ -121,10 +121,10 @@ test('a long-press elsewhere after an unanswered publish makes a second activity
 
 test('edits made after a publish that was stored but answered with 503 are published', async () => {
   const [host, app] = await unanswered('unavailable');
-  app.composer.change({ title: 'Coffee and pie', cap: '4' });
+  app.composer.change({ title: 'Coffee and pie', cap: '4', audience: 'friends' });
   app.link.down = false;
   await app.publish();
-  expect([await mine(host), app.draft()]).toMatchObject([[{ title: 'Coffee and pie', cap: 4 }], null]);
+  expect([await mine(host), app.draft()]).toMatchObject([[{ title: 'Coffee and pie', cap: 4, audience: 'friends' }], null]);
 });
 
 test.each(['loseAnswer', 'late'])('saving 9 PM with %s, and then 7 PM again, gives 7 PM', async (fate) => {
@@ -166,6 +166,46 @@ test('an edit that another device has overtaken shows that change, keeps what wa
   expect(app.draft()).toMatchObject({ title: 'Typed here', cap: '7', overtaken: { cap: null } });
   await app.publish();
   expect(await stored()).toMatchObject({ title: 'Typed here', cap: 7 });
+});
+
+test('an edit does not widen an audience that another device has narrowed, and sends only its own field', async () => {
+  const { app, host, id, stored } = await editing();
+  app.composer.change({ meetingNote: 'Red Peterbilt' });
+  await host.patch(`/activities/${id}`, { audience: 'friends' });
+  await app.publish();
+  expect(app.draft()).toMatchObject({ audience: 'friends', overtaken: { audience: 'anyone' } });
+  const sent = [];
+  app.intents.onOutcome('editActivity', (_, { changes }) => sent.push(changes));
+  await app.publish();
+  expect(sent).toEqual([{ meetingNote: 'Red Peterbilt', revision: 1 }]);
+  expect(await stored()).toMatchObject({ meetingNote: 'Red Peterbilt', audience: 'friends' });
+});
+
+test('a live activity that is dragged across a time zone line is still live', async () => {
+  const host = await server.driver();
+  const { id, startAt } = await publish(host, { lat: 41.13, lng: -101.17, startAt: 'now' });
+  const app = await appOf(server, host);
+  expect(app.held().activities[id].timeZone).toBe('America/Chicago');
+  await app.composer.startFrom(app.held().activities[id], 'edit');
+  app.composer.movePin({ lat: 41.13, lng: -101.34 });
+  app.composer.change({ zone: 'America/Denver' });
+  expect((await app.publish()).answer).toMatchObject({ state: 'live', startAt, timeZone: 'America/Denver' });
+});
+
+test('hosting instead with a lost answer makes one activity, and one invitation', async () => {
+  const [host, guest, other] = [await server.driver(), await server.driver(), await server.driver()];
+  const { id } = await publish(host);
+  for (const driver of [guest, other]) await driver.post(`/activities/${id}/join`);
+  await host.post(`/activities/${id}/cancel`);
+  const app = await appOf(server, guest);
+  await app.composer.startFrom(app.held().activities[id], 'instead');
+  app.link.once(PUBLISH, 'loseAnswer', true);
+  void app.publish();
+  await app.inDoubt();
+  await app.recover();
+  const invitations = (await other.get('/notices')).body.notices.filter(({ kind }) => kind === 'activity_invited');
+  expect([app.draft(), (await mine(guest)).length, invitations.length]).toEqual([null, 2, 1]);
+  await soon(() => expect(app.held().activities[id].canHostInstead).toBe(false));
 });
 
 test('an edit that was opened without a signal takes the name of the town that its pin moves to', async () => {

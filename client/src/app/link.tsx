@@ -7,10 +7,10 @@ import { Button } from '@/components/shared/Button';
 import { Empty } from '@/components/shared/Empty';
 import { Page, Scroll } from '@/components/shared/Page';
 import { Remote } from '@/components/shared/Remote';
-import { useSessionIfAny, useVisit } from '@/context/session';
+import { useSessionIfAny } from '@/context/session';
 import { useStoredLink } from '@/hooks/links/useWaitingLink';
 import { useAnswer } from '@/hooks/session/useAnswer';
-import { keepLink, keyIn } from '@/services/links/waiting';
+import { keyIn } from '@/services/links/waiting';
 
 function Unusable({ why }: { why: 'dead' | 'broken' }): ReactElement {
   const { t } = useTranslation();
@@ -19,10 +19,9 @@ function Unusable({ why }: { why: 'dead' | 'broken' }): ReactElement {
 }
 
 function ForVisitor({ linkKey: key }: { linkKey: string }): ReactElement {
-  const { device } = useVisit();
-  const { refetch } = useStoredLink();
+  const { keep } = useStoredLink();
   const query = useAnswer('previewLink', { body: { key } });
-  useEffect(() => void keepLink(device, `/link#key=${key}`).then(() => refetch()), [device, key, refetch]);
+  useEffect(() => void keep(`/link#key=${key}`), [key, keep]);
   return (
     <Remote query={query} missing={<Unusable why="dead" />}>
       {(preview) => (

@@ -72,5 +72,5 @@ export const DELAYS_MIN = [15, 30, 60];
 
 /** Counted from the start or, once that has passed, from now. */
 export function delayedStart(startAt: string, minutes: number, now: number): Date {
-  return new Date(Math.max(Date.parse(startAt), Math.ceil(now / MINUTE) * MINUTE) + minutes * MINUTE);
+  return new Date(Math.max(Date.parse(startAt), Math.round(now / MINUTE) * MINUTE) + minutes * MINUTE);
 }

@@ -8,7 +8,7 @@ import { keyIn } from '@/services/links/waiting';
 /** Tells a visitor that the link which brought them here is not lost. */
 export function WaitingLink(): ReactElement | null {
   const { t } = useTranslation();
-  const { data: waiting } = useStoredLink();
+  const { waiting } = useStoredLink();
   const key = keyIn(waiting?.path ?? '') ?? '';
   const { data, error } = useAnswer('previewLink', { body: { key } }, { enabled: key !== '', staleTime: Infinity });
   if (!waiting || error?.status === 404) return null;

@@ -175,6 +175,7 @@ export const activity = {
   cancelWhy: 'Everyone who joined will be told. This cannot be undone.',
   cancelReason: 'Reason (optional)',
   cancelReasonHint: 'Dispatch moved my load',
+  dropReason: 'Discard your reason, and keep the activity?',
   cancelYes: 'Yes, cancel it',
   removeGuest: 'Remove {{name}}',
   removeQuestion: 'Remove {{name}}?',

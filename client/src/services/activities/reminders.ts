@@ -45,13 +45,14 @@ async function match(session: Session): Promise<void> {
     });
 }
 
-/** Asks once. A driver who has said no can change that only in the phone's settings. */
+/** iOS lets an app ask once, and Android twice. */
 async function askPermission(): Promise<void> {
   // Android shows no prompt until there is a channel.
   const channel = { name: t('notices.reminders'), importance: Notifications.AndroidImportance.HIGH };
   await Notifications.setNotificationChannelAsync(CHANNEL, channel);
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status === Notifications.PermissionStatus.UNDETERMINED) await Notifications.requestPermissionsAsync();
+  // Not by `status`, which on Android is "denied" before the first prompt.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 }
 
 /** Keeps the phone's reminders in step with the driver's activities. They are local: no push token is asked for. */

@@ -26,11 +26,12 @@ export function keyIn(address: string): string | undefined {
   return /#key=([\w-]+)/.exec(address)?.[1];
 }
 
-/** Does nothing for any other address. */
-export async function keepLink(device: Device, address: string): Promise<void> {
+/** False for an address that is no such link. */
+export async function keepLink(device: Device, address: string): Promise<boolean> {
   const path = LINKED.exec(address)?.[0];
   const state = { path, since: device.now() };
   if (path) await device.storage.set(WAITING.name, JSON.stringify({ state, version: WAITING.version }));
+  return path !== undefined;
 }
 
 export function dropLink(device: Device): Promise<void> {

@@ -7,15 +7,23 @@ import { Button } from '@/components/shared/Button';
 import { Field } from '@/components/shared/Field';
 import { Sheet } from '@/components/shared/Sheet';
 import { Words } from '@/components/shared/Words';
+import { useSession } from '@/context/session';
 import { useIntent } from '@/hooks/intents/useIntent';
 
 export function CancelSheet({ activity: { id, title }, onClose }: { activity: Activity; onClose(): void }): ReactElement {
   const { t } = useTranslation();
+  const { feedback } = useSession();
   const [reason, setReason] = useState('');
   const cancelling = useIntent('cancelActivity', { about: (input) => input.id === id, inPlace: true });
   const problem = routes.cancelActivity.body.safeParse({ reason }).error?.issues[0]?.message;
+
+  async function close(): Promise<void> {
+    const question = { title: t('activity.dropReason'), confirmLabel: t('activity.discardYes'), cancelLabel: t('common.back') };
+    if (reason === '' || cancelling.busy || (await feedback.confirm(question))) onClose();
+  }
+
   return (
-    <Sheet title={t('activity.cancelQuestion')} guarded={reason !== ''} onClose={onClose}>
+    <Sheet title={t('activity.cancelQuestion')} guarded={reason !== ''} onClose={close}>
       <Words tone="muted">{t('activity.cancelWhy')}</Words>
       <Field
         label={t('activity.cancelReason')}
