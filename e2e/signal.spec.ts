@@ -1,36 +1,15 @@
+import { loseAnswerTo } from './support/activities';
 import { button, confirm, row, shown, tab, write } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
+import { tapTwice } from './support/social';
 
 const COFFEE = { title: 'Coffee break', category: 'coffee', lat: 41.6, lng: -90.78, startAt: 'now', durationMin: 60 };
-
-/** The next request that matches arrives, but its answer is lost, and so is every request until `mend` is called. */
-async function loseAnswerTo(page, pattern) {
-  let cut = false;
-  const isApi = (url) => !url.pathname.startsWith('/app/');
-  await page.route(isApi, async (route) => {
-    if (!cut && !pattern.test(route.request().url())) return route.fallback();
-    if (!cut) {
-      cut = true;
-      await route.fetch();
-    }
-    await route.abort();
-  });
-  return () => page.unroute(isApi);
-}
 
 async function friends(driver) {
   const [ann, bo] = [await driver({ displayName: 'Ann' }), await driver({ displayName: 'Bo' })];
   const request = await ann.call('POST', '/friend-requests', { toId: bo.id });
   await bo.call('POST', `/friend-requests/${request.id}/accept`);
   return [ann, bo];
-}
-
-async function tapTwice(page, control) {
-  await expect(control).toBeEnabled();
-  await control.hover();
-  const { x, y, width, height } = await control.boundingBox();
-  const tap = () => page.mouse.click(x + width / 2, y + height / 2);
-  await Promise.all([tap(), page.waitForTimeout(150).then(tap)]);
 }
 
 test('a join with a lost answer says "Checking…", and its outcome reaches the driver on another screen', async ({
@@ -91,10 +70,10 @@ test('two taps 150 ms apart on Add friend or Join are one action', async ({ driv
   const page = await ann.open(`/driver/${bo.id}`);
   const changes = [];
   page.on('request', (request) => request.method() === 'POST' && changes.push(new URL(request.url()).pathname));
-  await tapTwice(page, button(page, 'Add friend'));
+  await tapTwice(button(page, 'Add friend'));
   await expect(button(page, 'Cancel request')).toBeEnabled();
   await page.goto(new URL(`/app/activity/${id}`, page.url()).href);
-  await tapTwice(page, button(page, 'Join'));
+  await tapTwice(button(page, 'Join'));
   await expect(button(page, 'Open group chat')).toBeEnabled();
   expect(changes.filter((path) => !path.startsWith('/me/'))).toEqual(['/friend-requests', `/activities/${id}/join`]);
 });
@@ -113,7 +92,7 @@ test('a message that fails while the driver is elsewhere is marked in Chats', as
 test('signing out leaves a clean Welcome in every tab, and no trace of home', async ({ driver }) => {
   const page = await (await driver({ at: COFFEE })).open('/visibility');
   await button(page, 'Make this spot private').click();
-  await tapTwice(page, button(page, 'Save private place'));
+  await tapTwice(button(page, 'Save private place'));
   await button(page, 'Remove Home').click();
   await expect(page.getByText('Remove Home?')).toBeVisible();
 

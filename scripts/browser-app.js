@@ -78,14 +78,7 @@ async function makeInstallable() {
     swDest: join(MADE, 'service-worker.js'),
     globDirectory: MADE,
     // The libraries' pictures are for headers and screens that the app does not show.
-    globPatterns: [
-      'index.html',
-      'manifest.webmanifest',
-      '*.{png,ico}',
-      '_expo/**',
-      'assets/**/*.woff2',
-      'assets/assets/**',
-    ],
+    globPatterns: ['index.html', 'manifest.webmanifest', '*.{png,ico}', '_expo/**', 'assets/**/*.woff2'],
     maximumFileSizeToCacheInBytes: 2 ** 23,
   });
   if (warnings.length > 0) console.warn(warnings.join('\n'));
