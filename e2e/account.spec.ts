@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { button, longPress, shown, tab, write } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
 import { launchServerWith, MODERATOR } from './support/server';
-import { befriend, cuttableSocket } from './support/social';
+import { befriend, cuttableSocket, tapTwice } from './support/social';
 
 const at = { lat: 41.62, lng: -90.78 };
 const storage = (page) => page.evaluate(() => ({ ...localStorage }));
@@ -59,10 +59,7 @@ test('a double tap sends one mail, the code field outlasts a restart, and "Send 
   page.on('request', (request) => request.url().endsWith('/auth/email') && mails.push(request.postDataJSON().email));
   await page.goto(server.url);
   await page.getByLabel('Email', { exact: true }).fill('ann@example.com');
-  const { x, y, width, height } = await button(page, 'Email me a sign-in link').boundingBox();
-  await page.mouse.click(x + width / 4, y + height / 2);
-  await page.waitForTimeout(150);
-  await page.mouse.click(x + width / 4, y + height / 2);
+  await tapTwice(button(page, 'Email me a sign-in link'));
   await expect(codeField(page)).toBeVisible();
   await page.reload();
   await expect(codeField(page)).toBeVisible();

@@ -1,12 +1,15 @@
+import { fromMenu, publish, shareSheet, startOn } from './support/activities';
 import { callSays, openForCalls } from './support/calls';
-import { button, confirm, dayAhead, longPress, mapReady, pickDay, radio, row, shown, tab } from './support/controls';
+import { button, confirm, dayAhead, longPress, mapReady, radio, row, shown, tab } from './support/controls';
 import { crowd, LIVE_TITLE, LONG_NAME, LONG_TITLE, STOP, UNBROKEN_NAME } from './support/crowd';
 import { expect, test } from './support/fixtures';
 import { inspect, SIZES } from './support/inspect';
+import { draftPin, filterBy, openMap } from './support/map';
 import { MODERATOR } from './support/server';
 
 const SMALL = { viewport: SIZES.small, reducedMotion: 'reduce' };
-const isApi = (url) => !url.pathname.startsWith('/app/');
+const CHICAGO = { lat: 41.9, lng: -87.7 };
+const DENVER = { lat: 39.7, lng: -105 };
 const refuse = (route) =>
   route.fulfill({ status: 429, json: { code: 'rate_limited', message: 'Too many requests. Wait a minute' } });
 
@@ -19,6 +22,7 @@ async function visit(page, name, sign) {
   await inspect(page, name);
 }
 const back = (page) => button(page, 'Back').click();
+const goTo = (page, path) => page.goto(new URL(`/app${path}`, page.url()).href, { waitUntil: 'commit' });
 const close = (page) => button(page, 'Close').click();
 
 test('signing in and onboarding', async ({ phone, server }) => {
@@ -53,13 +57,10 @@ test('signing in and onboarding', async ({ phone, server }) => {
   await visit(page, 'notices-empty', 'Nothing new');
 });
 
-test('Nearby, profiles and privacy', async ({ driver, server }) => {
+test('Nearby and profiles', async ({ driver, server }) => {
   const { me } = await crowd(driver, server);
   const page = await me.open('/', SMALL);
   await visit(page, 'nearby', UNBROKEN_NAME);
-  await button(page, 'All interests').click();
-  await visit(page, 'nearby-filter', radio(page, 'Coffee'));
-  await close(page);
   await row(page, LONG_NAME).click();
   await visit(page, 'driver-friend', 'You both like');
   await expect(page.getByText('nearest first')).toBeHidden();
@@ -71,97 +72,165 @@ test('Nearby, profiles and privacy', async ({ driver, server }) => {
   await close(page);
   await button(page, 'Block').click();
   await visit(page, 'dialog', page.locator('[aria-modal="true"]'));
-  await confirm(page, 'Cancel');
-  await back(page);
+  const asked = await driver({ displayName: 'Cal Reyes', at: STOP });
+  await me.call('POST', '/friend-requests', { toId: asked.id });
+  await asked.call('PUT', '/me', { visibility: 'hidden' });
+  await goTo(page, `/driver/${asked.id}`);
+  await visit(page, 'driver-name-only', 'You can see only this driver’s name');
+});
 
+test('privacy', async ({ driver }) => {
+  const page = await (await driver({ displayName: LONG_NAME, at: STOP })).open('/', SMALL);
   await page.getByRole('link', { name: /Visible to everyone/ }).click();
   await page.getByRole('radio', { name: /^Within a radius/ }).click();
   await expect(page.getByRole('slider')).toBeVisible();
+  await page.getByRole('switch', { name: /^Only at this stop/ }).click();
   await radio(page, 'In 10 hours').click();
   await visit(page, 'visibility', 'You will be hidden from');
   await back(page);
+  await visit(page, 'nearby-long-status', 'at this stop until');
   await page.context().setOffline(true);
   await button(page, 'Hide me').click();
-  await visit(page, 'nearby-hide-failed', 'You may still be visible');
+  await visit(page, 'nearby-hide-waiting', 'Still visible, until the server is reached');
   await page.context().setOffline(false);
-  await page.getByRole('link', { name: /Visible within/ }).click();
+  await page.getByRole('link', { name: /You are hidden/ }).click();
   await button(page, 'Make this spot private').click();
   await visit(page, 'private-place', button(page, 'Save private place'));
   await button(page, 'Save private place').click();
   await visit(page, 'safeguards', button(page, 'Remove Home'));
   await back(page);
-  await button(page, 'Hide me').click();
-  await visit(page, 'nearby-private-hidden', 'You are hidden');
+  await visit(page, 'nearby-private-hidden', 'You are in a private place');
+  await goTo(page, '/private-place');
+  await mapReady(page);
+  await visit(page, 'private-place-map', button(page, 'Make it private'));
 });
 
-test('the map, and publishing on it', async ({ driver, server }) => {
+test('the map', async ({ driver, server }) => {
   const { me } = await crowd(driver, server);
-  const page = await me.open('/activities', SMALL);
-  await mapReady(page);
-  await visit(page, 'map', '© GeoNames');
-  await button(page, LIVE_TITLE).click();
-  await visit(page, 'map-card', 'Live now');
+  const page = await openMap(me, SMALL);
+  await visit(page, 'map', LIVE_TITLE);
   await page.getByLabel('Search for a place').fill('spring');
   await visit(page, 'map-search', page.getByRole('button', { name: /^Springfield/ }));
-  await button(page, 'Clear search').click();
-
-  await longPress(page, 100, 330);
-  for (const control of [
-    radio(page, 'Meal'),
-    radio(page, 'Other'),
-    button(page, 'Publish'),
-    row(page, 'Meeting point'),
-  ])
-    await expect(control).toBeInViewport({ ratio: 1 });
-  await visit(page, 'composer', 'The pin is public');
-  await radio(page, 'Cookout').click();
-  await radio(page, 'Day and time').click();
-  await page.getByLabel('Title').fill(LONG_TITLE);
-  await pickDay(page, 'start-day', dayAhead(4));
-  await inspect(page, 'composer-calendar');
-  await page.context().setOffline(true);
-  await page.getByLabel('Description').fill('Look for the red Kenworth.');
-  await button(page, 'Publish').click();
-  await visit(page, 'composer-offline', 'Your draft is safe');
+  await button(page, 'Close search').click();
+  await row(page, '^Filter').click();
+  await visit(page, 'map-filter', radio(page, 'Games'));
   await close(page);
-  await page.context().setOffline(false);
-  await page.route('**/activities?*', refuse);
-  await button(page, 'Zoom out').click();
-  await visit(page, 'map-error-draft', button(page, 'Retry'));
-  await page.unrouteAll();
 
   // Last, because a map that was resized out of sight takes software WebGL many seconds to show again.
   await button(page, 'Show list').click();
-  await visit(page, 'map-list', 'Lap of the lot');
-  await radio(page, 'Pick days').click();
-  for (const days of [5, 9]) await pickDay(page, 'days', dayAhead(days));
-  await visit(page, 'map-days', button(page, 'Show activities'));
-  await button(page, 'Show activities').click();
+  await visit(page, 'map-list', button(page, 'Show map'));
+  await filterBy(page, 'Games', dayAhead(5), dayAhead(9));
   await visit(page, 'map-list-empty', 'Nothing planned here');
-  await button(page, 'Category').click();
-  await visit(page, 'map-category', radio(page, 'Games'));
 });
 
-test('activities, chats and friends', async ({ driver, server }) => {
-  const { me, live } = await crowd(driver, server);
+test('the composer', async ({ driver }) => {
+  const page = await openMap(await driver({ at: STOP }), SMALL);
+  await visit(page, 'map-empty', 'No activities in this area');
+  await longPress(page, 100, 280);
+  for (const control of [radio(page, 'Meal'), radio(page, 'Other'), button(page, 'Publish'), draftPin(page)])
+    await expect(control).toBeInViewport({ ratio: 1 });
+  await radio(page, 'Cookout').click();
+  await visit(page, 'composer', 'Any driver sees your name');
+  await page.getByLabel('Title').fill(LONG_TITLE);
+  await startOn(page, dayAhead(4));
+  await inspect(page, 'composer-when');
+  await button(page, 'Done').click();
+  await button(page, 'Details').click();
+  await visit(page, 'composer-details', page.getByLabel('How to find us'));
+  await page.context().setOffline(true);
+  await button(page, 'Done').click();
+  await button(page, 'Publish').click();
+  await visit(page, 'composer-offline', 'Your draft is safe');
+  await close(page);
+  await visit(page, 'map-draft', button(page, 'Open draft'));
+});
+
+test('a run', async ({ driver, server }) => {
+  const { me } = await crowd(driver, server);
+  const { id } = await me.call('POST', '/plans', { places: [CHICAGO, DENVER], from: dayAhead(1), to: dayAhead(4) });
+  const page = await me.open('/run', SMALL);
+  await visit(page, 'run-form', 'No other driver sees your run');
+  await goTo(page, `/activities?run=${id}`);
+  await mapReady(page);
+  await visit(page, 'run-map', 'not for navigation');
+  await button(page, 'Show list').click();
+  await visit(page, 'run-list', 'km along');
+  await button(page, 'Run options').click();
+  await visit(page, 'run-options', row(page, '^Reverse'));
+});
+
+test('an activity, as a guest', async ({ driver, server }) => {
+  const { me, friend, asker, live } = await crowd(driver, server);
   const page = await me.open(`/activity/${live.id}`, { ...SMALL, timezoneId: 'America/Los_Angeles' });
   await visit(page, 'activity-guest', button(page, 'Join'));
-  await page.goto(`${server.url}/app/activity/mine`);
+  await button(page, 'Join').click();
+  await visit(page, 'activity-joined', button(page, 'Open group chat'));
+  await asker.call('POST', `/activities/${live.id}/cancel`, { reason: 'Dispatch moved my load' });
+  await visit(page, 'activity-cancelled', 'This activity is off');
+  const { id } = await publish(asker, STOP, { audience: 'ask', category: 'games', cap: 6 });
+  await friend.call('POST', `/activities/${id}/join`);
+  await goTo(page, `/activity/${id}`);
+  await button(page, 'Ask to join').click();
+  await visit(page, 'activity-asked', 'You have asked');
+  await visit(await asker.open(`/activity/${id}`, SMALL), 'activity-askers', '2 drivers ask to join');
+});
+
+test('an activity, as its host', async ({ driver, server }) => {
+  const { me } = await crowd(driver, server);
+  const page = await me.open('/activity/mine', SMALL);
   await visit(page, 'my-activities', LONG_TITLE);
   await row(page, LONG_TITLE).click();
-  await button(page, 'Delay 30 min').click();
-  await visit(page, 'toast', 'Now starts');
-  await button(page, 'Cancel activity').scrollIntoViewIfNeeded();
   await visit(page, 'activity-host', 'You are hosting');
-  await button(page, 'Open group chat').click();
-  await visit(page, 'group-chat', 'I can bring cornbread.');
-  await page.goto(`${server.url}/app/chats`);
+  await button(page, 'More').click();
+  await visit(page, 'activity-menu', button(page, 'Cancel activity'));
+  await button(page, 'Cancel activity').click();
+  await visit(page, 'activity-cancel', 'Cancel this activity?');
+  await close(page);
+  await fromMenu(page, 'Delay');
+  await visit(page, 'activity-delay', 'Running late?');
+  await close(page);
+  await button(page, 'Share').click();
+  await visit(page, 'share', page.getByRole('img', { name: 'QR code of the link' }));
+  await button(shareSheet(page), 'Invite friends').click();
+  await visit(page, 'invite', page.getByRole('checkbox', { name: LONG_NAME }));
+});
+
+test('links', async ({ driver, phone, server }) => {
+  const [host, other] = [await driver({ displayName: LONG_NAME }), await driver()];
+  const { id } = await publish(host, STOP, { title: LONG_TITLE });
+  const visitor = await phone(SMALL);
+  await visitor.goto((await host.call('POST', `/activities/${id}/link`)).url);
+  await visit(visitor, 'link-preview', LONG_TITLE);
+  await button(visitor, 'Sign in or create an account').click();
+  await visit(visitor, 'welcome-link-waiting', 'Sign in to open');
+
+  await server.call('POST', '/auth/email', { email: host.email });
+  const page = await other.open(`/auth/link#token=${server.lastMailTo(host.email).token}`, SMALL);
+  await visit(page, 'switch-account', 'Switch account?');
+  const { url } = await host.call('POST', '/me/link');
+  await page.goto(url);
+  await visit(page, 'link-driver', button(page, 'Add friend'));
+  await host.call('DELETE', '/me/link');
+  await visitor.goto(url);
+  await visit(visitor, 'link-dead', 'This link no longer works');
+});
+
+test('chats, friends and notices', async ({ driver, server }) => {
+  const { me } = await crowd(driver, server);
+  const page = await me.open('/chats', SMALL);
   await visit(page, 'chats', LONG_NAME);
-  await row(page, LONG_NAME).click();
-  await visit(page, 'conversation', 'Plenty. Row F.');
+  await row(page, LONG_TITLE).click();
+  await visit(page, 'group-chat', page.getByLabel('Write a message'));
   await back(page);
-  await tab(page, 'Friends').click();
+  await row(page, `^${LONG_NAME}`).click();
+  await visit(page, 'conversation', 'Plenty. Row F.');
+  await shown(page, 'Plenty. Row F.').click({ delay: 700 });
+  await visit(page, 'message-menu', button(page, 'Copy'));
+  await goTo(page, '/friends');
   await visit(page, 'friends', 'Incoming requests');
+  await button(page, 'My link').click();
+  await visit(page, 'my-link', page.getByRole('img', { name: 'QR code of the link' }));
+  await close(page);
   await row(page, '^Notices').click();
   await visit(page, 'notices', 'sent you a friend request');
 });
@@ -179,59 +248,71 @@ test('a call', async ({ driver, server }) => {
   await visit(page, 'call-hidden', button(page, 'Back to call'));
 });
 
-test('settings, moderation and suspension', async ({ driver, server }) => {
-  const { me, friend, asker, live } = await crowd(driver, server, { email: MODERATOR, displayName: LONG_NAME });
-  await friend.call('POST', '/reports', { targetType: 'activity', targetId: live.id, reason: 'Sells fuel cards' });
+test('settings and help', async ({ driver, server }) => {
+  const { me, friend } = await crowd(driver, server, { displayName: LONG_NAME });
+  await friend.call('POST', '/blocks', { userId: me.id });
   const page = await me.open('/settings', SMALL);
   await visit(page, 'settings', 'Edit profile');
   for (const [name, link, sign] of [
     ['edit-profile', 'Edit profile', 'Display name'],
     ['blocked', 'Blocked users', 'Unblock'],
     ['delete-account', 'Delete account', 'Type DELETE'],
+    ['help', 'Help', 'Meeting a stranger'],
   ]) {
     await page.getByRole('link', { name: link }).click();
     await visit(page, name, sign);
     await back(page);
   }
-  await page.getByRole('link', { name: 'Moderation queue' }).click();
+  await goTo(page, '/closed-chats');
+  await visit(page, 'closed-chats', 'listed by date alone');
+});
+
+test('moderation and suspension', async ({ driver, server }) => {
+  const { me, friend, asker, live } = await crowd(driver, server, { email: MODERATOR });
+  await friend.call('POST', '/reports', { targetType: 'activity', targetId: live.id, reason: 'Sells fuel cards' });
+  const page = await me.open('/moderation', SMALL);
   await visit(page, 'moderation', 'Sells fuel cards');
   await button(page, 'Suspend').click();
   await confirm(page, 'Suspend');
-  await visit(page, 'moderation-empty', button(page, 'Lift suspension'));
+  await visit(page, 'moderation-ruled', button(page, 'Lift suspension'));
   await visit(await asker.open('/', SMALL), 'suspended', 'Your account is suspended');
 });
 
-test('loading, offline, failing and missing', async ({ driver, server }) => {
+test('loading, offline, failing and missing', async ({ driver }) => {
+  const other = await driver({ at: STOP });
   const page = await (await driver()).open('/', SMALL);
   await visit(page, 'nearby-denied', 'Enable location to see drivers near you');
-  await page.route('**/basemap/outlines.json', () => {});
-  await tab(page, 'Activities').click();
-  await visit(page, 'map-loading', 'Loading the map');
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await goTo(page, '/activity/mine');
+  await visit(page, 'my-activities-empty', 'Nothing planned yet');
 
   let answer = () => {};
-  await page.route(
-    (url) => url.pathname === '/me/activities',
-    (route) => answer(route),
-  );
-  await button(page, 'My activities').click();
+  await page.route(`**/users/${other.id}`, (route) => answer(route));
+  await goTo(page, `/driver/${other.id}`);
   await visit(page, 'loading', page.getByRole('progressbar', { name: 'Loading', exact: true }));
   await visit(page, 'slow', 'This is taking a while');
-  answer = (route) => route.continue();
-  await button(page, 'Retry').click();
-  await visit(page, 'my-activities-empty', 'Nothing planned yet');
   answer = refuse;
-  await page.reload();
+  await button(page, 'Retry').click();
   await visit(page, 'error', 'Too many requests');
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-
-  await page.goto(`${server.url}/app/activity/gone`);
-  await visit(page, 'activity-missing', 'This activity is not available');
-  await page.goto(`${server.url}/app/nowhere`);
-  await visit(page, 'not-found', 'There is nothing at this address');
-  await page.route(isApi, (route) => route.abort());
-  await page.goto(`${server.url}/app/friends`);
+  answer = (route) => route.abort();
+  await page.reload();
   await visit(page, 'offline', shown(page, 'No connection. Check your signal, then retry.'));
+
+  await goTo(page, '/activity/gone');
+  await visit(page, 'activity-missing', 'This activity is not available');
+  await goTo(page, '/nowhere');
+  await visit(page, 'not-found', 'There is nothing at this address');
+  await page.route('**/maplibre-gl-*.js', () => {});
+  await goTo(page, '/activities');
+  await visit(page, 'map-loading', 'Loading the map');
+});
+
+test("times and the calendar follow the browser's region", async ({ driver }) => {
+  const host = await driver();
+  const { id } = await publish(host, STOP, { startAt: `${dayAhead(10)}T19:00` });
+  const page = await host.open(`/activity/${id}`, { locale: 'en-GB' });
+  await expect(page.getByText(/\d [A-Z][a-z]{2}, 19:00 to 21:00/)).toBeVisible();
+  await goTo(page, '/run');
+  await expect(page.getByText(/^(Mon|Sat|Sun)$/)).toHaveText(['Mon', 'Sat', 'Sun']);
 });
 
 test('content fades in, unless the system asks for less motion', async ({ driver }) => {

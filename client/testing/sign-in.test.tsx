@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { GoogleOneTapSignIn as google } from 'react-native-nitro-google-signin';
+import { redirectSystemPath } from '@/app/+native-intent';
 import WelcomeRoute from '@/app/auth/welcome';
+import { Scene } from '@/components/auth/Scene';
 import { awaitedMail, keepAwaitedMail } from '@/services/accounts/awaited-mail';
 import { ApiError } from '@/services/connection/api-error';
 import { thisDevice } from '@/services/device/this-device';
@@ -175,4 +177,22 @@ test.each([
   device.clockAheadMs = minutes * 60_000;
   expect(await awaitedMail(device)).toBe(email);
   expect(JSON.stringify(device.stored).includes('ann@')).toBe(email !== null);
+});
+
+test.each([
+  ['https://trucks.example/app/auth/link#token=abc', 'https://trucks.example/auth/link#token=abc'],
+  ['https://trucks.example/app', 'https://trucks.example/'],
+  ['/app/link#key=abc', '/link#key=abc'],
+  ['https://app.example/apple', 'https://app.example/apple'],
+  ['truckdriversocial://activity/app', 'truckdriversocial://activity/app'],
+])('the link %s opens %s', (path, opened) => {
+  expect(redirectSystemPath({ path })).toBe(opened);
+});
+
+test("the phone's SVG library reads the scene", () => {
+  renderIn(
+    app,
+    <Scene width={390} height={556} top={47} stage={{ middle: 195, bottom: 556, width: 390, height: 290 }} />,
+  );
+  expect(JSON.stringify(screen.toJSON())).toMatch(/RNSVGLinearGradient.*RNSVGPath/);
 });

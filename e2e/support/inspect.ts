@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import sharp from 'sharp';
 
 const FOLDER = join(import.meta.dirname, '../../screenshots/tour');
 const TARGET = 44;
@@ -10,6 +11,8 @@ export const SIZES = {
   wide: { width: 1100, height: 720 },
 };
 const SCHEMES = { night: 'dark', day: 'light' };
+/** By night, at most this share of a small screen may be lighter than this grey. Coral is just darker. */
+const GLARE = { share: 0.12, grey: 175 };
 
 /** Runs in the page. Lists what sticks out sideways, and the controls that are too small. */
 function layoutFaults(target) {
@@ -66,23 +69,41 @@ function settle(page) {
   });
 }
 
-/**
- * Checks the layout in each size, and runs axe-core on the small phone in both themes. The page is left small, by day.
- * Under `npm run tour` it also saves each size and theme in screenshots/tour/.
- */
+/** A QR code has to be white to be read. */
+async function glareFaults(page) {
+  const mask = [page.getByRole('img', { name: /^QR code/ })];
+  const picture = await page.screenshot({ type: 'jpeg', mask, maskColor: 'black', caret: 'initial' });
+  const greys = await sharp(picture).greyscale().raw().toBuffer();
+  const share = greys.filter((grey) => grey > GLARE.grey).length / greys.length;
+  return share > GLARE.share ? [`${Math.round(share * 100)}% of the screen is bright`] : [];
+}
+
+const misfits = (page) => page.evaluate(layoutFaults, TARGET);
+
+/** Those without checks are only for the tour. */
+const VIEWS = [
+  { size: 'wide', time: 'night', checks: [] },
+  { size: 'wide', time: 'day', checks: [misfits] },
+  { size: 'phone', time: 'day', checks: [misfits] },
+  { size: 'phone', time: 'night', checks: [] },
+  { size: 'small', time: 'night', checks: [accessFaults, glareFaults] },
+  { size: 'small', time: 'day', largestText: true, checks: [misfits] },
+  { size: 'small', time: 'day', checks: [accessFaults, misfits] },
+];
+
+/** Checks a screen in each view, and leaves it small, by day. Under `npm run tour` it saves each in screenshots/tour/. */
 export async function inspect(page, name) {
   const faults = [];
-  for (const size of ['wide', 'phone', 'small']) {
+  for (const { size, time, largestText, checks } of VIEWS) {
+    if (checks.length === 0 && !process.env.TOUR) continue;
+    const view = `${largestText ? 'largest-text' : size}-${time}`;
     await page.setViewportSize(SIZES[size]);
-    for (const [time, colorScheme] of Object.entries(SCHEMES)) {
-      if (time === 'night' && size !== 'small' && !process.env.TOUR) continue;
-      await page.emulateMedia({ colorScheme });
-      await settle(page);
-      if (process.env.TOUR)
-        await page.screenshot({ path: join(FOLDER, `${name}-${size}-${time}.jpg`), quality: 85, caret: 'initial' });
-      if (size === 'small') faults.push(...(await accessFaults(page)).map((fault) => `${time}: ${fault}`));
-    }
-    faults.push(...(await page.evaluate(layoutFaults, TARGET)).map((fault) => `${size}: ${fault}`));
+    await page.emulateMedia({ colorScheme: SCHEMES[time] });
+    await page.evaluate((twice) => (document.documentElement.style.fontSize = twice ? '200%' : ''), largestText);
+    await settle(page);
+    if (process.env.TOUR)
+      await page.screenshot({ path: join(FOLDER, `${name}-${view}.jpg`), quality: 85, caret: 'initial' });
+    for (const check of checks) faults.push(...(await check(page)).map((fault) => `${view}: ${fault}`));
   }
   expect.soft(faults, name).toEqual([]);
 }

@@ -3,7 +3,7 @@ import { i18next } from '@/locales';
 import { dateText, hourText, phoneClock } from './time-format';
 
 /** The clock time for today. An earlier day has its date, and the time too unless `brief`. */
-export function messageTime(instant: string | number, { now = Date.now(), brief = false } = {}): string {
+export function messageTime(instant: string | number, { now, brief }: { now: number; brief?: boolean }): string {
   const clock = phoneClock(instant);
   if (clock.slice(0, 10) === phoneClock(now).slice(0, 10)) return hourText(clock);
   return brief ? dateText(clock) : `${dateText(clock)}, ${hourText(clock)}`;
