@@ -1,6 +1,8 @@
 import { travel } from '@tds/contract';
-import { button, confirm, dayAhead, longPress, mapReady, pickDay, radio, row, shown, tab } from './support/controls';
+import { publishDraft, startOn } from './support/activities';
+import { button, confirm, dayAhead, longPress, mapReady, radio, row, shown, tab } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { filterBy } from './support/map';
 
 const at = { lat: 41.6175, lng: -90.7825 };
 const NOBODY = 'No drivers visible nearby right now';
@@ -125,20 +127,16 @@ test('9. Scheduled activity', async ({ driver }) => {
   const hostPage = await host.open('/activities');
   await longPress(hostPage);
   await radio(hostPage, 'Coffee').click();
-  await radio(hostPage, 'Day and time').click();
-  await pickDay(hostPage, 'start-day', dayAhead(3));
-  await button(hostPage, 'Publish').click();
-  await expect(button(hostPage, 'Coffee break')).toBeVisible();
+  await startOn(hostPage, dayAhead(3));
+  await publishDraft(hostPage);
 
   const page = await other.open('/activities');
-  const pin = button(page, 'Coffee break');
+  const pin = page.getByTestId('map').getByRole('button', { name: /^Coffee break/ });
   await mapReady(page);
   await expect(pin).toBeVisible();
-  await radio(page, 'Today').click();
+  await filterBy(page, 'Today');
   await expect(pin).toBeHidden();
-  await radio(page, 'Pick days').click();
-  await pickDay(page, 'days', dayAhead(3));
-  await button(page, 'Show activities').click();
+  await filterBy(page, dayAhead(3));
   await pin.click();
   await expect(page.getByText(/\w, I[AL]/)).toBeVisible();
 });

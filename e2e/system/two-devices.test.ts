@@ -115,6 +115,16 @@ test.each([{ visibility: 'hidden' }, { radiusKm: 3 }])(
   },
 );
 
+test('a timer that may have been taken off does not read as hidden at its end', async () => {
+  const { app, listed } = await foundDriver();
+  await hideIn(app, 120);
+  app.link.once(/^PUT/, 'loseAnswer', true);
+  void app.intents.ask('changeVisibility', { visibleForMin: null });
+  await app.inDoubt();
+  server.advance(3 * HOUR);
+  expect([app.status().is, await listed()]).toEqual(['checking', true]);
+});
+
 test('a narrower mode that waited for a signal does not show a driver who has been hidden since', async () => {
   const { app, driver, listed } = await foundDriver();
   app.link.cut();

@@ -24,7 +24,10 @@ export function privacyStatus(me: Me, standing: Standing, pending: Pending[], pa
   const exposure = exposureAt(me, new Date(passed));
   const awaits = (kind: Pending['kind']): boolean => pending.some((intent) => intent.kind === kind);
   const changes = pending.filter(({ kind }) => kind === 'changeVisibility');
-  const widening = changes.filter(({ input }) => !narrows(input as VisibilityChange, { ...me, ...exposure }));
+  // A change may have arrived before the timer ran out, or may yet arrive after it.
+  const widening = changes.filter(({ input }) =>
+    [me, { ...me, ...exposure }].some((was) => !narrows(input as VisibilityChange, was)),
+  );
 
   function judge(): PrivacyStatus['is'] {
     if (widening.some(({ phase }) => phase !== 'sending' || exposure.visibility === 'hidden')) return 'checking';
