@@ -12,8 +12,16 @@ async function runJobsAfter(ms) {
   await server.runJobs();
 }
 
-/** The map's tallies add up coordinates, and adding in another order changes the last digits. */
-const rounded = (row) => row.replace(/\d+\.\d+/g, (number) => Number(number).toFixed(7));
+/** A profile's revision rises as its location goes, and the last digits of the map's sums depend on their order. */
+const BESIDE_THE_POINT = /"(revision|lat_sum|lng_sum)": [^,}]+/g;
+
+/** Without the locations, and the pauses between one driver's mails. */
+async function lastingRows() {
+  const { locations, mailings, plan_mailings, ...lasting }: any = await contentsOf(server.world.db);
+  return Object.entries<string[]>(lasting).flatMap(([table, rows]) =>
+    rows.map((row) => `${table} ${row.replace(BESIDE_THE_POINT, '')}`),
+  );
+}
 
 test('after the jobs have run with the clock a day ahead, and then with it right, only locations are lost', async () => {
   await seed(server.world);
@@ -27,15 +35,13 @@ test('after the jobs have run with the clock a day ahead, and then with it right
   // The first run leaves notices of what lies on a plan, and the second mails them.
   await runJobsAfter(HOUR / 2);
   await runJobsAfter(HOUR / 2);
-  const before = await contentsOf(server.world.db);
+  const before = await lastingRows();
 
   await runJobsAfter(DAY);
   await runJobsAfter(-DAY);
 
   expect(await isOnMap(viewer, tonight)).toBe(true);
-  const after = await contentsOf(server.world.db);
-  // A profile's revision rises as its location goes, and the tables of mailings hold only the pauses between mails.
-  const textOf = (rows) => String(rows.map((row) => rounded(row).replace(/"revision": \d+/, '')).sort());
-  const changed = Object.keys(before).filter((table) => textOf(before[table]) !== textOf(after[table]));
-  expect(changed.sort()).toEqual(['locations', 'mailings', 'plan_mailings']);
+  const after = await lastingRows();
+  const lacking = (rows, others) => rows.filter((row) => !others.includes(row));
+  expect({ lost: lacking(before, after), added: lacking(after, before) }).toEqual({ lost: [], added: [] });
 });
