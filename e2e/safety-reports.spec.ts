@@ -140,3 +140,17 @@ test('Help opens without an account, and leads to the public pages', async ({ ph
   }
   await expect(button(page, 'Report a chat that has closed')).toHaveCount(0);
 });
+
+test('a removed bio stays removed when its owner saves a new name, and the owner is told', async ({ driver }) => {
+  const [seller, moderator] = [await driver({ bio: 'Cheap fuel cards' }), await driver({ email: MODERATOR })];
+  const page = await seller.open('/edit-profile');
+  await page.getByLabel('Display name').fill('Dex Miller');
+  const { id } = await (
+    await driver()
+  ).call('POST', '/reports', { targetType: 'user', targetId: seller.id, reason: 'Scam' });
+  await moderator.call('POST', `/moderation/reports/${id}/remove`);
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await expect.poll(() => seller.call('GET', '/me')).toMatchObject({ displayName: 'Dex Miller', bio: '' });
+  await page.goto(new URL('/app/notices', page.url()).href);
+  await expect(page.getByText('A moderator removed part of your profile')).toBeVisible();
+});

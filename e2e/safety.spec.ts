@@ -40,6 +40,17 @@ test('Settings lists a blocked driver, who can be reported and unblocked', async
   await expect(shown(page, 'You have blocked nobody')).toBeVisible();
 });
 
+test('Settings signs a lost phone out, and leaves this one signed in', async ({ driver }) => {
+  const ann = await driver();
+  const lost = await (await driver({ email: ann.email })).open('/chats');
+  await expect(shown(lost, 'No chats yet')).toBeVisible();
+  const page = await ann.open('/settings');
+  await page.getByRole('link', { name: 'Sign out other devices' }).click();
+  await confirm(page, 'Sign them out');
+  await expect(lost).toHaveURL(/auth\/welcome/);
+  expect(await ann.call('GET', '/me')).toMatchObject({ id: ann.id });
+});
+
 test('a host who is reported and deletes the account is suspended all the same', async ({ driver, server, phone }) => {
   const host = await driver();
   const plan = { title: 'Cheap fuel', category: 'other', lat: -31.95, lng: 115.86, startAt: 'now', durationMin: 60 };

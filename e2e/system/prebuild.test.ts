@@ -223,8 +223,8 @@ describe('native modules', () => {
   });
 
   test("each is at the version that Expo's SDK names", () => {
-    // These two are one patch behind, since the registry did not serve the releases that the SDK names.
-    const behind = { 'expo-location': '~55.1.14', 'expo-sharing': '~55.0.24' };
+    // This is one patch behind, since the registry did not serve the release that the SDK names.
+    const behind = { 'expo-location': '~55.1.14' };
     const wanted = { ...fromExpo('./bundledNativeModules.json'), ...behind };
     const astray = [...new Set([...declared, ...android.keys(), ...apple.keys()])]
       .filter((name) => name in wanted)

@@ -1,7 +1,8 @@
-import { activityStateAt, type Conversation } from '@tds/contract';
+import { activityStateAt, isOpenState, type Conversation } from '@tds/contract';
 import { useTranslation } from 'react-i18next';
-import { startOf } from '@/utils/activity-time';
+import { clockOf, startOf } from '@/utils/activity-time';
 import { startText } from '@/utils/activity-when';
+import { dayText } from '@/utils/time-format';
 import { useUnits } from '../accounts/useUnits';
 
 export type ChatActivity = NonNullable<Conversation['activity']>;
@@ -12,10 +13,11 @@ export function useChatActivity(
   now: number,
 ): { when: string; place: string; tag?: { label: string; kind: 'live' | 'danger' | 'plain' } } {
   const { t } = useTranslation();
+  const start = startOf(activity);
   const state = activityStateAt(activity, now);
   const kind = state === 'live' ? 'live' : state === 'ended' ? 'plain' : 'danger';
   return {
-    when: startText(startOf(activity), now),
+    when: isOpenState(state) ? startText(start, now) : dayText(clockOf(start.instant, start.offsetMin)),
     place: useUnits().place(activity.placeLabel),
     tag: state === 'scheduled' ? undefined : { label: t(`social.chat.states.${state}`), kind },
   };

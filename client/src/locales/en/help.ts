@@ -13,8 +13,8 @@ export const help = {
     keep: 'Keep your load, your route and your fuel card to yourself. Send no money.',
     choose: 'When you host, “Ask to join” lets you choose who comes, and strangers do not see your name.',
     report:
-      'Press and hold a message to report it. Profiles and activities have Report too. They are not told who reported them.',
-    block: 'Block, on their profile, hides you from each other everywhere.',
+      'Press and hold a message to report it. Profiles and activities have Report too. Nobody is told who reported them.',
+    block: 'Block a driver from their profile. You then vanish from each other everywhere.',
   },
   pages: { supportPage: 'Contact and support', privacyPage: 'Privacy policy', termsPage: 'Terms of use' },
 } as const;

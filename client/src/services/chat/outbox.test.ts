@@ -68,6 +68,19 @@ test.each([
   expect(stored()).toEqual(expected);
 });
 
+test('Retry asks nothing about an older message, even after the phone’s clock was changed', async () => {
+  app.outbox.send('one', 'Pulling in');
+  await wait(0);
+  fakeServer.setOnline(false);
+  app.outbox.send('one', 'Row C');
+  app.device.clockAheadMs = 3_600_000;
+  fakeServer.setOnline(true);
+  await wait(0);
+  void app.outbox.retry(unsent()[0].clientId);
+  await wait(0);
+  expect(stored()).toEqual(['Pulling in', 'Row C']);
+});
+
 test('a lost acknowledgement holds the queue and stores no double', async () => {
   loseAnswers = true;
   for (const body of ['one', 'two']) app.outbox.send('one', body);

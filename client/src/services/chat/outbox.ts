@@ -130,12 +130,12 @@ export async function createOutbox({ stores, socket, replica, device, clock, fee
     void flush();
   }
 
-  /** "Meet at 5" must not follow "No, make it 6" unasked. */
-  function isOvertaken({ conversationId, queuedAt }: Unsent): boolean {
-    const writtenAt = queuedAt + clock.now() - device.now();
-    const follows = (other: Unsent): boolean =>
-      other.conversationId === conversationId && other.status === 'sending' && other.queuedAt > queuedAt;
-    return unsent().some(follows) || ownMessages(conversationId).some(({ sentAt }) => Date.parse(sentAt) > writtenAt);
+  /** "Meet at 5" must not follow "No, make it 6" unasked. This goes by order, since the phone's clock can change. */
+  function isOvertaken(item: Unsent): boolean {
+    const { conversationId, afterSeq = 0 } = item;
+    const onItsWay = (other: Unsent): boolean => other.conversationId === conversationId && other.status === 'sending';
+    const later = unsent().slice(unsent().indexOf(item) + 1);
+    return later.some(onItsWay) || ownMessages(conversationId).some(({ seq }) => seq > afterSeq);
   }
 
   return {
