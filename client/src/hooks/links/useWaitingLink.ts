@@ -41,7 +41,7 @@ export function useWaitingLink(stage: Stage): void {
     if (gate.state.getState().turn === 1) void Linking.getInitialURL().then(keep);
     const opened = Linking.addEventListener('url', ({ url }) => keep(url));
     return () => opened.remove();
-  }, [ready, device, gate, refetch]);
+  }, [ready, gate, keep]);
 
   useEffect(() => {
     if (!ready || !waiting) return;
