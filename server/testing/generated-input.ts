@@ -17,7 +17,19 @@ const RAW = {
 
 /** The ids that a scene fills in for `"@name"`. */
 const PEOPLE = ['@friend', '@stranger', '@asker', '@self'];
-const THINGS = ['@hosted', '@joined', '@direct', '@group', '@request', '@report', '@message', '@call'];
+const THINGS = [
+  '@hosted',
+  '@joined',
+  '@direct',
+  '@group',
+  '@request',
+  '@report',
+  '@message',
+  '@call',
+  '@guarded',
+  '@plan',
+  '@closedChat',
+];
 
 const pick = fc.constantFrom;
 const mostly = (usual, rare, weight = 5) => fc.oneof({ arbitrary: usual, weight }, { arbitrary: rare, weight: 1 });
@@ -32,6 +44,7 @@ const time = fc
     pick([24, ''], [16, ''], [10, ''], [19, '+05:45'], [19, '-23:59']),
   )
   .map(([date, [length, offset]]) => date.toISOString().slice(0, length) + offset);
+const soon = timeBetween('2027-01-06', '2027-01-20').map((date) => date.toISOString().slice(0, 10));
 
 /** What a field's schema does not say: which ids exist, and the forms that the rules read for themselves. */
 const BY_NAME = {
@@ -39,6 +52,12 @@ const BY_NAME = {
   ...Object.fromEntries(['from', 'to', 'visibleUntil'].map((name) => [name, time])),
   ...Object.fromEntries(['after', 'before'].map((name) => [name, fc.nat()])),
   targetId: pick(...PEOPLE, '@joined', '@message'),
+  userIds: fc.array(mostly(pick('@friend'), anyId), { minLength: 1, maxLength: 2 }),
+  personId: pick(...PEOPLE),
+  fromActivityId: mostly(pick(undefined), anyId),
+  key: mostly(pick('@activityKey', '@driverKey'), anyId),
+  clientId: fc.oneof(pick('published'), fc.uuid()),
+  revision: fc.oneof(fc.nat(1), fc.nat()),
   conversationId: mostly(pick('@direct', '@group'), anyId),
   callId: mostly(pick('@call'), anyId),
   email: fc.emailAddress(),
@@ -49,10 +68,18 @@ const BY_NAME = {
   bbox: fc
     .tuple(longitude, latitude, longitude, latitude)
     .map(([w, a, e, b]) => String([w, Math.min(a, b), e, Math.max(a, b)])),
-  cursor: fc.bigInt(0n, 10n ** 14n).map((start) => `${start}.x`),
+  cursor: fc.oneof(
+    fc.bigInt(0n, 10n ** 14n).map((start) => `${start}.x`),
+    fc
+      .array(fc.oneof(fc.boolean(), fc.maxSafeInteger(), time, words, pick('x', '\0')), { minLength: 2, maxLength: 4 })
+      .map((position) => Buffer.from(JSON.stringify(position)).toString('base64url')),
+  ),
 };
 
 const ID_BY_PATH = [
+  ['/activities/:id/askers', pick('@guarded')],
+  ['/plans', pick('@plan')],
+  ['/closed-chats', pick('@closedChat')],
   ['/activities', pick('@hosted', '@joined')],
   ['/conversations', pick('@direct', '@group')],
   ['/friend-requests', pick('@request')],
@@ -80,7 +107,7 @@ function fitting(schema) {
     case 'object': {
       const fields = Object.entries(schema.properties ?? {}).map(([name, field]) => [
         name,
-        BY_NAME[name] ?? fitting(field),
+        field.format === 'date' ? mostly(soon, time) : (BY_NAME[name] ?? fitting(field)),
       ]);
       return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [], noNullPrototype: true });
     }
@@ -114,7 +141,7 @@ function inputFor(zodSchema) {
 
 function requestTo(name, route) {
   const id = (param) =>
-    param === 'id' ? ID_BY_PATH.find(([start]) => route.path.startsWith(start))[1] : BY_NAME.userId;
+    param === 'id' ? ID_BY_PATH.find(([start]) => route.path.startsWith(start))[1] : (BY_NAME[param] ?? anyId);
   const params = [...route.path.matchAll(/:(\w+)/g)].map(([, param]) => [param, mostly(id(param), odd)]);
   return fc.record({
     name: pick(name),

@@ -18,7 +18,8 @@ export function httpClient(url, token?) {
     };
     const answer = await fetch(url + path, { method, headers, body: json ? JSON.stringify(body) : body });
     const text = await answer.text();
-    return { status: answer.status, headers: answer.headers, text, body: text ? JSON.parse(text) : undefined };
+    const isJson = answer.headers.get('content-type')?.includes('json');
+    return { status: answer.status, headers: answer.headers, text, body: isJson ? JSON.parse(text) : undefined };
   };
   return { get: send('GET'), post: send('POST'), put: send('PUT'), patch: send('PATCH'), delete: send('DELETE') };
 }

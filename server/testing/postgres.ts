@@ -85,7 +85,7 @@ export async function startPostgres(settings = {}) {
 }
 
 export default async function setup({ provide }) {
-  const { url, stop } = await startPostgres();
+  const { url, stop } = await startPostgres({ fsync: 'off' });
   provide('postgresUrl', url);
   return stop;
 }

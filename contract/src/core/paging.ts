@@ -12,5 +12,5 @@ export const PageQuery = z.object({
 });
 export type PageQuery = z.output<typeof PageQuery>;
 
-/** Null on the last page. */
+/** Null on the last page. A list that comes whole has none. */
 export const NextCursor = z.string().nullable();

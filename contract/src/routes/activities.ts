@@ -17,10 +17,6 @@ import {
 import { LinkKey } from './links';
 import { BoxQuery } from './places';
 
-export * from '../rules/activity-audience';
-export * from '../rules/activity-state';
-export * from './activity-shapes';
-
 export const NewActivity = ActivityFields.extend({
   clientId: ClientId.optional(),
   /** A cancelled activity that you were a guest of. Its other guests are invited. */
@@ -100,7 +96,7 @@ export const activityRoutes = {
     rate: READS,
     summary: 'The activities that you host, have joined or have asked to join',
     query: PageQuery,
-    response: z.object({ activities: z.array(Activity), nextCursor: NextCursor }),
+    response: z.object({ activities: z.array(Activity), nextCursor: NextCursor.optional() }),
   },
   publishActivity: {
     method: 'POST',

@@ -4,7 +4,7 @@ import { READS, type Rate } from '../core/rates';
 import type { Refusals, Route, SocketEvent } from '../core/route';
 import { paragraph } from '../core/text';
 import { ById, ClientId, HOUR, Id, Instant, MINUTE, optionalQuery, queryNumber, SECOND } from '../core/values';
-import { Activity } from './activities';
+import { Activity } from './activity-shapes';
 import { NameCard } from './people';
 
 export const MESSAGE_LENGTH = { min: 1, max: 2000 } as const;
@@ -77,7 +77,7 @@ export const chatRoutes = {
     rate: READS,
     summary: 'Your direct and activity conversations, the one with the latest message first',
     query: PageQuery.extend({ personId: optionalQuery(Id.describe('Only the direct conversation with this driver')) }),
-    response: z.object({ conversations: z.array(Conversation), nextCursor: NextCursor }),
+    response: z.object({ conversations: z.array(Conversation), nextCursor: NextCursor.optional() }),
   },
   messages: {
     method: 'GET',

@@ -30,7 +30,7 @@ export type PendingRequest = z.infer<typeof PendingRequest>;
 export const PendingRequests = z.object({ incoming: z.array(PendingRequest), sent: z.array(PendingRequest) });
 export type PendingRequests = z.infer<typeof PendingRequests>;
 
-export const FriendList = z.object({ friends: z.array(Person), nextCursor: NextCursor });
+export const FriendList = z.object({ friends: z.array(Person), nextCursor: NextCursor.optional() });
 export type FriendList = z.infer<typeof FriendList>;
 
 export const friendRefusals = {

@@ -4,11 +4,8 @@ import type { Route } from '../core/route';
 import { Id, Instant, MINUTE } from '../core/values';
 import { Change } from '../rules/notice-changes';
 import { NOTICE_KINDS } from '../rules/notice-kinds';
-import { Activity } from './activities';
+import { Activity } from './activity-shapes';
 import { NameCard } from './people';
-
-export * from '../rules/notice-changes';
-export * from '../rules/notice-kinds';
 
 /** The list holds this many of the latest notices. An unread cancellation or change keeps its place among them. */
 export const NOTICES_SHOWN = 100;

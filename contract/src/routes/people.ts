@@ -5,8 +5,6 @@ import { ById, HOUR, Instant, MINUTE, optionalQuery, Point } from '../core/value
 import { DISTANCE_FLOOR_KM } from '../rules/distance';
 import { Interest, TruckType } from './profile';
 
-export * from '../rules/visibility';
-
 export const NEARBY_RANGE_KM = 500;
 export const NEARBY_LIMIT = 100;
 export const LOCATION_LIFETIME = 24 * HOUR;

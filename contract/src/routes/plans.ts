@@ -2,9 +2,7 @@ import { z } from 'zod';
 import { READS, type Rate } from '../core/rates';
 import type { Refusals, Route } from '../core/route';
 import { ById, DAY, HOUR, MINUTE, Point } from '../core/values';
-import { Activity } from './activities';
-
-export * from '../rules/plan-roads';
+import { Activity } from './activity-shapes';
 
 export const MAX_PLANS = 5;
 export const PLAN_PLACES = { min: 1, max: 10 } as const;

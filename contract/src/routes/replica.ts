@@ -3,7 +3,7 @@ import { NextCursor } from '../core/paging';
 import { READS } from '../core/rates';
 import type { Route } from '../core/route';
 import { Id, Instant, optionalQuery } from '../core/values';
-import { ActivityDetail } from './activities';
+import { ActivityDetail } from './activity-shapes';
 import { Conversation, Message } from './chat';
 import { PendingRequest } from './friends';
 import { Notice } from './notices';

@@ -128,14 +128,14 @@ export const safetyRoutes = {
     path: '/moderation/reports',
     summary: 'The open reports that are not about you, oldest first',
     query: PageQuery,
-    response: z.object({ reports: z.array(Report), nextCursor: NextCursor }),
+    response: z.object({ reports: z.array(Report), nextCursor: NextCursor.optional() }),
   },
   reportedTargets: {
     ...reviewing,
     path: '/moderation/targets',
     summary: 'The same reports, with one row for each target',
     query: PageQuery,
-    response: z.object({ targets: z.array(ReportedTarget), nextCursor: NextCursor }),
+    response: z.object({ targets: z.array(ReportedTarget), nextCursor: NextCursor.optional() }),
   },
   reportedPhoto: {
     ...reviewing,

@@ -1,10 +1,14 @@
 // Two servers live through the same story but for one secret, and a stranger calls every route on both.
 import { fillPath, routes } from '@tds/contract';
 import fc from 'fast-check';
-import { beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { block, CHICAGO, heardBy, publish } from '../../testing/activities';
 import { testServer } from '../../testing/harness';
 import { scheduleFor } from '../model/activities/schedule';
+
+// Test files share their modules, so one that mocks a module loads its own, and leaves none behind.
+vi.hoisted(() => vi.resetModules());
+afterAll(() => void vi.resetModules());
 
 /** Ids count up from the start of each step, so that both servers make the same ones. */
 const made = vi.hoisted(() => ({ step: 'start', count: 0 }));

@@ -17,21 +17,30 @@ const server = testServer({ env: { MODERATOR_EMAILS: moderators.join() } });
 
 /** A moderator with one of everything, so that generated input reaches the rules and not just a 404. */
 async function scene(email) {
-  const [self, friend, stranger, asker] = await Promise.all(
-    [{ email }, {}, {}, {}].map((more) => server.driver({ at: STOP, ...more })),
+  const [self, friend, stranger, asker, blocker] = await Promise.all(
+    [{ email }, {}, {}, {}, {}].map((more) => server.driver({ at: STOP, ...more })),
   );
   const direct = await befriend(self, friend);
   const [hosted, joined] = [await hostActivity(self, [friend, asker]), await hostActivity(stranger, [self])];
+  const guarded = await hostActivity(self, [asker, stranger], { audience: 'ask', clientId: 'published' });
+  await befriend(self, blocker);
+  await blocker.post('/blocks', { userId: self.id });
   const [socket, caller] = [await self.connect(), await friend.connect()];
   const records = {
-    ...{ self, friend, stranger, asker, hosted, joined },
+    ...{ self, friend, stranger, asker, hosted, joined, guarded },
+    plan: (await self.post('/plans', { places: [STOP], from: '2027-01-06', to: '2027-01-07' })).body,
+    closedChat: (await self.get('/closed-chats')).body.chats[0],
     message: await say(friend, direct, 'Hello'),
     request: (await asker.post('/friend-requests', { toId: self.id })).body,
     report: (await report(friend, 'activity', joined.id)).body,
     call: (await caller.emitWithAck('call:invite', { calleeId: self.id, media: 'audio' })).call,
   };
   const ids = Object.fromEntries(Object.entries(records).map(([name, { id }]) => [name, id]));
-  return { token: self.token, socket, caller, ids: { ...ids, direct, group: hosted.chatGroupId } };
+  const keys = {
+    activityKey: (await stranger.post(`/activities/${joined.id}/link`)).body.key,
+    driverKey: (await stranger.post('/me/link')).body.key,
+  };
+  return { token: self.token, socket, caller, ids: { ...ids, ...keys, direct, group: hosted.chatGroupId } };
 }
 
 /** Gives the refusal, if there is one. */

@@ -2,7 +2,8 @@ import { fillPath, routes } from '@tds/contract';
 import { expect, test } from 'vitest';
 import { testServer } from '../../testing/harness';
 
-const server = testServer();
+const MODERATOR = 'mod@example.com';
+const server = testServer({ env: { MODERATOR_EMAILS: MODERATOR } });
 
 const DEEP = JSON.parse('['.repeat(2000) + ']'.repeat(2000));
 // prettier-ignore
@@ -25,6 +26,12 @@ function goodValues(otherId) {
     q: 'Walcott',
     bbox: '-92,40,-90,42',
     seq: 0,
+    userIds: [otherId],
+    subject: 'me',
+    number: 1,
+    places: [{ lat: 41, lng: -91 }],
+    from: '2027-01-06',
+    to: '2027-01-07',
   };
 }
 
@@ -32,22 +39,27 @@ const fieldsOf = (schema) => schema.options?.flatMap(fieldsOf) ?? Object.keys(sc
 
 test.each(Object.entries(routes).filter(([, route]) => route.body || route.query))(
   '%s never answers 500',
-  async (_, route) => {
-    const [driver, other] = [await server.driver({ at: { lat: 41, lng: -91 } }), await server.driver()];
+  async (name, route) => {
+    const email = route.access === 'moderator' ? MODERATOR : undefined;
+    const [driver, other] = [await server.driver({ email, at: { lat: 41, lng: -91 } }), await server.driver()];
     const good = goodValues(other.id);
     const { body: activity } = await driver.post('/activities', good);
+    if (route.path.startsWith('/links')) good.key = (await driver.post(`/activities/${activity.id}/link`)).body.key;
+    if (name === 'signInLinkOwner') good.token = 'unknown';
     const path = fillPath(route.path, {
       id: route.path.startsWith('/conversations') ? activity.chatGroupId : activity.id,
     });
-    const fields = fieldsOf(route.body ?? route.query);
+    const send = (input) =>
+      route.body
+        ? driver[route.method.toLowerCase()](path, input)
+        : driver.get(`${path}?${new URLSearchParams(input)}`);
+    const fields = [...new Set(fieldsOf(route.body ?? route.query))];
     const base = Object.fromEntries(fields.filter((field) => field in good).map((field) => [field, good[field]]));
+    expect((await send(base)).body?.fields, 'Give these fields a good value').toBeUndefined();
     const faults = [];
     for (const field of fields) {
       for (const value of ODD) {
-        const input = { ...base, [field]: value };
-        const { status } = await (route.body
-          ? driver[route.method.toLowerCase()](path, input)
-          : driver.get(`${path}?${new URLSearchParams(input)}`));
+        const { status } = await send({ ...base, [field]: value });
         if (status >= 500) faults.push(`${field} = ${JSON.stringify(value).slice(0, 40)}`);
       }
     }

@@ -35,7 +35,7 @@ test('pages of any size add up to the whole list, which has the latest message f
       paged.push(...page.conversations);
       cursor = page.nextCursor;
     }
-    expect(await chats(host)).toEqual({ conversations: paged, nextCursor: null });
+    expect(await chats(host)).toEqual({ conversations: paged });
     const times = paged.map(({ lastMessageAt }) => lastMessageAt ?? '');
     expect(times).toEqual(times.toSorted().reverse());
   }

@@ -121,7 +121,7 @@ test('pages of friends are in the order of their names, and add up to the whole 
   await server.world.db.updateTable('users').set({ status: 'suspended' }).where('id', '=', ids.at(-1)).execute();
   const whole = (await ann.get('/friends')).body;
   expect(whole.friends.map(({ displayName }) => displayName).join(' ')).toBe('al Bo Bo Bo émile Eve Walt Zoe');
-  expect(whole.nextCursor).toBeNull();
+  expect(whole).not.toHaveProperty('nextCursor');
   for (const limit of [1, 3, 8]) {
     const pages = [];
     for (let cursor = ''; cursor !== null; cursor = pages.at(-1).nextCursor)

@@ -2,6 +2,7 @@ import { DAY, HOUR, INTERESTS } from '@tds/contract';
 import { beforeEach, expect, test } from 'vitest';
 import { travel } from '../../testing/geography';
 import { testServer } from '../../testing/harness';
+import { updateUser } from '../database/accounts/users';
 import { forgetExpiredLocations } from '../model/people/location';
 
 const server = testServer();
@@ -137,4 +138,22 @@ test('a row of Nearby equals the profile, whatever was typed as a name', async (
   await a.post('/friend-requests', { toId: b.id });
   const { drivers } = (await a.get('/nearby')).body;
   expect(drivers.map((driver) => ({ ...driver, bio: '' }))).toEqual([(await a.get(`/users/${b.id}`)).body]);
+});
+
+test('a profile that Nearby has shown is never shown again once another process has changed it', async () => {
+  const at = { lat: -44, lng: 170 };
+  const [viewer, other] = [await server.driver({ at }), await server.driver({ at })];
+  const shown = async () => (await viewer.get('/nearby')).body.drivers.find(({ id }) => id === other.id);
+  expect(await shown()).toMatchObject({ displayName: 'Driver' });
+  for (const change of [{ displayName: 'Ann' }, { interests: ['pets'] }, { truckType: 'tanker' }]) {
+    await updateUser(server.world.db, other.id, change);
+    expect(await shown()).toMatchObject(change);
+  }
+  await updateUser(server.world.db, other.id, { photoId: 'new' });
+  expect((await shown()).photoUrl).toMatch(/new$/);
+  await other.delete('/me/location');
+  await updateUser(server.world.db, other.id, { photoId: null });
+  expect(await shown()).toBeUndefined();
+  await other.post('/me/location', at);
+  expect((await shown()).photoUrl).toBeNull();
 });

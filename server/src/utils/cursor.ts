@@ -19,7 +19,8 @@ export function pageOf<Row>(
   rows: Row[],
   limit: number | undefined,
   positionOf: (row: Row) => unknown,
-): { rows: Row[]; nextCursor: string | null } {
+): { rows: Row[]; nextCursor?: string | null } {
+  if (limit === undefined) return { rows };
   const page = rows.slice(0, limit);
   return { rows: page, nextCursor: rows.length > page.length ? writeCursor(positionOf(page.at(-1)!)) : null };
 }

@@ -7,6 +7,10 @@ import { httpClient, testServer } from '../../../testing/harness';
 import { newId } from '../../utils/secrets';
 import { openDemo } from './open';
 
+// Test files share their modules, so one that mocks a module loads its own, and leaves none behind.
+vi.hoisted(() => vi.resetModules());
+afterAll(() => void vi.resetModules());
+
 // A test stays on loopback. On Linux, all of 127.0.0.0/8 is, which gives an address that is not the default.
 const WIFI = vi.hoisted(() => (process.platform === 'linux' ? '127.0.0.2' : '127.0.0.1'));
 vi.mock('./lan', () => ({ lanAddress: () => WIFI }));

@@ -1,6 +1,6 @@
-import type { Db, Tables } from '../db';
+import type { Db, RowOf } from '../db';
 
-type AppleToken = Omit<Tables['appleTokens'], 'revokeAt'>;
+type AppleToken = Omit<RowOf<'appleTokens'>, 'revokeAt'>;
 
 export async function saveAppleToken(db: Db, token: AppleToken): Promise<void> {
   await db

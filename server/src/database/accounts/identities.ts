@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db, Tables } from '../db';
+import type { Db, RowOf } from '../db';
 import type { User } from '../tables/accounts';
 
 export async function findIdentityKey(db: Db): Promise<string> {
@@ -12,7 +12,7 @@ export async function lockIdentity(db: Db, hash: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${hash}, 0))`.execute(db);
 }
 
-export async function addIdentity(db: Db, identity: Tables['identities']): Promise<void> {
+export async function addIdentity(db: Db, identity: RowOf<'identities'>): Promise<void> {
   await db
     .insertInto('identities')
     .values(identity)

@@ -1,5 +1,5 @@
 import { sql, type Insertable } from 'kysely';
-import type { Db, Tables } from '../db';
+import type { Db, RowOf, Tables } from '../db';
 
 export async function addSignInMail(db: Db, mail: Insertable<Tables['signInMails']>): Promise<void> {
   await db.insertInto('signInMails').values(mail).execute();
@@ -47,7 +47,7 @@ export async function deleteExpiredSignInMails(db: Db, now: Date): Promise<void>
 }
 
 /** Gives false for a nonce that was spent before. Of two simultaneous callers, one gets true. */
-export async function spendNonce(db: Db, nonce: Tables['spentNonces']): Promise<boolean> {
+export async function spendNonce(db: Db, nonce: RowOf<'spentNonces'>): Promise<boolean> {
   const added = await db
     .insertInto('spentNonces')
     .values(nonce)

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
-import type { Db, Tables } from '../db';
+import type { Db, RowOf } from '../db';
 import { batched } from '../engine/batched';
 import { hiddenFromPlanner } from '../engine/prepared';
 import type { User } from '../tables/accounts';
 
 type SessionUser = User & { sessionId: string; usedAt: Date };
 
-export async function addSession(db: Db, session: Tables['sessions']): Promise<void> {
+export async function addSession(db: Db, session: RowOf<'sessions'>): Promise<void> {
   await db.insertInto('sessions').values(session).execute();
 }
 

@@ -1,6 +1,6 @@
 import type { PhotoSize } from '@tds/contract';
 import { sql } from 'kysely';
-import type { Db, Tables } from '../db';
+import type { Db, RowOf } from '../db';
 import type { User } from '../tables/accounts';
 
 /** Without an address, the account is always a new one. */
@@ -38,7 +38,7 @@ export function raiseRevisions(db: Db, ids: string[]): Promise<User[]> {
     .execute();
 }
 
-export async function replacePhoto(db: Db, userId: string, photo?: Omit<Tables['photos'], 'userId'>): Promise<void> {
+export async function replacePhoto(db: Db, userId: string, photo?: Omit<RowOf<'photos'>, 'userId'>): Promise<void> {
   await db.deleteFrom('photos').where('userId', '=', userId).execute();
   if (photo)
     await db

@@ -1,11 +1,11 @@
 import { CATEGORIES, DAY } from '@tds/contract';
 import { sql, type Insertable, type RawBuilder, type Updateable } from 'kysely';
-import type { Db, Tables } from '../db';
+import type { Db, RowOf, Tables } from '../db';
 import type { StoredActivity } from '../tables/activities';
 import { isOpenAt } from './sight';
 import { TILE_SIDE } from './tallies';
 
-type Publication = Tables['withdrawnPublications'];
+type Publication = RowOf<'withdrawnPublications'>;
 
 /** Every change to an activity or its participants takes this lock. Taking them in order of id avoids deadlock. */
 function locking(db: Db) {

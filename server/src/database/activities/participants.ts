@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Db, Tables } from '../db';
+import type { Db, RowOf } from '../db';
 import { blockedFrom } from '../safety/blocked';
 import { AWAITS_ANSWER } from './standings';
 
@@ -9,11 +9,16 @@ export interface Followers {
   askerIds: string[];
 }
 
-/** An account that inherits the host's block keeps its place, so that the host sees no change, but hears no more. */
+const IS_SHUT_OUT = sql`user_id in ${blockedFrom(sql.ref('activities.host_id'))}`;
+
+/**
+ * An account that inherits the host's block keeps its place, so that the host sees no change, but hears no more. A
+ * blocked asker hears what any stranger does, unless they know the host and so have lost sight of it.
+ */
 const FOLLOWERS: RawBuilder<unknown> = sql`
-  array(select user_id from participations where activity_id = activities.id
-    and user_id not in ${blockedFrom(sql.ref('activities.host_id'))}) as participant_ids,
-  array(select user_id from activity_standings where activity_id = activities.id and ${AWAITS_ANSWER}) as asker_ids`;
+  array(select user_id from participations where activity_id = activities.id and not ${IS_SHUT_OUT}) as participant_ids,
+  array(select user_id from activity_standings where activity_id = activities.id and ${AWAITS_ANSWER}
+    and not (knows_host and ${IS_SHUT_OUT})) as asker_ids`;
 
 export async function findFollowers(db: Db, activityId: string): Promise<Followers> {
   const { rows } = await sql<Followers>`select ${FOLLOWERS} from activities where id = ${activityId}`.execute(db);
@@ -25,7 +30,7 @@ export async function listParticipantIds(db: Db, activityId: string): Promise<st
   return rows.map((row) => row.userId);
 }
 
-export async function insertParticipation(db: Db, participation: Tables['participations']): Promise<void> {
+export async function insertParticipation(db: Db, participation: RowOf<'participations'>): Promise<void> {
   await db.insertInto('participations').values(participation).execute();
 }
 
@@ -48,18 +53,18 @@ export async function deleteParticipations(db: Db, activityIds: string[], userId
 }
 
 /** False when they had been removed before. */
-export async function insertRemovedGuest(db: Db, guest: Tables['removedGuests']): Promise<boolean> {
+export async function insertRemovedGuest(db: Db, guest: RowOf<'removedGuests'>): Promise<boolean> {
   const query = db.insertInto('removedGuests').values(guest).returning('userId');
   return (await query.onConflict((conflict) => conflict.doNothing()).execute()).length > 0;
 }
 
 /** Oldest first. */
-export function listRecentJoins(db: Db, userId: string, after: Date): Promise<Tables['recentJoins'][]> {
+export function listRecentJoins(db: Db, userId: string, after: Date): Promise<RowOf<'recentJoins'>[]> {
   const query = db.selectFrom('recentJoins').selectAll().where('userId', '=', userId);
   return query.where('joinedAt', '>', after).orderBy('joinedAt').execute();
 }
 
-export async function recordJoin(db: Db, join: Tables['recentJoins']): Promise<void> {
+export async function recordJoin(db: Db, join: RowOf<'recentJoins'>): Promise<void> {
   await db
     .insertInto('recentJoins')
     .values(join)

@@ -43,8 +43,9 @@ export function markKnownAsFriends(db: Db, aId: string, bId: string): Promise<vo
 }
 
 /** An account made after the audience was narrowed never saw the host, and must not find them by blocking guesses. */
-export function markKnownWhilePublic(db: Db, aId: string, bId: string): Promise<void> {
-  return markHostsKnown(db, [aId, bId], sql`${strangersSee(['whole'])} or public_until >= other.created_at`);
+export function markKnownAtBlock(db: Db, aId: string, bId: string): Promise<void> {
+  const wasPublic = sql`${strangersSee(['whole'])} or public_until >= other.created_at`;
+  return markHostsKnown(db, [aId, bId], sql`${wasPublic} or ${bId} in ${friendIdsOf(aId)}`);
 }
 
 export function listStandings(db: Db, userId: string, activityIds: string[]): Promise<Standing[]> {

@@ -20,11 +20,12 @@ export interface ViewedActivity extends StoredActivity, ActivityCard {
   askers: Named[];
 }
 
-/** `drivers` is a query for a `user_id` and the time to sort by, `since`. */
+/** `drivers` is a query for a `user_id` and the time to sort by, `since`. `offset 0` keeps the planner from reading all users. */
 function named(viewerId: string, drivers: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`to_json(array(
     select json_build_object('id', users.id, 'displayName', display_name, 'photoId', photo_id)
-    from (${drivers}) drivers join users on users.id = drivers.user_id
+    from (${drivers}) drivers
+    cross join lateral (select id, display_name, photo_id, status from users where id = drivers.user_id offset 0) users
     where status = 'active' and users.id not in ${blockedWith(viewerId)} order by since, users.id))`;
 }
 

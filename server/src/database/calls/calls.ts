@@ -1,12 +1,14 @@
 import type { CallState } from '@tds/contract';
 import { sql } from 'kysely';
-import type { Db, Tables } from '../db';
+import type { Db, RowOf } from '../db';
+import { batched } from '../engine/batched';
+import { hiddenFromPlanner } from '../engine/prepared';
 import type { Pair } from '../friends/friendships';
 import { blockedBetween } from '../safety/blocked';
 import type { User } from '../tables/accounts';
 
-export type StoredCall = Tables['callSessions'];
-export type Seat = Tables['callSeats'];
+export type StoredCall = RowOf<'callSessions'>;
+export type Seat = RowOf<'callSeats'>;
 export type Party = Pick<User, 'id' | 'displayName' | 'photoId'>;
 
 /**
@@ -85,13 +87,14 @@ export function lockOwnCall(db: Db, id: string, userId: string): Promise<StoredC
   return ownCall(db, id, userId).forUpdate().executeTakeFirst();
 }
 
-export function findActiveCall(db: Db, userId: string): Promise<StoredCall | undefined> {
-  return db
-    .selectFrom('callSessions')
-    .selectAll()
-    .where('id', '=', db.selectFrom('callSeats').select('callId').where('userId', '=', userId))
-    .executeTakeFirst();
-}
+/** Asked for each socket that connects, so thousands at once after a restart. */
+export const findActiveCall = batched(async (db: Db, userIds: string[]): Promise<(StoredCall | undefined)[]> => {
+  const { rows } = await sql<StoredCall>`select * from call_sessions where id = any (array(
+    select call_id from call_seats where user_id = any (${hiddenFromPlanner(userIds, 'text[]')})))`.execute(db);
+  return userIds.map((id) =>
+    rows.find(({ callerId, calleeId, unheard }) => id === callerId || (id === calleeId && !unheard)),
+  );
+});
 
 /**
  * Locks one call that has rung since `rungSince`, or whose side was last seen by `seenBy`, and that nobody else holds.

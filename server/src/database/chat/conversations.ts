@@ -23,10 +23,18 @@ export function canSend(now: Operand<Date>): RawBuilder<boolean> {
     exists (select from friendships f where f.user_a = c.user_a and f.user_b = c.user_b))`;
 }
 
-/** The table and conditions of the members who may hear of what `actorId` does. */
-export function audienceOf(conversationId: Operand<string>, actorId: Operand<string>): RawBuilder<unknown> {
+/**
+ * The table and conditions of the members who may hear of what `actorId` does. One who has inherited a block from the
+ * group's host is still a member, but can no longer read the chat. A direct chat's `hostId` is null.
+ */
+export function audienceOf(
+  conversationId: Operand<string>,
+  hostId: RawBuilder<unknown>,
+  actorId: Operand<string>,
+): RawBuilder<unknown> {
   return sql`from conversation_members
-    where conversation_id = ${conversationId} and user_id not in ${blockedFrom(actorId)}`;
+    where conversation_id = ${conversationId} and (user_id = ${actorId}
+      or user_id not in ${blockedFrom(actorId)} and (${hostId} is null or user_id not in ${blockedFrom(hostId)}))`;
 }
 
 /** The tables and conditions of a conversation's messages `m` that a driver may see. More conditions may follow. */
@@ -89,7 +97,9 @@ export interface Audience {
 
 export async function listAudiences(db: Db, ids: string[], actorId: string): Promise<Audience[]> {
   const { rows } = await sql<Audience>`
-    select chat as conversation_id, to_json(array(select user_id ${audienceOf(sql`chat`, actorId)})) as user_ids
-    from unnest(${ids}::text[]) chat`.execute(db);
+    select chat as conversation_id, to_json(array(select user_id ${audienceOf(sql`chat`, sql`host_id`, actorId)})) as user_ids
+    from unnest(${ids}::text[]) chat left join lateral (select host_id from activities where chat_group_id = chat offset 0) a on true`.execute(
+    db,
+  );
   return rows;
 }

@@ -1,10 +1,10 @@
 import type { Conversation } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
-import type { Tables } from '../db';
+import type { RowOf } from '../db';
 import { audienceOf, canSend, openTo } from './conversations';
 import { INPUTS, sharedStatement, type Attempt, type LockWait } from './shared-statements';
 
-export type Draft = Omit<Tables['messages'], 'seq'>;
+export type Draft = Omit<RowOf<'messages'>, 'seq'>;
 
 export interface Appended extends Attempt {
   kind: Conversation['kind'];
@@ -26,7 +26,7 @@ const given = sql`
 /** The drafts whose senders may read their conversation. */
 const allowed = sql`
   select draft.*, chat.* from given draft cross join lateral (
-    select c.kind, c.departures, ${canSend(sql`draft."sentAt"`)} as can_send
+    select c.kind, c.departures, a.host_id, ${canSend(sql`draft."sentAt"`)} as can_send
     ${openTo(SENDER)} and c.id = ${CONVERSATION} offset 0) chat`;
 
 /**
@@ -63,7 +63,7 @@ const heard = sql`
   select draft.*, seq, members.* from allowed draft left join stored using (id) cross join lateral (
     select json_agg(user_id) as audience,
       array_agg(user_id) filter (where active_at <> ${MINUTE_SENT} or (mail_at is null and ${IS_MAILABLE})) as behind
-    ${audienceOf(CONVERSATION, SENDER)}) members`;
+    ${audienceOf(CONVERSATION, sql`draft.host_id`, SENDER)}) members`;
 
 /** Moves the conversation up its members' lists, and queues it for their digests. Where messages cross, any one's sender is another's reader. */
 const raised = sql`

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { blockedWith } from '../safety/blocked';
-import type { Db, Tables } from '../db';
+import type { Db, RowOf } from '../db';
 import { hiddenFromPlanner } from '../engine/prepared';
 import { messagesShown } from './conversations';
 
-export type NamedMessage = Tables['messages'] & { senderName: string };
+export type NamedMessage = RowOf<'messages'> & { senderName: string };
 
 export interface SeqRange {
   after?: number;

@@ -7,6 +7,10 @@ import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { lockPath } from './directory-lock';
 import { databaseFolder, openEmbedded } from './embedded';
 
+// Test files share their modules, so one that mocks a module loads its own, and leaves none behind.
+vi.hoisted(() => vi.resetModules());
+afterAll(() => void vi.resetModules());
+
 const syncs = vi.hoisted(() => new Int32Array(new SharedArrayBuffer(4)));
 
 // The engine's own thread, with a count of its calls to fsync.

@@ -1,9 +1,9 @@
 import type { FriendRequest, RequestState } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
-import type { Db, Tables } from '../db';
+import type { Db, RowOf } from '../db';
 import type { Operand } from '../safety/blocked';
 
-export type StoredRequest = Tables['friendRequests'];
+export type StoredRequest = RowOf<'friendRequests'>;
 
 interface Failures {
   state: 'declined' | 'cancelled';

@@ -12,8 +12,47 @@ alter table users
   add notify_friends boolean not null default true,
   add notify_activities boolean not null default true;
 
--- Nearby fetches 100 profiles by id, which a hash index finds in half the time of the primary key.
+-- Nearby fetches up to 100 profiles by id, which a hash index finds in half the time of the primary key.
 create index on users using hash (id);
+
+-- Changes with what Nearby shows of the driver, so that the search alone tells whether a copy of that is current.
+alter table locations add card_revision integer not null default 0;
+
+create function copy_card_revision() returns trigger language plpgsql as $$
+begin
+  select revision into new.card_revision from users where id = new.user_id for share;
+  return new;
+end $$;
+create trigger copy_card_revision before insert on locations for each row execute function copy_card_revision();
+
+-- An operator may change a profile with SQL of their own.
+create function raise_revision() returns trigger language plpgsql as $$
+begin
+  new.revision := old.revision + 1;
+  return new;
+end $$;
+create trigger raise_revision before update of display_name, photo_id, interests, truck_type on users
+  for each row execute function raise_revision();
+
+create function refresh_card_revision() returns trigger language plpgsql as $$
+begin
+  update locations set card_revision = new.revision where user_id = new.id;
+  return null;
+end $$;
+create trigger refresh_card_revision after update of display_name, photo_id, interests, truck_type on users
+  for each row execute function refresh_card_revision();
+
+do $$
+declare
+  search record;
+begin
+  for search in select indexname, indexdef from pg_indexes
+    where schemaname = current_schema() and indexname like 'locations_search%' order by indexname
+  loop
+    execute format('drop index %I', search.indexname);
+    execute replace(search.indexdef, 'user_id)', 'card_revision, user_id)');
+  end loop;
+end $$;
 
 -- Where "Only at this stop" was turned on. Kept here, it is erased with the point and stays out of backups.
 alter table locations add stop_lat double precision, add stop_lng double precision;

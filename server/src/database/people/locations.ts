@@ -8,19 +8,19 @@ import {
   MINUTE,
   NEARBY_LIMIT,
   NEARBY_RANGE_KM,
-  radians,
   type Interest,
   type Point,
 } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { blockedWith, type Operand } from '../safety/blocked';
-import type { Db, Tables } from '../db';
-import { ringsAround } from './nearby-rings';
+import { blockedWith } from '../safety/blocked';
+import type { Db, RowOf } from '../db';
+import { boxAround, RINGS } from './nearby-rings';
 
-/** Who looks, from where and when. */
-export interface Viewpoint {
+/** Who looks for whom, and when. */
+export interface Search {
   viewerId: string;
-  point: Point;
+  viewerInterests: readonly Interest[];
+  filter?: Interest;
   now: Date;
 }
 
@@ -35,7 +35,7 @@ export interface OwnLocation {
 /** How far the clocks of two processes may differ. */
 const CLOCK_DRIFT = MINUTE;
 
-/** A subquery with the columns `user_id`, `km` (the shown label) and `rank`. */
+/** A subquery with the columns `user_id`, `card_revision`, `km` (the shown label) and `rank`. */
 export type Labels = RawBuilder<unknown>;
 
 function expiryAt(now: Date): Date {
@@ -78,7 +78,7 @@ export async function deleteExpiredLocations(db: Db, now: Date, limit: number): 
 }
 
 export async function findOwnLocation(db: Db, userId: string, now: Date): Promise<OwnLocation | undefined> {
-  const { rows } = await sql<Omit<Tables['locations'], 'userId'>>`
+  const { rows } = await sql<Omit<RowOf<'locations'>, 'userId'>>`
     select lat, lng, updated_at, stop_lat, stop_lng from locations
     where user_id = ${userId} and updated_at > ${expiryAt(now)}`.execute(db);
   if (!rows[0]) return undefined;
@@ -87,28 +87,27 @@ export async function findOwnLocation(db: Db, userId: string, now: Date): Promis
   return { point: { lat, lng }, stop, updatedAt };
 }
 
-type UnitVector = Record<'x' | 'y' | 'z', Operand<number>>;
-
-function unitVector({ lat, lng }: Point): UnitVector {
-  const [north, east] = [radians(lat), radians(lng)];
-  return { x: Math.cos(north) * Math.cos(east), y: Math.cos(north) * Math.sin(east), z: Math.sin(north) };
+/** A table `own` with the viewer's fresh point, or with no row. */
+function ownPoint(viewerId: string, now: Date): RawBuilder<unknown> {
+  return sql`(select x, y, z, lat, lng, updated_at from locations
+    where user_id = ${viewerId} and updated_at > ${expiryAt(now)}) own (own_x, own_y, own_z, own_lat, own_lng, located_at)`;
 }
 
 /** `shownKm(haversineKm(…))` in SQL. The haversine of an angle is the square of half its chord. */
-function labelFrom({ x, y, z }: UnitVector): RawBuilder<number> {
-  const chord = sql`sqrt((x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}))`;
+function labelFromOwn(): RawBuilder<number> {
+  const chord = sql`sqrt((x - own_x) * (x - own_x) + (y - own_y) * (y - own_y) + (z - own_z) * (z - own_z))`;
   const km = sql`${sql.lit(2 * EARTH_RADIUS_KM)} * asin(least(1, ${chord} / 2))`;
   return sql`greatest(${sql.lit(DISTANCE_FLOOR_KM)}, ceil(${km} - ${sql.lit(DISTANCE_TOLERANCE_KM)})::integer)`;
 }
 
 /**
- * The visibility rule: those of the `candidates` whom the viewer can find, each with their label.
+ * The visibility rule: those of the `candidates` whom the viewer can find, each with their label from `own`.
  * `offset 0` keeps PostgreSQL from working the label out again for each use.
  */
-function findable(viewerId: string, from: UnitVector, now: Date, candidates: RawBuilder<unknown>): Labels {
+function findable(viewerId: string, now: Date, candidates: RawBuilder<unknown>): Labels {
   return sql`(
-    select user_id, interest_mask, km from (
-      select user_id, interest_mask, reach_km, ${labelFrom(from)} as km from locations
+    select user_id, card_revision, interest_mask, km from (
+      select user_id, card_revision, interest_mask, reach_km, ${labelFromOwn()} as km from locations
       where ${candidates}
         and reach_km is distinct from 0
         and updated_at > ${expiryAt(now)}
@@ -123,11 +122,8 @@ function findable(viewerId: string, from: UnitVector, now: Date, candidates: Raw
 
 /** The viewer's label for the query's row of `users`, or null if the viewer cannot find that driver. */
 export function labelOf(viewerId: string, now: Date): RawBuilder<number | null> {
-  const own = { x: sql`own_x`, y: sql`own_y`, z: sql`own_z` };
-  return sql`(select km
-    from (select x, y, z from locations where user_id = ${viewerId} and updated_at > ${expiryAt(now)})
-      own(own_x, own_y, own_z)
-    cross join lateral ${findable(viewerId, own, now, sql`user_id = users.id`)} found)`;
+  return sql`(select km from ${ownPoint(viewerId, now)}
+    cross join lateral ${findable(viewerId, now, sql`user_id = users.id`)} found)`;
 }
 
 export function maskOf(interests: readonly Interest[]): number {
@@ -143,29 +139,29 @@ export function rankFor(viewerInterests: readonly Interest[]): RawBuilder<number
  * The first drivers of Nearby. A lateral join takes the rings in their order, so the outer limit ends the search at
  * the first ring that fills the list.
  */
-export function nearestLabels(
-  { viewerId, point, now }: Viewpoint,
-  viewerInterests: readonly Interest[],
-  filter?: Interest,
-): Labels {
-  const rings = ringsAround(point);
-  const across180 = rings.some((ring) => 'wrappedWest' in ring) ? sql`, ("wrappedWest", "wrappedEast")` : sql``;
+export function nearestLabels({ viewerId, viewerInterests, filter, now }: Search): Labels {
+  const box = boxAround(sql`own_lat`, sql`own_lng`);
   // The filter is a literal, since a kept plan could not tell from a parameter which interest's index to read.
-  const inBox = sql`band = any(array(select generate_series("southBand", "northBand")))
-    and lng between span.west and span.east
-    ${filter ? sql`and interest_mask & ${sql.lit(maskOf([filter]))} <> 0` : sql``}`;
+  const candidates = sql`${box.holds} ${filter ? sql`and interest_mask & ${sql.lit(maskOf([filter]))} <> 0` : sql``}`;
   return sql`(
-    select found.* from json_to_recordset(${JSON.stringify(rings)}::text::json) as ring(
-      "innerKm" integer, "outerKm" integer, "southBand" integer, "northBand" integer,
-      west float8, east float8, "wrappedWest" float8, "wrappedEast" float8)
-    cross join lateral (
-      select ${rankFor(viewerInterests)} as rank, user_id, km
-      from (values (ring.west, ring.east) ${across180}) span(west, east)
-      cross join lateral ${findable(viewerId, unitVector(point), now, inBox)} findable
-      where km > "innerKm" and km <= "outerKm"
+    select found.* from ${RINGS} cross join lateral (
+      select ${rankFor(viewerInterests)} as rank, user_id, card_revision, km
+      from ${box.spans} cross join lateral ${findable(viewerId, now, candidates)} findable
+      where km > inner_km and km <= outer_km
       order by rank, user_id
       limit ${sql.lit(NEARBY_LIMIT)}
     ) found
     limit ${sql.lit(NEARBY_LIMIT)}
   )`;
+}
+
+/** Runs a subquery that measures from `own`. Gives nothing while the viewer has no fresh point. */
+export async function lookFromOwnPoint<Found>(
+  db: Db,
+  { viewerId, now }: Search,
+  subquery: RawBuilder<Found>,
+): Promise<{ locatedAt: Date; found: Found } | undefined> {
+  const { rows } = await sql<{ locatedAt: Date; found: Found }>`
+    select located_at, ${subquery} as found from ${ownPoint(viewerId, now)}`.execute(db);
+  return rows[0];
 }

@@ -1,7 +1,8 @@
-import { DISTANCE_FLOOR_KM, EARTH_RADIUS_KM, NEARBY_RANGE_KM, radians, type Point } from '@tds/contract';
+import { DISTANCE_FLOOR_KM, EARTH_RADIUS_KM, NEARBY_RANGE_KM, radians } from '@tds/contract';
+import { sql, type RawBuilder } from 'kysely';
 
 /** As in the `band` column. */
-const BANDS_PER_DEGREE = 10;
+const BANDS_PER_DEGREE = sql.lit(10);
 
 /** Whole kilometres, so that no label is split between two rings. */
 const OUTER_EDGES_KM = [DISTANCE_FLOOR_KM, 6, 12, 24, 45, 80, 140, 220, 340, NEARBY_RANGE_KM];
@@ -9,43 +10,29 @@ const OUTER_EDGES_KM = [DISTANCE_FLOOR_KM, 6, 12, 24, 45, 80, 140, 220, 340, NEA
 /** Keeps a point that lies exactly on a ring's edge inside its box. */
 const MARGIN_KM = 0.001;
 
-/** The labels above `innerKm` and up to `outerKm`, with a box that holds every point that can have one. */
-export interface Ring {
-  innerKm: number;
-  outerKm: number;
-  southBand: number;
-  northBand: number;
-  west: number;
-  east: number;
-  /** The part of the box that lies across 180°, if any. */
-  wrappedWest?: number;
-  wrappedEast?: number;
-}
+const EDGES = OUTER_EDGES_KM.map((outerKm, index) => {
+  const degrees = (outerKm + MARGIN_KM) / EARTH_RADIUS_KM / radians(1);
+  return `(${OUTER_EDGES_KM[index - 1] ?? 0}, ${outerKm}, ${degrees}::float8)`;
+});
 
-function degrees(angle: number): number {
-  return (angle * 180) / Math.PI;
-}
+/** A table, nearest first. A ring has the labels above its `inner_km` and up to its `outer_km`. */
+export const RINGS = sql.raw(`(values ${EDGES.join(', ')}) ring (inner_km, outer_km, degrees)`);
 
-function longitudes(centre: Point, angle: number): Pick<Ring, 'west' | 'east' | 'wrappedWest' | 'wrappedEast'> {
-  const holdsPole = Math.abs(centre.lat) + degrees(angle) >= 90;
-  if (holdsPole) return { west: -180, east: 180 };
-  const half = degrees(Math.asin(Math.min(1, Math.sin(angle) / Math.cos(radians(centre.lat)))));
-  const [west, east] = [centre.lng - half, centre.lng + half];
-  if (west <= -180) return { west, east, wrappedWest: west + 360, wrappedEast: 180 };
-  if (east >= 180) return { west, east, wrappedWest: -180, wrappedEast: east - 360 };
-  return { west, east };
-}
+type Sql = RawBuilder<unknown>;
 
-/** Nearest first. */
-export function ringsAround(centre: Point): Ring[] {
-  return OUTER_EDGES_KM.map((outerKm, index) => {
-    const angle = (outerKm + MARGIN_KM) / EARTH_RADIUS_KM;
-    return {
-      innerKm: OUTER_EDGES_KM[index - 1] ?? 0,
-      outerKm,
-      southBand: Math.floor((centre.lat - degrees(angle)) * BANDS_PER_DEGREE),
-      northBand: Math.floor((centre.lat + degrees(angle)) * BANDS_PER_DEGREE),
-      ...longitudes(centre, angle),
-    };
-  });
+/**
+ * The box that holds a ring. `spans` is a table with a second row for a box that lies across 180°, and `holds` is true
+ * of a location in that span.
+ */
+export function boxAround(lat: Sql, lng: Sql): { spans: Sql; holds: Sql } {
+  const holdsPole = sql`abs(${lat}) + ring.degrees >= 90`;
+  const halfWidth = sql`case when not ${holdsPole} then asind(least(1, sind(ring.degrees) / cosd(${lat}))) end`;
+  const band = (edge: Sql): Sql => sql`floor((${edge}) * ${BANDS_PER_DEGREE})::integer`;
+  const [south, north] = [band(sql`${lat} - ring.degrees`), band(sql`${lat} + ring.degrees`)];
+  return {
+    spans: sql`(select coalesce(${lng} + turn - half, -180) as west, coalesce(${lng} + turn + half, 180) as east
+      from (select ${halfWidth} as half offset 0) width, lateral (values (0), (case when ${lng} < 0 then 360 else -360 end)) turns (turn)
+      where turn = 0 or abs(${lng}) + half >= 180 offset 0) span`,
+    holds: sql`band = any (array(select generate_series(${south}, ${north}))) and lng between span.west and span.east`,
+  };
 }

@@ -5,19 +5,23 @@ import { hiddenFromPlanner } from '../engine/prepared';
 import { friendIdsOf } from '../friends/friendships';
 import { blockedWith } from '../safety/blocked';
 import type { User } from '../tables/accounts';
-import { labelOf, type Labels } from './locations';
+import { labelOf } from './locations';
 
-export interface ListedRow extends Pick<User, 'id' | 'displayName' | 'photoId' | 'interests' | 'truckType'> {
+/** What Nearby shows of a driver to every viewer alike. */
+export type Card = Pick<User, 'id' | 'displayName' | 'photoId' | 'interests' | 'truckType'>;
+
+export interface ListedRow extends Card {
   km: number | null;
   relation: Relation;
 }
 
 export interface ProfileRow extends ListedRow, Pick<User, 'bio' | 'visibility' | 'visibleUntil'> {}
 
-const LISTED_COLUMNS = sql`users.id, display_name, photo_id, to_json(interests) as interests, truck_type`;
-export const PROFILE_COLUMNS = sql`${LISTED_COLUMNS}, bio, visibility, users.visible_until`;
+export const CARD_COLUMNS = sql`users.id, display_name, photo_id, to_json(interests) as interests, truck_type`;
+export const PROFILE_COLUMNS = sql`${CARD_COLUMNS}, bio, visibility, users.visible_until`;
 
-function relationTo(viewerId: string): RawBuilder<Relation> {
+/** Of the query's column `id`. */
+export function relationTo(viewerId: string): RawBuilder<Relation> {
   return sql`case
     when id in ${friendIdsOf(viewerId)} then 'friends'
     when id in (select to_id from friend_requests where from_id = ${viewerId} and state = 'pending') then 'sent'
@@ -28,14 +32,6 @@ function relationTo(viewerId: string): RawBuilder<Relation> {
 /** True of a row of `users` who is active, and has no block with the viewer. */
 export function existsFor(viewerId: string): RawBuilder<boolean> {
   return sql`status = 'active' and users.id not in ${blockedWith(viewerId)}`;
-}
-
-/** In Nearby's order, which never tells who is closer within one label. */
-export async function listNearest(db: Db, viewerId: string, nearest: Labels): Promise<ListedRow[]> {
-  const { rows } = await sql<ListedRow>`
-    select ${LISTED_COLUMNS}, km, ${relationTo(viewerId)} as relation from ${nearest} labels join users on id = user_id
-    order by rank, id`.execute(db);
-  return rows;
 }
 
 /** Those of `ids` who exist for the viewer, in the given order. */

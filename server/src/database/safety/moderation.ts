@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import type { Db, Tables } from '../db';
+import type { Db, RowOf } from '../db';
 import { blockedFrom } from './blocked';
 import type { Reader } from './holders';
 
-export async function addModerationAction(db: Db, action: Tables['moderationActions']): Promise<void> {
+export async function addModerationAction(db: Db, action: RowOf<'moderationActions'>): Promise<void> {
   await db.insertInto('moderationActions').values(action).execute();
 }
 

@@ -1,6 +1,6 @@
-import type { Db, Tables } from '../db';
+import type { Db, RowOf } from '../db';
 
-export async function addRemovedBio(db: Db, bio: Tables['removedBios']): Promise<void> {
+export async function addRemovedBio(db: Db, bio: RowOf<'removedBios'>): Promise<void> {
   await db
     .insertInto('removedBios')
     .values(bio)
@@ -8,7 +8,7 @@ export async function addRemovedBio(db: Db, bio: Tables['removedBios']): Promise
     .execute();
 }
 
-export async function isRemovedBio(db: Db, bio: Tables['removedBios']): Promise<boolean> {
+export async function isRemovedBio(db: Db, bio: RowOf<'removedBios'>): Promise<boolean> {
   const found = db
     .selectFrom('removedBios')
     .select('hash')

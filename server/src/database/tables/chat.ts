@@ -1,5 +1,4 @@
-import type { CallMedia, CallState, Category, Change, MailTopic, Notice, NoticeKind } from '@tds/contract';
-import type { Generated } from 'kysely';
+import type { Category, Change, MailTopic, Notice, NoticeKind } from '@tds/contract';
 
 /** Values that can be compared, which model/notices/changes.ts makes and describes. */
 export interface StoredChange {
@@ -43,43 +42,4 @@ interface Mailing {
   userId: string;
   topic: Topic;
   freeAt: Date;
-}
-
-export interface ChatTables {
-  notices: NoticeRow;
-  planNotices: NoticeRow;
-  mailings: Mailing;
-  planMailings: Mailing;
-  reportMails: { userId: string; mailAt: Date };
-  presences: { userId: string; seenAt: Date };
-  conversations: {
-    id: string;
-    kind: 'direct' | 'activity';
-    userA: string | null;
-    userB: string | null;
-    lastSeq: Generated<number>;
-    lastMessageAt: Date | null;
-  };
-  conversationMembers: { conversationId: string; userId: string; readSeq: Generated<number> };
-  messages: {
-    id: string;
-    conversationId: string;
-    seq: number;
-    senderId: string;
-    clientId: string;
-    body: string;
-    sentAt: Date;
-    system: boolean;
-  };
-  callSessions: {
-    id: string;
-    callerId: string;
-    calleeId: string;
-    media: CallMedia;
-    state: CallState;
-    startedAt: Date;
-    endedAt: Date | null;
-    unheard: boolean;
-  };
-  callSeats: { userId: string; callId: string; sessionId: string | null; seenAt: Date };
 }

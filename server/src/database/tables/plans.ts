@@ -1,20 +1,4 @@
-import type { Plan } from '@tds/contract';
-import type { JSONColumnType, Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
+import type { DB } from './generated';
 
-export interface PlanTables {
-  plans: {
-    id: string;
-    userId: string;
-    places: JSONColumnType<Plan['places']>;
-    path: JSONColumnType<Plan['path']>;
-    km: number;
-    firstDay: number;
-    lastDay: number;
-    squares: number[];
-    eraseAt: Date;
-  };
-  planMatches: { activityId: string; planId: string; listed: boolean };
-  planQueue: { id: string; activityId: string; changedAt: Date };
-}
-
-export type StoredPlan = Omit<Selectable<PlanTables['plans']>, 'squares' | 'eraseAt'>;
+export type StoredPlan = Omit<Selectable<DB['plans']>, 'squares' | 'eraseAt'>;

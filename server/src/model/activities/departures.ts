@@ -1,6 +1,6 @@
 import { lockActivity, lockHostedActivities, lockJoinedActivities } from '../../database/activities/activities';
 import { listParticipantIds } from '../../database/activities/participants';
-import { clearAsksOf, listStandings, markKnownWhilePublic, saveStandings } from '../../database/activities/standings';
+import { clearAsksOf, listStandings, markKnownAtBlock, saveStandings } from '../../database/activities/standings';
 import { deleteLink, deleteOwnLinkHeldBy } from '../../database/links/links';
 import type { StoredActivity } from '../../database/tables/activities';
 import { removeMember } from '../chat/membership';
@@ -58,8 +58,13 @@ export function separateInActivities(world: World, aId: string, bId: string): Pr
       await deleteOwnLinkHeldBy(world.db, hostId, otherId);
     }
     // Last, since a driver who could only see a public activity could not have had its link from the app.
-    await markKnownWhilePublic(world.db, aId, bId);
+    await markKnownAtBlock(world.db, aId, bId);
   });
+}
+
+/** The blocked driver's other accounts lose the pins that they know to be the blocker's. The blocker sees no change. */
+export async function hideFromHeirs(world: World, blockerId: string, heirIds: string[]): Promise<void> {
+  for (const heirId of heirIds) await markKnownAtBlock(world.db, blockerId, heirId);
 }
 
 /** A moderator's removal: nobody can open the activity or its chat again. */

@@ -19,7 +19,7 @@ async function ownPage<Row extends ActivityCard>(
   driver: Driver,
   { limit, cursor }: Partial<PageQuery>,
   list: (db: Db, userId: string, page: OwnPage) => Promise<Row[]>,
-): Promise<{ rows: Row[]; nextCursor: string | null }> {
+): Promise<{ rows: Row[]; nextCursor?: string | null }> {
   const now = world.now();
   const endingAfter = new Date(now.getTime() - PAST_ACTIVITY_DAYS * DAY);
   const page = { now, endingAfter, after: readCursor(Position, cursor), size: limit && limit + 1 };
@@ -30,7 +30,7 @@ export async function myActivities(
   world: World,
   driver: Driver,
   query: PageQuery,
-): Promise<{ activities: Activity[]; nextCursor: string | null }> {
+): Promise<{ activities: Activity[]; nextCursor?: string | null }> {
   const { rows, nextCursor } = await ownPage(world, driver, query, listOwnCards);
   return { activities: await describeCards(world, driver, rows), nextCursor };
 }
@@ -40,7 +40,7 @@ export async function heldActivities(
   world: World,
   driver: Driver,
 ): Promise<Pick<Replica, 'activities' | 'moreActivities'>> {
-  const { rows, nextCursor } = await ownPage(world, driver, { limit: LIST_PAGE }, listOwnActivities);
+  const { rows, nextCursor = null } = await ownPage(world, driver, { limit: LIST_PAGE }, listOwnActivities);
   const activities = Object.fromEntries(rows.map((row) => [row.id, shapeDetail(world, row)]));
   return { activities, moreActivities: { nextCursor } };
 }

@@ -2,6 +2,8 @@ import { haversineKm, type Point } from '@tds/contract';
 import type { StoredActivity } from '../../database/tables/activities';
 import { gazetteer, regionOf, townAt, type Town } from '../../places/gazetteer';
 import { reachKm } from '../../places/label';
+import { keysEqualTo } from '../../places/sorted-keys';
+import { keyOf, wordsOf } from '../../places/spelling';
 import { labelAt } from '../places/places';
 import type { World } from '../world';
 
@@ -10,10 +12,12 @@ type Label = Pick<StoredActivity, 'placeLabel' | 'ownLabel'>;
 const TOWN_LABEL = /^(?:(\d+) km [NESW]{1,2} of )?(.+?), (.+)$/;
 
 function townsNamed(name: string): Town[] {
-  const names = gazetteer().towns.name;
-  const towns: Town[] = [];
-  for (let at = names.indexOf(name); at >= 0; at = names.indexOf(name, at + 1)) towns.push(townAt(at));
-  return towns;
+  const { keys, keyTowns } = gazetteer();
+  const spelledAlike = keyTowns.slice(...keysEqualTo(keys, keyOf(wordsOf(name))));
+  return spelledAlike
+    .filter((at) => at >= 0)
+    .map(townAt)
+    .filter((town) => town.name === name);
 }
 
 /**

@@ -10,9 +10,11 @@ import type { ActivityCard } from '../../database/activities/cards';
 import { countMatches, talliesInView, readClusters } from '../../database/activities/clusters';
 import { matching, readPage, readPins, type MapFilter, type PagePosition } from '../../database/activities/map';
 import type { Driver } from '../accounts/account';
+import { distanceLabeller } from '../people/location';
 import type { World } from '../world';
 import { describeCards } from './detail';
 import { readCursor, readPeriod, writeCursor } from './search-terms';
+import { shapeActivity } from './shape';
 
 type Terms = ParsedRequestOf<typeof routes.findActivities>['query'];
 type Found = ResponseOf<typeof routes.findActivities>;
@@ -20,8 +22,12 @@ type Found = ResponseOf<typeof routes.findActivities>;
 const CROWDED_LIST = 500;
 
 async function mapView(world: World, viewer: Driver, filter: MapFilter): Promise<Found> {
-  const pins = await readPins(world.db, viewer.id, matching(filter), MAX_MAP_PINS);
-  if (pins) return { activities: await describeCards(world, viewer, pins), clusters: [], total: pins.length };
+  const [pins, distanceTo] = await Promise.all([
+    readPins(world.db, viewer.id, matching(filter), MAX_MAP_PINS),
+    distanceLabeller(world, viewer.id),
+  ]);
+  const activities = pins?.map((pin) => shapeActivity(pin, filter.now, distanceTo(pin)));
+  if (activities) return { activities, clusters: [], total: activities.length };
   const clusters = await readClusters(world.db, talliesInView(filter), filter.bounds);
   return { activities: [], clusters, total: clusters.reduce((sum, cluster) => sum + cluster.count, 0) };
 }

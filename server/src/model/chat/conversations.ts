@@ -5,7 +5,8 @@ import {
   type Conversation,
   type PageQuery,
   type ReadMark,
-  type Replica,
+  type ResponseOf,
+  type routes,
 } from '@tds/contract';
 import { z } from 'zod';
 import {
@@ -21,6 +22,8 @@ import { pageOf, readCursor } from '../../utils/cursor';
 import { Refusal } from '../../utils/refusal';
 import { nameCard, type Driver } from '../accounts/account';
 import type { World } from '../world';
+
+type ConversationList = ResponseOf<typeof routes.conversations>;
 
 const Time = z.iso.datetime().pipe(z.coerce.date<string>().min(0));
 /** PostgreSQL refuses text with a zero byte. */
@@ -70,7 +73,7 @@ export async function pageOfConversations(
   world: World,
   viewer: Driver,
   { limit, cursor }: Partial<PageQuery>,
-): Promise<Replica['chats']> {
+): Promise<ConversationList> {
   const range = { limit: limit && limit + 1, after: readCursor(Position, cursor) };
   const { rows, nextCursor } = pageOf(
     await listConversations(world.db, viewer.id, world.now(), range),
@@ -86,10 +89,10 @@ export async function conversationsOf(world: World, viewer: Driver): Promise<Con
   return (await pageOfConversations(world, viewer, {})).conversations;
 }
 
-export async function conversationsWith(world: World, viewer: Driver, personId: string): Promise<Replica['chats']> {
+export async function conversationsWith(world: World, viewer: Driver, personId: string): Promise<ConversationList> {
   const id = await findDirectChatId(world.db, pairOf(viewer.id, personId));
   const rows = await findConversations(world.db, viewer.id, world.now(), id ? [id] : []);
-  return { conversations: rows.map((row) => describeConversation(world, row)), nextCursor: null };
+  return { conversations: rows.map((row) => describeConversation(world, row)) };
 }
 
 export async function markRead(world: World, viewer: Driver, { conversationId, seq }: ReadMark): Promise<void> {

@@ -12,7 +12,7 @@ export async function heldChats(
   driver: Driver,
   alsoIds: string[],
 ): Promise<Pick<Replica, 'chats' | 'transcripts'>> {
-  const { conversations: page, nextCursor } = await pageOfConversations(world, driver, { limit: LIST_PAGE });
+  const { conversations: page, nextCursor = null } = await pageOfConversations(world, driver, { limit: LIST_PAGE });
   const furtherIds = nextCursor ? alsoIds.filter((id) => !page.some((chat) => chat.id === id)) : [];
   const further = await findConversations(world.db, driver.id, world.now(), furtherIds);
   const conversations = [...page, ...further.map((row) => describeConversation(world, row))];

@@ -14,5 +14,5 @@ const HELD_LISTS: RelatedList[] = [
 export async function heldFriends(world: World, driver: Driver): Promise<Pick<Replica, 'friends' | 'requests'>> {
   const { friends, requests } = await readLists(world, driver, HELD_LISTS, LIST_PAGE);
   const sent = requests.sent.map(({ id, person }) => ({ id, person: { ...person, distanceKm: null } }));
-  return { friends, requests: { ...requests, sent } };
+  return { friends: { ...friends, nextCursor: friends.nextCursor ?? null }, requests: { ...requests, sent } };
 }

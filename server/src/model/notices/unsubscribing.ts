@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { fillPath, routes } from '@tds/contract';
 import { findIdentityKey } from '../../database/accounts/identities';
+import type { Db } from '../../database/db';
 import { findAddressee } from '../../database/notices/mail-queue';
 import { Refusal } from '../../utils/refusal';
 import { digest } from '../../utils/secrets';
@@ -14,15 +15,15 @@ interface Link {
 }
 
 /** It can do nothing but turn this driver's mails off, so it need not expire. */
-async function keyFor(world: World, userId: string): Promise<string> {
-  return createHmac('sha256', await findIdentityKey(world.db))
+export async function unsubscribeKey(db: Db, userId: string): Promise<string> {
+  return createHmac('sha256', await findIdentityKey(db))
     .update(`unsubscribe:${userId}`)
     .digest('base64url');
 }
 
 async function checkLink(world: World, { userId, key }: Link): Promise<void> {
   // Digests are compared, so that the time taken says nothing of the key.
-  if (digest(key) !== digest(await keyFor(world, userId)))
+  if (digest(key) !== digest(await unsubscribeKey(world.db, userId)))
     throw new Refusal('not_found', { message: 'This link is not complete. You can turn mails off in Settings' });
 }
 
@@ -35,7 +36,7 @@ function page(heading: string, rest: string): string {
 }
 
 export async function unsubscribeUrl(world: World, userId: string): Promise<string> {
-  return world.origin() + fillPath(routes.unsubscribe.path, { userId, key: await keyFor(world, userId) });
+  return world.origin() + fillPath(routes.unsubscribe.path, { userId, key: await unsubscribeKey(world.db, userId) });
 }
 
 /** Mail scanners open every link, so this only asks. */

@@ -6,14 +6,8 @@ import {
   type NearbyDriver,
   type Person,
 } from '@tds/contract';
-import { findOwnLocation, nearestLabels } from '../../database/people/locations';
-import {
-  findProfiles,
-  findProfileUnderReview,
-  listNearest,
-  type ListedRow,
-  type ProfileRow,
-} from '../../database/people/people';
+import { listNearest } from '../../database/people/nearby';
+import { findProfiles, findProfileUnderReview, type ListedRow, type ProfileRow } from '../../database/people/people';
 import { findTies } from '../../database/people/ties';
 import { Refusal } from '../../utils/refusal';
 import { isModerator, nameCard, type Driver } from '../accounts/account';
@@ -54,12 +48,11 @@ function needsNoTie(world: World, viewer: Driver, row: ProfileRow): boolean {
 }
 
 export async function nearbyDrivers(world: World, viewer: Driver, interest?: Interest): Promise<Nearby> {
-  const own = await findOwnLocation(world.db, viewer.id, world.now());
-  if (!own) return { drivers: [], locationKnown: false, locatedAt: null };
-  const viewpoint = { viewerId: viewer.id, point: own.point, now: world.now() };
-  const rows = await listNearest(world.db, viewer.id, nearestLabels(viewpoint, viewer.interests, interest));
-  const drivers = rows.map((row) => shape(world, viewer, row));
-  return { drivers, locationKnown: true, locatedAt: own.updatedAt.toISOString() };
+  const search = { viewerId: viewer.id, viewerInterests: viewer.interests, filter: interest, now: world.now() };
+  const seen = await listNearest(world.db, search);
+  if (!seen) return { drivers: [], locationKnown: false, locatedAt: null };
+  const drivers = seen.rows.map((row) => shape(world, viewer, row));
+  return { drivers, locationKnown: true, locatedAt: seen.locatedAt.toISOString() };
 }
 
 /** Shapes any of `rows`: drivers whom the viewer already knows of, and so gets at least the name of. */

@@ -3,7 +3,7 @@ import { findLinkedUserIds } from '../../database/accounts/identities';
 import { addBlock, deleteBlock, findBlock, findBlockedBy } from '../../database/safety/blocks';
 import { invalidField } from '../../utils/refusal';
 import type { Driver } from '../accounts/account';
-import { separateInActivities } from '../activities/departures';
+import { hideFromHeirs, separateInActivities } from '../activities/departures';
 import { severFriendship } from '../friends/friends';
 import { transaction, type World } from '../world';
 import { announceSightOf } from './announcing';
@@ -34,6 +34,8 @@ export async function block(world: World, driver: Driver, blockedId: string): Pr
     await addBlock(world.db, { blockerId: driver.id, blockedId, nameSeen, createdAt: world.now() });
     await severFriendship(world, driver.id, blockedId);
     await separateInActivities(world, driver.id, blockedId);
+    const heirIds = (await findLinkedUserIds(world.db, blockedId)).filter((id) => id !== blockedId);
+    await hideFromHeirs(world, driver.id, heirIds);
     return listBlocked(world, driver);
   });
 }

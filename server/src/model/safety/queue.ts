@@ -26,7 +26,7 @@ async function readPage(
   ownIds: string[],
   onePer: 'report' | 'target',
   { limit, cursor }: PageQuery,
-): Promise<{ rows: QueuedReport[]; nextCursor: string | null }> {
+): Promise<{ rows: QueuedReport[]; nextCursor?: string | null }> {
   const rows = await listQueue(world.db, ownIds, onePer, { limit, after: readCursor(Position, cursor) });
   return pageOf(rows, limit, ({ createdAt, id }) => [createdAt.getTime(), id]);
 }
@@ -35,7 +35,7 @@ export async function listOpenReports(
   world: World,
   moderator: Driver,
   query: PageQuery,
-): Promise<{ reports: Report[]; nextCursor: string | null }> {
+): Promise<{ reports: Report[]; nextCursor?: string | null }> {
   const { rows, nextCursor } = await readPage(world, await findLinkedUserIds(world.db, moderator.id), 'report', query);
   return { reports: rows.map((row) => describeReport(world, row)), nextCursor };
 }
@@ -44,7 +44,7 @@ export async function listReportedTargets(
   world: World,
   moderator: Driver,
   query: PageQuery,
-): Promise<{ targets: ReportedTarget[]; nextCursor: string | null }> {
+): Promise<{ targets: ReportedTarget[]; nextCursor?: string | null }> {
   const ownIds = await findLinkedUserIds(world.db, moderator.id);
   const { rows, nextCursor } = await readPage(world, ownIds, 'target', query);
   const targetIds = rows.map(({ targetId }) => targetId);

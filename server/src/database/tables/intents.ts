@@ -1,3 +1,0 @@
-export interface IntentTables {
-  intents: { sessionId: string; subject: string; number: number; applied: boolean };
-}
