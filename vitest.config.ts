@@ -6,11 +6,12 @@ const patience = { testTimeout: 90_000, hookTimeout: 120_000 };
 export default defineConfig({
   test: {
     projects: [
-      { test: { ...patience, name: 'unit', include: ['{contract,server}/**/*.test.ts'] } },
+      { test: { ...patience, name: 'unit', isolate: false, include: ['{contract,server}/**/*.test.ts'] } },
       {
         test: {
           ...patience,
           name: 'postgres',
+          isolate: false,
           include: ['server/**/*.api.test.ts'],
           globalSetup: 'server/testing/postgres.ts',
         },
