@@ -9,6 +9,8 @@ import { Words } from '@/components/shared/Words';
 import { useTabBarRoom } from '@/components/shell/TabPage';
 import { useComposer } from '@/hooks/activities/useComposer';
 import { useDraftStanding } from '@/hooks/activities/usePublishing';
+import { useWatched } from '@/hooks/intents/useIntent';
+import { vibrate } from '@/services/haptics';
 import type { Draft } from '@/utils/draft-shape';
 import { ComposerForm, type ComposerProps } from './composer/ComposerForm';
 
@@ -35,10 +37,14 @@ function WaitingDraft({ draft, onOpen }: { draft: Draft; onOpen(): void }): Reac
 
 /** The form over the lower part of the map or, while a draft waits, a bar that opens it again. */
 export function ComposerSheet({ onPublished, ...layout }: ComposerProps): ReactElement | null {
-  const { open, draft, show } = useComposer();
+  const { open, draft, show, sheet } = useComposer();
+  const watched = useWatched();
   const [fresh, setFresh] = useState<ActivityDetail>();
 
   function published(activity: ActivityDetail): void {
+    // An answer may come late, when the driver is busy with something else.
+    if (!watched() || sheet.getState().open) return;
+    vibrate('success');
     if (!draft?.editing) setFresh(activity);
     onPublished(activity);
   }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useSession } from '@/context/session';
 import { subjectOf } from '@/services/activities/composer';
-import { vibrate } from '@/services/haptics';
 import { checkDraft, type DraftErrors } from '@/utils/activity-draft';
 import type { Draft } from '@/utils/draft-shape';
 import { useRefusal, useWatched } from '../intents/useIntent';
@@ -52,10 +51,8 @@ export function usePublishing(draft: Draft, onPublished: (activity: ActivityDeta
       setRefusal(outcome.error);
       return outcome.error.fields ?? {};
     }
-    if (outcome?.answer && watched()) {
-      vibrate('success');
-      onPublished(outcome.answer);
-    }
+    // The form has closed by now, so only its owner can tell whether the driver is still looking.
+    if (outcome?.answer) onPublished(outcome.answer);
     return checked.errors;
   }
 

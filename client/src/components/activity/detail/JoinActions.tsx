@@ -8,7 +8,7 @@ import { Button } from '@/components/shared/Button';
 import { Words } from '@/components/shared/Words';
 import { useSession } from '@/context/session';
 import { useComposeFrom } from '@/hooks/activities/useComposer';
-import { useIntent } from '@/hooks/intents/useIntent';
+import { useIntent, type Asking } from '@/hooks/intents/useIntent';
 import { useReplica } from '@/hooks/replica/useHeld';
 import { vibrate } from '@/services/haptics';
 import { costOfLeaving, mustAsk } from '@/utils/activity-state';
@@ -64,10 +64,9 @@ function ForParticipant({ activity, open }: Props): ReactElement {
 }
 
 /** Join stays enabled on a full activity: a place may have come free, and the server has the last word. */
-function ForNewcomer({ activity }: Pick<Props, 'activity'>): ReactElement {
+function ForNewcomer({ activity, joining }: { activity: ActivityDetail; joining: Asking<'join'> }): ReactElement {
   const { t } = useTranslation();
   const { id, title, audience } = activity;
-  const joining = useIntent('join', { about: (input) => input.id === id, inPlace: true });
   const error = (joining.error?.code !== 'activity_full' || isFull(activity)) && joining.error;
   const asking = mustAsk(activity);
   return (
@@ -90,6 +89,7 @@ function ForNewcomer({ activity }: Pick<Props, 'activity'>): ReactElement {
 export function JoinActions({ activity, open }: Props): ReactElement {
   const { t } = useTranslation();
   const { joined, removed, declined, asked } = activity;
+  const joining = useIntent('join', { about: ({ id }) => id === activity.id, inPlace: true });
   if (joined) return <ForParticipant activity={activity} open={open} />;
   if (removed || declined || !open) {
     const why = removed ? t('activity.youWereRemoved') : open ? t('activity.declined') : refusals.activity_closed[1];
@@ -100,7 +100,7 @@ export function JoinActions({ activity, open }: Props): ReactElement {
       </>
     );
   }
-  if (!asked || !mustAsk(activity)) return <ForNewcomer activity={activity} />;
+  if (!asked || !mustAsk(activity)) return <ForNewcomer activity={activity} joining={joining} />;
   return (
     <>
       <Banner kind="note" message={t('activity.waiting')} />
