@@ -29,3 +29,24 @@ export const denverDinner: ActivityDetail = {
   declined: false,
   canHostInstead: false,
 };
+
+/** The phone's side of reminders: its prompts so far, what the driver answers, and what is set. */
+export const notifier: any = { status: 'undetermined', answer: 'denied', prompts: 0, set: new Map() };
+
+/** Stands in for expo-notifications. It has no function for a push token, so asking for one would fail. */
+export const fakeNotifications = () => ({
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+  getPermissionsAsync: async () => ({ canAskAgain: notifier.prompts === 0, granted: notifier.status === 'granted' }),
+  requestPermissionsAsync: async () => [notifier.prompts++, (notifier.status = notifier.answer)],
+  getAllScheduledNotificationsAsync: async () => [...notifier.set.values()],
+  scheduleNotificationAsync: async (request) => notifier.set.set(request.identifier, request),
+  cancelScheduledNotificationAsync: async (identifier) => notifier.set.delete(identifier),
+  cancelAllScheduledNotificationsAsync: async () => notifier.set.clear(),
+  addNotificationResponseReceivedListener: (listener) => ((notifier.tap = listener), { remove() {} }),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse() {},
+  dismissAllNotificationsAsync() {},
+  setNotificationChannelAsync() {},
+  setNotificationHandler() {},
+});

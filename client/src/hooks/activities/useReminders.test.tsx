@@ -2,36 +2,20 @@ import { HOUR, MINUTE } from '@tds/contract';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useSessionIfAny } from '@/context/session';
-import { denverDinner } from '../../../testing/activities';
+import { denverDinner, notifier } from '../../../testing/activities';
 import { testDevice } from '../../../testing/device';
 import { fakeServer } from '../../../testing/fake-server';
 import { renderIn, signIn } from '../../../testing/session';
 import { useReminders } from './useReminders';
 
-let mockPhone;
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
-// It has no function for a push token, so asking for one would fail here.
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications/build/Notifications.types'),
-  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-  getPermissionsAsync: async () => ({ canAskAgain: mockPhone.prompts === 0, granted: mockPhone.status === 'granted' }),
-  requestPermissionsAsync: async () => [mockPhone.prompts++, (mockPhone.status = mockPhone.answer)],
-  getAllScheduledNotificationsAsync: async () => [...mockPhone.set.values()],
-  scheduleNotificationAsync: async (request) => mockPhone.set.set(request.identifier, request),
-  cancelScheduledNotificationAsync: async (identifier) => mockPhone.set.delete(identifier),
-  cancelAllScheduledNotificationsAsync: async () => mockPhone.set.clear(),
-  addNotificationResponseReceivedListener: (listener) => ((mockPhone.tap = listener), { remove() {} }),
-  getLastNotificationResponse: () => null,
-  clearLastNotificationResponse() {},
-  dismissAllNotificationsAsync() {},
-  setNotificationChannelAsync() {},
-  setNotificationHandler() {},
-}));
+jest.mock('expo-notifications', () => require('../../../testing/activities').fakeNotifications());
 
 const START = Date.parse(denverDinner.startAt);
 const dinner = { ...denverDinner, hosting: false };
 const settle = () => act(() => jest.advanceTimersByTimeAsync(2000));
-const minutesBefore = () => [...mockPhone.set.values()].map(({ trigger }) => Math.round((START - trigger.date) / MINUTE));
+const minutesBefore = () =>
+  [...notifier.set.values()].map(({ trigger }) => Math.round((START - trigger.date) / MINUTE));
 
 function Reminding() {
   return useReminders();
@@ -48,11 +32,11 @@ async function join(app) {
 
 async function joined({ answer = 'granted', clockAheadMs = 0 } = {}) {
   jest.useFakeTimers({ now: START - 5 * HOUR });
-  mockPhone = { status: 'undetermined', answer, prompts: 0, set: new Map() };
+  Object.assign(notifier, { status: 'undetermined', answer, prompts: 0, set: new Map() });
   const app = await signIn({}, testDevice({ clockAheadMs }));
   renderIn(app, <App />);
   await settle();
-  expect(mockPhone.prompts).toBe(0);
+  expect(notifier.prompts).toBe(0);
   await join(app);
   return app;
 }
@@ -65,10 +49,13 @@ async function hostChanges(fields) {
 
 test('the first join asks, and sets a reminder that names no time or place and opens the activity', async () => {
   await joined();
-  const [request] = mockPhone.set.values();
-  expect([mockPhone.prompts, minutesBefore()]).toEqual([1, [30]]);
-  expect(request.content).toMatchObject({ title: 'Coming up: Dinner', body: 'Open the app for the latest time and place.' });
-  mockPhone.tap({ notification: { request } });
+  const [request] = notifier.set.values();
+  expect([notifier.prompts, minutesBefore()]).toEqual([1, [30]]);
+  expect(request.content).toMatchObject({
+    title: 'Coming up: Dinner',
+    body: 'Open the app for the latest time and place.',
+  });
+  notifier.tap({ notification: { request } });
   expect(router.navigate).toHaveBeenCalledWith('/activity/a1');
 });
 
@@ -89,7 +76,7 @@ test('a phone whose clock is two hours ahead still reminds half an hour before',
 
 test('a driver who has said no is not asked again', async () => {
   await join(await joined({ answer: 'denied' }));
-  expect([mockPhone.prompts, minutesBefore()]).toEqual([1, []]);
+  expect([notifier.prompts, minutesBefore()]).toEqual([1, []]);
 });
 
 test('reminders outlive the app being closed, and not a sign-out', async () => {
