@@ -19,10 +19,11 @@ export const ANSWERS = {
   nearby: { drivers: [hank], locationKnown: true, locatedAt: null },
   getPerson: hank,
   findActivities: { activities: [dinner], clusters: [], total: 1 },
-  openReports: {
-    reports: [{ ...report, reason: 'Sells fuel cards', evidence: 'Hank', createdAt: at }],
+  reportedTargets: {
+    targets: [{ count: 1, reports: [{ ...report, reason: 'Sells fuel cards', evidence: 'Hank', createdAt: at }] }],
     nextCursor: null,
   },
+  closedChats: { chats: [{ id: 'one', closedAt: at }] },
   suspensions: { suspended: [card] },
 };
 
