@@ -1,11 +1,18 @@
 /**
  * Stands in for react-native-maps: `jest.mock('react-native-maps', () => require('.../testing/maps-mock'))`.
- * The map is a view that keeps its props, so a test fires the native events at it, and `camera` records its moves.
+ * The map is a view that keeps its props, so a test fires the native events at it. `camera` records its moves, and
+ * `camera.at` is where it points.
  */
 const React = require('react');
 const { View } = require('react-native');
 
-const camera = { animateToRegion: jest.fn(), animateCamera: jest.fn(), getCamera: async () => ({ zoom: 9 }) };
+const point = (at) => void (camera.at = at);
+const camera = {
+  at: undefined,
+  setCamera: jest.fn(point),
+  animateCamera: jest.fn(point),
+  getCamera: async () => camera.at,
+};
 
 function MapView({ ref, ...props }) {
   React.useImperativeHandle(ref, () => camera);
@@ -14,8 +21,8 @@ function MapView({ ref, ...props }) {
   return <View {...props} />;
 }
 
-function Marker(props) {
-  return <View accessible {...props} />;
-}
+const Marker = (props) => <View accessible {...props} />;
+const Polyline = (props) => <View testID="line" {...props} />;
+const Circle = (props) => <View testID="circle" {...props} />;
 
-module.exports = { __esModule: true, default: MapView, Marker, PROVIDER_GOOGLE: 'google', camera };
+module.exports = { __esModule: true, default: MapView, Marker, Polyline, Circle, PROVIDER_GOOGLE: 'google', camera };

@@ -1,5 +1,11 @@
+import { execFile } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
 import { button, longPress, mapReady, pickDay, radio } from './controls';
+import { test } from './fixtures';
+import { launchServerWith, PROGRAM } from './server';
 
 export { longPress, mapReady, searchFor } from './controls';
 
@@ -54,4 +60,39 @@ export async function filterBy(page, ...choices) {
   if (days.length > 0) await radio(page, 'Pick days').click();
   for (const day of days) await pickDay(page, 'days', day);
   await button(page, 'Show activities').click();
+}
+
+export const pin = (page, name) => button(page.getByTestId('map'), name);
+export const cardOf = (page, title) => page.getByTestId('cards').getByText(title, { exact: true });
+
+export const publishAt = (host, title, at, more = {}) =>
+  host.call('POST', '/activities', { title, category: 'coffee', startAt: 'now', durationMin: 60, ...at, ...more });
+
+/** Drags the map sideways by so many pixels, without flinging it. */
+export async function pan(page, right) {
+  const { centre } = await viewOf(page);
+  await page.mouse.move(195 - right / 2, 500);
+  await page.mouse.down();
+  await page.mouse.move(195 + right / 2, 500, { steps: 4 });
+  await page.waitForTimeout(250);
+  await page.mouse.up();
+  await expect.poll(async () => (await viewOf(page)).centre).not.toEqual(centre);
+}
+
+/** `test`, with a server that has imported these rows of `name,lat,lng`. */
+export function testWithStops(rows, settings = {}) {
+  return test.extend({
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async server({}, use) {
+      const server = await launchServerWith({ BRIEF: true, ...settings });
+      await server.kill('SIGTERM');
+      const file = join(server.dataDir, 'stops.csv');
+      writeFileSync(file, ['name,lat,lng', ...rows].join('\n'));
+      const words = ['--liftoff-only', PROGRAM, 'import', file, '--credit', '© <b>Stops</b> & Co'];
+      await promisify(execFile)(process.execPath, words, { env: { DATA_DIR: server.dataDir } });
+      await server.start();
+      await use(server);
+      await server.close();
+    },
+  });
 }

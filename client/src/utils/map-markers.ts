@@ -1,37 +1,77 @@
-import type { Activity, Cluster } from '@tds/contract';
-import { areaBetween, wrapLongitude } from './map-area';
+import type { Activity, Cluster, Point, Stop } from '@tds/contract';
+import { areaAt, areaOfAll, type Area } from './map-area';
+import type { Pixel, Size } from './map-view';
 
-export type MapMarker = { key: string; lat: number; lng: number } & ({ activity: Activity } | { cluster: Cluster });
-
-/** Pins closer than this, in points on the screen, would hide each other. */
-const OVERLAP = 36;
-
-function clusterMarker(cluster: Cluster): MapMarker {
-  return { key: `${cluster.lat},${cluster.lng}`, lat: cluster.lat, lng: cluster.lng, cluster };
+/** One pin: an activity, or all those that would cover each other. */
+export interface Pile extends Point {
+  key: string;
+  count: number;
+  bbox: Area;
+  /** Empty where the server has only counted them. */
+  activities: Activity[];
 }
 
-function pileMarker(pile: [Activity, ...Activity[]]): MapMarker {
-  const [first] = pile;
-  const { id, lat, lng } = first;
-  if (pile.length === 1) return { key: id, lat, lng, activity: first };
-  const lats = pile.map((activity) => activity.lat);
-  const lngs = pile.map((activity) => lng + wrapLongitude(activity.lng - lng));
-  const bbox = areaBetween(Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats));
-  return clusterMarker({ lat, lng, count: pile.length, bbox });
+export interface StopSign {
+  stop: Stop;
+  /** A pin stands on the stop, so its sign hangs beside the pin's tip. */
+  aside: boolean;
+  named: boolean;
 }
 
-/** The server's clusters, and its activities with those that overlap at this scale gathered into more clusters. */
-export function arrangeMarkers(activities: Activity[], clusters: Cluster[], degreesPerPoint: number): MapMarker[] {
-  const reach = OVERLAP * degreesPerPoint;
-  const piles: [Activity, ...Activity[]][] = [];
+type Place = (point: Point) => Pixel;
+
+/** The room that each needs to itself, in points on the screen. */
+export const PIN_ROOM: Size = { width: 52, height: 64 };
+const SIGN_ROOM: Size = { width: 48, height: 36 };
+const NAME_ROOM: Size = { width: 150, height: 24 };
+const MOST_SIGNS = 24;
+
+const within = (a: Pixel, b: Pixel, { width, height }: Size): boolean =>
+  Math.abs(a.x - b.x) < width && Math.abs(a.y - b.y) < height;
+
+/** A pile stays where its first member is: at their average, it could come to cover another. */
+export function arrangePiles(activities: Activity[], clusters: Cluster[], place: Place): Pile[] {
   // A fixed order keeps the piles the same from one answer to the next.
-  for (const activity of [...activities].sort((a, b) => (a.id < b.id ? -1 : 1))) {
-    const stretch = 1 / Math.cos((activity.lat * Math.PI) / 180);
-    const pile = piles.find(
-      ([first]) => Math.hypot(wrapLongitude(first.lng - activity.lng), (first.lat - activity.lat) * stretch) <= reach,
-    );
-    if (pile) pile.push(activity);
-    else piles.push([activity]);
+  const singles: Pile[] = [
+    ...clusters.map((cluster) => ({ ...cluster, key: `${cluster.lat},${cluster.lng}`, activities: [] })),
+    ...activities.map((activity) => {
+      const { id, lat, lng } = activity;
+      return { key: id, lat, lng, count: 1, bbox: areaAt(activity), activities: [activity] };
+    }),
+  ].sort((a, b) => b.count - a.count || (a.key < b.key ? -1 : 1));
+  const groups: { at: Pixel; members: Pile[] }[] = [];
+  for (const single of singles) {
+    const at = place(single);
+    const group = groups.find((other) => within(at, other.at, PIN_ROOM));
+    if (group) group.members.push(single);
+    else groups.push({ at, members: [single] });
   }
-  return [...piles.map(pileMarker), ...clusters.map(clusterMarker)];
+  return groups.map(({ members }) => ({
+    ...members[0]!,
+    count: countOf(members),
+    bbox: areaOfAll(members.map(({ bbox }) => bbox)),
+    activities: activitiesOf(members),
+  }));
+}
+
+export const countOf = (piles: Pile[]): number => piles.reduce((sum, { count }) => sum + count, 0);
+
+/** Soonest first. */
+export function activitiesOf(piles: Pile[]): Activity[] {
+  return piles.flatMap(({ activities }) => activities).sort((a, b) => (a.startAt + a.id < b.startAt + b.id ? -1 : 1));
+}
+
+/** Takes the stops most useful first, and leaves out those that would cover one before them. */
+export function arrangeSigns(stops: Stop[], pins: Point[], place: Place): StopSign[] {
+  const tips = pins.map(place);
+  const kept: { stop: Stop; at: Pixel }[] = [];
+  for (const stop of stops) {
+    const at = place(stop);
+    if (kept.length < MOST_SIGNS && !kept.some((other) => within(at, other.at, SIGN_ROOM))) kept.push({ stop, at });
+  }
+  return kept.map(({ stop, at }) => ({
+    stop,
+    aside: tips.some((tip) => within(at, tip, { width: 20, height: 14 })),
+    named: !kept.some((other) => other.at.x > at.x && within(at, other.at, NAME_ROOM)),
+  }));
 }

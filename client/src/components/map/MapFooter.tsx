@@ -1,53 +1,61 @@
-import type { Activity } from '@tds/contract';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActivityCard } from '@/components/activity/ActivityCard';
 import { Banner } from '@/components/shared/Banner';
-import { Button } from '@/components/shared/Button';
-import { Rise } from '@/components/shared/Rise';
-import { RoundButton } from '@/components/shared/RoundButton';
+import type { MapScreen } from '@/hooks/map/useMapScreen';
+import { BackButton } from './BackButton';
+import { Credits } from './Credits';
+import { Pill } from './Pill';
 
 interface Props {
-  chosen?: Activity;
-  aiming: boolean;
-  onAim(aiming: boolean): void;
+  map: MapScreen;
+  /** The list is beside the map, and needs no button. */
+  wide: boolean;
 }
 
-/** The map's lower edge: the chosen pin's card, or the way to create an activity. */
-export function MapFooter({ chosen, aiming, onAim }: Props): ReactElement {
+function ListButton({ map: { mode, count, setMode } }: { map: MapScreen }): ReactElement {
   const { t } = useTranslation();
-  if (aiming)
+  if (mode.is === 'listing')
     return (
-      <Banner
-        kind="note"
-        message={t('map.tapTheSpot')}
-        action={{ label: t('common.cancel'), onPress: () => onAim(false) }}
+      <Pill
+        icon="map-outline"
+        text={t('map.mapButton')}
+        label={t('map.showMap')}
+        onPress={() => setMode({ is: 'browsing' })}
       />
     );
-  if (chosen)
-    return (
-      <Rise key={chosen.id}>
-        <View className="rounded-2xl border border-mapBorder">
-          <ActivityCard activity={chosen} />
-        </View>
-      </Rise>
-    );
+  const text = count === undefined ? t('map.listButton') : t('map.listWithCount', { count });
+  return <Pill icon="list" text={text} label={t('map.showList')} onPress={() => setMode({ is: 'listing' })} />;
+}
+
+/** List and Create, with the map's small print. */
+export function MapFooter({ map, wide }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { mode, createAt } = map;
+  const browse = (): void => map.setMode({ is: 'browsing' });
+  const notes = mode.is === 'listing' && !wide ? [] : [...(map.run ? [t('runs.rough')] : []), ...map.credits];
+  const fitsBetween = notes.join().length <= t('map.credit').length && !createAt;
+  const create = createAt && t(createAt === 'dot' ? 'map.createWhereIAm' : 'map.createHere');
   return (
-    <View className="flex-row items-center gap-2">
-      <Button
-        icon="add-circle"
-        label={t('map.create')}
-        onPress={() => onAim(true)}
-        className="flex-1 shadow-md shadow-shade"
-      />
-      <RoundButton
-        kind="floating"
-        icon="bookmark-outline"
-        label={t('map.mine')}
-        onPress={() => router.push('/activity/mine')}
-      />
+    <View pointerEvents="box-none" className="gap-1 px-3">
+      {(mode.is === 'aiming' || mode.is === 'listing') && <BackButton onPress={browse} />}
+      {!fitsBetween && <Credits credits={notes} className="self-start" />}
+      {mode.is === 'aiming' ? (
+        <Banner kind="note" message={t('map.tapTheSpot')} action={{ label: t('common.cancel'), onPress: browse }} />
+      ) : (
+        <View pointerEvents="box-none" className="flex-row items-end gap-1">
+          {!wide && <ListButton map={map} />}
+          {fitsBetween && <Credits credits={notes} className="shrink-[100]" />}
+          <Pill
+            kind="main"
+            icon="add"
+            text={create ?? t('map.createButton')}
+            label={create ?? t('map.create')}
+            className="ml-auto"
+            onPress={map.create}
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,51 +1,75 @@
-import type { Place, Point } from '@tds/contract';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, Platform, ScrollView, View } from 'react-native';
+import { RunButton } from '@/components/runs/RunButton';
+import { RunRows } from '@/components/runs/RunRows';
 import { RoundButton } from '@/components/shared/RoundButton';
-import type { MapFilter } from '@/utils/map-filter';
-import { CategoryFilter } from './CategoryFilter';
-import { PlaceSearch } from './PlaceSearch';
-import { WhenFilter } from './WhenFilter';
+import { useUnits } from '@/hooks/accounts/useUnits';
+import type { MapScreen } from '@/hooks/map/useMapScreen';
+import { usePlaceSearch } from '@/hooks/map/usePlaceSearch';
+import { runName } from '@/utils/run-plan';
+import { BackButton } from './BackButton';
+import { FilterButton } from './FilterButton';
+import { SearchBox } from './SearchBox';
+import { SearchResults } from './SearchResults';
 
 interface Props {
-  near: Point;
-  filter: MapFilter;
-  listing: boolean;
-  onPlace(place: Place): void;
-  onFilter(filter: MapFilter): void;
-  onToggleList(): void;
-  /** Everything below the filters. */
+  map: MapScreen;
+  /** What floats over the lower edge. */
+  room: number;
+  /** Everything below the search box. */
   children: ReactNode;
 }
 
-/** While the driver types, the suggestions have the screen: a keyboard leaves room for nothing else. */
-export function MapToolbar({ near, filter, listing, onPlace, onFilter, onToggleList, children }: Props): ReactElement {
+/** While the driver searches, the results have the screen: a keyboard leaves room for nothing else. */
+export function MapToolbar({ map, room, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
-  const searching = typed.trim() !== '';
+  const units = useUnits();
+  const { mark, run, searching, setSearching } = map;
+  const search = usePlaceSearch({ near: map.camera.view?.centre, onPick: map.goTo });
+  function close(): void {
+    Keyboard.dismiss();
+    search.setText('');
+    setSearching(false);
+  }
+  function type(text: string): void {
+    setSearching(true);
+    search.setText(text);
+  }
+  const resting = mark
+    ? { value: units.place(mark.label), onClear: map.unmark }
+    : { value: run ? runName(run) : '', onClear: map.closeRun, clearLabel: t('runs.close') };
   return (
-    <View pointerEvents="box-none" className="w-full max-w-phone flex-1 gap-2 self-center pt-2">
-      <View pointerEvents="box-none" className="flex-row items-start gap-2 px-3">
-        <PlaceSearch near={near} typed={typed} onType={setTyped} onChoose={onPlace} />
-        {!searching && (
-          <>
-            <CategoryFilter value={filter.category} onChange={(category) => onFilter({ ...filter, category })} />
-            <RoundButton
-              kind="floating"
-              icon={listing ? 'map-outline' : 'list'}
-              label={t(listing ? 'map.showMap' : 'map.showList')}
-              onPress={onToggleList}
-            />
-          </>
-        )}
+    <>
+      <View pointerEvents="box-none" className="w-full max-w-phone flex-row items-center gap-2 px-3 pt-3">
+        {searching && <RoundButton kind="floating" icon="arrow-back" label={t('map.search.close')} onPress={close} />}
+        <SearchBox
+          {...(searching ? { value: search.text, onClear: () => search.setText('') } : resting)}
+          onFocus={() => setSearching(true)}
+          onChangeText={type}
+          onSubmitEditing={search.submit}
+        />
+        {!searching &&
+          (run ? (
+            <RunButton run={run} onDeleted={map.closeRun} />
+          ) : (
+            <FilterButton filter={map.filter} onChange={map.setFilter} />
+          ))}
       </View>
-      {!searching && (
-        <>
-          <WhenFilter value={filter.when} onChange={(when) => onFilter({ ...filter, when })} />
-          {children}
-        </>
+      {searching ? (
+        <ScrollView
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+          keyboardShouldPersistTaps="handled"
+          className="w-full max-w-phone"
+          contentContainerStyle={{ padding: 16, paddingTop: 8, paddingBottom: room }}
+        >
+          <BackButton onPress={close} />
+          {search.text.trim() === '' && <RunRows onLeave={close} />}
+          <SearchResults search={search} />
+        </ScrollView>
+      ) : (
+        children
       )}
-    </View>
+    </>
   );
 }

@@ -1,22 +1,38 @@
 import type { Place, Point } from '@tds/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Sheet } from '@/components/shared/Sheet';
-import { centreOf, UNITED_STATES } from '@/utils/map-area';
-import { PlaceSearch } from './PlaceSearch';
+import { usePlaceSearch } from '@/hooks/map/usePlaceSearch';
+import { SearchBox } from './SearchBox';
+import { SearchResults } from './SearchResults';
 
 interface Props {
+  /** Leaves the phone only as whole degrees. */
   near?: Point;
   onPick(place: Place): void;
   onClose(): void;
 }
 
-export function PlaceSearchSheet({ near = centreOf(UNITED_STATES), onPick, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
+function Search({ near, onPick }: Omit<Props, 'onClose'>): ReactElement {
+  const search = usePlaceSearch({ near, onPick, spotsOnly: true });
+  const { text, setText, submit } = search;
+  // It has a least height, so that the box stays under the thumb as results come and go.
   return (
-    <Sheet title={t('map.search.label')} onClose={onClose}>
-      <PlaceSearch near={near} typed={typed} onType={setTyped} onChoose={onPick} />
+    <View className="min-h-[520px] gap-2">
+      <View className="flex-row">
+        <SearchBox autoFocus value={text} onChangeText={setText} onSubmitEditing={submit} onClear={() => setText('')} />
+      </View>
+      <SearchResults search={search} />
+    </View>
+  );
+}
+
+export function PlaceSearchSheet({ onClose, ...search }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('map.search.title')} onClose={onClose}>
+      <Search {...search} />
     </Sheet>
   );
 }

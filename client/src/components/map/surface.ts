@@ -1,31 +1,50 @@
-import type { Point } from '@tds/contract';
-import type { Ref } from 'react';
-import type { Area } from '@/utils/map-area';
-import type { MapMarker } from '@/utils/map-markers';
+import type { Plan, Point } from '@tds/contract';
+import type { ReactElement } from 'react';
+import type { Frame, MapView, Pixel, Size } from '@/utils/map-view';
 
-export interface MapCamera {
-  show(area: Area): void;
-  zoomBy(levels: number): void;
-  /** Keeps the zoom, and brings the point to this share of the map's height, counted from the top. */
-  bringTo(point: Point, fromTop: number): void;
+/** A face's size, and the spot in it that lies on its point. */
+export type FaceBox = Size & Pixel;
+
+export interface Drawn {
+  point: Point;
+  box: FaceBox;
+  face: ReactElement;
+  label: string;
+  /** Makes it draggable. */
+  onMove?(point: Point): void;
 }
 
-/** What the phone's map and the browser's both offer. Neither is ever given a person's position to draw. */
+export interface MapMarker extends Drawn {
+  key: string;
+  /** Changes whenever the face does. */
+  look: string;
+  /** A higher one lies on top. */
+  layer: number;
+  hint?: string;
+  chosen?: boolean;
+  onPress?(): void;
+}
+
+/** What the phone's map and the browser's both offer. */
 export interface MapSurfaceProps {
-  /** Set once the map can be moved. */
-  ref: Ref<MapCamera>;
-  start: Area;
-  markers: MapMarker[];
-  chosenKey?: string;
-  draftPin: Point | null;
-  /** The height of what covers the map's lower edge, where its credit would be. */
-  coveredBelow: number;
-  onAreaChange(area: Area): void;
-  onPress(point: Point): void;
-  onLongPress(point: Point): void;
-  onMarkerPress(marker: MapMarker): void;
-  onDraftMove(point: Point): void;
-  onUnavailable(): void;
+  /** The map glides to any view that it has not itself reported. */
+  view: MapView;
+  frame: Frame;
+  label?: string;
+  markers?: MapMarker[];
+  /** Drawn by the app on top of the map, whose provider is never given their points. */
+  overlays?: Drawn[];
+  corridor?: Plan['path'];
+  /** Lets the browser fetch pieces of the server's basemap. */
+  streets?: boolean;
+  maxZoom?: number;
+  /** A picture, which takes no touch. */
+  still?: boolean;
+  onView?(view: MapView): void;
+  onPress?(point: Point): void;
+  onLongPress?(point: Point): void;
+  onUnavailable?(): void;
 }
 
-export const ZOOM = { min: 1, max: 18 };
+/** How much of the map shows through a run's corridor. */
+export const CORRIDOR_OPACITY = 0.25;

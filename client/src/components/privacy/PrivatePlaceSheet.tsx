@@ -1,3 +1,4 @@
+import type { Point } from '@tds/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/shared/Banner';
@@ -9,7 +10,15 @@ import { useSession } from '@/context/session';
 import { useSafeguardChange } from '@/hooks/location/useSafeguards';
 import { PLACE_NAME_LENGTH, PlaceName } from '@/services/location/safeguards';
 
-export function PrivatePlaceSheet({ first, onClose }: { first: boolean; onClose(): void }): ReactElement {
+interface Props {
+  first: boolean;
+  /** Picked on the map. Without one, it is where the phone is. */
+  spot?: Point;
+  onClose(): void;
+  onAdded?(): void;
+}
+
+export function PrivatePlaceSheet({ first, spot, onClose, onAdded }: Props): ReactElement {
   const { t } = useTranslation();
   const { sensor, device, feedback } = useSession();
   const [name, setName] = useState<string>(first ? t('privacy.places.defaultName') : '');
@@ -19,7 +28,7 @@ export function PrivatePlaceSheet({ first, onClose }: { first: boolean; onClose(
     data: outcome,
     isPending,
   } = useSafeguardChange(async (name: string) => {
-    const first = await sensor.addPrivatePlace(name);
+    const first = await sensor.addPrivatePlace(name, spot);
     return first === 'denied' && (await device.positioning.ask()) === 'granted' ? sensor.addPrivatePlace(name) : first;
   });
   function save(): void {
@@ -31,12 +40,13 @@ export function PrivatePlaceSheet({ first, onClose }: { first: boolean; onClose(
         if (result !== 'added') return;
         feedback.toast(t('privacy.places.added'));
         onClose();
+        onAdded?.();
       },
     });
   }
   return (
     <Sheet title={t('privacy.places.add')} onClose={onClose}>
-      <Words tone="muted">{t('privacy.places.sheetHint')}</Words>
+      {!spot && <Words tone="muted">{t('privacy.places.sheetHint')}</Words>}
       <Field
         label={t('privacy.places.name')}
         value={name}

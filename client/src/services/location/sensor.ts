@@ -6,6 +6,7 @@ import {
   PRIVATE_PLACE,
   privateCentre,
   shownKm,
+  snapToGrid,
   SQUARE_KM,
   squareFor,
   type Square,
@@ -21,6 +22,8 @@ import { lacksPlaces, type Kept, type Safeguards } from './safeguards';
 const CLOSE_KM = 0.2;
 /** With a worse fix, a circle that is set off centre might miss the spot that it was made for. */
 const WORST_FIX_KM = PRIVATE_PLACE.radiusKm - PRIVATE_PLACE.shiftKm;
+/** Twice as wide as a private place. */
+const REGION_KM = 4 * PRIVATE_PLACE.radiusKm;
 
 /** The square outlives a restart, or each start at an edge could pick the other side. */
 const SQUARE = defineStore({
@@ -34,13 +37,24 @@ export type NoPosition = 'denied' | 'off' | 'unavailable';
 /** `lacking`: the phone may be in a private place that only another device knows. */
 export type Reading = Square | NoPosition | 'private' | 'lacking';
 
+export interface OwnDot {
+  /** Exact. It is drawn by the app itself, and given to no map and no request. */
+  fix: Fix;
+  /** What a map may be centred on: the blurred square or, where the phone sends none, a whole region. */
+  square: Square;
+  /** In a private place, or perhaps in one that only another device knows. */
+  secret: boolean;
+}
+
 export interface Sensor {
   /** The square that the phone is in, or why there is none to give. `ready` is awaited before the fix is judged. */
   read(age: 'fresh' | 'recent', ready?: Promise<unknown>): Promise<Reading>;
   /** Null without permission or a fix, and inside a private place. Never prompts. */
   blurredPoint(): Promise<Point | null>;
+  ownDot(): Promise<OwnDot | NoPosition>;
   /** The label of a pin's distance from the last square. */
   distanceTo(pin: Point): number | null;
+  isPrivate(point: Point): Promise<boolean>;
   /** What an activity's exact, public pin would give away about its host. */
   pinExposure(pin: Point): Promise<'near-me' | 'private-place' | null>;
   /** Makes a spot private: the given one, or else the one where the phone is. */
@@ -83,19 +97,31 @@ export async function createSensor(core: Core, intents: Intents, safeguards: Saf
     return reading;
   };
 
+  async function isPrivate(point: Point): Promise<boolean> {
+    const kept = await safeguards.read().catch(() => null);
+    return kept?.places.some(({ centre }) => isInPrivatePlace(point, centre)) ?? false;
+  }
+
   return {
     read,
+    isPrivate,
     async blurredPoint() {
       const reading = await read('recent');
       return typeof reading === 'string' ? null : reading.centre;
+    },
+    async ownDot() {
+      const fix = await exactPosition('fresh');
+      if (typeof fix === 'string') return fix;
+      const reading = await judge(fix);
+      if (typeof reading !== 'string') return { fix, square: reading, secret: false };
+      return { fix, square: { centre: snapToGrid(fix, REGION_KM), sideKm: REGION_KM }, secret: true };
     },
     distanceTo(pin) {
       const { square } = held.getState();
       return square && shownKm(haversineKm(square.centre, pin));
     },
     async pinExposure(pin) {
-      const kept = await safeguards.read().catch(() => null);
-      if (kept?.places.some(({ centre }) => isInPrivatePlace(pin, centre))) return 'private-place';
+      if (await isPrivate(pin)) return 'private-place';
       const position = await exactPosition('recent');
       return typeof position !== 'string' && haversineKm(position, pin) <= CLOSE_KM ? 'near-me' : null;
     },

@@ -1,43 +1,33 @@
-import type { Point } from '@tds/contract';
-import type { Map as LibreMap, Marker } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
+import type { MapMarker } from '../surface';
+import type { Libre } from './open';
 import { toPoint } from './presses';
 
-export interface Libre {
-  map: LibreMap;
-  Marker: typeof Marker;
-}
-
-interface Props {
-  libre: Libre;
-  point: Point;
-  label: string;
-  status?: string;
-  onPress?(): void;
-  /** Makes the marker draggable, and stands it on its point. */
-  onMove?(point: Point): void;
-  children: ReactNode;
-}
+type Props = Omit<MapMarker, 'key' | 'look'> & { libre: Libre };
 
 export function LibreMarker({
   libre,
-  point: { lat, lng },
+  point,
+  box,
+  layer,
   label,
-  status,
+  hint,
+  chosen,
+  face,
   onPress,
   onMove,
-  children,
 }: Props): ReactElement {
   const draggable = onMove !== undefined;
   const marker = useMemo(() => {
     const element = document.createElement('div');
-    element.style.cssText = `position:absolute;top:0;left:0;width:max-content;z-index:${draggable ? 1 : 0}`;
-    return new libre.Marker({ element, draggable, anchor: draggable ? 'bottom' : 'center' });
+    element.style.cssText = 'position:absolute;top:0;left:0;width:0;height:0';
+    return new libre.Marker({ element, draggable });
   }, [libre, draggable]);
   const dropped = useEffectEvent(() => onMove?.(toPoint(marker.getLngLat())));
 
-  useEffect(() => void marker.setLngLat([lng, lat]), [marker, lat, lng]);
+  useLayoutEffect(() => void marker.setLngLat([point.lng, point.lat]), [marker, point.lat, point.lng]);
+  useLayoutEffect(() => marker.getElement().style.setProperty('z-index', String(layer)), [marker, layer]);
   useEffect(() => {
     marker.addTo(libre.map);
     // MapLibre calls every marker a button named "Map marker". Ours has a real button inside.
@@ -50,16 +40,33 @@ export function LibreMarker({
     // eslint-disable-next-line react-hooks/exhaustive-deps -- this version of the rule does not know effect events
   }, [libre, marker]);
 
+  const { x, y, ...size } = box;
+  const place = {
+    position: 'absolute',
+    display: 'flex',
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    left: -x,
+    top: -y,
+    ...size,
+  } as const;
   return createPortal(
-    <button
-      type="button"
-      aria-label={label}
-      title={status || undefined}
-      onClick={onPress}
-      style={{ display: 'block', padding: 0, border: 0, background: 'none', cursor: draggable ? 'grab' : 'pointer' }}
-    >
-      {children}
-    </button>,
+    onPress || draggable ? (
+      <button
+        type="button"
+        aria-label={label}
+        aria-current={chosen}
+        title={hint}
+        onClick={onPress}
+        style={{ ...place, cursor: draggable ? 'grab' : 'pointer' }}
+      >
+        {face}
+      </button>
+    ) : (
+      <div role="img" aria-label={label} style={{ ...place, pointerEvents: 'none' }}>
+        {face}
+      </div>
+    ),
     marker.getElement(),
   );
 }

@@ -1,0 +1,1 @@
+export { PrivatePlacePicker as default } from '@/components/privacy/PrivatePlacePicker';
