@@ -111,7 +111,7 @@ test('a pin moved across a zone border keeps its clock time and loses its typed 
   const page = await host.open(`/activity/${id}`);
   await fromMenu(page, 'Edit');
   await button(page, 'Change the place').click();
-  await page.getByRole('dialog', { name: 'Search for a place' }).locator('input').fill('denver co');
+  await page.getByRole('dialog', { name: 'Choose a place' }).locator('input').fill('denver co');
   await page
     .getByRole('button', { name: /^Denver, CO/ })
     .first()

@@ -36,7 +36,9 @@ export function CategoryGrid({ value, onChange }: Props): ReactElement {
             className="min-w-[19.9%] items-center gap-[3px] active:opacity-70"
           >
             <CategoryDisc category={category} size={short ? 44 : 52} selected={selected} />
-            <Words kind={selected ? 'label' : 'caption'}>{label}</Words>
+            <Words kind={selected ? 'label' : 'caption'} maxFontSizeMultiplier={1.5} className="px-[3px]">
+              {label}
+            </Words>
           </Tappable>
         );
       })}

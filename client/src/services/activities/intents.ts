@@ -35,12 +35,15 @@ export const activityIntents = {
     input: z.object({ draft: Draft, fields: NewActivity }),
     subject: ({ draft }) => publicationSubject(draft.clientId),
     protects: false,
-    send: (api, { draft: { clientId, fromActivityId }, fields }) => api.publishActivity({ body: { ...fields, clientId, fromActivityId } }),
+    send: (api, { draft: { clientId, fromActivityId }, fields }) =>
+      api.publishActivity({ body: { ...fields, clientId, fromActivityId } }),
     recall: (api, { draft: { clientId } }) => api.getPublication({ params: { clientId } }),
     apply,
     name: ({ fields }) => t('intents.names.publish', { title: fields.title }),
-    news: (_, activity) =>
-      t(activity && isOpenState(activity.state) ? 'activity.published' : 'activity.publishedAndOver'),
+    news(_, activity) {
+      if (!activity || !isOpenState(activity.state)) return t('activity.publishedAndOver');
+      return t(activity.audience === 'friends' ? 'activity.publishedToFriends' : 'activity.published');
+    },
   }),
   /** For a draft that was sent with no intent to ask about. */
   findPublication: defineIntent({

@@ -7,7 +7,7 @@ import { readStored } from '../storage/stores';
 const WAITS = HOUR;
 
 /** The screens to which a shared link or a mail leads. */
-const LINKED = /\/(link#key=[\w-]+|activity\/[\da-f-]{36}|notices$)/;
+const LINKED = /\/(link#key=[\w-]+|activity\/[\w-]+|notices$)/;
 
 const Waiting = z.object({ path: z.string(), since: z.number() });
 /** A link that was opened before its screen could be shown. Every tab of a browser sees it. */

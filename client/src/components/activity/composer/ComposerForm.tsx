@@ -40,6 +40,7 @@ export function ComposerForm({ draft, onPublished, ...dock }: ComposerProps & { 
   const { publish, busy, inDoubt, errors, problem } = usePublishing(draft, onPublished);
   const standing = useDraftStanding(draft);
   const main = page === 'main';
+  const tall = page === 'details' || (page === 'when' && draft.start.kind === 'picked');
   useCover();
   useFocusEffect(
     useCallback(() => takeBackButton(main ? composer.close : () => setShown({ page: 'main' })), [composer, main]),
@@ -59,7 +60,7 @@ export function ComposerForm({ draft, onPublished, ...dock }: ComposerProps & { 
   }
 
   return (
-    <Dock name={t(draft.editing ? 'activity.editActivity' : 'activity.newActivity')} tall={!main} {...dock}>
+    <Dock name={t(draft.editing ? 'activity.editActivity' : 'activity.newActivity')} tall={tall} {...dock}>
       {!main && (
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2 px-4 pb-3 pt-4">
           <Words kind="title">{t(`activity.pages.${page}`)}</Words>
@@ -85,12 +86,12 @@ export function ComposerForm({ draft, onPublished, ...dock }: ComposerProps & { 
             kind="soft"
             icon={main ? 'options-outline' : 'checkmark'}
             label={t(main ? 'activity.details' : 'activity.done')}
-            className="min-w-[117px]"
+            className="min-w-[117px] grow"
             onPress={() => turnTo(main ? 'details' : 'main')}
           />
           <Button
             large
-            className="grow"
+            className="grow-[100]"
             label={t(draft.editing ? 'common.save' : 'activity.publish')}
             busy={busy}
             onPress={send}

@@ -16,7 +16,7 @@ export interface DockProps {
 
 interface Props extends DockProps {
   name: string;
-  /** It may cover the pin. */
+  /** It covers the map. */
   tall: boolean;
   children: ReactNode;
 }
@@ -34,7 +34,11 @@ export function Dock({ name, tall, panel, onHeight, children }: Props): ReactEle
   const paddingBottom = Math.max(typing ? 0 : bottom, useShortScreen() ? 10 : 16);
   return (
     <KeyboardRoom pointerEvents="box-none" style={ROOM} testID="composer-room">
-      <Rise style={panel ? { flex: 1 } : { ...SHEET, marginTop: top + (covers ? SLIVER : PIN_ROOM) }}>
+      <Rise
+        style={
+          panel ? { flex: 1 } : { ...SHEET, flexGrow: Number(tall), marginTop: top + (covers ? SLIVER : PIN_ROOM) }
+        }
+      >
         <View
           role="dialog"
           aria-label={name}

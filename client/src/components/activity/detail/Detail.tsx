@@ -46,7 +46,7 @@ export function Detail({ activity, query, onReport }: Props): ReactElement {
           <View className="w-full max-w-phone self-center">
             <Remote query={query}>
               {() => (
-                <View className={`px-4 pb-2 ${short ? 'gap-4 pt-3' : 'gap-6 pt-4'}`}>
+                <View className={`px-4 pb-2 ${short ? 'gap-3 pt-3' : 'gap-6 pt-4'}`}>
                   <News activity={activity} open={open} />
                   <Askers activity={activity} />
                   <HostBubble activity={activity} />
@@ -64,7 +64,9 @@ export function Detail({ activity, query, onReport }: Props): ReactElement {
       >
         <JoinActions activity={activity} open={open} />
       </View>
-      {sheet === 'more' && <MoreSheet activity={activity} open={open} onTool={setSheet} onReport={onReport} onClose={onClose} />}
+      {sheet === 'more' && (
+        <MoreSheet activity={activity} open={open} onTool={setSheet} onReport={onReport} onClose={onClose} />
+      )}
       {sheet === 'share' && shares && <ShareSheet activity={activity} onClose={onClose} />}
       {sheet === 'guests' && <GuestsSheet activity={activity} open={open} onClose={onClose} />}
       {sheet === 'delay' && <DelaySheet activity={activity} onClose={onClose} />}

@@ -50,7 +50,7 @@ export function Faces({ activity, open, onAll }: Props): ReactElement {
         <Words kind="heading">{t('activity.going', { count })}</Words>
         {open && (
           <Words kind="caption" tone="muted">
-            {dotted(roomText(activity), t(`activity.joining.${audience}`))}
+            {dotted(roomText(activity), vacant && t(`activity.joining.${audience}`))}
           </Words>
         )}
       </View>

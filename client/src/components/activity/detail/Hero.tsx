@@ -20,7 +20,7 @@ import { countdownText, spanText, yourSpanText } from '@/utils/activity-when';
 import { StatePill } from '../StatePill';
 
 /** A title that would take more than two lines, or break a word, in the largest type. */
-const LONG_TITLE = /.{23}|\S{12}/;
+const LONG_TITLE = /.{23}|\S{11}/;
 
 /** Stays behind the status bar while the page scrolls. */
 export function StatusStrip({ category }: { category: Category }): ReactElement {
@@ -54,8 +54,11 @@ export function Hero({ activity, onShare, onMore }: Props): ReactElement {
           {onShare && <Button pill kind="veiled" icon="share-social" label={t('links.share')} onPress={onShare} />}
           <RoundButton kind="veiled" icon="ellipsis-horizontal" label={t('activity.more')} onPress={onMore} />
         </View>
-        <View className={`flex-row items-center pl-5 ${short ? 'pt-2' : 'pt-3'}`}>
-          <View className="flex-1 gap-0.5">
+        <View className={`gap-0.5 px-5 ${short ? 'pt-2' : 'pt-3'}`}>
+          <View className={`absolute right-2 ${short ? 'top-0' : 'top-2'}`}>
+            <Icon name={icon} colour={mark} size={short ? 80 : 116} />
+          </View>
+          <View className={`justify-end gap-0.5 ${short ? 'pr-[64px]' : 'min-h-[104px] pr-[112px]'}`}>
             <View className="flex-row flex-wrap items-center gap-x-2">
               <StatePill state={activityStateAt(activity, now)} />
               <Words kind="label" colour={on}>
@@ -65,18 +68,15 @@ export function Hero({ activity, onShare, onMore }: Props): ReactElement {
             <Words kind={short || LONG_TITLE.test(title) ? 'title' : 'display'} colour={on} maxFontSizeMultiplier={1.4}>
               {title}
             </Words>
-            <Words kind={short ? 'strong' : 'large'} colour={on} className={short ? '' : 'mt-1'}>
-              {spanText(activity, now)}
+          </View>
+          <Words kind={short ? 'strong' : 'large'} colour={on} className={short ? 'pr-[48px]' : 'mt-1.5'}>
+            {spanText(activity, now)}
+          </Words>
+          {yourTime && (
+            <Words kind="caption" colour={on}>
+              {yourTime}
             </Words>
-            {yourTime && (
-              <Words kind="caption" colour={on}>
-                {yourTime}
-              </Words>
-            )}
-          </View>
-          <View className="-my-2 pr-0.5">
-            <Icon name={icon} colour={mark} size={short ? 88 : 128} />
-          </View>
+          )}
         </View>
       </View>
     </Gradient>

@@ -72,8 +72,10 @@ function ForNewcomer({ activity, joining }: { activity: ActivityDetail; joining:
   return (
     <>
       {error && <Banner message={error.message} />}
-      <Words kind="caption" tone="muted" className="text-center">
-        {t(asking ? 'activity.askReveals' : audience === 'anyone' ? 'activity.joinReveals' : 'activity.joinRevealsToFew')}
+      <Words kind="caption" tone="muted" maxFontSizeMultiplier={1.5} className="text-center">
+        {t(
+          asking ? 'activity.askReveals' : audience === 'anyone' ? 'activity.joinReveals' : 'activity.joinRevealsToFew',
+        )}
       </Words>
       <Button
         large
