@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { withDatabase } from '../src/admin/backup';
 import { seed } from '../src/admin/demo/seed';
+import { STOPS } from '../src/admin/demo/stops';
 import { openServer } from '../src/admin/open';
 import { readSettings } from '../src/config/settings';
 import { saveLocation } from '../src/database/people/locations';
@@ -64,7 +65,7 @@ async function addRow(db, table) {
 export async function fillEveryTable(env) {
   const settings = readSettings({ PORT: '0', ...env });
   const server = await openServer(settings, { mail: async () => {} });
-  const samples = await seed(server.world).finally(server.close);
+  const samples = await seed(server.world, STOPS.slice(0, 2)).finally(server.close);
   // With the server closed, so that no job changes a row after it has been read.
   return withDatabase(settings, async (db) => {
     const inOrderMade = `select relname from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace order by oid`;

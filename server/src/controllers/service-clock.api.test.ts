@@ -4,6 +4,7 @@ import { isOnMap, publish } from '../../testing/activities';
 import { contentsOf } from '../../testing/every-table';
 import { testServer } from '../../testing/harness';
 import { seed } from '../admin/demo/seed';
+import { STOPS } from '../admin/demo/stops';
 
 const server = testServer();
 
@@ -24,7 +25,7 @@ async function lastingRows() {
 }
 
 test('after the jobs have run with the clock a day ahead, and then with it right, only locations are lost', async () => {
-  await seed(server.world);
+  await seed(server.world, STOPS.slice(0, 2));
   const [host, viewer, leaver] = [await server.driver(), await server.driver(), await server.driver()];
   const tonight = await publish(host, { startAt: new Date(server.time.getTime() + 6 * HOUR).toISOString() });
   const today = server.time.toISOString().slice(0, 10);

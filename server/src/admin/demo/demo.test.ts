@@ -6,6 +6,8 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 
 import { httpClient, testServer } from '../../../testing/harness';
 import { newId } from '../../utils/secrets';
 import { openDemo } from './open';
+import { seed } from './seed';
+import { STOPS } from './stops';
 
 // Test files share their modules, so one that mocks a module loads its own, and leaves none behind.
 vi.hoisted(() => vi.resetModules());
@@ -14,6 +16,7 @@ afterAll(() => void vi.resetModules());
 // A test stays on loopback. On Linux, all of 127.0.0.0/8 is, which gives an address that is not the default.
 const WIFI = vi.hoisted(() => (process.platform === 'linux' ? '127.0.0.2' : '127.0.0.1'));
 vi.mock('./lan', () => ({ lanAddress: () => WIFI }));
+vi.mock('./seed', { spy: true });
 
 describe('the demo', () => {
   const DATA_DIR = join(tmpdir(), `demo-${newId()}`);
@@ -58,6 +61,19 @@ describe('the demo', () => {
     expect(activities.some(({ cap, participantCount }) => cap === participantCount)).toBe(true);
   });
 
+  test('each driver has a run with several activities, and somewhere to host', async () => {
+    for (const sample of drivers) {
+      const driver = await signInAs(sample);
+      const [{ id, places }] = (await driver.get('/plans')).body.plans;
+      expect(places.map(({ label }) => label).join(' to ')).toMatch(
+        /^(Chicago, IL to Denver, CO|Memphis, TN to Flagstaff, AZ)$/,
+      );
+      const { activities, suggestions } = (await driver.get(`/plans/${id}/activities`)).body;
+      expect(activities.length).toBeGreaterThan(5);
+      expect(suggestions.length).toBeGreaterThan(0);
+    }
+  });
+
   test('the one moderator has a report of each kind', async () => {
     const moderators = drivers.filter(({ moderator }) => moderator);
     expect(moderators).toHaveLength(1);
@@ -80,6 +96,8 @@ describe('the demo', () => {
 
 test('with --lan, the printed address, links and photos lead to the Wi-Fi address', async () => {
   const printed = vi.spyOn(console, 'log').mockImplementation(() => {});
+  // One stop shows as much as ten, in a tenth of the time.
+  vi.mocked(seed).mockImplementationOnce((world) => seed(world, STOPS.slice(0, 1)));
   const demo = await openDemo({ PORT: '0', DATABASE_URL: 'not an address' }, { lan: true });
   onTestFinished(() => demo.close().finally(() => printed.mockRestore()));
   expect(new URL(demo.url).hostname).toBe(WIFI);

@@ -10,15 +10,21 @@ type Shown =
   | 'id' | 'title' | 'description' | 'category' | 'lat' | 'lng' | 'placeLabel' | 'timeZone' | 'startAt' | 'endAt'
   | 'cap' | 'closedAs' | 'revision' | 'audience';
 
-/** What a list or the map shows of an activity, as read for one viewer. It names nobody. */
-export interface ActivityCard extends Pick<StoredActivity, Shown> {
+/** The same for every viewer. */
+export type Posting = Pick<StoredActivity, Shown>;
+
+/** What is worked out for each viewer. */
+export interface OwnPart {
   participantCount: number;
   joined: boolean;
   hosting: boolean;
   asked: boolean;
 }
 
-const SHOWN = sql`id, title, description, category, lat, lng, place_label, time_zone, start_at, end_at, cap, closed_as,
+/** What a list or the map shows of an activity, as read for one viewer. It names nobody. */
+export type ActivityCard = Posting & OwnPart;
+
+export const POSTING_COLUMNS = sql`id, title, description, category, lat, lng, place_label, time_zone, start_at, end_at, cap, closed_as,
   revision, audience`;
 
 function joinedBy(userId: string): RawBuilder<unknown> {
@@ -40,14 +46,14 @@ export function viewerColumns(viewerId: string): RawBuilder<unknown> {
 
 /** The columns of an `ActivityCard`, from a table called `activities`. */
 export function cardColumns(viewerId: string): RawBuilder<unknown> {
-  return sql`${SHOWN}, ${viewerColumns(viewerId)}`;
+  return sql`${POSTING_COLUMNS}, ${viewerColumns(viewerId)}`;
 }
 
 /** Those of `ids` that the viewer may see, by start time. */
 export async function readCards(db: Db, viewerId: string, ids: string[]): Promise<ActivityCard[]> {
   if (ids.length === 0) return [];
   const { rows } = await sql<ActivityCard>`select ${cardColumns(viewerId)} from activities
-    where id = any (${ids}::text[]) and ${maySee(viewerId)} order by start_at, id`.execute(db);
+    where id = any (${hiddenFromPlanner(ids, 'text[]')}) and ${maySee(viewerId)} order by start_at, id`.execute(db);
   return rows;
 }
 

@@ -109,22 +109,6 @@ export function matching(filter: MapFilter, areas: Area[] = [filter.bounds]): Ma
     ) found`;
 }
 
-/** Every match by start time, or nothing at all when there are more than `most`. */
-export async function readPins(
-  db: Db,
-  viewerId: string,
-  matches: Matches,
-  most: number,
-): Promise<ActivityCard[] | undefined> {
-  const { rows } = await sql<ActivityCard & { found: number }>`
-    with hits as materialized (select array(select id from (${matches}) matches limit ${sql.lit(most + 1)}) as ids)
-    select cardinality(ids) as found, pins.* from hits left join lateral (
-      select ${cardColumns(viewerId)} from activities where cardinality(ids) <= ${sql.lit(most)} and id = any (ids) offset 0
-    ) pins on true order by start_at, id`.execute(db);
-  const found = rows[0]?.found ?? 0;
-  return found > most ? undefined : rows.slice(0, found);
-}
-
 export async function readPage(
   db: Db,
   viewerId: string,

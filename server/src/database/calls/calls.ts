@@ -1,8 +1,7 @@
 import type { CallState } from '@tds/contract';
 import { sql } from 'kysely';
 import type { Db, RowOf } from '../db';
-import { batched } from '../engine/batched';
-import { hiddenFromPlanner } from '../engine/prepared';
+import { batchedByDriver } from '../engine/batched';
 import type { Pair } from '../friends/friendships';
 import { blockedBetween } from '../safety/blocked';
 import type { User } from '../tables/accounts';
@@ -87,14 +86,14 @@ export function lockOwnCall(db: Db, id: string, userId: string): Promise<StoredC
   return ownCall(db, id, userId).forUpdate().executeTakeFirst();
 }
 
-/** Asked for each socket that connects, so thousands at once after a restart. */
-export const findActiveCall = batched(async (db: Db, userIds: string[]): Promise<(StoredCall | undefined)[]> => {
-  const { rows } = await sql<StoredCall>`select * from call_sessions where id = any (array(
-    select call_id from call_seats where user_id = any (${hiddenFromPlanner(userIds, 'text[]')})))`.execute(db);
-  return userIds.map((id) =>
-    rows.find(({ callerId, calleeId, unheard }) => id === callerId || (id === calleeId && !unheard)),
-  );
-});
+const seatedCalls = batchedByDriver(
+  (ids) => sql<StoredCall & Pick<Seat, 'userId'>>`
+    select call_sessions.*, user_id from call_seats join call_sessions on id = call_id where user_id = any (${ids})`,
+);
+
+export async function findActiveCall(db: Db, userId: string): Promise<StoredCall | undefined> {
+  return (await seatedCalls(db, userId))[0];
+}
 
 /**
  * Locks one call that has rung since `rungSince`, or whose side was last seen by `seenBy`, and that nobody else holds.

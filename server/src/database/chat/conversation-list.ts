@@ -42,8 +42,9 @@ function withPreviews(userId: string, now: Date, narrowing: RawBuilder<unknown>)
 }
 
 async function withUnread(db: Db, userId: string, page: RawBuilder<unknown>): Promise<ListedConversation[]> {
+  // With a limit that it can see, the planner expects a short chat, and reads all of a long one.
   const unread = sql`select ${messagesShown(sql`page.id`, userId)}
-    and m.seq > page.read_seq and m.sender_id <> ${userId} order by m.seq limit ${sql.lit(MAX_UNREAD)}`;
+    and m.seq > page.read_seq and m.sender_id <> ${userId} order by m.seq limit ${hiddenFromPlanner(MAX_UNREAD, 'int')}`;
   const { rows } = await sql<ListedConversation>`
     select page.*, case when read_seq < last_seq then (select count(*)::int from (${unread}) unread) else 0 end as unread
     from (${page}) page ${ORDER}`.execute(db);

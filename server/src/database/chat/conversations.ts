@@ -1,6 +1,7 @@
 import { CHAT_AFTERLIFE } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { blockedBetween, blockedFrom, blockedWith, type Operand } from '../safety/blocked';
+import { hiddenFromPlanner } from '../engine/prepared';
+import { blockedFrom, blockedWith, type Operand } from '../safety/blocked';
 import type { Db } from '../db';
 import type { Pair } from '../friends/friendships';
 
@@ -13,7 +14,7 @@ export function openTo(userId: Operand<string>): RawBuilder<unknown> {
     left join users person on person.id = case when c.user_a = member.user_id then c.user_b else c.user_a end
     where member.user_id = ${userId}
       and (person.status = 'active' or (a.id is not null and a.closed_as is distinct from 'removed'))
-      and not ${blockedBetween(userId, sql`coalesce(person.id, a.host_id)`)}`;
+      and coalesce(person.id, a.host_id, '') not in ${blockedWith(userId)}`;
 }
 
 /** Of a row of `openTo`: a direct chat takes messages between friends, an activity's for a while after it is over. */
@@ -98,7 +99,7 @@ export interface Audience {
 export async function listAudiences(db: Db, ids: string[], actorId: string): Promise<Audience[]> {
   const { rows } = await sql<Audience>`
     select chat as conversation_id, to_json(array(select user_id ${audienceOf(sql`chat`, sql`host_id`, actorId)})) as user_ids
-    from unnest(${ids}::text[]) chat left join lateral (select host_id from activities where chat_group_id = chat offset 0) a on true`.execute(
+    from unnest(${hiddenFromPlanner(ids, 'text[]')}) chat left join lateral (select host_id from activities where chat_group_id = chat offset 0) a on true`.execute(
     db,
   );
   return rows;

@@ -55,7 +55,7 @@ export async function listLatestMessages(
   const { rows } = await sql<NamedMessage>`
     select latest.* from unnest(${hiddenFromPlanner(conversationIds, 'text[]')}) chat cross join lateral (
       select m.*, sender.display_name as sender_name ${messagesShown(sql`chat`, viewerId)}
-      order by m.seq desc limit ${sql.lit(limit)}) latest
+      order by m.seq desc limit ${hiddenFromPlanner(limit, 'int')}) latest
     order by seq`.execute(db);
   return rows;
 }

@@ -4,6 +4,8 @@ import type { Db } from '../db';
 import { batched } from '../engine/batched';
 
 const MOST_TRIES_ALONE = 5;
+/** A batch spends much of its time on its commit, so the next hardly waits for it. */
+const LONGEST_WAIT_MS = 1;
 
 /** A shared statement's only parameter: its inputs as JSON, each with its `place`. */
 export const INPUTS = sql`$1::text::json`;
@@ -40,7 +42,7 @@ export function sharedStatement<In extends object, Out extends Attempt>(
     const outcomes = Array.from<Out | undefined>({ length: inputs.length });
     for (const outcome of await skipping(db, inputs)) outcomes[outcome.place - 1] = outcome;
     return outcomes;
-  });
+  }, LONGEST_WAIT_MS);
   return async (db, input) => {
     let outcome = await together(db, input);
     for (let tries = 0; outcome?.mustRepeat; tries++) {

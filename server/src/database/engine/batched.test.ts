@@ -1,5 +1,6 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { batched } from './batched';
 
 const [db, otherDb] = [{}, {}] as never[];
@@ -25,4 +26,20 @@ test('only the calls of one turn on one connection share a batch, and a failure 
   expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled', 'rejected']);
   expect(await echo(db, 'c')).toBe('c');
   expect(batches).toEqual([['a', 'fail'], ['b'], ['c']]);
+});
+
+test('calls gather while a statement is under way, but do not wait long for one that is stuck', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const batches = [];
+  const echo = batched(async (_, words: string[]) => (batches.push(words) > 1 ? words : new Promise(() => {})));
+  const calls = [];
+  for (const word of ['stuck', 'a', 'b']) {
+    calls.push(echo(db, word));
+    await nextTurn().then(nextTurn);
+  }
+  expect(batches).toEqual([['stuck']]);
+  vi.runAllTimers();
+  expect(await Promise.all(calls.slice(1))).toEqual(['a', 'b']);
+  expect(batches).toEqual([['stuck'], ['a', 'b']]);
 });

@@ -15,32 +15,26 @@ alter table users
 -- Nearby fetches up to 100 profiles by id, which a hash index finds in half the time of the primary key.
 create index on users using hash (id);
 
--- Changes with what Nearby shows of the driver, so that the search alone tells whether a copy of that is current.
-alter table locations add card_revision integer not null default 0;
+-- Rises with what Nearby shows of the driver. With its copy, the search alone tells whether a kept profile is current.
+alter table users add card_version integer not null default 0;
+alter table locations add card_version integer not null default 0;
 
-create function copy_card_revision() returns trigger language plpgsql as $$
+create function raise_card_version() returns trigger language plpgsql as $$
 begin
-  select revision into new.card_revision from users where id = new.user_id for share;
+  new.card_version := old.card_version + 1;
   return new;
 end $$;
-create trigger copy_card_revision before insert on locations for each row execute function copy_card_revision();
+create trigger raise_card_version before update of display_name, photo_id, interests, truck_type on users
+  for each row execute function raise_card_version();
+create trigger refresh_card_version after update of photo_id, truck_type on users
+  for each row execute function refresh_location();
 
--- An operator may change a profile with SQL of their own.
-create function raise_revision() returns trigger language plpgsql as $$
+create function copy_card_version() returns trigger language plpgsql as $$
 begin
-  new.revision := old.revision + 1;
+  select card_version into new.card_version from users where id = new.user_id for share;
   return new;
 end $$;
-create trigger raise_revision before update of display_name, photo_id, interests, truck_type on users
-  for each row execute function raise_revision();
-
-create function refresh_card_revision() returns trigger language plpgsql as $$
-begin
-  update locations set card_revision = new.revision where user_id = new.id;
-  return null;
-end $$;
-create trigger refresh_card_revision after update of display_name, photo_id, interests, truck_type on users
-  for each row execute function refresh_card_revision();
+create trigger copy_card_version before insert or update on locations for each row execute function copy_card_version();
 
 do $$
 declare
@@ -50,7 +44,7 @@ begin
     where schemaname = current_schema() and indexname like 'locations_search%' order by indexname
   loop
     execute format('drop index %I', search.indexname);
-    execute replace(search.indexdef, 'user_id)', 'card_revision, user_id)');
+    execute replace(search.indexdef, 'user_id)', 'card_version, user_id)');
   end loop;
 end $$;
 

@@ -2,6 +2,7 @@ import { NOTICES_SHOWN, type NoticeKind, type SeenNotice } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { maySee, maySeeHost } from '../activities/sight';
 import type { Db } from '../db';
+import { hiddenFromPlanner } from '../engine/prepared';
 import { blockedBetween, blockedWith } from '../safety/blocked';
 import type { StoredActivity } from '../tables/activities';
 import type { NoticeRow } from '../tables/chat';
@@ -55,7 +56,7 @@ async function withoutLostFinds(db: Db, userId: string, notices: NamedNotice[]):
   const ids = notices.filter(({ planId }) => planId).map(({ activityId }) => activityId);
   if (ids.length === 0) return notices;
   const { rows } = await sql<{ id: string }>`select id from activities
-    where id = any (${ids}::text[]) and closed_as is null and ${maySee(userId)}`.execute(db);
+    where id = any (${hiddenFromPlanner(ids, 'text[]')}) and closed_as is null and ${maySee(userId)}`.execute(db);
   return notices.filter(({ planId, activityId }) => !planId || rows.some(({ id }) => id === activityId));
 }
 
@@ -108,7 +109,7 @@ export function listMergedRows(db: Db, kind: NoticeKind, rows: NoticeRow[]): Pro
     ? sql`and exists (select from activities where id = merged.activity_id and closed_as is null and ${maySee(sql`merged.user_id`)})`
     : sql``;
   const found = sql`select * from ${sql.table(tableOf(kind))} merged
-    where user_id = any (${userIds}::text[]) and not read and coalesce(merged_into, id) = any (${ids}::text[]) ${standing}`;
+    where user_id = any (${hiddenFromPlanner(userIds, 'text[]')}) and not read and coalesce(merged_into, id) = any (${hiddenFromPlanner(ids, 'text[]')}) ${standing}`;
   return shown(db, found, (id) => blockedBetween(sql`n.user_id`, id));
 }
 
@@ -118,7 +119,7 @@ type NoticedActivity = Pick<StoredActivity, 'title' | 'category' | 'startAt' | '
 export async function findNoticedActivity(db: Db, id: string, userIds: string[]): Promise<NoticedActivity | undefined> {
   const { rows } = await sql<NoticedActivity>`
     select title, category, start_at, time_zone, to_json(array(
-      select reader from unnest(${userIds}::text[]) reader where not ${maySeeHost(sql`reader`)})) as stranger_ids
+      select reader from unnest(${hiddenFromPlanner(userIds, 'text[]')}) reader where not ${maySeeHost(sql`reader`)})) as stranger_ids
     from activities where id = ${id}`.execute(db);
   return rows[0];
 }

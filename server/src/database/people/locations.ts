@@ -12,6 +12,7 @@ import {
   type Point,
 } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { batchedByDriver } from '../engine/batched';
 import { blockedWith } from '../safety/blocked';
 import type { Db, RowOf } from '../db';
 import { boxAround, RINGS } from './nearby-rings';
@@ -35,7 +36,7 @@ export interface OwnLocation {
 /** How far the clocks of two processes may differ. */
 const CLOCK_DRIFT = MINUTE;
 
-/** A subquery with the columns `user_id`, `card_revision`, `km` (the shown label) and `rank`. */
+/** A subquery with the columns `user_id`, `card_version`, `km` (the shown label) and `rank`. */
 export type Labels = RawBuilder<unknown>;
 
 function expiryAt(now: Date): Date {
@@ -77,12 +78,15 @@ export async function deleteExpiredLocations(db: Db, now: Date, limit: number): 
   return rows.map(({ userId }) => userId);
 }
 
+const storedLocations = batchedByDriver(
+  (ids) => sql<Pick<RowOf<'locations'>, 'userId' | 'lat' | 'lng' | 'updatedAt' | 'stopLat' | 'stopLng'>>`
+    select user_id, lat, lng, updated_at, stop_lat, stop_lng from locations where user_id = any (${ids})`,
+);
+
 export async function findOwnLocation(db: Db, userId: string, now: Date): Promise<OwnLocation | undefined> {
-  const { rows } = await sql<Omit<RowOf<'locations'>, 'userId'>>`
-    select lat, lng, updated_at, stop_lat, stop_lng from locations
-    where user_id = ${userId} and updated_at > ${expiryAt(now)}`.execute(db);
-  if (!rows[0]) return undefined;
-  const { lat, lng, updatedAt, stopLat, stopLng } = rows[0];
+  const [stored] = await storedLocations(db, userId);
+  if (!stored || stored.updatedAt <= expiryAt(now)) return undefined;
+  const { lat, lng, updatedAt, stopLat, stopLng } = stored;
   const stop = stopLat === null || stopLng === null ? null : { lat: stopLat, lng: stopLng };
   return { point: { lat, lng }, stop, updatedAt };
 }
@@ -106,8 +110,8 @@ function labelFromOwn(): RawBuilder<number> {
  */
 function findable(viewerId: string, now: Date, candidates: RawBuilder<unknown>): Labels {
   return sql`(
-    select user_id, card_revision, interest_mask, km from (
-      select user_id, card_revision, interest_mask, reach_km, ${labelFromOwn()} as km from locations
+    select user_id, card_version, interest_mask, km from (
+      select user_id, card_version, interest_mask, reach_km, ${labelFromOwn()} as km from locations
       where ${candidates}
         and reach_km is distinct from 0
         and updated_at > ${expiryAt(now)}
@@ -145,7 +149,7 @@ export function nearestLabels({ viewerId, viewerInterests, filter, now }: Search
   const candidates = sql`${box.holds} ${filter ? sql`and interest_mask & ${sql.lit(maskOf([filter]))} <> 0` : sql``}`;
   return sql`(
     select found.* from ${RINGS} cross join lateral (
-      select ${rankFor(viewerInterests)} as rank, user_id, card_revision, km
+      select ${rankFor(viewerInterests)} as rank, user_id, card_version, km
       from ${box.spans} cross join lateral ${findable(viewerId, now, candidates)} findable
       where km > inner_km and km <= outer_km
       order by rank, user_id

@@ -2,6 +2,7 @@ import { CHAT_AFTERLIFE } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { isOpenAt, maySeeHost } from '../activities/sight';
 import type { Db } from '../db';
+import { hiddenFromPlanner } from '../engine/prepared';
 import { friendIdsOf } from '../friends/friendships';
 import { blockedFrom, type Operand } from '../safety/blocked';
 
@@ -39,7 +40,7 @@ export async function findTies(db: Db, viewerId: string, ids: string[], now: Dat
       exists (select from friend_requests
           where (from_id = ${viewerId} and to_id = driver.id) or (from_id = driver.id and to_id = ${viewerId}))
         or exists (${namedAsHost}) or id in ${fellowsOf(viewerId, sql`true`)} as known
-    from users driver where id = any(${ids}::text[])`.execute(db);
+    from users driver where id = any(${hiddenFromPlanner(ids, 'text[]')})`.execute(db);
   return rows;
 }
 

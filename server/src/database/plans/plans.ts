@@ -1,7 +1,9 @@
 import { CORRIDOR_KM, type Point } from '@tds/contract';
+import { sql } from 'kysely';
 import { courseOf } from '../../places/roads/course';
 import { stripsAlong } from '../../places/roads/strips';
 import type { Db } from '../db';
+import { batchedByDriver } from '../engine/batched';
 import type { StoredPlan } from '../tables/plans';
 
 /** The number of a square degree. 180° east has a column of its own, which makes 361 in a row. */
@@ -22,16 +24,15 @@ export async function insertPlan(db: Db, { places, path, ...plan }: StoredPlan, 
     .execute();
 }
 
+const plansOf = batchedByDriver(
+  (ids) => sql<StoredPlan & { eraseAt: Date }>`
+    select id, user_id, places, path, km, first_day, last_day, erase_at from plans
+    where user_id = any (${ids}) order by first_day, id`,
+);
+
 /** Soonest first, and without those that are due to be erased. */
-export function listPlans(db: Db, userId: string, now: Date): Promise<StoredPlan[]> {
-  return db
-    .selectFrom('plans')
-    .select(['id', 'userId', 'places', 'path', 'km', 'firstDay', 'lastDay'])
-    .where('userId', '=', userId)
-    .where('eraseAt', '>', now)
-    .orderBy('firstDay')
-    .orderBy('id')
-    .execute();
+export async function listPlans(db: Db, userId: string, now: Date): Promise<StoredPlan[]> {
+  return (await plansOf(db, userId)).filter(({ eraseAt }) => eraseAt > now);
 }
 
 /** All of a driver's plans, or the one with `id`. Their matches, notices and waiting mails go with them. */

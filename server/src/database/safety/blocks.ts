@@ -1,6 +1,7 @@
 import type { NamedDriver } from '@tds/contract';
 import { sql, type Selectable } from 'kysely';
 import type { Db, Tables } from '../db';
+import { batchedByDriver } from '../engine/batched';
 
 /** An identity that the two share is left out, or the blocker would inherit their own block. */
 export async function addBlock(db: Db, block: Selectable<Tables['blocks']>): Promise<void> {
@@ -38,11 +39,15 @@ export function findBlock(db: Db, blockerId: string, blockedId: string): Promise
     .executeTakeFirst();
 }
 
+const blocksMadeBy = batchedByDriver(
+  (ids) => sql<NamedDriver & { userId: string }>`
+    select blocker_id as user_id, blocked_id as id, name_seen as display_name from blocks
+    where blocker_id = any (${ids}) and (select status from users where id = blocked_id) <> 'deleting'
+    order by created_at desc, blocked_id`,
+);
+
 export async function findBlockedBy(db: Db, blockerId: string): Promise<NamedDriver[]> {
-  const { rows } = await sql<NamedDriver>`
-    select id, name_seen as display_name from blocks join users on id = blocked_id
-    where blocker_id = ${blockerId} and status <> 'deleting' order by blocks.created_at desc, id`.execute(db);
-  return rows;
+  return (await blocksMadeBy(db, blockerId)).map(({ id, displayName }) => ({ id, displayName }));
 }
 
 export async function findBlockersOf(db: Db, blockedId: string): Promise<string[]> {

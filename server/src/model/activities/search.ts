@@ -8,13 +8,14 @@ import {
 } from '@tds/contract';
 import type { ActivityCard } from '../../database/activities/cards';
 import { countMatches, talliesInView, readClusters } from '../../database/activities/clusters';
-import { matching, readPage, readPins, type MapFilter, type PagePosition } from '../../database/activities/map';
+import { matching, readPage, type MapFilter, type PagePosition } from '../../database/activities/map';
+import { readPins } from '../../database/activities/pins';
 import type { Driver } from '../accounts/account';
 import { distanceLabeller } from '../people/location';
 import type { World } from '../world';
 import { describeCards } from './detail';
 import { readCursor, readPeriod, writeCursor } from './search-terms';
-import { shapeActivity } from './shape';
+import { shapePin } from './shape';
 
 type Terms = ParsedRequestOf<typeof routes.findActivities>['query'];
 type Found = ResponseOf<typeof routes.findActivities>;
@@ -26,7 +27,7 @@ async function mapView(world: World, viewer: Driver, filter: MapFilter): Promise
     readPins(world.db, viewer.id, matching(filter), MAX_MAP_PINS),
     distanceLabeller(world, viewer.id),
   ]);
-  const activities = pins?.map((pin) => shapeActivity(pin, filter.now, distanceTo(pin)));
+  const activities = pins?.map((pin) => shapePin(pin, filter.now, distanceTo(pin.posting)));
   if (activities) return { activities, clusters: [], total: activities.length };
   const clusters = await readClusters(world.db, talliesInView(filter), filter.bounds);
   return { activities: [], clusters, total: clusters.reduce((sum, cluster) => sum + cluster.count, 0) };

@@ -1,5 +1,6 @@
 import { ActivityNews, isOpenState, offsetMinutesAt, type Activity, type ActivityDetail } from '@tds/contract';
-import type { ActivityCard } from '../../database/activities/cards';
+import type { ActivityCard, Posting } from '../../database/activities/cards';
+import type { Pin } from '../../database/activities/pins';
 import type { ViewedActivity } from '../../database/activities/viewed';
 import type { StoredActivity } from '../../database/tables/activities';
 import { nameCard } from '../accounts/account';
@@ -9,8 +10,26 @@ import { durationOf, stateAt } from './schedule';
 
 // The one place where an activity is shaped for a viewer. Fields are named one by one, so a new column never leaks.
 
-export function shapeActivity(card: ActivityCard, now: Date, distanceKm: number | null = null): Activity {
-  const state = stateAt(card, now);
+type Times = Pick<Activity, 'startOffsetMin' | 'endOffsetMin' | 'startAt' | 'endAt' | 'durationMin'>;
+
+/** Writing the times is most of the work, and the map hands in the same postings again and again. */
+const writtenTimes = new WeakMap<Posting, Times>();
+
+function timesOf(posting: Posting): Times {
+  const { startAt, endAt, timeZone } = posting;
+  const times = writtenTimes.get(posting) ?? {
+    startOffsetMin: offsetMinutesAt(startAt, timeZone),
+    endOffsetMin: offsetMinutesAt(endAt, timeZone),
+    startAt: startAt.toISOString(),
+    endAt: endAt.toISOString(),
+    durationMin: durationOf(posting),
+  };
+  writtenTimes.set(posting, times);
+  return times;
+}
+
+export function shapePin({ posting: card, own }: Pin, now: Date, distanceKm: number | null): Activity {
+  const [state, times] = [stateAt(card, now), timesOf(card)];
   return {
     id: card.id,
     title: card.title,
@@ -20,21 +39,25 @@ export function shapeActivity(card: ActivityCard, now: Date, distanceKm: number 
     lng: card.lng,
     placeLabel: card.placeLabel,
     timeZone: card.timeZone,
-    startOffsetMin: offsetMinutesAt(card.startAt, card.timeZone),
-    endOffsetMin: offsetMinutesAt(card.endAt, card.timeZone),
-    startAt: card.startAt.toISOString(),
-    endAt: card.endAt.toISOString(),
-    durationMin: durationOf(card),
+    startOffsetMin: times.startOffsetMin,
+    endOffsetMin: times.endOffsetMin,
+    startAt: times.startAt,
+    endAt: times.endAt,
+    durationMin: times.durationMin,
     cap: card.cap,
     state,
-    participantCount: card.participantCount,
-    joined: card.joined,
-    hosting: card.hosting,
+    participantCount: own.participantCount,
+    joined: own.joined,
+    hosting: own.hosting,
     distanceKm,
     revision: card.revision,
     audience: card.audience,
-    asked: card.asked && isOpenState(state),
+    asked: own.asked && isOpenState(state),
   };
+}
+
+export function shapeActivity(card: ActivityCard, now: Date, distanceKm: number | null = null): Activity {
+  return shapePin({ posting: card, own: card }, now, distanceKm);
 }
 
 export function canHostInstead(activity: ViewedActivity): boolean {
