@@ -11,7 +11,7 @@ test('the demo is lively without a location permission', async ({ phone }) => {
     await expect(page.getByText('≈ 3 km').first()).toBeVisible();
     await snap(page, 'demo-nearby');
     await page.getByRole('tab', { name: 'Activities' }).click();
-    await expect(page.getByRole('button', { name: /^List.*[1-9]/ })).toBeVisible();
+    await expect(page.getByText(/^List · [1-9]/)).toBeVisible();
     await expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
     await page.waitForTimeout(3000);
     await snap(page, 'demo-map');

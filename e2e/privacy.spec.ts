@@ -205,7 +205,7 @@ test('the exact position is in no request, socket frame, console line or browser
   const view = page.waitForResponse(/\/activities\?/);
   await page.goto(new URL('/app/activities', page.url()).href);
   await view;
-  await button(page, 'My area').click();
+  await button(page, 'Locate').click();
   await page.waitForTimeout(2000);
   await noteStorage();
 
