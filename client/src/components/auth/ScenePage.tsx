@@ -31,7 +31,7 @@ function Pitch({ wide }: { wide: boolean }): ReactElement {
       <Words {...ON_SKY} kind="display" style={{ fontSize, lineHeight: fontSize * 1.15 }}>
         {t('account.headline')}
       </Words>
-      <Words {...ON_SKY} className={short ? 'mt-1' : 'mt-2.5'}>
+      <Words {...ON_SKY} style={{ maxWidth: 296 }} className={short ? 'mt-1' : 'mt-2.5'}>
         {t('account.pitch')}
       </Words>
     </View>

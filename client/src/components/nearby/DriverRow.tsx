@@ -25,7 +25,7 @@ export function DriverRow({ driver }: { driver: NearbyDriver }): ReactElement {
       <Avatar person={driver} size={short ? 64 : 72} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-2">
-          <Words kind="heading" role={undefined} numberOfLines={2} className="flex-1">
+          <Words kind="heading" role={undefined} numberOfLines={2} maxFontSizeMultiplier={1.3} className="flex-1">
             {displayName}
           </Words>
           {distanceKm !== null && (

@@ -23,7 +23,7 @@ export function InterestPicker({ value, error, onChange }: Props): ReactElement 
       <Chip
         key={interest}
         role="checkbox"
-        className="min-w-[45%] grow"
+        className="min-w-[48%] grow"
         icon={INTEREST_ICONS[interest]}
         label={t(`common.interests.${interest}`)}
         selected={picked}

@@ -17,6 +17,9 @@ const KINDS = {
   danger: { surface: 'bg-dangerSoft', tone: 'danger' },
 } as const;
 
+/** Buttons often stay in sight under a page, which needs room too. */
+const GROWTH = 1.6;
+
 interface Props extends Pick<TappableProps, 'action' | 'repeatable'> {
   label: string;
   /** For screen readers, where the label alone says too little. */
@@ -62,7 +65,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} tone={tone} size={20} />
       )}
-      <Words kind={large && kind === 'main' ? 'large' : 'strong'} tone={tone} className="shrink text-center">
+      <Words
+        kind={large && kind === 'main' ? 'large' : 'strong'}
+        tone={tone}
+        maxFontSizeMultiplier={GROWTH}
+        className="shrink text-center"
+      >
         {label}
       </Words>
     </Tappable>

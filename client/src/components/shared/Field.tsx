@@ -6,10 +6,12 @@ import { FONTS } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { Announce } from './Announce';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { scalable, Words } from './Words';
 
 /** What a field types into. A sheet has its own kind, which takes no classes. */
 export const FieldInput = createContext<ComponentType<TextInputProps>>(TextInput);
+
+const GROWTH = 2;
 
 interface Props extends TextInputProps {
   label: string;
@@ -31,7 +33,7 @@ export function Field({ label, icon, hideLabel, error, max, ...input }: Props): 
     padding: 12,
     paddingLeft: icon ? 44 : 12,
     borderRadius: 13,
-    fontSize: 16,
+    fontSize: scalable(16, GROWTH),
     fontFamily: FONTS.body,
     color: palette.ink,
   };
@@ -43,7 +45,7 @@ export function Field({ label, icon, hideLabel, error, max, ...input }: Props): 
             {label}
           </Words>
           {max !== undefined && (
-            <Words kind="caption" tone={count > max ? 'danger' : 'muted'}>
+            <Words kind="caption" className="shrink-0" tone={count > max ? 'danger' : 'muted'}>
               {t('common.counter', { count, max })}
             </Words>
           )}
@@ -60,6 +62,7 @@ export function Field({ label, icon, hideLabel, error, max, ...input }: Props): 
           placeholder: hideLabel ? label : undefined,
           placeholderTextColor: palette.muted,
           textAlignVertical: input.multiline ? 'top' : 'center',
+          maxFontSizeMultiplier: GROWTH,
           style,
           ...input,
         })}

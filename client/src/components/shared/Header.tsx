@@ -23,8 +23,6 @@ export interface HeaderProps {
   below?: ReactNode;
   /** Round buttons at the right. */
   actions?: ReactNode;
-  /** Leaves only the strip behind the status bar, whose text is light. */
-  folded?: boolean;
 }
 
 /** The header does not scroll, so large text must leave room for the page. */
@@ -92,7 +90,6 @@ export function Header({
   leading,
   actions,
   below,
-  folded,
   ...titles
 }: HeaderProps & { onBack?(): void }): ReactElement {
   const { t } = useTranslation();
@@ -100,22 +97,16 @@ export function Header({
   const short = useShortScreen();
   const { top } = useSafeAreaInsets();
   return (
-    <Gradient
-      colours={[palette.headerFrom, palette.headerTo]}
-      className={folded ? '' : 'rounded-b-3xl'}
-      style={{ paddingTop: top }}
-    >
-      {!folded && (
-        <View className={`w-full max-w-phone self-center px-4 ${short ? 'gap-1.5 py-2' : 'gap-3 py-3'}`}>
-          <View className="min-h-[52px] flex-row items-center gap-2">
-            {onBack && <RoundButton kind="header" icon="arrow-back" label={t('common.back')} onPress={onBack} />}
-            {leading}
-            <Titles {...titles} large={!onBack} />
-            {actions}
-          </View>
-          {below}
+    <Gradient colours={[palette.headerFrom, palette.headerTo]} className="rounded-b-3xl" style={{ paddingTop: top }}>
+      <View className={`w-full max-w-phone self-center px-4 ${short ? 'gap-1.5 py-2' : 'gap-3 py-3'}`}>
+        <View className="min-h-[52px] flex-row items-center gap-2">
+          {onBack && <RoundButton kind="header" icon="arrow-back" label={t('common.back')} onPress={onBack} />}
+          {leading}
+          <Titles {...titles} large={!onBack} />
+          {actions}
         </View>
-      )}
+        {below}
+      </View>
     </Gradient>
   );
 }

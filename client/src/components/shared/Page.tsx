@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { usePalette } from '@/hooks/usePalette';
@@ -46,7 +46,8 @@ export function Page({ back = true, footer, wide, children, ...header }: PagePro
 export function Scroll({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <FormScroll>
+    // A keyboard has to reach it, to scroll content that has no control.
+    <FormScroll tabIndex={Platform.OS === 'web' ? 0 : undefined}>
       <View className="gap-4 p-4" style={{ marginBottom: bottom }}>
         {children}
       </View>

@@ -103,6 +103,9 @@ export function Sheet({ title, onClose, guarded = false, children }: SheetProps)
       accessible={false}
       accessibilityRole="none"
       onDismiss={close}
+      // Over-drag needs padding under the content, and a browser scrolls into that when a field takes the focus.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enablePanDownToClose={!guarded}
       style={{ marginHorizontal: Math.max(0, (width - PHONE_WIDTH) / 2) }}
       topInset={insets.top + 24}

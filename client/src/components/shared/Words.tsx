@@ -24,7 +24,7 @@ export interface WordsProps extends TextProps {
 }
 
 /** A phone scales points by itself. A browser's text size reaches only `rem`, and it ignores `maxFontSizeMultiplier`. */
-function scalable(points: number, growth: number): number {
+export function scalable(points: number, growth: number): number {
   return Platform.OS === 'web' ? (`min(${points / 16}rem, ${points * growth}px)` as never) : points;
 }
 

@@ -23,7 +23,7 @@ const TOASTS: ToastConfig = {
       onPress={onPress}
       className="w-11/12 max-w-phone rounded-2xl border border-brand bg-brandSoft p-4 shadow-lg shadow-shade"
     >
-      <Words kind="strong" numberOfLines={4}>
+      <Words kind="strong" numberOfLines={5} maxFontSizeMultiplier={1.4}>
         {text1}
       </Words>
     </Tappable>
@@ -31,6 +31,8 @@ const TOASTS: ToastConfig = {
 };
 
 const TOAST_MS = { least: 4000, perLetter: 70 };
+/** Under Nearby's header, so that no toast covers who can find the driver, or "Hide me". */
+const TOAST_TOP = 150;
 const DIALOG = { width: '100%', maxWidth: 384 } as const;
 
 function Dialog({ open }: { open: OpenQuestion }): ReactElement {
@@ -78,7 +80,7 @@ export function Overlays({ calling = false }: { calling?: boolean }): ReactEleme
   return (
     <>
       {question && !calling && <Dialog key={question.title} open={question} />}
-      <Toast config={TOASTS} topOffset={top + 80} animationConfig={{ type: 'timing', duration }} />
+      <Toast config={TOASTS} topOffset={top + TOAST_TOP} animationConfig={{ type: 'timing', duration }} />
     </>
   );
 }

@@ -26,7 +26,7 @@ export function PendingBar({ children }: { children: ReactNode }): ReactElement 
           style={{ paddingBottom: insets.bottom + 8 }}
         >
           <Icon name="cloud-offline-outline" size={18} />
-          <Announce kind="label" numberOfLines={2} className="shrink">
+          <Announce kind="label" numberOfLines={2} maxFontSizeMultiplier={1.3} className="shrink">
             {t(first.phase === 'waiting' ? 'intents.waitingFor' : 'intents.checkingOn', { what: nameOf(first)! }) +
               (others.length > 0 ? t('intents.more', { count: others.length }) : '')}
           </Announce>

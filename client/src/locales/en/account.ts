@@ -1,6 +1,6 @@
 export const account = {
   headline: 'Good company\nat the next stop',
-  pitch: 'Coffee, cookouts and card games\nwith drivers parked near you.',
+  pitch: 'Coffee, cookouts and card games with drivers parked near you.',
   signInOrUp: 'Sign in or create an account',
   promise: 'Your exact location is never shown.',
   smallPrint: { terms: 'Terms', privacy: 'Privacy', help: 'Help' },
