@@ -1,14 +1,16 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import sharp from 'sharp';
-import { DAY, NIGHT } from '../client/src/constants/theme';
 import { button, tab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { mapReady, openMap, searchFor } from './support/map';
 import { launchServerWith } from './support/server';
 
+// The app's package is CommonJS to Node.
+const { DAY, NIGHT } = createRequire(import.meta.url)('../client/src/constants/theme.ts');
 const BUDGET = 450_000;
 const WALCOTT = { lat: 41.6185, lng: -90.7815 };
 
@@ -26,8 +28,12 @@ async function painted(page, palette, roles) {
   return roles.filter((role) => counts.get(parseInt(palette[role].slice(1), 16)) > 150);
 }
 
-// The second lies where four tiles of the most thickly settled land meet.
-for (const [name, at] of Object.entries({ Iowa: WALCOTT, Philadelphia: { lat: 40, lng: -75 }, nowhere: undefined }))
+// In Philadelphia and Koblenz, four tiles of thickly settled land meet.
+for (const [name, at] of Object.entries({
+  Koblenz: { lat: 50.3, lng: 7.6 },
+  Philadelphia: { lat: 40, lng: -75 },
+  nowhere: undefined,
+}))
   test(`the first map, for a driver in ${name}, costs at most 450 KB more than Nearby did`, async ({ driver }) => {
     const page = await (await driver({ at })).open('/');
     const [nearby, finished] = [new Set(), []];
@@ -37,7 +43,7 @@ for (const [name, at] of Object.entries({ Iowa: WALCOTT, Philadelphia: { lat: 40
     for (const request of finished) nearby.add(request);
     await tab(page, 'Activities').click();
     await mapReady(page);
-    await expect.poll(() => painted(page, DAY, at ? ['shield', 'mapTown'] : ['mapWater'])).toHaveLength(at ? 2 : 1);
+    await expect.poll(() => painted(page, DAY, [at ? 'mapTown' : 'mapWater'])).toHaveLength(1);
     // The map's scripts count even if the app has fetched them ahead. It fetches its sheets whatever the screen.
     const map = finished.filter(
       (one) =>
@@ -106,7 +112,7 @@ test.extend({
   await searchFor(page, '41.618, -90.781', /Walcott/);
   const roles = ['mapHighway', 'mapLot', 'mapBuilding'];
   await expect.poll(() => painted(page, DAY, roles)).toEqual(roles);
-  await expect(page.getByText(/OpenStreetMap contributors · Protomaps/)).toBeVisible();
+  await expect(page.getByText(/OpenStreetMap · Protomaps/)).toBeVisible();
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect.poll(() => painted(page, NIGHT, roles)).toEqual(roles);
 });

@@ -87,8 +87,9 @@ test('a private place picked on the map covers home, and tells nobody more than 
   const asked = sent.map(({ url, body }) => url.pathname + url.search + body);
   expect(asked.filter((one) => /geocode|reverse|stops|bbox|pmtiles|(41|-9[01])\.\d/.test(one))).toEqual([]);
   const pieces = asked.filter((one) => one.includes('/basemap/'));
-  expect(pieces).toContain('/app/basemap/towns/-95_40.json');
-  for (const piece of pieces) expect(piece).toMatch(/towns(\/-?\d*[05]_\d*[05])?\.json$|outlines\/[0-5]_/);
+  expect(pieces).toContain('/app/basemap/towns/-92.5_40.json');
+  for (const piece of pieces)
+    expect(piece).toMatch(/towns(\/-?\d*([05]|[27]\.5)_\d*([05]|[27]\.5))?\.json$|outlines\/[0-5]_/);
 
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation({ latitude: HERE.lat, longitude: HERE.lng });

@@ -10,10 +10,10 @@ const { feature, mesh } = require('topojson-client');
 const OUT = join(__dirname, '../public/basemap');
 const TOWN_INDEX = 'towns.json';
 /** The least population of a city that the outlines name, at each of their zooms. The last zoom serves all closer ones. */
-const CITY_POPULATION = [5_000_000, 2_000_000, 1_000_000, 400_000, 200_000, 100_000];
+const CITY_POPULATION = [5_000_000, 2_000_000, 1_000_000, 400_000, 200_000, 30_000];
 const LAST_ZOOM = CITY_POPULATION.length - 1;
 const EXTENT = 8192;
-const TILE_DEGREES = 5;
+const TILE_DEGREES = 2.5;
 /** Neighbourhoods, and places that no longer exist. */
 const NOT_TOWNS = new Set(['PPLX', 'PPLH', 'PPLQ', 'PPLW']);
 

@@ -24,6 +24,8 @@ type Place = (point: Point) => Pixel;
 export const PIN_ROOM: Size = { width: 52, height: 64 };
 const SIGN_ROOM: Size = { width: 48, height: 36 };
 const NAME_ROOM: Size = { width: 150, height: 24 };
+const PIN_BODY: Size = { width: 40, height: 36 };
+const PIN_TIP: Size = { width: 20, height: 14 };
 const MOST_SIGNS = 24;
 
 const within = (a: Pixel, b: Pixel, { width, height }: Size): boolean =>
@@ -61,17 +63,19 @@ export function activitiesOf(piles: Pile[]): Activity[] {
   return piles.flatMap(({ activities }) => activities).sort((a, b) => (a.startAt + a.id < b.startAt + b.id ? -1 : 1));
 }
 
-/** Takes the stops most useful first, and leaves out those that would cover one before them. */
+/** Takes the stops most useful first, and leaves out those behind a pin or another stop. */
 export function arrangeSigns(stops: Stop[], pins: Point[], place: Place): StopSign[] {
   const tips = pins.map(place);
+  const isAtTip = (at: Pixel): boolean => tips.some((tip) => within(at, tip, PIN_TIP));
   const kept: { stop: Stop; at: Pixel }[] = [];
   for (const stop of stops) {
     const at = place(stop);
+    if (!isAtTip(at) && tips.some(({ x, y }) => within(at, { x, y: y - PIN_BODY.height }, PIN_BODY))) continue;
     if (kept.length < MOST_SIGNS && !kept.some((other) => within(at, other.at, SIGN_ROOM))) kept.push({ stop, at });
   }
   return kept.map(({ stop, at }) => ({
     stop,
-    aside: tips.some((tip) => within(at, tip, { width: 20, height: 14 })),
+    aside: isAtTip(at),
     named: !kept.some((other) => other.at.x > at.x && within(at, other.at, NAME_ROOM)),
   }));
 }

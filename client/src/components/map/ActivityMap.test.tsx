@@ -10,6 +10,7 @@ import { ActivityMap } from './ActivityMap';
 
 jest.mock('react-native-maps', () => require('../../../testing/maps-mock'));
 jest.mock('expo-haptics');
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-router', () => ({
   router: { push: jest.fn() },
   useLocalSearchParams: () => ({}),

@@ -25,7 +25,15 @@ function ListButton({ map: { mode, count, setMode } }: { map: MapScreen }): Reac
       />
     );
   const text = count === undefined ? t('map.listButton') : t('map.listWithCount', { count });
-  return <Pill icon="list" text={text} label={t('map.showList')} onPress={() => setMode({ is: 'listing' })} />;
+  return (
+    <Pill
+      icon="list"
+      text={text}
+      hint={count === undefined ? undefined : t('map.count', { count })}
+      label={t('map.showList')}
+      onPress={() => setMode({ is: 'listing' })}
+    />
+  );
 }
 
 /** List and Create, with the map's small print. */

@@ -14,22 +14,32 @@ interface Props {
   text: string;
   /** For screen readers, where the text alone says too little. */
   label?: string;
+  hint?: string;
   kind?: keyof typeof KINDS;
   className?: string;
   onPress(): void;
 }
 
 /** A control that floats on the map. Large text may not grow it much, or no map would be left. */
-export function Pill({ icon, text, label = text, kind = 'floating', className = '', onPress }: Props): ReactElement {
+export function Pill({
+  icon,
+  text,
+  label = text,
+  hint,
+  kind = 'floating',
+  className = '',
+  onPress,
+}: Props): ReactElement {
   const { surface, tone } = KINDS[kind];
   return (
     <Tappable
       role="button"
       aria-label={label}
+      accessibilityHint={hint}
       onPress={() => onPress()}
       className={`min-h-12 shrink flex-row items-center gap-1.5 rounded-full border pl-3 pr-3.5 shadow-md shadow-shade active:opacity-70 ${surface} ${className}`}
     >
-      <Icon name={icon} tone={tone} size={21} />
+      <Icon name={icon} tone={kind === 'floating' ? 'brand' : tone} size={21} />
       <Words kind="strong" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
         {text}
       </Words>

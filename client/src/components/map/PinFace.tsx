@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Drawing } from '@/components/shared/Drawing';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { Words } from '@/components/shared/Words';
+import { DAY } from '@/constants/theme';
 import { useCategoryLook } from '@/hooks/useCategoryLook';
 import { usePalette } from '@/hooks/usePalette';
 import type { FaceBox } from './surface';
@@ -76,9 +77,8 @@ export function CategoryPin({ category, ...shape }: PinShape & { category: Categ
 
 /** For what has no category: a place, or several activities. */
 export function PlainPin({ sign, ...shape }: PinShape & { sign: IconName | number }): ReactElement {
-  const { headerFrom } = usePalette();
   return (
-    <Pin {...shape} fill={headerFrom}>
+    <Pin {...shape} fill={DAY.headerFrom}>
       {typeof sign === 'string' ? (
         <Icon name={sign} tone="onHeader" size={shape.large ? 30 : 24} />
       ) : (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { Semi } from '@/components/shared/Semi';
 import { Words } from '@/components/shared/Words';
+import { i18next } from '@/locales';
 import type { StopSign } from '@/utils/map-markers';
 import { FIXED, textWidth } from './PinFace';
 import type { FaceBox } from './surface';
@@ -11,8 +12,12 @@ const SIGN = 34;
 const TARGET = 48;
 const LONGEST_NAME = 112;
 
-/** "Love's", without its number. */
-const shortName = ({ stop }: StopSign): string => stop.name.replace(/ #\S+$/, '');
+/** "Love's" without its number, and "Rest area" without its county. */
+function shortName({ stop: { kind, name } }: StopSign): string {
+  const bare = name.replace(/ #\S+$/, '');
+  const plain = textWidth(bare) > LONGEST_NAME && (kind === 'rest_area' || kind === 'parking');
+  return plain ? i18next.t(`map.stops.${kind}`) : bare;
+}
 
 export function signBox(sign: StopSign): FaceBox {
   const width = sign.named ? SIGN + 6 + Math.min(textWidth(shortName(sign)) + 4, LONGEST_NAME) : TARGET;

@@ -44,7 +44,7 @@ function pileMarker(pile: Pile, chosen: boolean, now: number, t: TFunction): Map
 
 function draftMarker({ category, pin }: Draft, map: MapScreen, t: TFunction): Omit<MapMarker, 'key' | 'layer'> {
   const look = category ? categoryPin(category, { large: true }) : plainPin('move', { large: true });
-  return { ...look, point: pin, label: t('map.draftPin'), onMove: map.dragPin };
+  return { ...look, point: pin, label: t('map.draftPin'), onMove: map.dropPin };
 }
 
 /** What shows where the driver is: the own dot, or a pin that was placed from it. */
@@ -85,7 +85,7 @@ export function markersOf(map: MapScreen, now: number, t: TFunction): MapMarker[
   }
   if (draft && !draft.fromDot) pins.push({ ...draftMarker(draft, map, t), key: 'draft', layer: LAYER.draft });
   const signs = arrangeSigns(
-    map.stops,
+    draft ? map.stops : map.stops.filter(camera.isClear),
     pins.map(({ point }) => point),
     place,
   );

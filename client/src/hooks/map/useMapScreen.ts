@@ -1,4 +1,4 @@
-import { AT_STOP_KM, haversineKm, type Activity, type Place, type Point, type Stop } from '@tds/contract';
+import { AT_STOP_KM, haversineKm, SQUARE_KM, type Activity, type Place, type Point, type Stop } from '@tds/contract';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { vibrate } from '@/services/haptics';
@@ -52,7 +52,6 @@ export interface MapScreen extends MapContents {
   locate(): void;
   create(): void;
   dropPin(point: Point): void;
-  dragPin(point: Point): void;
   pressMap(point: Point): void;
   pressPile(pile: Pile): void;
   pressStop(stop: Stop): void;
@@ -70,7 +69,7 @@ export function useMapScreen(room: Room): MapScreen {
   const { run, closeRun } = useShownRun(camera.show);
   const contents = useMapContents(camera, filter, run);
   const { mark, setMark, goTo } = useMark(camera, contents.pins);
-  const { dot, locating, locate } = useOwnDot();
+  const { dot, locating, locate, stopLocating } = useOwnDot();
   const { stops, credits: forStops } = useStops(camera.view, room);
   const streets = useStreets();
   const credits = useCredits(streets, camera.view?.zoom ?? ZOOM.min, forStops);
@@ -84,18 +83,22 @@ export function useMapScreen(room: Room): MapScreen {
   const onDot = mode.is === 'located' && dot && !dot.secret && camera.isClear(dot.fix);
   const createAt = mark && mark.kind !== 'region' ? 'mark' : onDot ? 'dot' : undefined;
 
-  function place({ lat, lng }: Point, origin: { label?: string; fromDot?: boolean } = {}): void {
-    const pin = { lat, lng };
-    // The server names every other pin. This one it must not see, so it is named from the stops that are held.
-    const stop = origin.fromDot ? stops.find((near) => haversineKm(near, pin) <= AT_STOP_KM) : undefined;
-    vibrate('drop');
-    setMode(BROWSING);
-    setMark(undefined);
-    void (draft ? composer.movePin : composer.startAt)(pin, { label: stop?.label, ...origin });
+  /** A pin that is put on the own dot, or moved only a little way from it, still tells where the driver is. */
+  function tellsPosition(pin: Point): boolean {
+    const from = dot?.fix ?? (draft?.fromDot && draft.pin);
+    const reachKm = draft?.fromDot ? Infinity : FINGER * kmPerPoint(camera.view!);
+    return Boolean(from && haversineKm(from, pin) <= Math.min(reachKm, SQUARE_KM.wide));
   }
-  const isOnDot = (point: Point): boolean =>
-    dot !== undefined && haversineKm(point, dot.fix) <= FINGER * kmPerPoint(camera.view!);
-  const dropPin = (point: Point): void => place(point, { fromDot: isOnDot(point) });
+  function dropPin({ lat, lng }: Point, label?: string): void {
+    const pin = { lat, lng };
+    const fromDot = tellsPosition(pin);
+    // The server names every other pin. This one it must not see, so it is named from the stops that are held.
+    const stop = fromDot ? stops.find((near) => haversineKm(near, pin) <= AT_STOP_KM) : undefined;
+    vibrate('drop');
+    stopLocating();
+    browse(wantedId);
+    void (draft ? composer.movePin : composer.startAt)(pin, { label: label ?? stop?.label, fromDot });
+  }
   function browse(id?: string, marked?: Mark): void {
     setMode(BROWSING);
     setWantedId(id);
@@ -112,6 +115,7 @@ export function useMapScreen(room: Room): MapScreen {
     },
     goTo(found) {
       setSearching(false);
+      stopLocating();
       setMode(mode.is === 'listing' ? { is: 'listing' } : BROWSING);
       setWantedId(undefined);
       goTo(found);
@@ -120,29 +124,28 @@ export function useMapScreen(room: Room): MapScreen {
     locate: () =>
       locate(({ square }) => {
         setMark(undefined);
-        setMode({ is: 'located' });
+        setMode((now) => (now.is === 'listing' ? now : { is: 'located' }));
         camera.show(widened(areaAt(square.centre), 1.5 * square.sideKm));
       }),
     create() {
-      if (createAt === 'mark') place(mark!, isSpot(mark!) ? { label: mark!.label } : {});
-      else if (createAt === 'dot') place(dot!.fix, { fromDot: true });
+      if (createAt === 'mark') dropPin(mark!, isSpot(mark!) ? mark!.label : undefined);
+      else if (createAt === 'dot') dropPin(dot!.fix);
       else setMode({ is: 'aiming' });
     },
-    dragPin: (point) => place(point, { fromDot: draft?.fromDot || isOnDot(point) }),
     pressMap(point) {
       Keyboard.dismiss();
       if (mode.is === 'aiming') dropPin(point);
       else browse(wantedId);
     },
     pressPile(pile) {
-      if (placing) return place(pile);
+      if (placing) return dropPin(pile);
       browse(pile.activities[0]?.id);
       if (pile.activities.length === 1) camera.reveal(pile);
       else if (isOneSpot(pile.bbox) || camera.view!.zoom >= ZOOM.lot) setMode({ is: 'listing', spot: pile.bbox });
       else camera.show(pile.bbox);
     },
     pressStop(stop) {
-      if (placing) return place(stop, { label: stop.label });
+      if (placing) return dropPin(stop, stop.label);
       browse(undefined, markOfStop(stop));
       camera.reveal(stop);
     },

@@ -13,6 +13,8 @@ export interface Locating {
   dot?: OwnDot;
   locating: boolean;
   locate(onFound: (dot: OwnDot) => void): void;
+  /** A fix can take many seconds, and must not pull the map from where the driver has gone meanwhile. */
+  stopLocating(): void;
 }
 
 export function useOwnDot(): Locating {
@@ -32,17 +34,22 @@ export function useOwnDot(): Locating {
     };
   }, [dot, device]);
 
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, reset } = useMutation({
     gcTime: 0,
-    async mutationFn(onFound: (dot: OwnDot) => void) {
-      let found = await sensor.ownDot();
-      if (found === 'denied' && (await ask()) === 'granted') found = await sensor.ownDot();
-      if (typeof found === 'string') return feedback.toast(t('map.noPosition'));
-      if (found.secret) feedback.toast(t('map.private'));
-      else if (found.fix.errorKm > AT_STOP_KM) feedback.toast(t('map.rough'));
-      setDot(found);
-      onFound(found);
+    async mutationFn() {
+      const found = await sensor.ownDot();
+      return found === 'denied' && (await ask()) === 'granted' ? sensor.ownDot() : found;
     },
   });
-  return { dot, locating: isPending, locate: mutate };
+  const locate: Locating['locate'] = (onFound) =>
+    mutate(undefined, {
+      onSuccess(found) {
+        if (typeof found === 'string') return feedback.toast(t(`map.noPosition.${found}`));
+        if (found.secret) feedback.toast(t('map.private'));
+        else if (found.fix.errorKm > AT_STOP_KM) feedback.toast(t('map.rough'));
+        setDot(found);
+        onFound(found);
+      },
+    });
+  return { dot, locating: isPending, locate, stopLocating: reset };
 }

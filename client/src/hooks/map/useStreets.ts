@@ -16,5 +16,6 @@ export function useStreets(): boolean {
 export function useCredits(streets: boolean, zoom: number, forStops: string[] = []): string[] {
   const { t } = useTranslation();
   const forStreets = streets && zoom >= ZOOM.streets ? [t('map.streetsCredit'), t('map.tilesCredit')] : [];
-  return [...new Set([...(IN_BROWSER ? [t('map.credit'), ...forStreets] : []), ...forStops])];
+  const ground = IN_BROWSER ? [t('map.credit'), ...forStreets] : [];
+  return [...ground.filter((credit) => !forStops.some((other) => other.includes(credit))), ...forStops];
 }

@@ -29,10 +29,10 @@ export const lettering = (palette: Palette): Symbols['paint'] => ({
 export const shields = (image: Expression): Symbols['layout'] => ({
   'icon-image': image,
   'symbol-placement': 'line',
-  'symbol-spacing': 170,
+  'symbol-spacing': 130,
   'icon-rotation-alignment': 'viewport',
   'icon-size': byZoom(4, 0.8, 7, 1),
-  'icon-padding': 14,
+  'icon-padding': byZoom(5, 20, 8, 4),
 });
 
 /** Until a piece has arrived the ground is land, where a truck is more likely to be than at sea. */
@@ -74,6 +74,14 @@ export function groundLayers(palette: Palette): Layer[] {
       type: 'line',
       minzoom: TOWN_ZOOM,
       paint: { 'line-color': palette.mapRoad, 'line-width': 1.5 },
+    },
+    // Gives a close view that has nothing else in it something to move.
+    {
+      ...outline('land'),
+      id: 'grain',
+      type: 'fill',
+      minzoom: 11,
+      paint: { 'fill-pattern': `dot:${palette.mapBuilding}:32` },
     },
     { ...outline('lake'), type: 'fill', paint: { 'fill-color': palette.mapWater } },
     // Close up, these rivers are as far off their true course as the highways.
@@ -129,12 +137,14 @@ export function nameLayers(palette: Palette): Layer[] {
     'text-field': ['get', 'name'],
     'text-font': [FONTS.body],
     'text-size': 13,
-    'text-padding': 10,
-    'text-variable-anchor-offset': ['center', [0, 0], 'top', [0, 1], 'right', [-3, -1.6], 'left', [3, -1.6]],
+    'text-padding': 7,
+    'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+    'text-radial-offset': 0.45,
+    'icon-image': `dot:${palette.mapLabel}:6`,
     'symbol-sort-key': ['-', 0, POPULATION],
   };
   const names = { type: 'symbol', layout, paint: lettering(palette) } as const;
-  const bigEnough: Expression = ['>=', POPULATION, ['step', ['zoom'], 15_000, 7, 5000, 8, 1000, 9, 0]];
+  const bigEnough: Expression = ['>=', POPULATION, ['step', ['zoom'], 100_000, 6, 15_000, 7, 5000, 8, 1500, 9, 0]];
   return [
     { ...names, id: 'towns', source: 'towns', minzoom: TOWN_ZOOM, filter: ['all', bigEnough, ['<', POPULATION, CITY]] },
     {
@@ -151,7 +161,7 @@ export function nameLayers(palette: Palette): Layer[] {
       source: 'outlines',
       'source-layer': 'outlines',
       maxzoom: TOWN_ZOOM,
-      filter: ofKind('city'),
+      filter: ['all', ofKind('city'), bigEnough],
     },
     {
       ...names,
@@ -159,7 +169,8 @@ export function nameLayers(palette: Palette): Layer[] {
       source: 'towns',
       minzoom: TOWN_ZOOM,
       filter: ['>=', POPULATION, CITY],
-      layout: { ...layout, 'text-font': [FONTS.strong], 'text-size': 15 },
+      // A city keeps its name beside a pin that stands on it.
+      layout: { ...layout, 'text-font': [FONTS.strong], 'text-size': 15, 'icon-optional': true },
       paint: { ...names.paint, 'text-color': palette.ink },
     },
     {

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { BASEMAP_PATH, roadLines, type Point, type RoadsFile } from '@tds/contract';
+import { BASEMAP_PATH, roadLines, type Point, type Position, type RoadsFile } from '@tds/contract';
 import type { Feature, Geometry } from 'geojson';
 import type { GeoJSONSource, VectorSourceSpecification, VectorTileSource } from 'maplibre-gl';
 import { useEffect, useMemo, useState } from 'react';
@@ -26,6 +26,7 @@ const STREETS: VectorSourceSpecification = {
 };
 /** A marker's box is larger than its face, for the thumb's sake. */
 const SLACK = 10;
+const CORNER_DEGREES = 0.03;
 
 const feature = (geometry: Geometry, properties = {}): Feature => ({ type: 'Feature', geometry, properties });
 const spot = ({ lat, lng }: Point, properties: object): Feature =>
@@ -36,8 +37,20 @@ function roomOf({ point, box }: MapMarker): Feature {
   return spot(point, { image, offset: [SLACK - box.x, SLACK - box.y] });
 }
 
+/** A highway is a list of towns, with a corner at each. This cuts the corners, by far less than the line's error. */
+function eased(line: Position[]): Position[] {
+  function towards([lng, lat]: Position, [toLng, toLat]: Position): Position {
+    const share = Math.min(0.25, CORNER_DEGREES / Math.hypot(toLng - lng, toLat - lat));
+    return [lng + (toLng - lng) * share, lat + (toLat - lat) * share];
+  }
+  return line.flatMap((corner, at) => {
+    const [before, after] = [line[at - 1], line[at + 1]];
+    return before && after ? [towards(corner, before), towards(corner, after)] : [corner];
+  });
+}
+
 /** Runs on past 180°. Its tiny last step makes a disc of a run with one place. */
-function wayOf(path: [number, number][]): Feature {
+function wayOf(path: Position[]): Feature {
   let previous = path[0]![0];
   const coordinates = path.map(([lng, lat]) => [(previous += wrapLongitude(lng - previous)), lat]);
   return feature({ type: 'LineString', coordinates: [...coordinates, [previous + 0.005, path.at(-1)![1]]] });
@@ -103,7 +116,7 @@ export function useMapStyle(libre: Libre | null | undefined, props: MapSurfacePr
     () =>
       (roads ?? []).map((road) =>
         feature(
-          { type: 'MultiLineString', coordinates: roadLines(road) },
+          { type: 'MultiLineString', coordinates: roadLines(road).map((line) => eased(eased(line))) },
           { number: road.number, country: road.country },
         ),
       ),

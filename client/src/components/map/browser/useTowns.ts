@@ -5,7 +5,7 @@ import { areaOf, type MapView, type Size } from '@/utils/map-view';
 import { mapFile } from './files';
 
 /** Further out, the outlines' own cities are named. */
-export const TOWN_ZOOM = 6;
+export const TOWN_ZOOM = 7;
 
 export interface Town extends Point {
   name: string;
@@ -22,7 +22,7 @@ interface TownIndex {
 const combine = (tiles: { data?: Row[] }[]): Town[] =>
   tiles.flatMap(({ data = [] }) => data.map(([name, lng, lat, population]) => ({ name, lng, lat, population })));
 
-/** The towns of the tiles that a view touches. A tile is some 500 km across, so asking for it tells only the region. */
+/** The towns of the tiles that a view touches. A tile is some 250 km across, so asking for it tells only the region. */
 export function useTowns(view: MapView, size: Size): Town[] {
   const close = view.zoom >= TOWN_ZOOM;
   const { data: index } = useQuery({ ...mapFile<TownIndex>('basemap/towns'), enabled: close });
