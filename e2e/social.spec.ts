@@ -70,6 +70,7 @@ test('the Friends tab declines, cancels and removes, and the other side sees eac
     await expect(button(theirs, 'Add friend')).toBeVisible();
   }
   await expect(shown(page, 'No friends yet')).toBeVisible();
+  await snap(page, 'friends-none');
 });
 
 test('a long group chat opens at its end, pages back, and rides out a server restart', async ({ driver, server }) => {
@@ -99,6 +100,7 @@ test('a long group chat opens at its end, pages back, and rides out a server res
 
   await guest.call('POST', `/activities/${id}/leave`);
   await expect(shown(page, 'This chat is not available')).toBeVisible();
+  await snap(page, 'chat-gone');
 });
 
 test('Friends keeps a very long surname in one piece on a small phone, and offers My link', async ({ driver }) => {
@@ -173,7 +175,8 @@ test('each notification toggle silences its own kind, lasts a restart, and leave
   }
 
   await button(page, 'Back').click();
-  await expect(tab(page, 'Chats, 3 new')).toBeVisible();
+  // Three messages, and a line in the group chat for each of the three changes.
+  await expect(tab(page, 'Chats, 6 new')).toBeVisible();
   await say(server, bo, chat, 'Tap me');
   await shown(page, 'Bo: Tap me').click();
   await expect(page.getByLabel('Write a message')).toBeVisible();

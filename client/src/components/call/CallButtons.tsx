@@ -14,7 +14,7 @@ export function CallButtons({ person, inHeader }: { person: NameCard; inHeader?:
     return inHeader ? (
       <RoundButton key={media} kind="header" {...shared} />
     ) : (
-      <Button key={media} kind="soft" className="grow" {...shared} />
+      <Button key={media} kind="soft" className="max-w-full grow" {...shared} />
     );
   });
 }

@@ -23,7 +23,7 @@ export function FriendActions({ person }: { person: Person }): ReactElement {
       {OFFERS[person.relation].map(({ action, ...look }) => (
         <Button
           key={action}
-          className="grow"
+          className="max-w-full grow"
           {...look}
           label={t(`social.friends.${action}`)}
           busy={running === action}

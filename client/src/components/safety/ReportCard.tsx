@@ -93,7 +93,16 @@ export function ReportCard({ reported: { first, reports, count, applied }, onRul
         onRule(verdict);
     }
     const busy = pending === verdict;
-    return <Button kind={kind} className="grow" label={label} busy={busy} disabled={pending && !busy} onPress={rule} />;
+    return (
+      <Button
+        kind={kind}
+        className="max-w-full grow"
+        label={label}
+        busy={busy}
+        disabled={pending && !busy}
+        onPress={rule}
+      />
+    );
   }
 
   return (
@@ -126,7 +135,7 @@ export function ReportCard({ reported: { first, reports, count, applied }, onRul
           {applied ? (
             <Button
               kind="quiet"
-              className="grow"
+              className="max-w-full grow"
               label={t('safety.moderation.done')}
               disabled={pending !== undefined}
               onPress={onClose}

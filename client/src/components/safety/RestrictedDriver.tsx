@@ -34,7 +34,7 @@ function RestrictedDriver({ name, question, busy, onRelease, children }: Props):
       </View>
       <View className="flex-row flex-wrap gap-2">
         {children}
-        <Button kind="quiet" className="grow" label={question.confirmLabel} busy={busy} onPress={ask} />
+        <Button kind="quiet" className="max-w-full grow" label={question.confirmLabel} busy={busy} onPress={ask} />
       </View>
     </Card>
   );
@@ -56,7 +56,13 @@ export function BlockedDriver({ driver, onReport }: { driver: NamedDriver; onRep
       busy={unblock.busy}
       onRelease={() => unblock.ask({ driver: { id: driver.id, displayName: name } })}
     >
-      <Button kind="soft" icon="flag-outline" className="grow" label={t('safety.report.action')} onPress={onReport} />
+      <Button
+        kind="soft"
+        icon="flag-outline"
+        className="max-w-full grow"
+        label={t('safety.report.action')}
+        onPress={onReport}
+      />
     </RestrictedDriver>
   );
 }
