@@ -30,7 +30,12 @@ export default function ClosedChatsRoute(): ReactElement {
         {({ chats }) => (
           <Scroll>
             {chats.length === 0 ? (
-              <Empty drawing="quiet" title={t('safety.closed.none')} hint={t('safety.closed.noneHint', { days })} />
+              <Empty
+                drawing="map"
+                icon="shield-checkmark"
+                title={t('safety.closed.none')}
+                hint={t('safety.closed.noneHint', { days })}
+              />
             ) : (
               <>
                 <Words tone="muted">{t('safety.closed.intro', { days })}</Words>

@@ -22,7 +22,13 @@ function NoChat({ query }: { query: OpenTranscript['conversation'] }): ReactElem
       <Remote query={query}>
         {() => (
           <Scroll>
-            <Empty drawing="quiet" title={t('social.chat.gone')} hint={t('social.chat.goneHint')} action={action} />
+            <Empty
+              drawing="map"
+              icon="chatbubbles"
+              title={t('social.chat.gone')}
+              hint={t('social.chat.goneHint')}
+              action={action}
+            />
             <Button kind="plain" label={t('safety.closed.title')} onPress={() => router.push('/closed-chats')} />
           </Scroll>
         )}

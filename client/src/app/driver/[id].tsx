@@ -20,7 +20,8 @@ export default function DriverRoute(): ReactElement {
   const [reported, setReported] = useState<NamedDriver>();
   const missing = (
     <Empty
-      drawing="quiet"
+      drawing="map"
+      icon="person"
       title={t('privacy.profile.missing')}
       hint={t('privacy.profile.missingHint')}
       action={{ label: t('privacy.profile.leave'), onPress: goBack }}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
+import { Announce } from '@/components/shared/Announce';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Words } from '@/components/shared/Words';
@@ -11,9 +12,9 @@ export function DeviceHelp({ lacking }: { lacking: 'microphone' | 'camera' }): R
   const onPhone = Platform.OS !== 'web';
   return (
     <Card>
-      <Words role="alert" kind="strong">
+      <Announce role="alert" kind="strong">
         {t(`calls.lacking.${lacking}`)}
-      </Words>
+      </Announce>
       <Words tone="muted">{t(onPhone ? 'calls.allowOnPhone' : 'calls.allowInBrowser')}</Words>
       {onPhone && <Button kind="soft" label={t('calls.openSettings')} onPress={() => void Linking.openSettings()} />}
     </Card>
