@@ -58,7 +58,7 @@ export default function LinkRoute(): ReactElement {
   const Content = signedIn ? ForDriver : ForVisitor;
   return (
     <Page
-      title={t('links.youAreInvited')}
+      title={t('links.title')}
       subtitle={signedIn ? undefined : t('common.appName')}
       back={signedIn}
       footer={!signedIn && <Button large label={t('links.signIn')} onPress={() => router.dismissTo('/auth/welcome')} />}

@@ -9,7 +9,7 @@ import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
 import { useUnits } from '@/hooks/accounts/useUnits';
 import { openScreen } from '@/hooks/notices/open-screen';
-import { messageTime } from '@/utils/message-time';
+import { agoText } from '@/utils/message-time';
 import { wordNotice } from '@/utils/notice-wording';
 
 const SIGNS: Record<Notice['kind'], [IconName, string]> = {
@@ -56,23 +56,21 @@ export function NoticeRow({ notice, fresh, now }: { notice: Notice; fresh: boole
       role="button"
       action={notice.id}
       onPress={() => openScreen(path)}
-      className={`flex-row gap-3 border-b border-line px-4 py-3.5 active:opacity-70 ${fresh ? 'bg-brandSoft' : ''}`}
+      className={`flex-row gap-3 rounded-2xl border border-line p-3 active:opacity-70 ${fresh ? 'bg-brandSoft' : 'bg-surface'}`}
     >
       <Picture notice={notice} />
       <View className="flex-1 justify-center gap-0.5">
         <Words kind="strong">{headline}</Words>
         {lines.map((line) => (
-          <Words key={line} kind={notice.changes ? 'body' : 'caption'} tone={notice.changes ? 'ink' : 'muted'}>
-            {line}
-          </Words>
+          <Words key={line}>{line}</Words>
         ))}
-      </View>
-      <View className="max-w-[25%] items-end gap-2 pt-0.5">
         <Words kind="caption" tone="muted">
-          {messageTime(notice.createdAt, { now, brief: true })}
+          {agoText(Date.parse(notice.createdAt), now)}
         </Words>
-        {fresh && <View role="img" aria-label={t('notices.unread')} className="h-2.5 w-2.5 rounded-full bg-action" />}
       </View>
+      {fresh && (
+        <View role="img" aria-label={t('notices.unread')} className="mt-2 h-2.5 w-2.5 rounded-full bg-action" />
+      )}
     </Tappable>
   );
 }

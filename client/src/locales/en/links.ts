@@ -26,7 +26,7 @@ export const links = {
   mine: 'My link',
   mineText: 'Add me as a friend on Truck Driver Social.',
   mineHint: 'A driver who has this can send you a friend request, even while you are hidden. It gives no distance.',
-  youAreInvited: 'You are invited',
+  title: 'Shared with you',
   activityWaits: 'Sign in to see where it is and who is going. You join nothing until you say so.',
   driver: 'A driver gave you their link',
   driverWaits: 'Sign in to see who it is, and to send them a friend request.',

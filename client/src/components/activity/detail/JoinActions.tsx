@@ -38,7 +38,7 @@ function LeaveButton({ activity, open }: Props): ReactElement {
   }
 
   const label = t(joined ? 'activity.leave' : 'activity.takeBack');
-  return <Button large kind="soft" className="min-w-[104px]" label={label} busy={leaving.busy} onPress={leave} />;
+  return <Button large kind="soft" className="min-w-[104px] grow" label={label} busy={leaving.busy} onPress={leave} />;
 }
 
 function ForParticipant({ activity, open }: Props): ReactElement {
@@ -53,7 +53,7 @@ function ForParticipant({ activity, open }: Props): ReactElement {
         <Button
           large
           kind={canHostInstead ? 'soft' : 'main'}
-          className="max-w-full grow"
+          className="max-w-full grow-[100]"
           icon="chatbubbles"
           label={t('activity.chat')}
           onPress={() => router.push(`/chat/${chatGroupId}`)}
