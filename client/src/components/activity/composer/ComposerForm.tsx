@@ -3,6 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { Announce } from '@/components/shared/Announce';
 import { Button } from '@/components/shared/Button';
 import { FormScroll } from '@/components/shared/FormScroll';
 import { useCover } from '@/components/shared/tap-guard';
@@ -30,7 +31,7 @@ interface Shown {
   wrong?: (typeof DETAIL_FIELDS)[number];
 }
 
-/** Publish and every warning sit below the scrolling fields, and above the keyboard. */
+/** Publish, what it reveals and every warning sit below the scrolling fields, and above the keyboard. */
 export function ComposerForm({ draft, onPublished, ...dock }: ComposerProps & { draft: Draft }): ReactElement {
   const { t } = useTranslation();
   const { composer } = useSession();
@@ -76,7 +77,12 @@ export function ComposerForm({ draft, onPublished, ...dock }: ComposerProps & { 
           {page === 'details' && <DetailsPage draft={draft} errors={errors} pinLabel={place.label} wrong={wrong} />}
         </View>
       </FormScroll>
-      <View className={`gap-2 px-4 ${short ? 'pt-2' : 'pt-4'}`}>
+      <View className={`gap-2 px-4 ${!main ? 'pt-3' : short ? 'pt-1' : 'pt-2'}`}>
+        {main && (
+          <Announce kind="caption" tone="muted" maxFontSizeMultiplier={1.5} className={short ? '' : 'pb-2'}>
+            {t(`activity.reveals.${draft.audience}`)}
+          </Announce>
+        )}
         {main && inDoubt && <Caution kind="note" message={standing} />}
         {problem && <Caution kind="error" message={problem} />}
         <Cautions draft={draft} exposure={place.exposure} />

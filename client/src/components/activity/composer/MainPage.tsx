@@ -2,7 +2,6 @@ import { AUDIENCES, type Audience } from '@tds/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Announce } from '@/components/shared/Announce';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { Segments } from '@/components/shared/Segments';
 import { Tappable } from '@/components/shared/Tappable';
@@ -82,9 +81,6 @@ export function MainPage({ draft, errors, place, onWhen }: Props): ReactElement 
           value={draft.audience}
           onChange={composer.chooseAudience}
         />
-        <Announce kind="caption" tone="muted">
-          {t(`activity.reveals.${draft.audience}`)}
-        </Announce>
       </View>
     </View>
   );
