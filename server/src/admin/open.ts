@@ -4,6 +4,7 @@ import { startServer, type RunningServer } from '../controllers/server';
 import type { Controller } from '../controllers/wiring';
 import type { Db } from '../database/db';
 import { openEmbedded } from '../database/engine/embedded';
+import { checkpoint } from '../database/engine/embedded-upkeep';
 import { migrate } from '../database/engine/migrate';
 import { openPostgres } from '../database/engine/postgres';
 import { watchPostgres } from '../database/engine/postgres-watch';
@@ -27,7 +28,8 @@ export async function openServer(
 ): Promise<RunningServer> {
   const log = own.log ?? createLogger(settings.LOG_LEVEL);
   const db = own.db ?? (await openDatabase(settings, log));
-  await migrate(db);
+  // Playing a migration again makes the files that it dropped, which a full disk has no room for.
+  if ((await migrate(db)) && !settings.DATABASE_URL) await checkpoint(db);
   const redis = settings.REDIS_URL ? await openRedis(settings.REDIS_URL, log) : undefined;
   const usual = {
     settings,

@@ -55,12 +55,17 @@ export function createUpkeep(db: Db, folder: string | undefined, log: Logger): (
       plannedAt = logged;
     }
     // A checkpoint frees the log, but needs a little room itself.
-    if (free > MB && logged > Math.min(CHECKPOINT_AFTER, free / 2)) await sql`checkpoint`.execute(db);
+    if (free > MB && logged > Math.min(CHECKPOINT_AFTER, free / 2)) await checkpoint(db);
     if (!full && (await isVacuumDue(now))) {
       await noteVacuum(now);
       await vacuum(db);
     }
   };
+}
+
+/** Writes all changed pages, so that the log up to here is never played again. */
+export async function checkpoint(db: Db): Promise<void> {
+  await sql`checkpoint`.execute(db);
 }
 
 /** Table by table, so that requests get their turn. Then the log is begun afresh, which drops past locations from it. */
@@ -70,5 +75,5 @@ async function vacuum(db: Db): Promise<void> {
   for (const { schema, name } of rows)
     await sql`vacuum (analyze, index_cleanup on) ${sql.id(schema, name)}`.execute(db);
   await sql`select pg_switch_wal()`.execute(db);
-  await sql`checkpoint`.execute(db);
+  await checkpoint(db);
 }

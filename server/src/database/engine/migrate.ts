@@ -57,17 +57,21 @@ export async function changingSchema(outer: Db, work: (db: Db) => Promise<void>)
   });
 }
 
-export function migrate(db: Db, last?: string): Promise<void> {
-  return changingSchema(db, (db) => runMigrations(db, last));
+/** Says whether there was anything to do. */
+export async function migrate(db: Db, last?: string): Promise<boolean> {
+  let changed = false;
+  await changingSchema(db, async (db) => void (changed = await runMigrations(db, last)));
+  return changed;
 }
 
 /** Inside `changingSchema`. */
-export async function runMigrations(db: Db, last = MIGRATIONS.at(-1)!): Promise<void> {
+export async function runMigrations(db: Db, last = MIGRATIONS.at(-1)!): Promise<boolean> {
   const migrations = Object.fromEntries(Object.entries(SCRIPTS).map(([name, script]) => [name, running(script)]));
   const provider = { getMigrations: async () => migrations };
   const migrator = new Migrator({ db: db.withoutPlugins(), provider, disableTransactions: true });
-  const { error } = await migrator.migrateTo(last);
+  const { error, results = [] } = await migrator.migrateTo(last);
   if (error) throw error;
+  return results.length > 0;
 }
 
 export async function lastMigration(db: Db): Promise<string> {

@@ -37,9 +37,3 @@ export interface NoticeRow {
 
 /** Drivers are mailed about notices, and moderators about reports. */
 export type Topic = MailTopic | 'reports';
-
-interface Mailing {
-  userId: string;
-  topic: Topic;
-  freeAt: Date;
-}
