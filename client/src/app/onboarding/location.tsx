@@ -34,7 +34,6 @@ export default function LocationPermissionRoute(): ReactElement {
     <Page title={t('privacy.permission.title')} back={false}>
       <Scroll>
         <StepDots step={2} />
-        <MilesOffer />
         <BlurExplainer />
         <Card>
           <Words kind="heading">{t('privacy.whoCanFindMe')}</Words>
@@ -44,8 +43,9 @@ export default function LocationPermissionRoute(): ReactElement {
             {t('privacy.permission.later')}
           </Words>
         </Card>
+        <MilesOffer />
         {error && <Banner message={error.message} />}
-        <Button label={t('privacy.permission.continue')} busy={busy} onPress={finish} />
+        <Button large label={t('privacy.permission.continue')} busy={busy} onPress={finish} />
       </Scroll>
     </Page>
   );
