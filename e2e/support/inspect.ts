@@ -92,10 +92,10 @@ const VIEWS = [
 ];
 
 /** Checks a screen in each view, and leaves it small, by day. Under `npm run tour` it saves each in screenshots/tour/. */
-export async function inspect(page, name) {
+export async function inspect(page, name, sizes = Object.keys(SIZES)) {
   const faults = [];
   for (const { size, time, largestText, checks } of VIEWS) {
-    if (checks.length === 0 && !process.env.TOUR) continue;
+    if (!sizes.includes(size) || (checks.length === 0 && !process.env.TOUR)) continue;
     const view = `${largestText ? 'largest-text' : size}-${time}`;
     await page.setViewportSize(SIZES[size]);
     await page.emulateMedia({ colorScheme: SCHEMES[time] });

@@ -7,7 +7,12 @@ export default function UnknownRoute(): ReactElement {
   const { t } = useTranslation();
   return (
     <Page title={t('common.appName')}>
-      <Empty icon="trail-sign" title={t('common.noSuchPage')} action={{ label: t('common.back'), onPress: goBack }} />
+      <Empty
+        drawing="map"
+        icon="trail-sign"
+        title={t('common.noSuchPage')}
+        action={{ label: t('common.back'), onPress: goBack }}
+      />
     </Page>
   );
 }

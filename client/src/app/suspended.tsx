@@ -27,7 +27,7 @@ export default function SuspendedRoute(): ReactElement {
   return (
     <Page title={t('common.appName')} back={false}>
       <Scroll>
-        <Empty icon="lock-closed-outline" title={t('safety.suspended.title')} hint={t('safety.suspended.why')} />
+        <Empty drawing="map" icon="lock-closed" title={t('safety.suspended.title')} hint={t('safety.suspended.why')} />
         <Card>
           <Words selectable className="text-center">
             {email ? t('safety.suspended.contact', { email }) : t('safety.suspended.contactOperator')}

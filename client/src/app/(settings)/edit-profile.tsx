@@ -9,7 +9,7 @@ export default function EditProfileRoute(): ReactElement {
   const { t } = useTranslation();
   const { feedback } = useSession();
   const navigation = useNavigation();
-  const form = useProfileForm(() => feedback.toast(t('account.saved')));
+  const form = useProfileForm();
   usePreventRemove(form.changed, async ({ data }) => {
     const question = {
       title: t('account.discardTitle'),

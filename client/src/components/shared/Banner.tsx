@@ -27,7 +27,9 @@ export function Banner({ message, kind = 'error', action }: Props): ReactElement
       className={`flex-row items-center gap-2 rounded-[14px] px-3 ${surface}`}
     >
       <Icon name={icon} tone={tone} />
-      <Words className="flex-1 py-3">{message}</Words>
+      <Words maxFontSizeMultiplier={1.4} className="flex-1 py-3">
+        {message}
+      </Words>
       {action && <Button kind="plain" className="max-w-[40%]" {...action} />}
     </View>
   );

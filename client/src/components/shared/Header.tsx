@@ -43,7 +43,7 @@ function Titles({
       tone="onHeader"
       numberOfLines={link ? 1 : 2}
       className="shrink"
-      maxFontSizeMultiplier={HEADER_GROWTH}
+      maxFontSizeMultiplier={large ? 1.15 : HEADER_GROWTH}
     >
       {title}
     </Words>
@@ -102,7 +102,7 @@ export function Header({
         <View className="min-h-[52px] flex-row items-center gap-2">
           {onBack && <RoundButton kind="header" icon="arrow-back" label={t('common.back')} onPress={onBack} />}
           {leading}
-          <Titles {...titles} large={!onBack} />
+          <Titles {...titles} below={below} large={!onBack} />
           {actions}
         </View>
         {below}

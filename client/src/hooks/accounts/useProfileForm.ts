@@ -19,7 +19,7 @@ export interface ProfileForm {
   save(): void;
 }
 
-export function useProfileForm(onSaved?: () => void): ProfileForm {
+export function useProfileForm(): ProfileForm {
   const me = useMe();
   const [edits, setEdits] = useState<Partial<ProfileFields>>({});
   const [photo, setPhoto] = useState<{ uri: string | null } | 'unreadable'>();
@@ -43,10 +43,7 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
 
   function saveFields(): void {
     setPhoto(undefined);
-    saving.ask(Object.fromEntries(changes), () => {
-      setEdits((latest) => (latest === edits ? {} : latest));
-      onSaved?.();
-    });
+    saving.ask(Object.fromEntries(changes), () => setEdits((latest) => (latest === edits ? {} : latest)));
   }
 
   return {

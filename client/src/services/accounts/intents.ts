@@ -20,6 +20,7 @@ export const accountIntents = {
     send: (api, body) => api.updateMe({ body }),
     apply: applyMe,
     name: () => t('intents.names.saveProfile'),
+    news: () => t('account.saved'),
   }),
   /** A null address removes it. */
   setPhoto: defineIntent({
