@@ -36,7 +36,9 @@ for (const [name, at] of Object.entries({
 }))
   test(`the first map, for a driver in ${name}, costs at most 450 KB more than Nearby did`, async ({ driver }) => {
     const page = await (await driver({ at })).open('/');
-    const [nearby, finished] = [new Set(), []];
+    const [nearby, finished, open] = [new Set(), [], new Set()];
+    page.on('request', (request) => request.url().includes('/basemap/') && open.add(request));
+    for (const end of ['requestfinished', 'requestfailed']) page.on(end, (request) => open.delete(request));
     page.on('requestfinished', (request) => finished.push(request));
     await tab(page, 'Activities').waitFor();
     await page.evaluate(() => document.fonts.ready);
@@ -44,6 +46,7 @@ for (const [name, at] of Object.entries({
     await tab(page, 'Activities').click();
     await mapReady(page);
     await expect.poll(() => painted(page, DAY, [at ? 'mapTown' : 'mapWater'])).toHaveLength(1);
+    await expect.poll(() => open.size).toBe(0);
     // The map's scripts count even if the app has fetched them ahead. It fetches its sheets whatever the screen.
     const map = finished.filter(
       (one) =>
@@ -75,7 +78,7 @@ function basemap() {
   // prettier-ignore
   const strip = (kind, left, right) => ({ features: [{ type: 3, tags: { kind }, geometry: [[[left, 0], [right, 0], [right, 4096], [left, 4096], [left, 0]]] }] });
   // prettier-ignore
-  const roads = { features: [{ type: 2, tags: { kind: 'highway' }, geometry: [[[3000, 0], [3000, 4096]]] }] };
+  const roads = { features: [{ type: 2, tags: { kind: 'highway' }, geometry: [1000, 3000].map((y) => [[0, y], [4096, y]]) }] };
   const layers = {
     earth: strip('earth', 0, 4096),
     landuse: strip('commercial', 0, 2000),

@@ -1,3 +1,4 @@
+import { publishDraft } from './support/activities';
 import { button, confirm, dayAhead, pickDay, radio, shown } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
 import { cardOf, openMap, pin, publishAt } from './support/map';
@@ -59,7 +60,7 @@ test('a run lists what is on along the way, opens without a signal, and offers a
   const publishing = page.waitForRequest(
     (request) => request.method() === 'POST' && request.url().endsWith('/activities'),
   );
-  await button(page, 'Publish').click();
+  await publishDraft(page);
   expect((await publishing).postDataJSON().startAt).toContain('T19:00');
   await expect(button(page, 'Show list')).toContainText('List · 3');
 });

@@ -14,6 +14,8 @@ const CITY_POPULATION = [5_000_000, 2_000_000, 1_000_000, 400_000, 200_000, 30_0
 const LAST_ZOOM = CITY_POPULATION.length - 1;
 const EXTENT = 8192;
 const TILE_DEGREES = 2.5;
+/** The largest. In the Rhineland, every village would double the cost of the map's data. */
+const TOWNS_PER_TILE = 1000;
 /** Neighbourhoods, and places that no longer exist. */
 const NOT_TOWNS = new Set(['PPLX', 'PPLH', 'PPLQ', 'PPLW']);
 
@@ -127,7 +129,8 @@ function writeTowns(towns) {
   const corner = (degrees) => Math.floor(degrees / TILE_DEGREES) * TILE_DEGREES;
   const tiles = {};
   for (const town of towns) (tiles[`${corner(town[1])}_${corner(town[2])}`] ??= []).push(town);
-  for (const [tile, within] of Object.entries(tiles)) write(`towns/${tile}.json`, within);
+  for (const [tile, within] of Object.entries(tiles))
+    write(`towns/${tile}.json`, within.sort((a, b) => b[3] - a[3]).slice(0, TOWNS_PER_TILE));
   write(TOWN_INDEX, {
     tileDegrees: TILE_DEGREES,
     tiles: Object.keys(tiles).map((tile) => tile.split('_').map(Number)),

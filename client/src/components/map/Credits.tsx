@@ -7,7 +7,7 @@ export function Credits({ credits, className = '' }: { credits: string[]; classN
   if (credits.length === 0) return null;
   return (
     <View pointerEvents="none" className={`rounded-md bg-mapLand px-1 ${className}`}>
-      <Words kind="caption" tone="mapLabel" maxFontSizeMultiplier={1.2}>
+      <Words kind="caption" tone="mapLabel" allowFontScaling={false}>
         {credits.join(' · ')}
       </Words>
     </View>

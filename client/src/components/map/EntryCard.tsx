@@ -8,7 +8,7 @@ import type { Entry } from '@/hooks/map/useMapContents';
 export function EntryCard({ entry, width }: { entry: Entry; width?: number }): ReactElement {
   const { t } = useTranslation();
   const { length } = useUnits();
-  const note = entry.alongKm === undefined ? undefined : t('runs.along', { length: length(entry.alongKm) });
+  const note = entry.alongKm ? t('runs.along', { length: length(entry.alongKm) }) : undefined;
   if ('suggestion' in entry) return <SuggestionCard suggestion={entry.suggestion} note={note} />;
   return <ActivityCard activity={entry.activity} width={width} note={note} />;
 }

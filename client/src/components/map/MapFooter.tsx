@@ -51,9 +51,9 @@ export function MapFooter({ map, wide }: Props): ReactElement {
       {mode.is === 'aiming' ? (
         <Banner kind="note" message={t('map.tapTheSpot')} action={{ label: t('common.cancel'), onPress: browse }} />
       ) : (
-        <View pointerEvents="box-none" className="flex-row items-end gap-1">
+        <View pointerEvents="box-none" className="flex-row flex-wrap items-end gap-1">
           {!wide && <ListButton map={map} />}
-          {fitsBetween && <Credits credits={notes} className="shrink-[100]" />}
+          {fitsBetween && <Credits credits={notes} />}
           <Pill
             kind="main"
             icon="add"

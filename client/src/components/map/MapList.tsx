@@ -2,6 +2,7 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RunFacts } from '@/components/runs/RunFacts';
 import { Button } from '@/components/shared/Button';
 import { Empty } from '@/components/shared/Empty';
 import { List } from '@/components/shared/List';
@@ -56,6 +57,13 @@ function Entries({ map, room, beside, entries, ...paging }: Props & Paging & { e
           </View>
         </View>
       )}
+      ListHeaderComponent={
+        map.run && !beside ? (
+          <View className="px-3 py-1">
+            <RunFacts run={map.run} />
+          </View>
+        ) : null
+      }
       ListEmptyComponent={
         <View className="items-center">
           <Empty drawing="map" title={t('map.list.empty')} hint={t('map.list.emptyHint')} />

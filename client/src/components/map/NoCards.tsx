@@ -38,12 +38,17 @@ export function NoCards({ map }: { map: MapScreen }): ReactElement {
       style={{ minHeight: useCardHeight() }}
     >
       <View className="flex-row items-center gap-3">
-        <Announce kind="name" className="flex-1">
+        <Announce kind="name" maxFontSizeMultiplier={1.3} className="flex-1">
           {title}
         </Announce>
-        <Semi width={52} tone="mapHighwayEdge" />
+        <Semi width={52} tone="brand" />
       </View>
-      {(count === 0 && !run && wayOut) || (count !== undefined && <Words tone="muted">{t(hint)}</Words>)}
+      {(count === 0 && !run && wayOut) ||
+        (count !== undefined && (
+          <Words tone="muted" maxFontSizeMultiplier={1.3}>
+            {t(hint)}
+          </Words>
+        ))}
     </View>
   );
 }

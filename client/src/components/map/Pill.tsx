@@ -37,7 +37,7 @@ export function Pill({
       aria-label={label}
       accessibilityHint={hint}
       onPress={() => onPress()}
-      className={`min-h-12 shrink flex-row items-center gap-1.5 rounded-full border pl-3 pr-3.5 shadow-md shadow-shade active:opacity-70 ${surface} ${className}`}
+      className={`min-h-12 shrink flex-row items-center gap-[6px] rounded-full border pl-[12px] pr-[14px] shadow-md shadow-shade active:opacity-70 ${surface} ${className}`}
     >
       <Icon name={icon} tone={kind === 'floating' ? 'brand' : tone} size={21} />
       <Words kind="strong" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">

@@ -22,11 +22,15 @@ export function RunFacts({ run }: { run: Plan }): ReactElement {
     >
       <View className="flex-row items-center gap-1.5">
         <Icon name="calendar-outline" size={16} />
-        <Words kind="label" className="shrink">
+        <Words maxFontSizeMultiplier={1.3} kind="label" className="shrink">
           {run.km > 0 ? t('runs.facts', { days, length: length(run.km) }) : days}
         </Words>
       </View>
-      {asOf !== undefined && <Words kind="caption">{t('common.asOf', { ago: agoText(asOf, now) })}</Words>}
+      {asOf !== undefined && (
+        <Words maxFontSizeMultiplier={1.3} kind="caption">
+          {t('common.asOf', { ago: agoText(asOf, now) })}
+        </Words>
+      )}
     </View>
   );
 }

@@ -20,7 +20,7 @@ export function Loading({ frame }: { frame: Frame }): ReactElement {
     <View pointerEvents="none" className="absolute inset-x-0 items-center" style={{ top: frame.top }}>
       <View className="flex-row items-center gap-2 rounded-full border border-line bg-surface px-3 py-1.5">
         <ActivityIndicator aria-label={t('map.loading')} size={16} color={brand} />
-        <Words kind="caption" tone="muted">
+        <Words maxFontSizeMultiplier={1.3} kind="caption" tone="muted">
           {t('map.loading')}
         </Words>
       </View>
@@ -38,7 +38,7 @@ function ScaleBar({ view }: { view: MapView }): ReactElement {
   return (
     <View testID="scale" className="flex-row items-center gap-1.5">
       <View className="h-1.5 border-x-2 border-b-2 border-mapLabel" style={{ width: (LONGEST_BAR * length) / most }} />
-      <Words kind="caption" tone="mapLabel">
+      <Words maxFontSizeMultiplier={1.3} kind="caption" tone="mapLabel">
         {t(`common.lengths.${unit}`, { length })}
       </Words>
     </View>
@@ -60,7 +60,7 @@ export function Bearings({ view, frame, towns }: { view: MapView; frame: Frame; 
       style={{ bottom: frame.bottom }}
     >
       {outOfSight && (
-        <Words kind="label" tone="mapLabel">
+        <Words maxFontSizeMultiplier={1.3} kind="label" tone="mapLabel">
           {t('map.towards', {
             town: town.name,
             length: length(away(town)),

@@ -66,7 +66,11 @@ export function streetLayers(palette: Palette): Layer[] {
       id: 'street-shields',
       type: 'symbol',
       filter: ['all', ['==', ['get', 'network'], 'US:I'], ['has', 'shield_text']],
-      layout: { ...shields(['concat', 'shield:US:', ['get', 'shield_text']]), 'icon-padding': 40 },
+      layout: {
+        ...shields(['concat', 'shield:US:', ['get', 'shield_text']]),
+        'icon-padding': 16,
+        'symbol-spacing': 220,
+      },
     },
   ];
 }
