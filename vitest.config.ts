@@ -6,7 +6,15 @@ const patience = { testTimeout: 90_000, hookTimeout: 120_000 };
 export default defineConfig({
   test: {
     projects: [
-      { test: { ...patience, name: 'unit', isolate: false, include: ['{contract,server}/**/*.test.ts'] } },
+      {
+        test: {
+          ...patience,
+          name: 'unit',
+          execArgv: ['--liftoff-only'],
+          isolate: false,
+          include: ['{contract,server}/**/*.test.ts'],
+        },
+      },
       {
         test: {
           ...patience,

@@ -15,7 +15,8 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     launchOptions: {
-      executablePath: findProgram('chromium'),
+      // The whole browser draws its own toolbar for each context, which takes as long as many a test.
+      executablePath: findProgram('chromium-headless-shell'),
       args: [
         '--disable-background-networking',
         '--disable-component-update',
