@@ -45,7 +45,7 @@ export type NearbyDriver = z.infer<typeof NearbyDriver>;
 export const Nearby = z.object({
   drivers: z.array(NearbyDriver),
   locationKnown: z.boolean(),
-  /** When the viewer's own point arrived, from which the distances are measured. */
+  /** When the viewer's own point arrived. In whole seconds, so that nothing in this answer looks like a coordinate. */
   locatedAt: Instant.nullable(),
 });
 export type Nearby = z.infer<typeof Nearby>;

@@ -52,7 +52,7 @@ export async function nearbyDrivers(world: World, viewer: Driver, interest?: Int
   const seen = await listNearest(world.db, search);
   if (!seen) return { drivers: [], locationKnown: false, locatedAt: null };
   const drivers = seen.rows.map((row) => shape(world, viewer, row));
-  return { drivers, locationKnown: true, locatedAt: seen.locatedAt.toISOString() };
+  return { drivers, locationKnown: true, locatedAt: seen.locatedAt.toISOString().replace(/\.\d+/, '') };
 }
 
 /** Shapes any of `rows`: drivers whom the viewer already knows of, and so gets at least the name of. */

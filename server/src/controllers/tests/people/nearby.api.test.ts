@@ -68,7 +68,8 @@ test('answers hold only the listed fields and are not stored, and logs hold no c
     distanceKm: 3,
     relation: 'none',
   };
-  expect(nearby.body).toEqual({ drivers: [listed], locationKnown: true, locatedAt: server.time.toISOString() });
+  const locatedAt = `${server.time.toISOString().slice(0, 19)}Z`;
+  expect(nearby.body).toEqual({ drivers: [listed], locationKnown: true, locatedAt });
   expect(profile.body).toEqual({ ...listed, bio: 'Hello' });
   for (const answer of [nearby, profile]) expect(answer.headers.get('cache-control')).toBe('no-store');
   const logs = server.logs.join('');

@@ -48,7 +48,7 @@ test('the replica says that a point is held', async () => {
 
 test('Nearby says how old the point is that its distances are from', async () => {
   server.advance(6 * HOUR);
-  expect((await stranger.get('/nearby')).body.locatedAt).toBe(later(-6 * HOUR));
+  expect((await stranger.get('/nearby')).body.locatedAt).toBe(`${later(-6 * HOUR).slice(0, 19)}Z`);
 });
 
 test("a timer runs on the server's clock, and outlasts a change between radius and all", async () => {
