@@ -133,10 +133,12 @@ test('Nearby says when its distances are from an old stop', async ({ driver }) =
   const at = { lat: -19.26, lng: 146.82 };
   await driver({ displayName: 'Bea', at });
   const page = await (await driver({ at })).open();
+  await page.clock.install();
+  await page.reload({ waitUntil: 'networkidle' });
   await expect(row(page, 'Bea')).toBeVisible();
   await page.context().setOffline(true);
-  await page.clock.setSystemTime(Date.now() + 6.1 * 3_600_000);
-  await expect(page.getByText('Distances are from where you were 6 hours ago')).toBeVisible({ timeout: 30_000 });
+  await page.clock.fastForward('06:05:00');
+  await expect(page.getByText('Distances are from where you were 6 hours ago')).toBeVisible();
 });
 
 test('without the permission, Nearby asks for it and fills once it is given', async ({ driver }) => {
