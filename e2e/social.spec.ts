@@ -178,7 +178,8 @@ test('each notification toggle silences its own kind, lasts a restart, and leave
   // Three messages, and a line in the group chat for each of the three changes.
   await expect(tab(page, 'Chats, 6 new')).toBeVisible();
   await say(server, bo, chat, 'Tap me');
-  await shown(page, 'Bo: Tap me').click();
+  // A toast that takes another's place rests for a moment, and Playwright does not wait for that on an alert.
+  await page.locator('[role=alert]:not([aria-disabled])', { hasText: 'Bo: Tap me' }).click();
   await expect(page.getByLabel('Write a message')).toBeVisible();
   await button(page, 'Back').click();
   await row(page, 'Notices, \\d+ new').click();
