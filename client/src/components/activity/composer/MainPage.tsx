@@ -50,7 +50,7 @@ export function MainPage({ draft, errors, place, onWhen }: Props): ReactElement 
           pointerEvents="box-none"
           className={`flex-row items-end justify-between gap-2 ${short ? '-mt-6' : '-mt-4'}`}
         >
-          <Words kind={heading} className={short ? 'pb-1' : 'pb-2'}>
+          <Words kind={heading} className={`shrink-0 ${short ? 'pb-1' : 'pb-2'}`}>
             {t('activity.start')}
           </Words>
           <Tappable
@@ -60,7 +60,7 @@ export function MainPage({ draft, errors, place, onWhen }: Props): ReactElement 
             onPress={onWhen}
             className={`min-h-12 shrink flex-row items-end gap-0.5 active:opacity-70 ${short ? 'pb-1' : 'pb-2.5'}`}
           >
-            <Words kind="caption" tone="brand" className="shrink text-right">
+            <Words kind="caption" tone="brand" maxFontSizeMultiplier={1.5} className="shrink text-right">
               {summary}
             </Words>
             <Icon name="chevron-forward" tone="brand" size={16} />
