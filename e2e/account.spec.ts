@@ -226,6 +226,8 @@ test('signing out of a browser wipes everything, also what this launch never ope
   const { page, visit, traces } = await usedPhone(driver);
   await visit('/settings');
   await button(page, 'Sign out').click();
+  await expect(page.getByText('Your draft “Zebra supper”')).toBeVisible();
+  await button(page, 'Sign out anyway').click();
   await expect(page).toHaveURL(/auth\/welcome/);
   await expect.poll(() => keysHolding(page, traces)).toEqual([]);
 });
