@@ -1,32 +1,15 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
-import sharp from 'sharp';
 import { button, tab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { mapReady, openMap, searchFor } from './support/map';
+import { DAY, NIGHT, painted } from './support/map-paint';
 import { launchServerWith } from './support/server';
 
-// The app's package is CommonJS to Node.
-const { DAY, NIGHT } = createRequire(import.meta.url)('../client/src/constants/theme.ts');
 const BUDGET = 450_000;
 const WALCOTT = { lat: 41.6185, lng: -90.7815 };
-
-/** Which of these roles' colours cover a fair patch of the screen. */
-async function painted(page, palette, roles) {
-  const pixels = await sharp(await page.screenshot())
-    .removeAlpha()
-    .raw()
-    .toBuffer();
-  const counts = new Map();
-  for (let at = 0; at < pixels.length; at += 3) {
-    const colour = pixels.readUIntBE(at, 3);
-    counts.set(colour, (counts.get(colour) ?? 0) + 1);
-  }
-  return roles.filter((role) => counts.get(parseInt(palette[role].slice(1), 16)) > 150);
-}
 
 // In Philadelphia and Koblenz, four tiles of thickly settled land meet.
 for (const [name, at] of Object.entries({

@@ -1,7 +1,8 @@
 import { publishDraft } from './support/activities';
 import { button, confirm, dayAhead, pickDay, radio, shown } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
-import { cardOf, openMap, pin, publishAt } from './support/map';
+import { cardOf, mapReady, openMap, pin, publishAt } from './support/map';
+import { NIGHT, painted } from './support/map-paint';
 
 const CHICAGO = { lat: 41.9, lng: -87.6 };
 const DENVER = { lat: 39.7, lng: -105 };
@@ -121,5 +122,9 @@ test('a private place gets a warning, and a refusal keeps what was typed', async
   await button(page, 'I’ll be here').click();
   await expect(button(page, 'Run options')).toBeVisible();
   expect((await plansOf(me)).at(-1)).toMatchObject({ places: [{ lat: 41.6, lng: -90.8 }], from: dayAhead(15) });
+  // Night falls while the map is still loading.
+  await mapReady(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect.poll(() => painted(page, NIGHT, ['shield'])).toEqual(['shield']);
   await snap(page, 'run-one-place');
 });
