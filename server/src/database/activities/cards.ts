@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
 import { hiddenFromPlanner } from '../engine/prepared';
+import type { Operand } from '../safety/blocked';
 import type { StoredActivity } from '../tables/activities';
 import { isOpenAt, maySee } from './sight';
 import { AWAITS_ANSWER } from './standings';
@@ -27,16 +28,16 @@ export type ActivityCard = Posting & OwnPart;
 export const POSTING_COLUMNS = sql`id, title, description, category, lat, lng, place_label, time_zone, start_at, end_at, cap, closed_as,
   revision, audience`;
 
-function joinedBy(userId: string): RawBuilder<unknown> {
+function joinedBy(userId: Operand<string>): RawBuilder<unknown> {
   return sql`(select activity_id from participations where user_id = ${userId})`;
 }
 
-function askedBy(userId: string): RawBuilder<unknown> {
+function askedBy(userId: Operand<string>): RawBuilder<unknown> {
   return sql`(select activity_id from activity_standings where user_id = ${userId} and ${AWAITS_ANSWER})`;
 }
 
 /** A card's computed columns. A host who is suspended or deleted keeps their row, but is not going. */
-export function viewerColumns(viewerId: string): RawBuilder<unknown> {
+export function viewerColumns(viewerId: Operand<string>): RawBuilder<unknown> {
   return sql`(select count(*)::int from participations where activity_id = activities.id)
       - case when listed then 0 else (select count(*)::int from users where users.id = host_id and status <> 'active') end
       as participant_count,
@@ -58,10 +59,10 @@ export async function readCards(db: Db, viewerId: string, ids: string[]): Promis
 }
 
 export interface OwnPage {
-  now: Date;
-  endingAfter: Date;
+  now: Operand<Date>;
+  endingAfter: Operand<Date>;
   after?: { closed: boolean; startAt: Date; id: string };
-  size?: number;
+  size?: Operand<number>;
 }
 
 /** Open ones first, soonest on top; then ended and cancelled ones, latest on top. */
@@ -72,7 +73,7 @@ function ownOrder(closed: unknown, startAt: unknown, id: unknown): RawBuilder<un
 
 /** A page of My activities: a query for its rows, and their order. */
 export function ownActivities(
-  userId: string,
+  userId: Operand<string>,
   { now, endingAfter, after, size }: OwnPage,
 ): Record<'rows' | 'order', RawBuilder<unknown>> {
   const order = ownOrder(sql`(not ${isOpenAt(now)})`, sql.ref('start_at'), sql.ref('activities.id'));

@@ -30,11 +30,13 @@ export async function readClusters(db: Db, tallies: Tallies, bounds: Bounds): Pr
   const cells = cellsPerDegree(bounds);
   // Both edges of a view that goes most of the way round can fall in one cell, whose box must not span the gap.
   const side = bounds.west <= bounds.east ? sql`` : sql`, tallies.west >= ${bounds.west}`;
+  // One number sorts faster than two.
+  const cell = sql`(floor(tallies.south * ${cells.lat})::bigint << 32) + floor(tallies.west * ${cells.lng})::bigint`;
   const { rows } = await sql<Bounds & Omit<Cluster, 'bbox'>>`
     select sum(count)::int as count, sum(lat_sum) / sum(count) as lat, sum(lng_sum) / sum(count) as lng,
       min(west) as west, min(south) as south, max(east) as east, max(north) as north
     from (${tallies}) tallies
-    group by floor(tallies.south * ${cells.lat})::int, floor(tallies.west * ${cells.lng})::int ${side}
+    group by ${cell} ${side}
     order by south, west`.execute(db);
   return rows.map((cell) => ({
     lat: centre(cell.lat, cell.south, cell.north),

@@ -28,11 +28,6 @@ export interface MapFilter extends MapTerms {
   bounds: Bounds;
 }
 
-/** A part of a view, in place and perhaps in time. */
-export interface Area extends Bounds {
-  startsFrom?: Date;
-}
-
 export interface PagePosition {
   startAt: Date;
   id: string;
@@ -79,14 +74,9 @@ export function startWeeks({ now, endsAfter, startsBy, fromDay = -Infinity, toDa
   return wholeNumbers(firstDay / 7, Math.min(latestStart / DAY + 1, toDay) / 7);
 }
 
-/** The ranges of the map's index that hold an area: two for one across 180°. */
-function indexRanges(terms: MapTerms, { startsFrom = new Date(0), ...box }: Area): object[] {
-  const range = {
-    ...box,
-    starts_from: startsFrom,
-    weeks: startWeeks(startsFrom > terms.endsAfter ? { ...terms, endsAfter: startsFrom } : terms),
-    bands: wholeNumbers(box.south * BANDS_PER_DEGREE, box.north * BANDS_PER_DEGREE),
-  };
+/** The ranges of the map's index that hold a box: two for one across 180°. */
+function indexRanges(box: Bounds): object[] {
+  const range = { ...box, bands: wholeNumbers(box.south * BANDS_PER_DEGREE, box.north * BANDS_PER_DEGREE) };
   return box.west <= box.east
     ? [range]
     : [
@@ -96,17 +86,27 @@ function indexRanges(terms: MapTerms, { startsFrom = new Date(0), ...box }: Area
 }
 
 /** The `limit` tells the planner how few ranges there are, and `offset 0` makes it look each one up in the index. */
-export function matching(filter: MapFilter, areas: Area[] = [filter.bounds]): Matches {
-  const ranges = areas.flatMap((area) => indexRanges(filter, area));
+export function matching(filter: MapFilter, boxes: Bounds[] = [filter.bounds]): Matches {
+  const weeks = startWeeks(filter);
+  const ranges = boxes.flatMap(indexRanges).map((range) => ({ weeks, ...range }));
   return sql`select id, lat, lng, start_at from (
       select * from json_to_recordset(${JSON.stringify(ranges)}::text::json) as ranges (
-        west float8, south float8, east float8, north float8, starts_from timestamptz, weeks smallint[], bands smallint[]
+        west float8, south float8, east float8, north float8, weeks smallint[], bands smallint[]
       ) limit ${sql.lit(ranges.length)}
     ) ranges, lateral (
       select id, lat, lng, start_at from activities
       where week = any (weeks) and band = any (bands) and lng between west and east and lat between south and north
-        and start_at >= starts_from and ${matchesApartFromPlace(filter)} offset 0
+        and ${matchesApartFromPlace(filter)} offset 0
     ) found`;
+}
+
+/** In UTC, as days since 1970. It is written as in the index `activities_by_day`. */
+export const START_DAY = sql`((start_at at time zone 'UTC')::date - '1970-01-01')`;
+
+/** The matches anywhere that start on one day, for which the map's index would read a week or two. More conditions may follow. */
+export function matchingOnDay(terms: MapTerms, day: number): Matches {
+  return sql`select id, lat, lng, start_at from activities
+    where ${START_DAY} = ${hiddenFromPlanner(day, 'int')} and ${matchesApartFromPlace(terms)}`;
 }
 
 export async function readPage(

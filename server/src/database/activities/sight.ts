@@ -68,6 +68,6 @@ export function mayDifferFromStrangers(viewer: Viewer): RawBuilder<unknown> {
 }
 
 /** SQL's copy of the contract's `isOpenState`. */
-export function isOpenAt(now: Date, table = 'activities'): RawBuilder<boolean> {
+export function isOpenAt(now: Operand<Date>, table = 'activities'): RawBuilder<boolean> {
   return sql`(${sql.raw(table)}.closed_as is null and ${sql.raw(table)}.end_at > ${now})`;
 }

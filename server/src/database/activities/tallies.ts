@@ -1,7 +1,7 @@
 import { DAY } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { hiddenFromPlanner } from '../engine/prepared';
-import { matching, touchesDays, type Area, type Bounds, type MapFilter, type Matches } from './map';
+import { matching, matchingOnDay, START_DAY, touchesDays, type Bounds, type MapFilter, type Matches } from './map';
 import { mayDifferFromStrangers, maySeeListed, strangersSee } from './sight';
 
 /** A query for tallies of matches: each has a `count`, a `lat_sum` and a `lng_sum`, and the four edges of a box. */
@@ -24,7 +24,7 @@ function justBelow(degrees: number): number {
 }
 
 /** The strips between the `whole` tiles and the edge of the view. */
-function stripsAround(view: Bounds, whole: Bounds): Area[] {
+function stripsAround(view: Bounds, whole: Bounds): Bounds[] {
   const beside = { ...view, south: whole.south, north: justBelow(whole.north) };
   return [
     { ...view, south: whole.north },
@@ -34,9 +34,16 @@ function stripsAround(view: Bounds, whole: Bounds): Area[] {
   ];
 }
 
+/** True of a point in the `whole` tiles of a view. */
+function among(whole: Bounds, view: Bounds, lat: RawBuilder<unknown>, lng: RawBuilder<unknown>): RawBuilder<boolean> {
+  const edge = (name: keyof Bounds): RawBuilder<unknown> => hiddenFromPlanner(whole[name], 'int');
+  return sql`${lat} >= ${edge('south')} and ${lat} < ${edge('north')}
+    and (${lng} >= ${edge('west')} ${view.west <= view.east ? sql`and` : sql`or`} ${lng} < ${edge('east')})`;
+}
+
 /** Rows like those of `activity_tiles`, which turn what a stranger would get into what this viewer gets now. */
 function corrections({ viewerId, now, category }: MapFilter, side: RawBuilder<unknown>): RawBuilder<unknown> {
-  return sql`select floor(date_part('epoch', start_at) / 86400)::int, first_day, last_day,
+  return sql`select ${START_DAY}, first_day, last_day,
       floor(lat / ${side})::int * ${side}, floor(lng / ${side})::int * ${side}, change, change * lat, change * lng
     from (
       select *, (end_at > ${now} and ${maySeeListed(viewerId)})::int - (not ${strangersSee(['nothing'])})::int as change from (
@@ -50,8 +57,6 @@ function corrections({ viewerId, now, category }: MapFilter, side: RawBuilder<un
 function fromTiles(filter: MapFilter, degrees: number, whole: Bounds, beforeDay?: number): Tallies {
   const side = sql.lit(degrees);
   const reach = sql`${sql.lit(degrees - SHORT_OF_EDGE)}::float8`;
-  const edge = (name: keyof Bounds): RawBuilder<unknown> => hiddenFromPlanner(whole[name], 'int');
-  const within = filter.bounds.west <= filter.bounds.east ? sql`and` : sql`or`;
   return sql`
     select sum(count)::int, sum(lat_sum), sum(lng_sum), west, south, least(west + ${reach}, 180), south + ${reach}
     from (
@@ -60,7 +65,7 @@ function fromTiles(filter: MapFilter, degrees: number, whole: Bounds, beforeDay?
         and not ${strangersSee(['nothing'], 'activity_tiles')}
       union all ${corrections(filter, side)}
     ) tiles
-    where south >= ${edge('south')} and south < ${edge('north')} and (west >= ${edge('west')} ${within} west < ${edge('east')})
+    where ${among(whole, filter.bounds, sql`south`, sql`west`)}
       and ${touchesDays(filter)} ${beforeDay === undefined ? sql`` : sql`and start_day < ${hiddenFromPlanner(beforeDay, 'int')}`}
     group by south, west having sum(count) > 0`;
 }
@@ -79,14 +84,9 @@ export function talliesOf(filter: MapFilter, cellDegrees: number): Tallies {
     east: Math.floor(bounds.east / side) * side,
     north: Math.floor(bounds.north / side) * side,
   };
-  const rest = stripsAround(bounds, whole);
   const partDay = startsBy && Math.floor(startsBy.getTime() / DAY);
+  const parts = [oneByOne(matching(filter, stripsAround(bounds, whole))), fromTiles(filter, side, whole, partDay)];
   if (partDay !== undefined)
-    rest.push({
-      ...whole,
-      east: justBelow(whole.east),
-      north: justBelow(whole.north),
-      startsFrom: new Date(partDay * DAY),
-    });
-  return sql`${oneByOne(matching(filter, rest))} union all ${fromTiles(filter, side, whole, partDay)}`;
+    parts.push(oneByOne(sql`${matchingOnDay(filter, partDay)} and ${among(whole, bounds, sql`lat`, sql`lng`)}`));
+  return sql.join(parts, sql` union all `);
 }

@@ -1,10 +1,11 @@
 import { MAX_ASKERS_SHOWN, type Sight } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
-import { blockedBetween, blockedWith } from '../safety/blocked';
+import { sharedRead } from '../engine/shared-reads';
+import { blockedBetween, blockedWith, type Operand } from '../safety/blocked';
 import type { User } from '../tables/accounts';
 import type { Standing, StoredActivity } from '../tables/activities';
-import { ownActivities, viewerColumns, type ActivityCard, type OwnPage } from './cards';
+import { ownActivities, viewerColumns, type ActivityCard } from './cards';
 import { sightOf } from './sight';
 
 type Named = Pick<User, 'id' | 'displayName' | 'photoId'>;
@@ -21,7 +22,7 @@ export interface ViewedActivity extends StoredActivity, ActivityCard {
 }
 
 /** `drivers` is a query for a `user_id` and the time to sort by, `since`. `offset 0` keeps the planner from reading all users. */
-function named(viewerId: string, drivers: RawBuilder<unknown>): RawBuilder<unknown> {
+function named(viewerId: Operand<string>, drivers: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`to_json(array(
     select json_build_object('id', users.id, 'displayName', display_name, 'photoId', photo_id)
     from (${drivers}) drivers
@@ -29,7 +30,7 @@ function named(viewerId: string, drivers: RawBuilder<unknown>): RawBuilder<unkno
     where status = 'active' and users.id not in ${blockedWith(viewerId)} order by since, users.id))`;
 }
 
-function viewed(viewerId: string, source: RawBuilder<unknown>): RawBuilder<unknown> {
+function viewed(viewerId: Operand<string>, source: RawBuilder<unknown>): RawBuilder<unknown> {
   const participants = sql`select user_id, joined_at as since from participations where activity_id = activities.id`;
   const askers = sql`select user_id, asked_at as since from activity_standings
     where activity_id = activities.id and ask = 'waiting' and host_id = ${viewerId}
@@ -46,10 +47,14 @@ export async function findActivityFor(db: Db, viewerId: string, id: string): Pro
   return rows.find(({ sight }) => sight !== 'nothing');
 }
 
-export async function listOwnActivities(db: Db, userId: string, page: OwnPage): Promise<ViewedActivity[]> {
+/** The first page of My activities. */
+export const listOwnActivities = sharedRead<
+  { userId: string; now: Date; endingAfter: Date; size: number },
+  ViewedActivity
+>({ userId: 'text', now: 'timestamptz', endingAfter: 'timestamptz', size: 'int' }, ({ userId, ...page }) => {
   const { rows, order } = ownActivities(userId, page);
-  return (await sql<ViewedActivity>`${viewed(userId, sql`(${rows})`)} order by ${order}`.execute(db)).rows;
-}
+  return sql`${viewed(userId, sql`(${rows})`)} order by ${order}`;
+});
 
 export async function isBlockedWithHost(db: Db, userId: string, activityId: string): Promise<boolean> {
   const blocked = blockedBetween(userId, sql.ref('activities.host_id'));

@@ -2,6 +2,8 @@ import { MAX_UNREAD, type Conversation } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
 import { hiddenFromPlanner } from '../engine/prepared';
+import { sharedRead } from '../engine/shared-reads';
+import type { Operand } from '../safety/blocked';
 import type { StoredActivity } from '../tables/activities';
 import { canSend, messagesShown, openTo } from './conversations';
 
@@ -26,7 +28,11 @@ function isPast([, lastMessageAt, title, id]: ListPosition): RawBuilder<boolean>
 }
 
 /** The driver's conversations, each with the last message that they may see. */
-function withPreviews(userId: string, now: Date, narrowing: RawBuilder<unknown>): RawBuilder<unknown> {
+function withPreviews(
+  userId: Operand<string>,
+  now: Operand<Date>,
+  narrowing: RawBuilder<unknown>,
+): RawBuilder<unknown> {
   return sql`
     select chat.*, coalesce(latest.seq, 0) as last_seq, latest.sent_at as last_message_at,
       latest.body as last_message_body
@@ -41,23 +47,22 @@ function withPreviews(userId: string, now: Date, narrowing: RawBuilder<unknown>)
     ) latest on true`;
 }
 
-async function withUnread(db: Db, userId: string, page: RawBuilder<unknown>): Promise<ListedConversation[]> {
+function withUnread(userId: Operand<string>, page: RawBuilder<unknown>): RawBuilder<ListedConversation> {
   // With a limit that it can see, the planner expects a short chat, and reads all of a long one.
   const unread = sql`select ${messagesShown(sql`page.id`, userId)}
     and m.seq > page.read_seq and m.sender_id <> ${userId} order by m.seq limit ${hiddenFromPlanner(MAX_UNREAD, 'int')}`;
-  const { rows } = await sql<ListedConversation>`
+  return sql`
     select page.*, case when read_seq < last_seq then (select count(*)::int from (${unread}) unread) else 0 end as unread
-    from (${page}) page ${ORDER}`.execute(db);
-  return rows;
+    from (${page}) page ${ORDER}`;
 }
 
 /** The index gives the rows by their minute, so only the last minute of a page is read beyond its end. */
-export function listConversations(
-  db: Db,
-  userId: string,
-  now: Date,
-  { limit, after }: { limit?: number; after?: ListPosition },
-): Promise<ListedConversation[]> {
+function pageOf(
+  userId: Operand<string>,
+  now: Operand<Date>,
+  limit?: Operand<number>,
+  after?: ListPosition,
+): RawBuilder<ListedConversation> {
   const most = sql`(select ${limit}::int)`;
   const latestMinutes = limit ? sql`order by member.active_at desc fetch first ${most} rows with ties` : sql``;
   const where = (narrowing: RawBuilder<unknown>) => withPreviews(userId, now, narrowing);
@@ -65,7 +70,22 @@ export function listConversations(
     ? sql`select * from (${where(sql`and member.active_at = ${after[0]}`)}) same_minute where ${isPast(after)}
       union all ${where(sql`and member.active_at < ${after[0]} ${latestMinutes}`)}`
     : where(latestMinutes);
-  return withUnread(db, userId, limit ? sql`select * from (${candidates}) chats ${ORDER} limit ${most}` : candidates);
+  return withUnread(userId, limit ? sql`select * from (${candidates}) chats ${ORDER} limit ${most}` : candidates);
+}
+
+const readFirstPage = sharedRead<{ userId: string; now: Date; limit: number }, ListedConversation>(
+  { userId: 'text', now: 'timestamptz', limit: 'int' },
+  ({ userId, now, limit }) => pageOf(userId, now, limit),
+);
+
+export async function listConversations(
+  db: Db,
+  userId: string,
+  now: Date,
+  { limit, after }: { limit?: number; after?: ListPosition },
+): Promise<ListedConversation[]> {
+  if (limit && !after) return readFirstPage(db, { userId, now, limit });
+  return (await pageOf(userId, now, limit, after).execute(db)).rows;
 }
 
 /** Those of the ids that the driver may read. */
@@ -76,5 +96,6 @@ export async function findConversations(
   ids: string[],
 ): Promise<ListedConversation[]> {
   if (ids.length === 0) return [];
-  return withUnread(db, userId, withPreviews(userId, now, sql`and c.id = any (${hiddenFromPlanner(ids, 'text[]')})`));
+  const chats = withPreviews(userId, now, sql`and c.id = any (${hiddenFromPlanner(ids, 'text[]')})`);
+  return (await withUnread(userId, chats).execute(db)).rows;
 }

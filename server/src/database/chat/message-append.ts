@@ -1,8 +1,9 @@
 import type { Conversation } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { RowOf } from '../db';
+import { INPUTS } from '../engine/shared-reads';
 import { audienceOf, canSend, openTo } from './conversations';
-import { INPUTS, sharedStatement, type Attempt, type LockWait } from './shared-statements';
+import { sharedStatement, type Attempt, type LockWait } from './shared-statements';
 
 export type Draft = Omit<RowOf<'messages'>, 'seq'>;
 

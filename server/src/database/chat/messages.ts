@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { blockedWith } from '../safety/blocked';
 import type { Db, RowOf } from '../db';
-import { hiddenFromPlanner } from '../engine/prepared';
+import { sharedRead } from '../engine/shared-reads';
 import { messagesShown } from './conversations';
 
 export type NamedMessage = RowOf<'messages'> & { senderName: string };
@@ -45,20 +45,14 @@ export function listMessages(
 }
 
 /** The last `limit` messages of each conversation, oldest first. The caller has checked that the viewer may read them. */
-export async function listLatestMessages(
-  db: Db,
-  viewerId: string,
-  conversationIds: string[],
-  limit: number,
-): Promise<NamedMessage[]> {
-  if (conversationIds.length === 0) return [];
-  const { rows } = await sql<NamedMessage>`
-    select latest.* from unnest(${hiddenFromPlanner(conversationIds, 'text[]')}) chat cross join lateral (
+export const listLatestMessages = sharedRead<{ viewerId: string; ids: string[]; limit: number }, NamedMessage>(
+  { viewerId: 'text', ids: 'text[]', limit: 'int' },
+  ({ viewerId, ids, limit }) => sql`
+    select latest.* from unnest(${ids}) chat cross join lateral (
       select m.*, sender.display_name as sender_name ${messagesShown(sql`chat`, viewerId)}
-      order by m.seq desc limit ${hiddenFromPlanner(limit, 'int')}) latest
-    order by seq`.execute(db);
-  return rows;
-}
+      order by m.seq desc limit ${limit}) latest
+    order by seq`,
+);
 
 /** Nothing for a suspended or deleted driver, whose messages nobody is shown. */
 export async function findSenderName(db: Db, id: string): Promise<string | undefined> {

@@ -1,7 +1,8 @@
 import type { ReadMark } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { INPUTS } from '../engine/shared-reads';
 import { openTo } from './conversations';
-import { INPUTS, sharedStatement, type Attempt, type LockWait } from './shared-statements';
+import { sharedStatement, type Attempt, type LockWait } from './shared-statements';
 
 type Mark = ReadMark & { userId: string };
 

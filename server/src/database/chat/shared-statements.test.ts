@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openInMemory } from '../engine/embedded';
-import { INPUTS, sharedStatement } from './shared-statements';
+import { INPUTS } from '../engine/shared-reads';
+import { sharedStatement } from './shared-statements';
 
 test('a write that never gets its turn is refused as unavailable, and not tried for ever', async () => {
   const db = await openInMemory();

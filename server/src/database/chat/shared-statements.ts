@@ -1,14 +1,12 @@
-import { CompiledQuery, sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { Refusal } from '../../utils/refusal';
 import type { Db } from '../db';
 import { batched } from '../engine/batched';
+import { runnerOf } from '../engine/shared-reads';
 
 const MOST_TRIES_ALONE = 5;
 /** A batch spends much of its time on its commit, so the next hardly waits for it. */
 const LONGEST_WAIT_MS = 1;
-
-/** A shared statement's only parameter: its inputs as JSON, each with its `place`. */
-export const INPUTS = sql`$1::text::json`;
 
 /** What follows `for update`. */
 export type LockWait = RawBuilder<unknown>;
@@ -18,16 +16,6 @@ export interface Attempt {
   place: number;
   /** Nothing was written, since a row was locked or has just changed. */
   mustRepeat: boolean;
-}
-
-/** The text never changes, and building it would cost about as much as running it. */
-function runnerOf<Out>(statement: RawBuilder<unknown>): (db: Db, inputs: object[]) => Promise<Out[]> {
-  let text: string | undefined;
-  return async (db, inputs) => {
-    text ??= statement.compile(db).sql;
-    const placed = JSON.stringify(inputs.map((input, index) => ({ place: index + 1, ...input })));
-    return (await db.executeQuery<Out>(CompiledQuery.raw(text, [placed]))).rows;
-  };
 }
 
 /**

@@ -3,7 +3,7 @@ import type { RawBuilder } from 'kysely';
 import type { Db } from '../db';
 import { hiddenFromPlanner } from './prepared';
 
-const MOST_IN_A_BATCH = 200;
+export const MOST_IN_A_BATCH = 200;
 /** A statement that is stuck holds up the next batch no longer than this. */
 const LONGEST_WAIT_MS = 50;
 

@@ -35,12 +35,13 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
   };
 }
 
-type SqlType = 'text' | 'smallint' | 'int' | 'bigint' | 'float8' | 'timestamptz' | 'boolean';
+type Scalar = 'text' | 'smallint' | 'int' | 'bigint' | 'float8' | 'timestamptz' | 'boolean';
+export type SqlType = Scalar | `${Scalar}[]`;
 
 /**
  * A value that the planner cannot look at. PostgreSQL keeps a plan only if it looks no dearer than one made for the
  * values at hand, and a short list or a narrow range always looks cheaper, though the plan comes out the same.
  */
-export function hiddenFromPlanner(value: unknown, type: SqlType | `${SqlType}[]`): RawBuilder<unknown> {
+export function hiddenFromPlanner(value: unknown, type: SqlType): RawBuilder<unknown> {
   return sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
 }

@@ -1,7 +1,10 @@
+import { LIST_PAGE } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
+import { sharedRead } from '../engine/shared-reads';
 import { labelOf } from '../people/locations';
 import { existsFor, PROFILE_COLUMNS, type ProfileRow } from '../people/people';
+import type { Operand } from '../safety/blocked';
 
 export interface RelatedRow extends ProfileRow {
   /** A friend's name as it is sorted, or a request's id. */
@@ -14,8 +17,6 @@ export interface RelatedList {
   limit?: number;
   /** The friend after whom the page starts. */
   after?: [key: string, id: string];
-  /** Spares the work of a distance. */
-  unlabelled?: boolean;
 }
 
 /** In a subquery, the limit does not make PostgreSQL plan the statement anew at each run. Null is no limit. */
@@ -24,7 +25,10 @@ function atMost(limit: number | undefined): RawBuilder<unknown> {
 }
 
 /** A query for `other_id` and `key`, and the order to read it in. */
-function entriesOf(viewerId: string, { relation, after = ['', ''] }: RelatedList): [RawBuilder<unknown>, string] {
+function entriesOf(
+  viewerId: Operand<string>,
+  { relation, after = ['', ''] }: RelatedList,
+): [RawBuilder<unknown>, string] {
   if (relation === 'friends') {
     const start = sql`(${after[0]}, ${after[1]})`;
     const friends = sql`
@@ -39,20 +43,36 @@ function entriesOf(viewerId: string, { relation, after = ['', ''] }: RelatedList
 }
 
 /** The entries are sorted first, and `offset 0` keeps it so: only the profiles of one page are read. */
-function profilesOf(viewerId: string, list: RelatedList, now: Date): RawBuilder<unknown> {
+function profilesOf(viewerId: Operand<string>, list: RelatedList, label: RawBuilder<unknown>): RawBuilder<unknown> {
   const [entries, order] = entriesOf(viewerId, list);
   return sql`(
     select profile.*, key, ${sql.lit(list.relation)}::text as relation
     from (${entries} order by ${sql.raw(order)} offset 0) entries
     cross join lateral (
-      select ${PROFILE_COLUMNS}, ${list.unlabelled ? sql`null::integer` : labelOf(viewerId, now)} as km
+      select ${PROFILE_COLUMNS}, ${label} as km
       from users where id = other_id and ${existsFor(viewerId)} offset 0
     ) profile
     order by ${sql.raw(order)} ${atMost(list.limit)})`;
 }
 
+function allOf(viewerId: Operand<string>, lists: RelatedList[], label: RawBuilder<unknown>): RawBuilder<RelatedRow> {
+  const queries = lists.map((list) => profilesOf(viewerId, list, label));
+  return sql`${sql.join(queries, sql` union all `)}`;
+}
+
 /** Reads all the `lists` in one statement. */
 export async function listRelated(db: Db, viewerId: string, lists: RelatedList[], now: Date): Promise<RelatedRow[]> {
-  const queries = lists.map((list) => profilesOf(viewerId, list, now));
-  return (await sql<RelatedRow>`${sql.join(queries, sql` union all `)}`.execute(db)).rows;
+  return (await allOf(viewerId, lists, labelOf(viewerId, now)).execute(db)).rows;
 }
+
+/** The friends' list is one longer than a page, which shows whether another follows. */
+const FIRST_PAGES: RelatedList[] = [
+  { relation: 'friends', limit: LIST_PAGE + 1 },
+  { relation: 'received', limit: LIST_PAGE },
+  { relation: 'sent', limit: LIST_PAGE },
+];
+
+/** Without distances. */
+export const listFirstPages = sharedRead<{ viewerId: string }, RelatedRow>({ viewerId: 'text' }, ({ viewerId }) =>
+  allOf(viewerId, FIRST_PAGES, sql`null::integer`),
+);

@@ -61,6 +61,9 @@ create table withdrawn_publications (
 drop index activities_on_map;
 create index activities_on_map on activities (week, band, lng, start_at, first_day)
   include (lat, end_at, last_day, category, host_id, id, audience) where listed;
+-- A wide view counts its last, partial day from this.
+create index activities_by_day on activities (((start_at at time zone 'UTC')::date - '1970-01-01'), start_at)
+  include (lat, lng, end_at, first_day, last_day, category, host_id, id, audience) where listed;
 create index on activities (host_id) where listed;
 -- Finds those that were taken off the map by a clock that ran ahead.
 create index activities_past on activities (end_at) where not listed and closed_as is null;

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { maySee, maySeeHost } from '../activities/sight';
 import type { Db } from '../db';
 import { hiddenFromPlanner } from '../engine/prepared';
+import { sharedRead } from '../engine/shared-reads';
 import { blockedBetween, blockedWith } from '../safety/blocked';
 import type { StoredActivity } from '../tables/activities';
 import type { NoticeRow } from '../tables/chat';
@@ -32,12 +33,11 @@ const IS_STILL_KNOWN = sql`(n.kind = 'friend_request' or exists (select from fri
  * Leaves out of `found` what concerns a blocked, suspended or deleted driver. Of an activity that a moderator removed,
  * only the news of that is left.
  */
-async function shown(
-  db: Db,
+function shown(
   found: RawBuilder<unknown>,
   isBlocked: (driverId: RawBuilder<unknown>) => RawBuilder<unknown>,
-): Promise<NamedNotice[]> {
-  const { rows } = await sql<NamedNotice>`
+): RawBuilder<NamedNotice> {
+  return sql`
     with n as (${found})
     select n.*, person.display_name, case when photo_id is not null and ${IS_STILL_KNOWN} then photo_id end as photo_id,
       a.closed_as = 'removed' as activity_removed
@@ -47,8 +47,11 @@ async function shown(
     where (n.person_id is null or (person.status = 'active' and not ${isBlocked(sql`n.person_id`)}))
       and (a.host_id is null or n.as_stranger or not ${isBlocked(sql`a.host_id`)})
       and (a.closed_as is distinct from 'removed' or n.kind in ('activity_cancelled', 'content_removed'))
-    order by n.created_at desc, n.turn desc, n.id`.execute(db);
-  return rows;
+    order by n.created_at desc, n.turn desc, n.id`;
+}
+
+async function shownToReaders(db: Db, found: RawBuilder<unknown>): Promise<NamedNotice[]> {
+  return (await shown(found, (id) => blockedBetween(sql`n.user_id`, id)).execute(db)).rows;
 }
 
 /** A find on a plan stands only while its activity is on, and the driver may see it. */
@@ -60,14 +63,18 @@ async function withoutLostFinds(db: Db, userId: string, notices: NamedNotice[]):
   return notices.filter(({ planId, activityId }) => !planId || rows.some(({ id }) => id === activityId));
 }
 
-/** Newest first: the latest, and the unread ones that must not be pushed out. */
-export async function listNotices(db: Db, userId: string): Promise<NamedNotice[]> {
+const readListed = sharedRead<{ userId: string }, NamedNotice>({ userId: 'text' }, ({ userId }) => {
   const latest = sql`order by created_at desc, turn desc limit ${sql.lit(NOTICES_SHOWN)}`;
   const own = sql`select ${COLUMNS}, null as plan_id from notices where user_id = ${userId}`;
   const kept = KEPT_IN_LIST.map((kind) => sql`(${own} and not read and kind = ${sql.lit(kind)} ${latest})`);
   const found = sql`(${own} ${latest}) union ${sql.join(kept, sql` union `)}
     union all (select ${COLUMNS}, plan_id from plan_notices where user_id = ${userId} ${latest})`;
-  return withoutLostFinds(db, userId, await shown(db, found, (id) => sql`${id} in ${blockedWith(userId)}`));
+  return shown(found, (id) => sql`${id} in ${blockedWith(userId)}`);
+});
+
+/** Newest first: the latest, and the unread ones that must not be pushed out. */
+export async function listNotices(db: Db, userId: string): Promise<NamedNotice[]> {
+  return withoutLostFinds(db, userId, await readListed(db, { userId }));
 }
 
 /** They stay locked, so that a driver who reads one meanwhile has either read it before a merge or not at all. */
@@ -99,7 +106,7 @@ export async function saveNotices(db: Db, kind: NoticeKind, rows: NoticeRow[]): 
     : sql`insert into notices (${COLUMNS}) select ${values} from ${given}
         on conflict (id) do update set (created_at, revision, turn, details, mail_at, mail_by) = (excluded.created_at,
           excluded.revision, excluded.turn, excluded.details, excluded.mail_at, excluded.mail_by)`;
-  return shown(db, sql`${saved} returning *`, (id) => blockedBetween(sql`n.user_id`, id));
+  return shownToReaders(db, sql`${saved} returning *`);
 }
 
 /** Every row of the given notices that their readers may see. */
@@ -110,7 +117,7 @@ export function listMergedRows(db: Db, kind: NoticeKind, rows: NoticeRow[]): Pro
     : sql``;
   const found = sql`select * from ${sql.table(tableOf(kind))} merged
     where user_id = any (${hiddenFromPlanner(userIds, 'text[]')}) and not read and coalesce(merged_into, id) = any (${hiddenFromPlanner(ids, 'text[]')}) ${standing}`;
-  return shown(db, found, (id) => blockedBetween(sql`n.user_id`, id));
+  return shownToReaders(db, found);
 }
 
 type NoticedActivity = Pick<StoredActivity, 'title' | 'category' | 'startAt' | 'timeZone'> & { strangerIds: string[] };

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
 import { hiddenFromPlanner } from '../engine/prepared';
 import { friendIdsOf } from '../friends/friendships';
-import { blockedWith } from '../safety/blocked';
+import { blockedWith, type Operand } from '../safety/blocked';
 import type { User } from '../tables/accounts';
 import { labelOf } from './locations';
 
@@ -30,7 +30,7 @@ export function relationTo(viewerId: string): RawBuilder<Relation> {
 }
 
 /** True of a row of `users` who is active, and has no block with the viewer. */
-export function existsFor(viewerId: string): RawBuilder<boolean> {
+export function existsFor(viewerId: Operand<string>): RawBuilder<boolean> {
   return sql`status = 'active' and users.id not in ${blockedWith(viewerId)}`;
 }
 

@@ -20,11 +20,14 @@ export interface Hit {
   firstDay: number;
 }
 
-/** By column, which PostgreSQL writes several times quicker than by row. */
-type Candidates = [ids: string[] | null, lats: number[], lngs: number[], starts: number[], firstDays: number[]];
+/** The ids with spaces between them, and four doubles for each: writing numbers as text takes longer than finding them. */
+export interface Candidates {
+  ids: string | null;
+  numbers: Buffer;
+}
 
-export const CANDIDATES = sql`json_build_array(array_agg(id), array_agg(lat), array_agg(lng),
-  array_agg(date_part('epoch', start_at)::bigint), array_agg(first_day))`;
+export const CANDIDATES = sql`string_agg(id, ' ') as ids, string_agg(
+  float8send(lat) || float8send(lng) || float8send(date_part('epoch', start_at)) || float8send(first_day), '') as numbers`;
 
 /** Narrower strips would hold fewer activities that are off the run, but cost more look-ups. */
 const GRID = { bandsPerDegree: BANDS_PER_DEGREE, degreesWide: 2 };
@@ -35,7 +38,7 @@ export function termsOf({ userId, firstDay, lastDay }: StoredPlan, now: Date): M
 }
 
 /** Each strip is one range of the map's index in each week, so the table is not read. */
-function candidatesOf(run: Run, now: Date): RawBuilder<unknown> {
+function candidatesOf(run: Run, place: number, now: Date): RawBuilder<unknown> {
   const terms = termsOf(run, now);
   const strips = stripsAlong(run.course, CORRIDOR_KM, GRID);
   const columns = STRIP_COLUMNS.map((name) =>
@@ -44,25 +47,27 @@ function candidatesOf(run: Run, now: Date): RawBuilder<unknown> {
       'float8[]',
     ),
   );
-  return sql`(select ${CANDIDATES} from unnest(${sql.join(columns)}) strip (${sql.raw(STRIP_COLUMNS.join())}), lateral (
+  return sql`(select ${sql.lit(place)} as place, ${CANDIDATES}
+    from unnest(${sql.join(columns)}) strip (${sql.raw(STRIP_COLUMNS.join())}), lateral (
     select id, lat, lng, start_at, first_day from activities
     where week = any (${hiddenFromPlanner(startWeeks(terms), 'smallint[]')}) and activities.band = strip.band::smallint
       and lng >= west and lng < east and lat between south and north and ${matchesApartFromPlace(terms)} offset 0
   ) pins)`;
 }
 
-export function hitsAmong([ids, lats, lngs, starts, firstDays]: Candidates, course: Course): Hit[] {
+export function hitsAmong({ ids, numbers }: Candidates, course: Course): Hit[] {
   const hits: Hit[] = [];
-  ids?.forEach((id, at) => {
-    const nearest = passing(course, { lat: lats[at]!, lng: lngs[at]! }, CORRIDOR_KM);
-    if (nearest) hits.push({ id, start: starts[at]!, firstDay: firstDays[at]!, alongKm: Math.round(nearest.alongKm) });
+  const read = (row: number, column: number): number => numbers.readDoubleBE(8 * (4 * row + column));
+  ids?.split(' ').forEach((id, at) => {
+    const nearest = passing(course, { lat: read(at, 0), lng: read(at, 1) }, CORRIDOR_KM);
+    if (nearest) hits.push({ id, start: read(at, 2), firstDay: read(at, 3), alongKm: Math.round(nearest.alongKm) });
   });
   return hits.sort((a, b) => a.alongKm - b.alongKm || a.start - b.start || (a.id < b.id ? -1 : 1));
 }
 
 /** For each run, in one statement: the open activities that its driver may see along it on its days, in road order. */
 export async function findHits(db: Db, runs: Run[], now: Date): Promise<Hit[][]> {
-  const { rows } = await sql<{ found: string }>`
-    select json_build_array(${sql.join(runs.map((run) => candidatesOf(run, now)))})::text as found`.execute(db);
-  return (JSON.parse(rows[0]!.found) as Candidates[]).map((candidates, at) => hitsAmong(candidates, runs[at]!.course));
+  const queries = runs.map((run, place) => candidatesOf(run, place, now));
+  const { rows } = await sql<Candidates>`${sql.join(queries, sql` union all `)} order by place`.execute(db);
+  return rows.map((candidates, at) => hitsAmong(candidates, runs[at]!.course));
 }

@@ -1,8 +1,7 @@
 import { DAY, Id, LIST_PAGE, PAST_ACTIVITY_DAYS, type Activity, type PageQuery, type Replica } from '@tds/contract';
 import { z } from 'zod';
-import { listOwnCards, type ActivityCard, type OwnPage } from '../../database/activities/cards';
+import { listOwnCards, type ActivityCard } from '../../database/activities/cards';
 import { listOwnActivities } from '../../database/activities/viewed';
-import type { Db } from '../../database/db';
 import { pageOf, readCursor } from '../../utils/cursor';
 import type { Driver } from '../accounts/account';
 import type { World } from '../world';
@@ -14,24 +13,26 @@ const Position = z
   .tuple([z.boolean(), z.int().min(0).max(1e14), Id])
   .transform(([closed, start, id]) => ({ closed, startAt: new Date(start), id }));
 
-async function ownPage<Row extends ActivityCard>(
-  world: World,
-  driver: Driver,
-  { limit, cursor }: Partial<PageQuery>,
-  list: (db: Db, userId: string, page: OwnPage) => Promise<Row[]>,
-): Promise<{ rows: Row[]; nextCursor?: string | null }> {
-  const now = world.now();
-  const endingAfter = new Date(now.getTime() - PAST_ACTIVITY_DAYS * DAY);
-  const page = { now, endingAfter, after: readCursor(Position, cursor), size: limit && limit + 1 };
-  return pageOf(await list(world.db, driver.id, page), limit, (row) => [!isOpen(row, now), +row.startAt, row.id]);
+function periodAt(now: Date): { now: Date; endingAfter: Date } {
+  return { now, endingAfter: new Date(now.getTime() - PAST_ACTIVITY_DAYS * DAY) };
+}
+
+function ownPage<Row extends ActivityCard>(
+  rows: Row[],
+  now: Date,
+  limit?: number,
+): { rows: Row[]; nextCursor?: string | null } {
+  return pageOf(rows, limit, (row) => [!isOpen(row, now), +row.startAt, row.id]);
 }
 
 export async function myActivities(
   world: World,
   driver: Driver,
-  query: PageQuery,
+  { limit, cursor }: PageQuery,
 ): Promise<{ activities: Activity[]; nextCursor?: string | null }> {
-  const { rows, nextCursor } = await ownPage(world, driver, query, listOwnCards);
+  const now = world.now();
+  const page = { ...periodAt(now), after: readCursor(Position, cursor), size: limit && limit + 1 };
+  const { rows, nextCursor } = ownPage(await listOwnCards(world.db, driver.id, page), now, limit);
   return { activities: await describeCards(world, driver, rows), nextCursor };
 }
 
@@ -40,7 +41,9 @@ export async function heldActivities(
   world: World,
   driver: Driver,
 ): Promise<Pick<Replica, 'activities' | 'moreActivities'>> {
-  const { rows, nextCursor = null } = await ownPage(world, driver, { limit: LIST_PAGE }, listOwnActivities);
+  const now = world.now();
+  const found = await listOwnActivities(world.db, { userId: driver.id, ...periodAt(now), size: LIST_PAGE + 1 });
+  const { rows, nextCursor = null } = ownPage(found, now, LIST_PAGE);
   const activities = Object.fromEntries(rows.map((row) => [row.id, shapeDetail(world, row)]));
   return { activities, moreActivities: { nextCursor } };
 }

@@ -20,7 +20,8 @@ export async function heldChats(
   const held = conversations.filter(({ id }, place) => place < HELD.chats || alsoIds.includes(id));
   const spokenIds = held.filter(({ lastSeq }) => lastSeq > 0).map(({ id }) => id);
   const found = new Map(held.map(({ id }): [string, Message[]] => [id, []]));
-  for (const message of await listLatestMessages(world.db, driver.id, spokenIds, HELD.messages + 1))
+  const wanted = { viewerId: driver.id, ids: spokenIds, limit: HELD.messages + 1 };
+  for (const message of spokenIds.length > 0 ? await listLatestMessages(world.db, wanted) : [])
     found.get(message.conversationId)!.push(describeMessage(message));
 
   const transcripts: Replica['transcripts'] = {};

@@ -1,6 +1,6 @@
 import { Id, type FriendList, type PageQuery, type PendingRequests, type Relation } from '@tds/contract';
 import { z } from 'zod';
-import { listRelated, type RelatedList } from '../../database/friends/lists';
+import { listRelated, type RelatedList, type RelatedRow } from '../../database/friends/lists';
 import { pageOf, readCursor } from '../../utils/cursor';
 import type { Driver } from '../accounts/account';
 import { shaperFor } from '../people/people';
@@ -8,16 +8,15 @@ import type { World } from '../world';
 
 const FriendPosition = z.tuple([z.string().regex(/^[^\p{Cc}\p{Cs}]*$/u), Id]);
 
-/** Lists that were not asked for come empty. The friends' list must be one longer than `pageSize`. */
-export async function readLists(
+/** Lists that were not read come empty. The friends' list must be one longer than `pageSize`. */
+export async function shapeLists(
   world: World,
   driver: Driver,
-  lists: RelatedList[],
+  related: RelatedRow[],
   pageSize?: number,
 ): Promise<{ friends: FriendList; requests: PendingRequests }> {
-  const related = await listRelated(world.db, driver.id, lists, world.now());
   const shape = await shaperFor(world, driver, related);
-  const being = (wanted: Relation): typeof related => related.filter(({ relation }) => relation === wanted);
+  const being = (wanted: Relation): RelatedRow[] => related.filter(({ relation }) => relation === wanted);
   const requests = (relation: Relation): PendingRequests['sent'] =>
     being(relation).map((row) => ({ id: row.key, person: shape(row) }));
   const { rows, nextCursor } = pageOf(being('friends'), pageSize, ({ key, id }) => [key, id]);
@@ -37,9 +36,11 @@ export async function friendsOf(
     limit: limit && limit + 1,
     after: readCursor(FriendPosition, cursor),
   };
-  return (await readLists(world, driver, [list], limit)).friends;
+  const related = await listRelated(world.db, driver.id, [list], world.now());
+  return (await shapeLists(world, driver, related, limit)).friends;
 }
 
 export async function pendingRequestsOf(world: World, driver: Driver): Promise<PendingRequests> {
-  return (await readLists(world, driver, [{ relation: 'received' }, { relation: 'sent' }])).requests;
+  const related = await listRelated(world.db, driver.id, [{ relation: 'received' }, { relation: 'sent' }], world.now());
+  return (await shapeLists(world, driver, related)).requests;
 }

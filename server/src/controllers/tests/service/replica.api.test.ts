@@ -1,7 +1,12 @@
 import { changesSince, emptyReplica, tagsOf, withChanges } from '@tds/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { block, drivers } from '../../../../testing/activities';
 import { testServer } from '../../../../testing/harness';
+import { befriend, hostActivity, say } from '../../../../testing/safety';
+import { admit } from '../../../model/accounts/admission';
+import { catchUp } from '../../../model/replica/replica';
+import { digest } from '../../../utils/secrets';
 
 const server = testServer();
 
@@ -61,4 +66,34 @@ test('any held replica becomes the current one through the changes that its tags
     expect(changesSince(tagsOf(current), current)).toEqual({ changed: {}, outdated: [] });
   });
   fc.assert(converges, { seed: 1, numRuns: 300 });
+});
+
+test('drivers who catch up together share their statements, and each gets what they would alone', async () => {
+  const { world } = server;
+  const all = await drivers(server, 5);
+  const [host, blocker, blocked, friend, stranger] = all;
+  const { chatGroupId } = await hostActivity(host, [blocker, blocked, friend]);
+  for (const driver of [host, blocker, blocked, friend]) await say(driver, chatGroupId, driver.id);
+  await befriend(friend, blocked);
+  await block(blocker, blocked);
+  const admitted = await Promise.all(all.map(({ token }) => admit(world, digest(token), 'driver')));
+  let statements = 0;
+  const db = world.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    transformResult: async ({ result }) => (statements++, result),
+  });
+  const replicaOf = async (driver) => (await catchUp({ ...world, db }, driver, '', [])).changed;
+
+  const together = await Promise.all(admitted.map(replicaOf));
+  const shared = statements;
+  for (const [at, driver] of admitted.entries()) expect(together[at]).toEqual(await replicaOf(driver));
+  expect(shared).toBeLessThan((statements - shared) / 2);
+
+  const readBy = (driver) => together[all.indexOf(driver)].transcripts?.[chatGroupId].messages.map(({ body }) => body);
+  expect([blocker, blocked, friend, stranger].map(readBy)).toEqual([
+    [host.id, blocker.id, friend.id],
+    [host.id, blocked.id, friend.id],
+    [host.id, blocker.id, blocked.id, friend.id],
+    undefined,
+  ]);
 });
