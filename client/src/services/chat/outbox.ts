@@ -37,6 +37,7 @@ const OUTBOX = defineStore({
   version: 0,
   schema: z.object({ unsent: z.array(Unsent) }),
   initial: { unsent: [] },
+  queue: true,
 });
 
 export interface Outbox {

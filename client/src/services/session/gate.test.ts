@@ -1,7 +1,9 @@
+import { waitFor } from '@testing-library/react-native';
 import { blankDraft } from '@/utils/activity-draft';
 import { testDevice } from '../../../testing/device';
 import { fakeServer, refusal } from '../../../testing/fake-server';
 import { launch, signIn } from '../../../testing/session';
+import { openSession } from './session';
 import { signOut } from './sign-out';
 
 const HOME = { lat: 41.6, lng: -90.8 };
@@ -70,4 +72,21 @@ test('signing out in one tab ends the session in another', async () => {
   device.vaultChanged();
   await changeOf(gate.state);
   expect([gate.state.getState().session, Object.keys(device.stored)]).toEqual([undefined, ['installed']]);
+});
+
+test('a tab adds to what another has left waiting', async () => {
+  const { device, outbox, intents } = await signIn();
+  fakeServer.setOnline(false);
+  const other = await openSession({ ...testDevice(), storage: device.storage }, { token: 'token', onExpired() {} });
+  other.outbox.send('chat', 'first');
+  void other.intents.ask('block', { driver: { id: 'bo', displayName: 'Bo' } });
+  await waitFor(() => expect(device.stored.intents).toContain('waiting'));
+  await other.close();
+
+  device.comeToFront();
+  await changeOf(outbox.state);
+  outbox.send('chat', 'second');
+  void intents.ask('block', { driver: { id: 'cy', displayName: 'Cy' } });
+  await waitFor(() => expect(device.stored.intents).toMatch(/Bo.*Cy/));
+  expect(device.stored.outbox).toMatch(/first.*second/);
 });

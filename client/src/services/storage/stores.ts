@@ -11,6 +11,8 @@ export interface StoreKind<T> {
   upgrade?(state: unknown, from: number): unknown;
   /** The least time between two writes, for a store that is large and changes often. */
   restMs?: number;
+  /** It holds what waits to be sent, which a second browser tab must add to, and not write over. */
+  queue?: boolean;
 }
 
 /** State that survives a restart. Read it in React with zustand's `useStore`. */
@@ -21,6 +23,8 @@ export interface Stored<T> extends StoreApi<T> {
 
 export interface Stores {
   open<T extends object>(kind: StoreKind<T>): Promise<Stored<T>>;
+  /** Takes up the queues as another tab has left them. */
+  takeUpQueues(): void;
   /** Waits for the writes under way. Nothing is written afterwards. */
   close(): Promise<void>;
 }
@@ -32,31 +36,49 @@ export function defineStore<T extends object>(kind: StoreKind<T> & { initial: No
 }
 
 /** Undefined for what is missing or unreadable. */
-export async function readStored<T>(storage: KeyValues, kind: Omit<StoreKind<T>, 'initial'>): Promise<T | undefined> {
+function parse<T>(text: string | null, kind: Omit<StoreKind<T>, 'initial'>): T | undefined {
   try {
-    const { state, version } = Envelope.parse(JSON.parse((await storage.get(kind.name)) ?? ''));
+    const { state, version } = Envelope.parse(JSON.parse(text ?? ''));
     return kind.schema.parse(version < kind.version ? kind.upgrade?.(state, version) : state);
   } catch {
     return undefined;
   }
 }
 
+const read = (storage: KeyValues, name: string): Promise<string | null> => storage.get(name).catch(() => null);
+
+export async function readStored<T>(storage: KeyValues, kind: Omit<StoreKind<T>, 'initial'>): Promise<T | undefined> {
+  return parse(await read(storage, kind.name), kind);
+}
+
 export function createStores(storage: KeyValues): Stores {
   const writes = new Set<Promise<void>>();
+  const rereads: (() => Promise<void>)[] = [];
   let closed = false;
 
   async function open<T extends object>(kind: StoreKind<T>): Promise<Stored<T>> {
-    const found = await readStored(storage, kind);
-    const store = createStore(() => found ?? kind.initial);
+    let known = await read(storage, kind.name);
+    const store = createStore(() => parse(known, kind) ?? kind.initial);
     let [written, rested] = [Promise.resolve(), Promise.resolve()];
     let due = false;
+
+    async function reread(): Promise<void> {
+      await written;
+      const before = store.getState();
+      const text = await read(storage, kind.name);
+      if (text !== known && store.getState() === before) store.setState(parse(text, kind) ?? before, true);
+    }
+    if (kind.queue) rereads.push(reread);
 
     async function write(): Promise<void> {
       due = false;
       if (closed) return;
       const text = JSON.stringify({ state: store.getState(), version: kind.version });
       // With its storage full, the app still works until it is closed.
-      const writing = storage.set(kind.name, text).catch(() => {});
+      const writing = storage.set(kind.name, text).then(
+        () => void (known = text),
+        () => {},
+      );
       writes.add(writing);
       await writing;
       writes.delete(writing);
@@ -73,6 +95,7 @@ export function createStores(storage: KeyValues): Stores {
 
   return {
     open,
+    takeUpQueues: () => rereads.forEach((reread) => void reread()),
     async close() {
       closed = true;
       await Promise.all(writes);
