@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { READS, type Rate } from '../core/rates';
 import type { Refusals, Route } from '../core/route';
-import { ById, DAY, HOUR, MINUTE, Point } from '../core/values';
+import { ById, DAY, HOUR, Id, MINUTE, Point } from '../core/values';
 import { Activity } from './activity-shapes';
 
 export const MAX_PLANS = 5;
@@ -27,6 +27,9 @@ export const PlanFields = z
     places: z.array(Point.overwrite(roundPlace), PLACES).min(PLAN_PLACES.min, PLACES).max(PLAN_PLACES.max, PLACES),
     from: CalendarDate,
     to: CalendarDate,
+    replaces: Id.optional().describe(
+      'One of your runs, which is erased if this one is stored. An unknown id is ignored',
+    ),
   })
   .refine(({ from, to }) => from <= to, { path: ['to'], message: 'The last day is before the first' })
   .refine(({ from, to }) => Date.parse(to) - Date.parse(from) < MAX_PLAN_DAYS * DAY, {

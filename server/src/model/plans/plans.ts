@@ -28,7 +28,7 @@ function named(place: Point): Plan['places'][number] {
 export async function createPlan(
   world: World,
   driver: Pick<Driver, 'id'>,
-  { places, from, to }: PlanFields,
+  { places, from, to, replaces }: PlanFields,
 ): Promise<Plan> {
   const now = world.now();
   const zones = places.map(timeZoneAt);
@@ -42,6 +42,7 @@ export async function createPlan(
   const plan = { id: newId(), userId: driver.id, places: places.map(named), path, km: Math.round(course.km), ...days };
   await transaction(world, async ({ db, fanout }) => {
     if ((await lockUser(db, driver.id)).status !== 'active') throw new Refusal('not_signed_in');
+    if (replaces) await deletePlans(db, { userId: driver.id, id: replaces });
     if ((await listPlans(db, driver.id, now)).length >= MAX_PLANS) throw new Refusal('too_many_plans');
     await insertPlan(db, plan, new Date(endOfDay(days.lastDay, zones).getTime() + DAY));
     const [hits = []] = await findHits(db, [{ ...plan, course }], now);

@@ -2,7 +2,7 @@ import { DAY, EVENING, haversineKm, LIST_PAGE, MAX_OPEN_ACTIVITIES } from '@tds/
 import { beforeEach, describe, expect, test } from 'vitest';
 import { CHICAGO, DENVER, drivers, ids, outcome, publish, WALCOTT } from '../../../../testing/activities';
 import { testServer } from '../../../../testing/harness';
-import { clearRoads, heldRuns, planRun, runFields } from '../../../../testing/plans';
+import { clearRoads, heldRuns, planNotices, planRun, runFields } from '../../../../testing/plans';
 import { insertSource } from '../../../database/places/stops';
 
 const KEARNEY = { lat: 40.6708, lng: -99.1222 };
@@ -64,6 +64,26 @@ describe('planning', () => {
     for (let tries = 0; tries < 2; tries++) expect((await driver.delete(`/plans/${id}`)).status).toBe(204);
     expect(outcome(await driver.get(`/plans/${id}/activities`))).toEqual([404, 'not_found']);
     await planRun(driver);
+  });
+
+  test('a run replaces one of five, with its notices, and a refused one erases nothing', async () => {
+    const old = await planRun(driver);
+    const others = await Promise.all([1, 2, 3, 4].map(() => planRun(driver, { places: [DENVER] })));
+    await publish(host, { ...WALCOTT, startAt: '2027-01-13T19:00' });
+    await server.runJobs();
+    const over = runFields({ from: '2026-01-01', to: '2026-01-02', replaces: old.id });
+    expect((await driver.post('/plans', over)).status).toBe(400);
+    expect(await planNotices(driver)).toHaveLength(1);
+    const changed = await planRun(driver, { replaces: old.id });
+    expect(ids((await driver.get('/plans')).body.plans).sort()).toEqual(ids([changed, ...others]).sort());
+    expect(await planNotices(driver)).toEqual([]);
+  });
+
+  test("replacing an unknown run, or somebody else's, only adds one", async () => {
+    const theirs = await planRun(host);
+    for (const replaces of [theirs.id, crypto.randomUUID()]) await planRun(driver, { replaces });
+    expect((await driver.get('/plans')).body.plans).toHaveLength(2);
+    expect(ids((await host.get('/plans')).body.plans)).toEqual([theirs.id]);
   });
 });
 
