@@ -68,7 +68,7 @@ test("a new phone sends nothing until it has the account's private places, which
   const other = await appOf(server, driver, { at: HOME });
   await driveTo(other, STOP);
   expect([pointsOf(other), other.status().standing]).toEqual([[], 'lacking']);
-  await other.sensor.addPrivatePlace('Home', HOME);
+  await other.sensor.addPrivatePlace('Home', HOME, true);
   for (const device of [other, app]) await driveTo(device, STOP);
   expect([pointsOf(other), app.status().standing]).toEqual([[snapToGrid(STOP, SQUARE_KM.wide)], 'located']);
 
@@ -79,6 +79,18 @@ test("a new phone sends nothing until it has the account's private places, which
   await app.safeguards.goWithout();
   await driveTo(app, STOP);
   expect(app.status().standing).toBe('located');
+});
+
+test('a new place on a new phone does not stand in for the one that it lacks', async () => {
+  const { driver, app } = await foundDriver();
+  await app.sensor.addPrivatePlace('Home', HOME);
+  await app.recover();
+  const other = await appOf(server, driver, { at: YARD });
+  await other.sensor.addPrivatePlace('Yard');
+  await other.recover();
+  await driveTo(other, HOME);
+  await driveTo(app, YARD);
+  expect([pointsOf(other), other.status().standing, app.status().standing]).toEqual([[], 'lacking', 'lacking']);
 });
 
 test('a key store that has lost its key sends nothing from home', async () => {
@@ -189,13 +201,13 @@ test.each([1, 2, 3])(
             .then(() => ((app.link.down = false), app.signIn()))
             .then(app.recover),
         async () => {
-          // A driver sets the places that the account has before they add one, which counts once the server has heard.
+          // A place counts once the server has heard of it.
           await app.recover();
-          const places = [...new Set([...privatePlaces, pick([HOME, YARD])])];
-          for (const place of places) await app.sensor.addPrivatePlace('Place', place);
+          const place = pick([HOME, YARD]);
+          await app.sensor.addPrivatePlace('Place', place, privatePlaces.includes(place));
           await app.recover();
           for (const { link } of apps) link.requests.length = 0;
-          privatePlaces.splice(0, Infinity, ...places);
+          privatePlaces.push(place);
         },
       ])();
       await app.quiet();

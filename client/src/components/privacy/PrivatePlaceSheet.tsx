@@ -7,8 +7,9 @@ import { Field } from '@/components/shared/Field';
 import { Sheet } from '@/components/shared/Sheet';
 import { Words } from '@/components/shared/Words';
 import { useSession } from '@/context/session';
-import { useSafeguardChange } from '@/hooks/location/useSafeguards';
-import { PLACE_NAME_LENGTH, PlaceName } from '@/services/location/safeguards';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useSafeguardChange, useSafeguards } from '@/hooks/location/useSafeguards';
+import { lacksPlaces, PLACE_NAME_LENGTH, PlaceName } from '@/services/location/safeguards';
 
 interface Props {
   first: boolean;
@@ -21,28 +22,34 @@ interface Props {
 export function PrivatePlaceSheet({ first, spot, onClose, onAdded }: Props): ReactElement {
   const { t } = useTranslation();
   const { sensor, device, feedback } = useSession();
+  const [kept, me] = [useSafeguards(), useMe()];
+  const lacking = kept && lacksPlaces(kept, me);
   const [name, setName] = useState<string>(first ? t('privacy.places.defaultName') : '');
   const [problem, setProblem] = useState<string>();
   const {
     mutate,
     data: outcome,
     isPending,
-  } = useSafeguardChange(async (name: string) => {
-    const first = await sensor.addPrivatePlace(name, spot);
-    return first === 'denied' && (await device.positioning.ask()) === 'granted' ? sensor.addPrivatePlace(name) : first;
+  } = useSafeguardChange(async ({ name, again }: { name: string; again: boolean }) => {
+    const add = (): ReturnType<typeof sensor.addPrivatePlace> => sensor.addPrivatePlace(name, spot, again);
+    const first = await add();
+    return first === 'denied' && (await device.positioning.ask()) === 'granted' ? add() : first;
   });
-  function save(): void {
+  function save(again: boolean): void {
     const parsed = PlaceName.safeParse(name);
     setProblem(parsed.error?.issues[0]?.message);
     if (!parsed.success) return;
-    mutate(parsed.data, {
-      onSuccess(result) {
-        if (result !== 'added') return;
-        feedback.toast(t('privacy.places.added'));
-        onClose();
-        onAdded?.();
+    mutate(
+      { name: parsed.data, again },
+      {
+        onSuccess(result) {
+          if (result !== 'added') return;
+          feedback.toast(t('privacy.places.added'));
+          onClose();
+          onAdded?.();
+        },
       },
-    });
+    );
   }
   return (
     <Sheet title={t('privacy.places.add')} onClose={onClose}>
@@ -53,10 +60,18 @@ export function PrivatePlaceSheet({ first, spot, onClose, onAdded }: Props): Rea
         onChangeText={setName}
         max={PLACE_NAME_LENGTH.max}
         error={problem}
-        onSubmitEditing={save}
+        onSubmitEditing={lacking ? undefined : () => save(false)}
       />
       {outcome && outcome !== 'added' && <Banner kind="warning" message={t(`privacy.places.${outcome}`)} />}
-      <Button label={t('privacy.places.save')} busy={isPending} onPress={save} />
+      {lacking ? (
+        <>
+          <Words kind="strong">{t('privacy.places.whichIsIt')}</Words>
+          <Button label={t('privacy.places.saveAgain')} busy={isPending} onPress={() => save(true)} />
+          <Button kind="soft" label={t('privacy.places.saveNew')} disabled={isPending} onPress={() => save(false)} />
+        </>
+      ) : (
+        <Button label={t('privacy.places.save')} busy={isPending} onPress={() => save(false)} />
+      )}
     </Sheet>
   );
 }

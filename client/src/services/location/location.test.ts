@@ -120,6 +120,15 @@ test('is silent inside a private place, and reports again outside', async () => 
   expect(sent()).toHaveLength(3);
 });
 
+test('a fix that fails and comes back at home withdraws nothing again, which would fight another device', async () => {
+  await (await start(ME)).sensor.addPrivatePlace('Home');
+  for (const at of [SPOT, null, SPOT]) {
+    phone.at = at;
+    await pass(MINUTE);
+  }
+  expect(sent()).toEqual([CENTRE, 'withdrawal']);
+});
+
 test('at home, a fix is private however far off it is, and a rough one cannot make a place', async () => {
   const { sensor } = await start(ME);
   await sensor.addPrivatePlace('Home');

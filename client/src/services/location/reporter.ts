@@ -49,8 +49,8 @@ export async function createReporter(
   const turn = new Mutex();
   let running = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  /** Set at the start and on each return to the foreground. */
-  let arriving = true;
+  /** What the last look that had an answer found. Cleared at the start and on each return to the foreground. */
+  let last: Standing | undefined;
 
   intents.onOutcome('reportLocation', ({ done }) => {
     if (done) sent.setState({ at: clock.now() });
@@ -74,12 +74,12 @@ export async function createReporter(
     const clearance = isDue() ? mayReport() : undefined;
     const reading = await sensor.read('fresh', clearance);
     if (!running) return;
-    const [standing, before] = [typeof reading === 'string' ? reading : 'located', state.getState().standing] as const;
+    const standing = typeof reading === 'string' ? reading : 'located';
     // Whatever this device remembers, the server may hold a point. But to withdraw one on every look, or on word from
     // the server, would be to fight a device that is out on the road.
-    const entered = standing !== before && standing !== 'lacking';
-    if (isPaused(standing) && (arriving || entered)) void intents.ask('withdrawLocation', {});
-    arriving &&= standing === 'unavailable';
+    const entered = !last || (standing !== last && standing !== 'lacking');
+    if (isPaused(standing) && entered) void intents.ask('withdrawLocation', {});
+    if (standing !== 'unavailable') last = standing;
     state.setState({ standing });
     if (!clearance || typeof reading === 'string') return;
     if (!(await clearance)) state.setState({ behind: true });
@@ -94,7 +94,7 @@ export async function createReporter(
   }
 
   function arrive(): void {
-    arriving = true;
+    last = undefined;
     void check();
   }
 

@@ -54,7 +54,8 @@ export interface Safeguards {
   state: StoreApi<{ kept?: Kept | null }>;
   /** Throws when the key store cannot be read: taking that for "no places" would send a point from inside one. */
   read(): Promise<Kept>;
-  add(place: PrivatePlace): Promise<void>;
+  /** `again` is the driver's word that it is one of the account's places that this device lacks. */
+  add(place: PrivatePlace, again?: boolean): Promise<void>;
   remove(id: string): Promise<void>;
   /** Lets this device send points although it lacks some of the account's places. */
   goWithout(): Promise<void>;
@@ -103,11 +104,11 @@ export function createSafeguards({ device: { vault }, replica }: Core, intents: 
     state,
     read: () => change(),
     share: () => void change().then(tell, () => {}),
-    async add(place) {
+    async add(place, again) {
       const kept = await change((before) => {
         const { places, upTo, uncounted } = before;
         // Setting one of the account's places again adds none, or two devices would keep pausing each other.
-        if (lacksPlaces(before, me())) return { places: [...places, place], upTo: upTo + 1 };
+        if (again && lacksPlaces(before, me())) return { places: [...places, place], upTo: upTo + 1 };
         const known = me().hasPrivatePlaces ? upTo : me().privatePlacesAdded + uncounted;
         return { places: [...places, place], upTo: known + 1, uncounted: uncounted + 1 };
       });

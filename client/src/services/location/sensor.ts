@@ -58,7 +58,7 @@ export interface Sensor {
   /** What an activity's exact, public pin would give away about its host. */
   pinExposure(pin: Point): Promise<'near-me' | 'private-place' | null>;
   /** Makes a spot private: the given one, or else the one where the phone is. */
-  addPrivatePlace(name: string, spot?: Point): Promise<'added' | 'covered' | 'rough' | NoPosition>;
+  addPrivatePlace(name: string, spot?: Point, again?: boolean): Promise<'added' | 'covered' | 'rough' | NoPosition>;
   /** For the demo: stands in for the sensor until sign-out, with no permission needed. */
   parkAtSample(point: Point): void;
 }
@@ -125,14 +125,14 @@ export async function createSensor(core: Core, intents: Intents, safeguards: Saf
       const position = await exactPosition('recent');
       return typeof position !== 'string' && haversineKm(position, pin) <= CLOSE_KM ? 'near-me' : null;
     },
-    async addPrivatePlace(name, spot) {
+    async addPrivatePlace(name, spot, again) {
       const position = spot ? { ...spot, errorKm: 0 } : await exactPosition('fresh');
       if (typeof position === 'string') return position;
       if (position.errorKm > WORST_FIX_KM) return 'rough';
       // Each further circle drawn around one spot would narrow down where that spot is.
       const { places } = await safeguards.read();
       if (places.some(({ centre }) => haversineKm(position, centre) <= PRIVATE_PLACE.shiftKm)) return 'covered';
-      await safeguards.add({ id: newClientId(device), name, centre: privateCentre(position, device.random) });
+      await safeguards.add({ id: newClientId(device), name, centre: privateCentre(position, device.random) }, again);
       return 'added';
     },
     parkAtSample: (sample) => held.setState({ sample, square: null }),
