@@ -8,6 +8,9 @@ import type { Refusals, Route } from '../core/route';
  */
 export const INTENT_HEADER = 'intent';
 
+/** The server remembers at least this many subjects of a session: those with the highest numbers. */
+export const KEPT_SUBJECTS = 1000;
+
 export const IntentMark = z.object({
   subject: z.string().regex(/^[\w:.-]{1,200}$/, 'Name a subject in letters, digits and _:.-'),
   number: z.int('Give a whole number').positive('Give a whole number'),

@@ -17,3 +17,11 @@ export async function wasApplied(db: Db, sessionId: string, mark: IntentMark): P
   const latest = db.selectFrom('intents').select('applied');
   return (await latest.where((eb) => eb.and({ sessionId, ...mark })).executeTakeFirst())?.applied === true;
 }
+
+export async function keepLatestIntents(db: Db, perSession: number): Promise<void> {
+  await sql`
+    delete from intents where (session_id, subject) in (
+      select session_id, subject from (select session_id from intents group by 1 having count(*) > ${perSession}) crowded,
+        lateral (select subject from intents where session_id = crowded.session_id order by number desc offset ${perSession}) oldest
+    )`.execute(db);
+}

@@ -1,10 +1,11 @@
-import { haversineKm, type Point } from '@tds/contract';
+import { AT_STOP_KM, haversineKm, type Point } from '@tds/contract';
 import type { StoredActivity } from '../../database/tables/activities';
 import { gazetteer, regionOf, townAt, type Town } from '../../places/gazetteer';
 import { reachKm } from '../../places/label';
 import { keysEqualTo } from '../../places/sorted-keys';
 import { keyOf, wordsOf } from '../../places/spelling';
-import { labelAt } from '../places/places';
+import { nearestStop } from '../../places/stops/atlas';
+import { currentAtlas, labelAt } from '../places/places';
 import type { World } from '../world';
 
 type Label = Pick<StoredActivity, 'placeLabel' | 'ownLabel'>;
@@ -36,8 +37,10 @@ export function hasOwnLabel(activity: Label & Point): boolean {
   return activity.ownLabel ?? !wasComputed(activity);
 }
 
+/** The name of the stop that the pin is at was picked and not written, so it does not follow the pin to another. */
 export async function labelOf(world: World, pin: Point, written?: string): Promise<Label> {
-  return written ? { placeLabel: written, ownLabel: true } : { placeLabel: await labelAt(world, pin), ownLabel: false };
+  if (!written) return { placeLabel: await labelAt(world, pin), ownLabel: false };
+  return { placeLabel: written, ownLabel: written !== nearestStop(await currentAtlas(world), pin, AT_STOP_KM)?.label };
 }
 
 /**

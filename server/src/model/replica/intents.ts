@@ -1,5 +1,5 @@
-import type { IntentMark } from '@tds/contract';
-import { claimIntent, wasApplied } from '../../database/replica/intents';
+import { KEPT_SUBJECTS, type IntentMark } from '@tds/contract';
+import { claimIntent, keepLatestIntents, wasApplied } from '../../database/replica/intents';
 import { Refusal } from '../../utils/refusal';
 import { digest } from '../../utils/secrets';
 import type { Driver } from '../accounts/account';
@@ -26,4 +26,8 @@ export function applyOnce<T>(
 /** Waits for the change if it is under way. If it has not arrived, its number is used up. */
 export async function settleIntent({ db }: World, { sessionId }: Driver, mark: IntentMark): Promise<boolean> {
   return !(await claimIntent(db, sessionId, unnamed(mark), false)) && wasApplied(db, sessionId, unnamed(mark));
+}
+
+export function forgetOldIntents({ db }: World): Promise<void> {
+  return keepLatestIntents(db, KEPT_SUBJECTS);
 }

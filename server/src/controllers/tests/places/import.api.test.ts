@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { publish } from '../../../../testing/activities';
 import { testServer } from '../../../../testing/harness';
 import { read, scratchFiles, STOPS_CSV } from '../../../../testing/places';
 import { EXTRACT, osmPbf } from '../../../../testing/places-pbf';
@@ -39,6 +40,12 @@ test('a running server has an import at once: on the map, in the search and in l
   expect((await driver.get('/geocode?q=loves+412')).body.places[0]).toMatchObject({ kind: 'stop', ...DUNN });
   expect((await driver.get('/reverse?lat=35.302&lng=-78.6')).body).toMatchObject({ label: stop.label, stop });
   expect(await transaction(server.world, (world) => labelAt(world, DUNN))).toBe(stop.label);
+});
+
+test("a picked stop's name does not follow the pin across the exit", async () => {
+  await load('stops.csv', STOPS_CSV);
+  const { path } = await publish(driver, { ...DUNN, placeLabel: "Love's #412, Dunn, NC" });
+  expect((await driver.patch(path, { lat: 35.306, lng: -78.6 })).body.placeLabel).toBe('Dunn, NC');
 });
 
 test('a second source is merged, and stands whole again when the first is removed', async () => {

@@ -1,10 +1,12 @@
-import { changesSince, emptyReplica, tagsOf, withChanges } from '@tds/contract';
+import { changesSince, emptyReplica, KEPT_SUBJECTS, tagsOf, withChanges } from '@tds/contract';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { block, drivers } from '../../../../testing/activities';
 import { testServer } from '../../../../testing/harness';
 import { befriend, hostActivity, say } from '../../../../testing/safety';
 import { admit } from '../../../model/accounts/admission';
+import { forgetOldIntents } from '../../../model/replica/intents';
 import { catchUp } from '../../../model/replica/replica';
 import { digest } from '../../../utils/secrets';
 
@@ -41,6 +43,19 @@ test('a refused intent is not done, and a header that cannot be read is refused'
   for (const header of ['bio', 'bio 1.5', 'bio -1', '<b> 1'])
     expect(await setBio(driver, 'Hi', header)).toBe('invalid_input');
   expect(await bioOf(driver)).toBe('');
+});
+
+test('a session keeps only its latest subjects', async () => {
+  const [driver, other] = await drivers(server, 2);
+  await setBio(other, 'Hi', 'bio 1');
+  await setBio(driver, 'Hi', 'bio 5000');
+  const { db } = server.world;
+  await sql`insert into intents select session_id, n, n, false from intents, generate_series(1, 1500) n where number = 5000`.execute(
+    db,
+  );
+  await forgetOldIntents(server.world);
+  const { rows } = await sql`select count(*)::int from intents group by session_id order by 1 desc limit 1`.execute(db);
+  expect([rows, await settle(driver, 5000), await settle(other, 1)]).toEqual([[{ count: KEPT_SUBJECTS }], true, true]);
 });
 
 test('settling that races its intent tells the truth', async () => {
