@@ -1,7 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
+import { version } from './package.json';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.truckdriversocial';
+/** Each upload to a store needs a higher number than the last. 0.2.0 is 200. */
+const BUILD = version.split('.').reduce((number, part) => 100 * number + Number(part), 0);
 const BRAND = '#5A4180';
 const MAPS_KEYS = { android: process.env.GOOGLE_MAPS_ANDROID_KEY, ios: process.env.GOOGLE_MAPS_IOS_KEY };
 
@@ -48,7 +51,7 @@ const withoutPush: ConfigPlugin = (config) =>
 const config: ExpoConfig = {
   name: 'Truck Driver Social',
   slug: 'truck-driver-social',
-  version: '0.1.0',
+  version,
   // Expo Router does not start without one. Any app can claim a scheme, so no link of ours uses it.
   scheme: 'truckdriversocial',
   orientation: 'portrait',
@@ -56,6 +59,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD),
     usesAppleSignIn: true,
     associatedDomains: LINK_HOST ? [`applinks:${LINK_HOST}`] : undefined,
     // Keeps a call going when the screen locks.
@@ -63,6 +67,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundImage: './assets/adaptive-background.png',

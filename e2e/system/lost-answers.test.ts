@@ -78,10 +78,10 @@ test('a publish that is called not done stays so, when its request arrives after
   const [host, app] = await unanswered('late');
   await app.recover();
   await app.link.deliverLate();
-  expect([await mine(host), app.draft().title, app.toasts]).toEqual([
+  expect([await mine(host), app.draft().title, app.feedback.shown.getState().refusals]).toMatchObject([
     [],
     'Coffee',
-    [expect.stringMatching(/^Not done/)],
+    [{ message: expect.stringMatching(/^Not done/) }],
   ]);
 });
 
@@ -105,11 +105,11 @@ test.each(['cancelled', 'ended'])('a draft whose unanswered activity has been %s
   expect(await mine(host)).toMatchObject([{ state: 'live' }, { state }]);
 });
 
-test('a long-press elsewhere after an unanswered publish makes a second activity', async () => {
+test.each(['startAt', 'movePin'])('%s elsewhere after an unanswered publish makes a second activity', async (how) => {
   const [host, app] = await unanswered('loseAnswer');
   await (await server.driver()).post(`/activities/${(await mine(host))[0].id}/join`);
   const elsewhere = travel(DENVER, 65, 0);
-  await app.composer.startAt(elsewhere);
+  await app.composer[how](elsewhere);
   await app.recover();
   await app.publish();
   const activities = (await mine(host)).sort((a, b) => a.lat - b.lat);
@@ -124,7 +124,10 @@ test('edits made after a publish that was stored but answered with 503 are publi
   app.composer.change({ title: 'Coffee and pie', cap: '4', audience: 'friends' });
   app.link.down = false;
   await app.publish();
-  expect([await mine(host), app.draft()]).toMatchObject([[{ title: 'Coffee and pie', cap: 4, audience: 'friends' }], null]);
+  expect([await mine(host), app.draft()]).toMatchObject([
+    [{ title: 'Coffee and pie', cap: 4, audience: 'friends' }],
+    null,
+  ]);
 });
 
 test.each(['loseAnswer', 'late'])('saving 9 PM with %s, and then 7 PM again, gives 7 PM', async (fate) => {

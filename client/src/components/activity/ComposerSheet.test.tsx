@@ -3,7 +3,7 @@ import { MINUTE, travel } from '@tds/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { denverDinner } from '../../../testing/activities';
-import { fakeServer } from '../../../testing/fake-server';
+import { fakeServer, refusal } from '../../../testing/fake-server';
 import { renderIn, signIn, tap } from '../../../testing/session';
 import { ComposerSheet } from './ComposerSheet';
 
@@ -106,6 +106,16 @@ test.each([
   await waitFor(() => expect(sent()).toMatchObject([{ startAt: 'now' }]));
 });
 
+test('a refusal shows although a question has changed the start', async () => {
+  fakeServer.answers.publishActivity = refusal('too_many_activities');
+  await openComposer();
+  await press('Meal');
+  await act(() => jest.advanceTimersByTimeAsync(6 * MINUTE));
+  await press('Publish');
+  await act(async () => app.feedback.shown.getState().question.answer(true));
+  expect(await screen.findByText(/Cancel one first/)).toBeTruthy();
+});
+
 test("in Edit, Now and then Pick gives the activity's own time", async () => {
   await startAt('2027-01-10T11:00');
   await openComposer(() => app.composer.startFrom(denverDinner, 'edit'));
@@ -144,9 +154,13 @@ test('the form, with Publish, ends above the keyboard', async () => {
   const room = screen.getByTestId('composer-room');
   const layout = { x: 0, y: 0, width: 360, height: 640 };
   await act(async () => fireEvent(room, 'layout', { persist() {}, nativeEvent: { layout } }));
-  for (const [change, paddingBottom] of [['Show', 280], ['Hide', 0]]) {
+  for (const [change, paddingBottom] of [
+    ['Show', 280],
+    ['Hide', 0],
+  ]) {
     await act(async () => {
-      for (const tense of ['Will', 'Did']) DeviceEventEmitter.emit(`keyboard${tense}${change}`, { endCoordinates: { screenY: 360 } });
+      for (const tense of ['Will', 'Did'])
+        DeviceEventEmitter.emit(`keyboard${tense}${change}`, { endCoordinates: { screenY: 360 } });
     });
     expect(room).toHaveStyle({ paddingBottom });
   }

@@ -10,12 +10,13 @@ import { SearchResults } from './SearchResults';
 interface Props {
   /** Leaves the phone only as whole degrees. */
   near?: Point;
+  forget?: boolean;
   onPick(place: Place): void;
   onClose(): void;
 }
 
-function Search({ near, onPick }: Omit<Props, 'onClose'>): ReactElement {
-  const search = usePlaceSearch({ near, onPick, spotsOnly: true });
+function Search(props: Omit<Props, 'onClose'>): ReactElement {
+  const search = usePlaceSearch({ ...props, spotsOnly: true });
   const { text, setText, submit } = search;
   // It has a least height, so that the box stays under the thumb as results come and go.
   return (

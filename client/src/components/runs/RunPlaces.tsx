@@ -62,6 +62,7 @@ export function RunPlaces({ form: { places, put, remove } }: { form: RunForm }):
       )}
       {slot && (
         <PlaceSearchSheet
+          forget
           near={places[slot.index - 1]}
           onClose={() => setSlot(undefined)}
           onPick={(place) => {

@@ -20,6 +20,8 @@ interface Publishing {
   problem?: string;
 }
 
+const typingIn = (draft: Draft | null): string => JSON.stringify({ ...draft, zone: null, fromActivityId: null });
+
 function usePhase(draft: Draft): string | undefined {
   const subject = subjectOf(draft);
   return useStore(useSession().intents.state, ({ pending }) => pending.find((one) => one.subject === subject)?.phase);
@@ -40,7 +42,7 @@ export function usePublishing(draft: Draft, onPublished: (activity: ActivityDeta
   const checked = checkDraft(draft, useNow());
   const [tried, setTried] = useState<string>();
   const [refusal, setRefusal] = useRefusal();
-  const typed = JSON.stringify({ ...draft, zone: null, fromActivityId: null });
+  const typed = typingIn(draft);
   const phase = usePhase(draft);
 
   async function publish(): Promise<DraftErrors> {
@@ -48,6 +50,8 @@ export function usePublishing(draft: Draft, onPublished: (activity: ActivityDeta
     setRefusal(undefined);
     const outcome = await session.publish(watched);
     if (outcome?.done === false) {
+      // A question on the way may have changed the draft, and the refusal must still show.
+      setTried(typingIn(session.composer.drafts.getState().draft));
       setRefusal(outcome.error);
       return outcome.error.fields ?? {};
     }

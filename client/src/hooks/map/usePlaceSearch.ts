@@ -14,6 +14,8 @@ interface Options {
   near?: Point;
   /** Leaves out states and whole roads, where a pin is wanted. */
   spotsOnly?: boolean;
+  /** Keeps the pick out of the recent places, where it would outlive an erased run. */
+  forget?: boolean;
   onPick(place: Place): void;
 }
 
@@ -35,7 +37,7 @@ export interface PlaceSearch {
   forgetRecent(): void;
 }
 
-export function usePlaceSearch({ near, spotsOnly, onPick }: Options): PlaceSearch {
+export function usePlaceSearch({ near, spotsOnly, forget, onPick }: Options): PlaceSearch {
   const { mapMemory } = useSession();
   const { recent } = useStore(mapMemory);
   const [text, setText] = useState('');
@@ -57,7 +59,7 @@ export function usePlaceSearch({ near, spotsOnly, onPick }: Options): PlaceSearc
   function pick(place: Place): void {
     Keyboard.dismiss();
     setText('');
-    mapMemory.setState({ recent: withRecent(recent, place) });
+    if (!forget) mapMemory.setState({ recent: withRecent(recent, place) });
     onPick(place);
   }
   return {

@@ -1,4 +1,4 @@
-import { MAX_PLANS, type HeldPlan, type Plan, type PlanFields } from '@tds/contract';
+import type { HeldPlan, Plan, PlanFields } from '@tds/contract';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/session';
 import type { ApiError } from '@/services/connection/api-error';
@@ -32,12 +32,7 @@ export function usePlanning(): Planning {
     plan(run, onPlanned, replacing) {
       const same = heldAs(run);
       if (same) return onPlanned(same.id);
-      const dropOld = (): void => void (replacing && intents.ask('deletePlan', { id: replacing.id }, () => true));
-      // The old run goes once the new one is safe, unless it takes the last room. Intents on plans keep their order.
-      const full = held().length >= MAX_PLANS;
-      if (full) dropOld();
-      ask(fieldsOf(run), async (answer) => {
-        if (!full) dropOld();
+      ask({ ...fieldsOf(run), replaces: replacing?.id }, async (answer) => {
         if (!answer) await replica.catchUp();
         onPlanned((answer ?? heldAs(run))?.id);
       });

@@ -6,6 +6,7 @@ export const intents = {
   more: ', and {{count}} more',
   done: 'Done: {{what}}',
   refused: 'Not done: {{what}}. {{reason}}',
+  understood: 'OK',
   lost: 'It did not reach the server. Try again.',
   names: {
     saveProfile: 'Save your profile',

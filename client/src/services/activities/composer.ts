@@ -1,4 +1,4 @@
-import type { ActivityDetail, Audience, Point } from '@tds/contract';
+import { AT_STOP_KM, haversineKm, type ActivityDetail, type Audience, type Point } from '@tds/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { i18next } from '@/locales';
 import { blankDraft, copyOf, editOf, isBlank, takeoverOf, withTypingOf } from '@/utils/activity-draft';
@@ -57,7 +57,14 @@ export async function createComposer({ stores, feedback, clock, device }: Core, 
   }
 
   function movePin(pin: Point, how?: Placing): void {
-    drafts.setState(({ draft }) => ({ draft: draft && placed(draft, pin, how) }));
+    const { draft } = drafts.getState();
+    if (!draft) return;
+    // One that may be public already keeps its place and its guests, so a pin elsewhere is another activity.
+    const another = !draft.editing && isInDoubt(draft) && haversineKm(draft.pin, pin) > AT_STOP_KM;
+    change({
+      ...placed(draft, pin, how),
+      ...(another && { clientId: newClientId(device), fromActivityId: undefined }),
+    });
   }
 
   function show(draft: Draft | null): void {
@@ -101,11 +108,11 @@ export async function createComposer({ stores, feedback, clock, device }: Core, 
     movePin,
     async startAt(pin, how) {
       const { draft } = drafts.getState();
-      // One that may be public already keeps its place and its guests, so this is another activity.
-      if (draft && !draft.editing)
-        show({ ...placed(draft, pin, how), ...(isInDoubt(draft) && { clientId: newClientId(device), fromActivityId: undefined }) });
-      else if (draft && sheet.getState().open) movePin(pin, how);
-      else if (await discard()) show(placed({ ...blankDraft(newClientId(device), pin, clock.now()), ...last.getState() }, pin, how));
+      if (draft && (!draft.editing || sheet.getState().open)) {
+        movePin(pin, how);
+        sheet.setState({ open: true });
+      } else if (await discard())
+        show(placed({ ...blankDraft(newClientId(device), pin, clock.now()), ...last.getState() }, pin, how));
     },
     async startFrom(activity, purpose) {
       const { draft } = drafts.getState();

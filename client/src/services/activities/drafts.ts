@@ -9,6 +9,7 @@ export const DRAFT = defineStore({
   version: 1,
   schema: z.object({ draft: Draft.nullable() }),
   initial: { draft: null },
+  unsent: true,
   upgrade(state) {
     const { draft } = state as { draft: { editing?: object; placeLabel: string | null } | null };
     const editing = draft?.editing && { ...ACTIVITY_DEFAULTS, ...draft.editing, ownLabel: draft.placeLabel !== null };

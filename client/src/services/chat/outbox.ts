@@ -37,7 +37,7 @@ const OUTBOX = defineStore({
   version: 0,
   schema: z.object({ unsent: z.array(Unsent) }),
   initial: { unsent: [] },
-  queue: true,
+  unsent: true,
 });
 
 export interface Outbox {

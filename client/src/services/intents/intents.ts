@@ -29,7 +29,7 @@ const PENDING = defineStore<{ pending: Pending[]; last: number }>({
     last: z.int(),
   }),
   initial: { pending: [], last: 0 },
-  queue: true,
+  unsent: true,
 });
 
 type Listener<N extends IntentName> = (outcome: Outcome<N>, input: InputOf<N>) => void;

@@ -9,13 +9,11 @@ export function nameOf(intent: Pending): string | undefined {
 
 /** The screen that is `watched` shows a refusal in its place, and most changes speak for themselves there. */
 export function tellOutcome({ feedback }: Core, intent: Pending, outcome: Outcome, watched: boolean): void {
-  const what = nameOf(intent);
-  const news = outcome.done && kindOf(intent).news?.(intent.input, outcome.answer as never);
+  const { t } = i18next;
+  const what = watched ? undefined : nameOf(intent);
+  if (!outcome.done)
+    return feedback.noteRefusal(intent.subject, what && t('intents.refused', { what, reason: outcome.error.message }));
+  feedback.noteRefusal(intent.subject);
+  const news = kindOf(intent).news?.(intent.input, outcome.answer as never) || (what && t('intents.done', { what }));
   if (news) feedback.toast(news);
-  else if (what && !watched)
-    feedback.toast(
-      outcome.done
-        ? i18next.t('intents.done', { what })
-        : i18next.t('intents.refused', { what, reason: outcome.error.message }),
-    );
 }

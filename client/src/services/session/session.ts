@@ -105,7 +105,7 @@ export async function openSession(device: Device, signIn: SignIn): Promise<Sessi
   const stops = [
     calls.run(),
     ...followServer(core),
-    device.onForeground(core.stores.takeUpQueues),
+    device.onForeground(core.stores.takeUpUnsent),
     intents.run(),
     ...outbox.run(),
     ...reading.run(),

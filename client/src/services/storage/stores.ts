@@ -12,7 +12,7 @@ export interface StoreKind<T> {
   /** The least time between two writes, for a store that is large and changes often. */
   restMs?: number;
   /** It holds what waits to be sent, which a second browser tab must add to, and not write over. */
-  queue?: boolean;
+  unsent?: boolean;
 }
 
 /** State that survives a restart. Read it in React with zustand's `useStore`. */
@@ -23,8 +23,8 @@ export interface Stored<T> extends StoreApi<T> {
 
 export interface Stores {
   open<T extends object>(kind: StoreKind<T>): Promise<Stored<T>>;
-  /** Takes up the queues as another tab has left them. */
-  takeUpQueues(): void;
+  /** Takes up what is unsent as another tab has left it. */
+  takeUpUnsent(): void;
   /** Waits for the writes under way. Nothing is written afterwards. */
   close(): Promise<void>;
 }
@@ -68,7 +68,7 @@ export function createStores(storage: KeyValues): Stores {
       const text = await read(storage, kind.name);
       if (text !== known && store.getState() === before) store.setState(parse(text, kind) ?? before, true);
     }
-    if (kind.queue) rereads.push(reread);
+    if (kind.unsent) rereads.push(reread);
 
     async function write(): Promise<void> {
       due = false;
@@ -95,7 +95,7 @@ export function createStores(storage: KeyValues): Stores {
 
   return {
     open,
-    takeUpQueues: () => rereads.forEach((reread) => void reread()),
+    takeUpUnsent: () => rereads.forEach((reread) => void reread()),
     async close() {
       closed = true;
       await Promise.all(writes);
