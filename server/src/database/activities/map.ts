@@ -100,15 +100,6 @@ export function matching(filter: MapFilter, boxes: Bounds[] = [filter.bounds]): 
     ) found`;
 }
 
-/** In UTC, as days since 1970. It is written as in the index `activities_by_day`. */
-export const START_DAY = sql`((start_at at time zone 'UTC')::date - '1970-01-01')`;
-
-/** The matches anywhere that start on one day, for which the map's index would read a week or two. More conditions may follow. */
-export function matchingOnDay(terms: MapTerms, day: number): Matches {
-  return sql`select id, lat, lng, start_at from activities
-    where ${START_DAY} = ${hiddenFromPlanner(day, 'int')} and ${matchesApartFromPlace(terms)}`;
-}
-
 export async function readPage(
   db: Db,
   viewerId: string,

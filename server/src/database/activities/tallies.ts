@@ -1,7 +1,7 @@
 import { DAY } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { hiddenFromPlanner } from '../engine/prepared';
-import { matching, matchingOnDay, START_DAY, touchesDays, type Bounds, type MapFilter, type Matches } from './map';
+import { matchesApartFromPlace, matching, touchesDays, type Bounds, type MapFilter, type Matches } from './map';
 import { mayDifferFromStrangers, maySeeListed, strangersSee } from './sight';
 
 /** A query for tallies of matches: each has a `count`, a `lat_sum` and a `lng_sum`, and the four edges of a box. */
@@ -34,17 +34,32 @@ function stripsAround(view: Bounds, whole: Bounds): Bounds[] {
   ];
 }
 
-/** True of a point in the `whole` tiles of a view. */
-function among(whole: Bounds, view: Bounds, lat: RawBuilder<unknown>, lng: RawBuilder<unknown>): RawBuilder<boolean> {
-  const edge = (name: keyof Bounds): RawBuilder<unknown> => hiddenFromPlanner(whole[name], 'int');
-  return sql`${lat} >= ${edge('south')} and ${lat} < ${edge('north')}
-    and (${lng} >= ${edge('west')} ${view.west <= view.east ? sql`and` : sql`or`} ${lng} < ${edge('east')})`;
+/** In UTC, as days since 1970. It is written as in the index `activities_by_day`. */
+const START_DAY = sql`((start_at at time zone 'UTC')::date - '1970-01-01')`;
+
+/** The columns of `activity_tiles` from `first_day` on, for a pin that is added or taken off. */
+function tallyOfPin(side: RawBuilder<unknown>, change: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`first_day, last_day, floor(lat / ${side})::int * ${side}, floor(lng / ${side})::int * ${side},
+    ${change}, ${change} * lat, ${change} * lng`;
+}
+
+/** Tiles hold whole days, so they are read up to the midnight nearest to `startsBy`. */
+function nearestMidnight(startsBy: Date): number {
+  return Math.round(startsBy.getTime() / DAY);
+}
+
+/** Rows that add the matches since that midnight, or take off those up to it. Their day is 0, which always counts. */
+function partDay(filter: MapFilter, startsBy: Date, side: RawBuilder<unknown>): RawBuilder<unknown> {
+  const day = Math.floor(startsBy.getTime() / DAY);
+  const [change, starts] = day === nearestMidnight(startsBy) ? [sql`1`, sql`<=`] : [sql`-1`, sql`>`];
+  return sql`select 0, ${tallyOfPin(side, change)} from activities
+    where ${START_DAY} = ${hiddenFromPlanner(day, 'int')} and start_at ${starts} ${hiddenFromPlanner(startsBy, 'timestamptz')}
+      and ${matchesApartFromPlace({ ...filter, startsBy: undefined })}`;
 }
 
 /** Rows like those of `activity_tiles`, which turn what a stranger would get into what this viewer gets now. */
 function corrections({ viewerId, now, category }: MapFilter, side: RawBuilder<unknown>): RawBuilder<unknown> {
-  return sql`select ${START_DAY}, first_day, last_day,
-      floor(lat / ${side})::int * ${side}, floor(lng / ${side})::int * ${side}, change, change * lat, change * lng
+  return sql`select ${START_DAY}, ${tallyOfPin(side, sql`change`)}
     from (
       select *, (end_at > ${now} and ${maySeeListed(viewerId)})::int - (not ${strangersSee(['nothing'])})::int as change from (
         select * from activities where listed and end_at between '-infinity' and ${hiddenFromPlanner(now, 'timestamptz')}
@@ -54,19 +69,22 @@ function corrections({ viewerId, now, category }: MapFilter, side: RawBuilder<un
 }
 
 /** The box is the tile's own, since one drawn around its pins would give away those that the viewer may not see. */
-function fromTiles(filter: MapFilter, degrees: number, whole: Bounds, beforeDay?: number): Tallies {
+function fromTiles(filter: MapFilter, degrees: number, whole: Bounds): Tallies {
+  const { startsBy } = filter;
   const side = sql.lit(degrees);
   const reach = sql`${sql.lit(degrees - SHORT_OF_EDGE)}::float8`;
+  const edge = (name: keyof Bounds): RawBuilder<unknown> => hiddenFromPlanner(whole[name], 'int');
+  const within = filter.bounds.west <= filter.bounds.east ? sql`and` : sql`or`;
   return sql`
     select sum(count)::int, sum(lat_sum), sum(lng_sum), west, south, least(west + ${reach}, 180), south + ${reach}
     from (
       select start_day, first_day, last_day, south, west, count, lat_sum, lng_sum from activity_tiles
       where side = ${side} and category = ${hiddenFromPlanner(filter.category ?? '', 'text')}
         and not ${strangersSee(['nothing'], 'activity_tiles')}
-      union all ${corrections(filter, side)}
+      union all ${corrections(filter, side)} ${startsBy ? sql`union all (${partDay(filter, startsBy, side)} offset 0)` : sql``}
     ) tiles
-    where ${among(whole, filter.bounds, sql`south`, sql`west`)}
-      and ${touchesDays(filter)} ${beforeDay === undefined ? sql`` : sql`and start_day < ${hiddenFromPlanner(beforeDay, 'int')}`}
+    where south >= ${edge('south')} and south < ${edge('north')} and (west >= ${edge('west')} ${within} west < ${edge('east')})
+      and ${touchesDays(filter)} ${startsBy ? sql`and start_day < ${hiddenFromPlanner(nearestMidnight(startsBy), 'int')}` : sql``}
     group by south, west having sum(count) > 0`;
 }
 
@@ -84,9 +102,5 @@ export function talliesOf(filter: MapFilter, cellDegrees: number): Tallies {
     east: Math.floor(bounds.east / side) * side,
     north: Math.floor(bounds.north / side) * side,
   };
-  const partDay = startsBy && Math.floor(startsBy.getTime() / DAY);
-  const parts = [oneByOne(matching(filter, stripsAround(bounds, whole))), fromTiles(filter, side, whole, partDay)];
-  if (partDay !== undefined)
-    parts.push(oneByOne(sql`${matchingOnDay(filter, partDay)} and ${among(whole, bounds, sql`lat`, sql`lng`)}`));
-  return sql.join(parts, sql` union all `);
+  return sql`${oneByOne(matching(filter, stripsAround(bounds, whole)))} union all ${fromTiles(filter, side, whole)}`;
 }
