@@ -1,4 +1,4 @@
-import { CHANGE_NAMES, haversineKm, type Audience, type Category, type Change } from '@tds/contract';
+import { CHANGE_NAMES, type Audience, type Category, type Change } from '@tds/contract';
 import { i18next } from '@/locales';
 import { clockOf, durationText, phoneOffsetAt, placeTime, zoneText } from './activity-time';
 import { clockText, hourText } from './time-format';
@@ -11,7 +11,10 @@ type ChangeOf<F> = Extract<Change, { field: F }>;
 /** Both times are on the clocks of the place as it is now, so that they can be compared. */
 function startChange({ from, to, toOffsetMin: offsetMin }: ChangeOf<'startAt'>, zone: string): string {
   const instant = new Date(to);
-  const [was, now] = [clockOf(new Date(from), placeTime(new Date(from), zone)?.offsetMin ?? offsetMin), clockOf(instant, offsetMin)];
+  const [was, now] = [
+    clockOf(new Date(from), placeTime(new Date(from), zone)?.offsetMin ?? offsetMin),
+    clockOf(instant, offsetMin),
+  ];
   const written = was.slice(0, 10) === now.slice(0, 10) ? hourText : clockText;
   const text = t('notices.changes.startAt', { to: written(now), from: written(was) });
   return offsetMin === phoneOffsetAt(instant) ? text : `${text} (${zoneText({ instant, offsetMin, zone })})`;
@@ -40,23 +43,29 @@ export function changeText(change: Change, zone: string, units: Measures): strin
     case 'title':
       return t('notices.changes.title', both(change, String));
     case 'cap':
-      return t('notices.changes.cap', both(change, (cap) => String(cap ?? t('notices.changes.noCap'))));
+      return t(
+        'notices.changes.cap',
+        both(change, (cap) => String(cap ?? t('notices.changes.noCap'))),
+      );
     case 'category':
-      return t('notices.changes.category', both(change, (name) => t(`common.categories.${name as Category}`)));
+      return t(
+        'notices.changes.category',
+        both(change, (name) => t(`common.categories.${name as Category}`)),
+      );
     case 'audience':
-      return t('notices.changes.audience', both(change, (name) => t(`activity.audiences.${name as Audience}`)));
+      return t(
+        'notices.changes.audience',
+        both(change, (name) => t(`activity.audiences.${name as Audience}`)),
+      );
     default:
       return t(`notices.changes.${change.field}`);
   }
 }
 
-/** Joins the changes of several notices, oldest first, from the first value to the last. One taken back drops out. */
-export function netChanges(changes: Change[]): Change[] {
-  return Object.keys(CHANGE_NAMES).flatMap((field) => {
-    const steps = changes.filter((change) => change.field === field);
-    if (steps.length < 2) return steps;
-    const net = { ...steps.at(-1), from: steps[0]!.from } as Change;
-    if (net.field !== 'meetingNote' && JSON.stringify(net.from) === JSON.stringify(net.to)) return [];
-    return net.field === 'place' ? { ...net, km: haversineKm(net.from, net.to) } : net;
-  });
+/**
+ * The last change of each field, out of those of several notices, oldest first. A notice only starts once the one before
+ * it has been read, so its old value is the last that the guest knew.
+ */
+export function latestChanges(changes: Change[]): Change[] {
+  return Object.keys(CHANGE_NAMES).flatMap((field) => changes.filter((change) => change.field === field).slice(-1));
 }

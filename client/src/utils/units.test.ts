@@ -22,3 +22,9 @@ test.each([km, miles])(
     }
   },
 );
+
+test('a label within a sentence is put in miles too', () => {
+  expect(measuresIn('mi').place('The place is now 8 km NE of Durant, IA.')).toMatch(
+    /^The place is now 5\smi NE of Durant, IA\.$/,
+  );
+});

@@ -17,7 +17,7 @@ export interface Measures {
   distance(km: number): string;
   /** "500 m" */
   short(km: number): string;
-  /** A place's label, such as "8 km NE of Durant, IA". */
+  /** A place's label, such as "8 km NE of Durant, IA", or a sentence with one. */
   place(label: string): string;
 }
 
@@ -38,7 +38,10 @@ function measures(units: Units): Measures {
     place: (label) =>
       units === 'km'
         ? label
-        : label.replace(/^(\d+) km(?= [NESW]+ of )/, (_, km) => length(Math.max(DISTANCE_FLOOR_KM, Number(km)))),
+        : label.replace(
+            /(^| )(\d+) km(?= [NESW]+ of )/,
+            (_, gap, km) => gap + length(Math.max(DISTANCE_FLOOR_KM, Number(km))),
+          ),
   };
 }
 

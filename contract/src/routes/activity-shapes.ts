@@ -25,6 +25,8 @@ export const MAX_MAP_PINS = 200;
 export const ACTIVITY_PAGE_SIZE = 50;
 /** Participants see each other, so without a limit, joining would be a way to read every list. */
 export const MAX_JOINS_PER_DAY = 30;
+/** After this many asks to join one activity, each further one must wait a day. */
+export const MAX_QUICK_ASKS = 3;
 /** A host is shown this many of those who wait, earliest first. */
 export const MAX_ASKERS_SHOWN = 50;
 /** How far a slow link or a slow clock may put "now" behind the server's. */

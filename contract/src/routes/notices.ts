@@ -86,6 +86,9 @@ export const noticeRoutes = {
 } as const satisfies Record<string, Route>;
 
 export interface NoticePushes {
-  /** It takes the place of a notice with the same id. */
-  'notice:new': Notice;
+  /**
+   * It takes the place of a notice with the same id, and one with empty `changes` leaves the list. `takenBack` has the
+   * steps back to an old value, for a driver who saw the notice go by without reading it.
+   */
+  'notice:new': Notice & { takenBack?: Change[] };
 }

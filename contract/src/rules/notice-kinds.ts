@@ -9,6 +9,8 @@ export interface NoticeRules {
   /** Unread notices of this kind that share this are one notice. Without it, only a repeat is. */
   mergesBy: 'activityId' | 'personId' | 'planId' | null;
   mail: MailTopic | null;
+  /** Missing it means a drive for nothing, so only `mailNotices` stops its mail. */
+  vital?: true;
   /** What happened, with no name, title or place in it, so that a mail may say it. */
   wording: string;
 }
@@ -19,13 +21,15 @@ export const NOTICE_KINDS = {
     switch: 'activities',
     mergesBy: 'activityId',
     mail: 'news',
-    wording: 'An activity that you joined has changed',
+    vital: true,
+    wording: 'One of your activities has changed',
   },
   activity_cancelled: {
     payload: ['activityId'],
     switch: 'activities',
     mergesBy: null,
     mail: 'news',
+    vital: true,
     wording: 'One of your activities was cancelled',
   },
   activity_joined: {
@@ -61,7 +65,7 @@ export const NOTICE_KINDS = {
     switch: 'activities',
     mergesBy: null,
     mail: 'news',
-    wording: 'A friend invited you to an activity',
+    wording: 'You are invited to an activity',
   },
   activity_on_plan: {
     payload: ['activityId'],

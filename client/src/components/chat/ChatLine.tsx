@@ -8,6 +8,7 @@ import { Icon } from '@/components/shared/Icon';
 import { Tappable } from '@/components/shared/Tappable';
 import { Words } from '@/components/shared/Words';
 import { useSession } from '@/context/session';
+import { useUnits } from '@/hooks/accounts/useUnits';
 import type { Line } from '@/services/chat/lines';
 import { unsentText, type Unsent } from '@/services/chat/outbox';
 import { dayText, hourText, phoneClock } from '@/utils/time-format';
@@ -77,10 +78,11 @@ const timeOf = ({ sentAt }: Message): string => hourText(phoneClock(sentAt));
 
 /** The server's line about a change. It has no bubble, so that no message can pass for one. */
 function SystemLine({ message }: { message: Message }): ReactElement {
+  const units = useUnits();
   return (
     <View role="note" className="my-1 flex-row items-center gap-2.5 rounded-2xl bg-warnSoft px-3.5 py-2.5">
       <Icon name="megaphone" size={20} />
-      <Words className="flex-1">{message.body}</Words>
+      <Words className="flex-1">{units.place(message.body)}</Words>
       <Words kind="caption" tone="muted">
         {timeOf(message)}
       </Words>

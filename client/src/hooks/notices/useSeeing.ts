@@ -2,13 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Notice } from '@tds/contract';
 import { useEffect } from 'react';
 import { useSession } from '@/context/session';
+import { useCall } from '../calls/useCall';
 
 /** Marks the notices as read once this screen is in front of the driver, and then calls `onSeen`. Keep both stable. */
 export function useSeeing(notices: Notice[] | undefined, onSeen?: () => void): void {
   const { intents, device } = useSession();
-  const focused = useIsFocused();
+  const underCall = useCall().inFront;
+  const inSight = useIsFocused() && !underCall;
   useEffect(() => {
-    if (!focused || !notices?.length) return;
+    if (!inSight || !notices?.length) return;
     const seen = notices.filter(({ read }) => !read).map(({ id, revision }) => ({ id, revision }));
     const mark = (): void => {
       if (seen.length > 0) void intents.ask('readNotices', { seen });
@@ -16,5 +18,5 @@ export function useSeeing(notices: Notice[] | undefined, onSeen?: () => void): v
     };
     if (device.inForeground()) mark();
     return device.onForeground(mark);
-  }, [intents, device, focused, notices, onSeen]);
+  }, [intents, device, inSight, notices, onSeen]);
 }

@@ -1,7 +1,7 @@
 import type { Change, Notice } from '@tds/contract';
 import { useCallback, useState } from 'react';
 import { useSession } from '@/context/session';
-import { netChanges } from '@/utils/notice-changes';
+import { latestChanges } from '@/utils/notice-changes';
 import { useReplica } from '../replica/useHeld';
 import { useSeeing } from './useSeeing';
 
@@ -19,10 +19,12 @@ export function useUnseenChanges(activityId: string): Change[] {
   const remember = useCallback(() => {
     const listed = new Set(replica.state.getState().held?.notices.map(({ id }) => id));
     const kept = Object.entries(changesShown.getState().shown).filter(([id]) => listed.has(id));
-    changesShown.setState({ shown: Object.fromEntries([...kept, ...notices.map(({ id, revision }) => [id, revision])]) });
+    changesShown.setState({
+      shown: Object.fromEntries([...kept, ...notices.map(({ id, revision }) => [id, revision])]),
+    });
   }, [changesShown, replica, notices]);
   useSeeing(notices, remember);
 
   const unseen = notices.filter(({ id, revision }) => shownBefore[id] !== revision);
-  return netChanges(unseen.reverse().flatMap(({ changes = [] }) => changes));
+  return latestChanges(unseen.reverse().flatMap(({ changes = [] }) => changes));
 }

@@ -49,6 +49,7 @@ export const notices = {
   togglesHint: 'These show while the app is open. The bell and Chats keep what you miss.',
   topics: { messages: 'Messages', friends: 'Friend requests', activities: 'Activity changes' },
   mail: 'Email me what I miss',
-  mailTo: 'To {{email}}, for the kinds that are on above. A mail never names a place.',
+  mailTo:
+    'To {{email}}, when an activity moves or is cancelled, and for the kinds that are on above. A mail never names a place.',
   noAddress: 'This account has no email address, so nothing reaches you while the app is closed.',
 } as const;

@@ -41,9 +41,10 @@ export function localPushGateway({ socket, replica }: Core): PushGateway {
   return {
     async register() {
       stops.push(
-        socket.onPush('notice:new', (notice) => {
-          const { headline, lines, path } = wordNotice(notice, measuresIn(me()?.units ?? 'km'));
-          const text = [headline, ...(notice.changes ? lines : [])].join('\n');
+        socket.onPush('notice:new', ({ takenBack = [], ...notice }) => {
+          const changes = notice.changes && [...takenBack, ...notice.changes];
+          const { headline, lines, path } = wordNotice({ ...notice, changes }, measuresIn(me()?.units ?? 'km'));
+          const text = [headline, ...(changes ? lines : [])].join('\n');
           raise({ topic: NOTICE_KINDS[notice.kind].switch, text, path });
         }),
         socket.onPush('message:new', ({ senderId, senderName, body, conversationId, system }) => {

@@ -3,6 +3,7 @@ import { withMe } from '../accounts/amendments';
 import { withNews } from '../activities/amendments';
 import { receiveMessage, withReadMark } from '../chat/amendments';
 import type { Stop } from '../device/device';
+import { withNotice } from '../notices/amendments';
 import type { Core } from '../session/core';
 
 const TELL_OF_CHANGE: PushName[] = [
@@ -42,6 +43,7 @@ export function followServer({ device, socket, replica, queries, clock }: Core):
       if (news) replica.amend(withNews(activityId, news));
       queries.refresh('getActivity', 'findActivities');
     }),
+    socket.onPush('notice:new', (notice) => replica.amend(withNotice(notice))),
     socket.onPush('relation:changed', () => queries.refresh('getPerson', 'nearby', 'getActivity', 'findActivities')),
     ...TELL_OF_CHANGE.map((event) => socket.onPush(event, replica.catchUp)),
   ];

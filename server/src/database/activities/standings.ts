@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
 import { friendIdsOf } from '../friends/friendships';
-import { blockedBetween } from '../safety/blocked';
+import { blockedBetween, blockedFrom } from '../safety/blocked';
 import type { Standing, StoredActivity } from '../tables/activities';
 import { strangersSee } from './sight';
 
@@ -46,6 +46,14 @@ export function markKnownAsFriends(db: Db, aId: string, bId: string): Promise<vo
 export function markKnownAtBlock(db: Db, aId: string, bId: string): Promise<void> {
   const wasPublic = sql`${strangersSee(['whole'])} or public_until >= other.created_at`;
   return markHostsKnown(db, [aId, bId], sql`${wasPublic} or ${bId} in ${friendIdsOf(aId)}`);
+}
+
+/** For an outline that is opened to anyone. It vanishes only for the blocked, which tells them whose it is. */
+export async function markKnownToBlocked(db: Db, activityId: string): Promise<void> {
+  await sql`insert into activity_standings (activity_id, user_id, knows_host)
+    select distinct activities.id, blocked.id, true
+    from activities, lateral ${blockedFrom(sql.ref('activities.host_id'))} blocked(id) where activities.id = ${activityId}
+    on conflict (activity_id, user_id) do update set knows_host = true`.execute(db);
 }
 
 export function listStandings(db: Db, userId: string, activityIds: string[]): Promise<Standing[]> {

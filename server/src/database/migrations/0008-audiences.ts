@@ -21,6 +21,9 @@ create table activity_standings (
   -- An ask across a block is unheard.
   ask text check (ask in ('waiting', 'unheard', 'declined')),
   asked_at timestamptz,
+  times_asked integer not null default 0,
+  -- One of their asks has reached the host.
+  was_heard boolean not null default false,
   invited_by text check (invited_by in ('host', 'guest')),
   primary key (activity_id, user_id)
 );

@@ -1,6 +1,6 @@
 import { NOTICES_SHOWN, type NoticeKind, type SeenNotice } from '@tds/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { maySee, maySeeHost } from '../activities/sight';
+import { isOpenAt, maySee, maySeeHost } from '../activities/sight';
 import type { Db } from '../db';
 import { hiddenFromPlanner } from '../engine/prepared';
 import { sharedRead } from '../engine/shared-reads';
@@ -129,6 +129,15 @@ export async function findNoticedActivity(db: Db, id: string, userIds: string[])
       select reader from unnest(${hiddenFromPlanner(userIds, 'text[]')}) reader where not ${maySeeHost(sql`reader`)})) as stranger_ids
     from activities where id = ${id}`.execute(db);
   return rows[0];
+}
+
+type Start = Pick<StoredActivity, 'id' | 'startAt' | 'timeZone'>;
+
+/** Of those activities that are still open, and that the driver may see. */
+export async function listStarts(db: Db, userId: string, ids: string[], now: Date): Promise<Start[]> {
+  const { rows } = await sql<Start>`select id, start_at, time_zone from activities
+    where id = any (${hiddenFromPlanner(ids, 'text[]')}) and ${isOpenAt(now)} and ${maySee(userId)}`.execute(db);
+  return rows;
 }
 
 /** Says whether any was unread. What has merged into a notice since it was seen stays unread. */

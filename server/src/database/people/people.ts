@@ -15,10 +15,10 @@ export interface ListedRow extends Card {
   relation: Relation;
 }
 
-export interface ProfileRow extends ListedRow, Pick<User, 'bio' | 'visibility' | 'visibleUntil'> {}
+export interface ProfileRow extends ListedRow, Pick<User, 'bio' | 'visibility' | 'visibleUntil' | 'hasPrivatePlaces'> {}
 
 export const CARD_COLUMNS = sql`users.id, display_name, photo_id, to_json(interests) as interests, truck_type`;
-export const PROFILE_COLUMNS = sql`${CARD_COLUMNS}, bio, visibility, users.visible_until`;
+export const PROFILE_COLUMNS = sql`${CARD_COLUMNS}, bio, visibility, users.visible_until, has_private_places`;
 
 /** Of the query's column `id`. */
 export function relationTo(viewerId: string): RawBuilder<Relation> {

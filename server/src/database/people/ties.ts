@@ -33,13 +33,16 @@ function hostsAskedBy(userId: Operand<string>, now: Date): RawBuilder<unknown> {
 
 export async function findTies(db: Db, viewerId: string, ids: string[], now: Date): Promise<Tie[]> {
   const namedAsHost = sql`select from activities where host_id = driver.id and ${maySeeHost(viewerId)}`;
+  const cameToViewer = sql`select from activity_standings join activities on activities.id = activity_id
+    where user_id = driver.id and host_id = ${viewerId} and (has_joined or was_heard)
+      and closed_as is distinct from 'removed'`;
   const { rows } = await sql<Tie>`
     select id,
       exists (${namedAsHost} and ${isOpenAt(now)}) or ${viewerId} in ${hostsAskedBy(sql.ref('driver.id'), now)}
         or id in ${fellowsOf(viewerId, hasOpenChat(now))} as "current",
       exists (select from friend_requests
           where (from_id = ${viewerId} and to_id = driver.id) or (from_id = driver.id and to_id = ${viewerId}))
-        or exists (${namedAsHost}) or id in ${fellowsOf(viewerId, sql`true`)} as known
+        or exists (${namedAsHost}) or exists (${cameToViewer}) or id in ${fellowsOf(viewerId, sql`true`)} as known
     from users driver where id = any(${hiddenFromPlanner(ids, 'text[]')})`.execute(db);
   return rows;
 }

@@ -7,7 +7,11 @@ import { squareAt } from './plans';
 import type { ChangedActivity } from './queue';
 
 /** Its path is left as JSON, since reading hundreds at once would hold up every request. */
-export type NearPlan = Pick<StoredPlan, 'id' | 'userId'> & { path: string };
+export type NearPlan = Pick<StoredPlan, 'id' | 'userId'> & {
+  path: string;
+  /** Its driver hosts the activity, has joined it or is invited, so it is no find. */
+  involved: boolean;
+};
 
 /**
  * The plans that cross the activity's square on its days, and whose drivers may see it. It is judged at the time of its
@@ -15,7 +19,9 @@ export type NearPlan = Pick<StoredPlan, 'id' | 'userId'> & { path: string };
  */
 export async function findPlansNear(db: Db, activity: ChangedActivity): Promise<NearPlan[]> {
   const { id, firstDay, lastDay, changedAt } = activity;
-  const { rows } = await sql<NearPlan>`select plans.id, plans.user_id, path::text
+  const { rows } = await sql<NearPlan>`select plans.id, plans.user_id, path::text,
+      plans.user_id = host_id or exists (select from activity_standings where activity_id = activities.id
+        and user_id = plans.user_id and (has_joined or invited_by is not null)) as involved
     from plans join users on users.id = plans.user_id, activities
     where squares @> ${[squareAt(activity)]}::int[]
       and plans.last_day between ${firstDay} and ${lastDay + MAX_PLAN_DAYS} and plans.first_day <= ${lastDay}

@@ -1,4 +1,4 @@
-import { isFull, type ActivityDetail } from '@tds/contract';
+import { DAY, isFull, MAX_QUICK_ASKS, SECOND, type ActivityDetail } from '@tds/contract';
 import { lockActiveDriver } from '../../database/activities/activities';
 import { findStanding, saveStandings } from '../../database/activities/standings';
 import { isBlockedWithHost, type ViewedActivity } from '../../database/activities/viewed';
@@ -12,11 +12,29 @@ import { openActivity } from './detail';
 import { addGuest, hostOf } from './roster';
 import { assertOpen } from './schedule';
 
+/** Each ask notifies and mails the host, so taking it back and asking again must not go on without end. */
+async function spendAsk(world: World, activityId: string, userId: string): Promise<void> {
+  const now = world.now();
+  const { timesAsked = 0, askedAt } = (await findStanding(world.db, { activityId, userId })) ?? {};
+  const wait = askedAt ? askedAt.getTime() + DAY - now.getTime() : 0;
+  if (timesAsked >= MAX_QUICK_ASKS && wait > 0) {
+    const message = 'You have asked to join this activity several times. Try again tomorrow';
+    throw new Refusal('too_fast', { message, retryAfter: Math.ceil(wait / SECOND) });
+  }
+  await saveStandings(world.db, activityId, [userId], { timesAsked: timesAsked + 1, askedAt: now });
+}
+
 /** Across a block, the asker gets just what any stranger does, and the host nothing. */
 export async function askToJoin(world: World, activity: ViewedActivity, askerId: string): Promise<void> {
   const activityId = activity.id;
+  await spendAsk(world, activityId, askerId);
   const unheard = await isBlockedWithHost(world.db, askerId, activityId);
-  await saveStandings(world.db, activityId, [askerId], { ask: unheard ? 'unheard' : 'waiting', askedAt: world.now() });
+  await saveStandings(
+    world.db,
+    activityId,
+    [askerId],
+    unheard ? { ask: 'unheard' } : { ask: 'waiting', wasHeard: true },
+  );
   world.fanout.send([askerId], 'activity:changed', { activityId });
   if (unheard) return;
   world.fanout.send(hostOf(activity), 'activity:changed', { activityId });

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { narrowsAudience, STRANGERS_SEE, type ActivityDetail, type ActivityEdit } from '@tds/contract';
 import { updateActivity } from '../../database/activities/activities';
+import { markKnownToBlocked } from '../../database/activities/standings';
 import type { ViewedActivity } from '../../database/activities/viewed';
 import type { StoredActivity } from '../../database/tables/activities';
 import { timeZoneAt } from '../../places';
@@ -44,13 +45,16 @@ async function applyChanges(world: World, before: StoredActivity, changes: Chang
   const { audience = before.audience } = changes;
   const now = world.now();
   const narrowed = narrowsAudience(before.audience, audience);
-  const publicUntil = narrowed && STRANGERS_SEE[before.audience] === 'whole' ? now : before.publicUntil;
+  const [sightBefore, sight] = [STRANGERS_SEE[before.audience], STRANGERS_SEE[audience]];
+  const publicUntil = narrowed && sightBefore === 'whole' ? now : before.publicUntil;
   const after = await updateActivity(world.db, before.id, { ...changes, publicUntil, listed: true });
   if (narrowed) await revokeSharing(world, after.id);
+  if (sightBefore === 'outline' && sight === 'whole') await markKnownToBlocked(world.db, after.id);
   const { participantIds, askerIds } = await announceChange(world, after.id, shapeNews(after, now));
-  if (narrowed && STRANGERS_SEE[audience] === 'nothing') await dropAsks(world, after, askerIds);
+  const endsAsks = narrowed && sight === 'nothing';
+  if (endsAsks) await dropAsks(world, after, askerIds);
   const guestIds = participantIds.filter((id) => id !== after.hostId);
-  await tellChanges(world, before, after, guestIds);
+  await tellChanges(world, before, after, { guestIds, askerIds: endsAsks ? [] : askerIds });
 }
 
 /** An edit that changes nothing raises no revision and tells nobody. */

@@ -17,16 +17,19 @@ function lineAbout(changes: Change[], { startAt, timeZone, placeLabel }: StoredA
   return `The host changed ${nameChanges(changes)}.${news.join('')}`;
 }
 
-/** Tells the guests and the group chat what an edit has changed. The caller holds the activity's lock. */
+/** Tells the guests, the askers and the group chat what an edit has changed. The caller holds the activity's lock. */
 export async function tellChanges(
   world: World,
   before: StoredActivity,
   after: StoredActivity,
-  guestIds: string[],
+  { guestIds, askerIds }: Record<'guestIds' | 'askerIds', string[]>,
 ): Promise<void> {
   const changes = changesBetween(before, after);
   if (changes.length === 0) return;
-  await leaveNotice(world, guestIds, { kind: 'activity_changed', activityId: after.id, changes });
+  const subject = { kind: 'activity_changed', activityId: after.id } as const;
+  await leaveNotice(world, guestIds, { ...subject, changes });
+  const forAskers = changes.filter(({ field }) => field !== 'meetingNote');
+  if (forAskers.length > 0) await leaveNotice(world, askerIds, { ...subject, changes: forAskers });
   const described = changes.map((change) => describeChange(change, after.timeZone));
   await postSystemLine(world, after.chatGroupId, after.hostId, lineAbout(described, after));
 }

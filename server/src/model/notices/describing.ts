@@ -1,6 +1,6 @@
-import { offsetMinutesAt, type Notice } from '@tds/contract';
+import { offsetMinutesAt, type Change, type Notice } from '@tds/contract';
 import type { NamedNotice } from '../../database/notices/notices';
-import type { NoticeDetails } from '../../database/tables/chat';
+import type { NoticeDetails, StoredChange } from '../../database/tables/chat';
 import { nameCard } from '../accounts/account';
 import type { World } from '../world';
 import { describeChange } from './change-values';
@@ -46,6 +46,13 @@ export function describeNotices(world: World, rows: NamedNotice[]): { userId: st
     byNotice.set(id, [...(byNotice.get(id) ?? []), row]);
   }
   return Array.from(byNotice, ([id, own]) => ({ userId: own[0]!.userId, notice: describeNotice(world, id, own) }));
+}
+
+/** Those of an edit's changes that left no trace in the notice that they merged into. */
+export function changesTakenBack(edit: StoredChange[] = [], { activity, changes }: NoticeDetails = {}): Change[] {
+  if (!activity || !changes) return [];
+  const undone = edit.filter(({ field }) => !changes.some((kept) => kept.field === field));
+  return undone.map((change) => describeChange(change, activity.timeZone));
 }
 
 /** All its changes were taken back. Its row stays, since a mail may have to say so. */

@@ -1,4 +1,4 @@
-import { NOTICE_KINDS, type MailTopic, type Notice } from '@tds/contract';
+import { NOTICE_KINDS, type MailTopic, type Notice, type NoticeRules } from '@tds/contract';
 import {
   dequeueChats,
   dequeueNotices,
@@ -6,7 +6,7 @@ import {
   listQueuedChats,
   listQueuedNotices,
 } from '../../database/notices/mail-queue';
-import { listNotices } from '../../database/notices/notices';
+import { listNotices, listStarts } from '../../database/notices/notices';
 import type { User } from '../../database/tables/accounts';
 import type { Topic } from '../../database/tables/chat';
 import type { Mail } from '../../gateways/mail';
@@ -22,8 +22,21 @@ export interface Contents {
 }
 
 function isSwitchedOn({ notifyActivities, notifyFriends }: User, { kind }: Notice): boolean {
-  const name = NOTICE_KINDS[kind].switch;
-  return !name || { activities: notifyActivities, friends: notifyFriends }[name];
+  const { switch: name, vital }: NoticeRules = NOTICE_KINDS[kind];
+  return vital || !name || { activities: notifyActivities, friends: notifyFriends }[name];
+}
+
+/** A notice shows its activity as it was, but a mail must not give an old time, or invite to what is off. */
+async function upToDate(world: World, userId: string, notices: Notice[]): Promise<Notice[]> {
+  const ids = notices.flatMap(({ activityId }) => activityId ?? []);
+  const starts = await listStarts(world.db, userId, ids, world.now());
+  return notices.flatMap((notice) => {
+    if (!notice.activity || notice.kind === 'activity_cancelled') return notice;
+    const start = starts.find(({ id }) => id === notice.activityId);
+    if (!start) return [];
+    const activity = { ...notice.activity, startAt: start.startAt.toISOString(), timeZone: start.timeZone };
+    return { ...notice, activity };
+  });
 }
 
 async function aboutNotices(world: World, user: User, topic: MailTopic): Promise<Contents> {
@@ -33,9 +46,10 @@ async function aboutNotices(world: World, user: User, topic: MailTopic): Promise
   const rows = (await listNotices(world.db, user.id)).filter(
     ({ id, read }) => !read && queued.some((row) => row.id === id),
   );
-  const notices = describeNotices(world, rows)
+  const wanted = describeNotices(world, rows)
     .map(({ notice }) => notice)
     .filter((notice) => isSwitchedOn(user, notice));
+  const notices = topic === 'news' ? await upToDate(world, user.id, wanted) : wanted;
   const unreadChats = user.notifyMessages ? chats.filter(({ unread }) => unread).length : 0;
   return {
     words: wordMail(topic, { notices, unreadChats }, world.origin()),

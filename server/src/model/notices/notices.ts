@@ -15,7 +15,7 @@ import type { NoticeRow, StoredChange } from '../../database/tables/chat';
 import { newId } from '../../utils/secrets';
 import type { Driver } from '../accounts/account';
 import { transaction, type World } from '../world';
-import { describeNotices, hasDroppedOut } from './describing';
+import { changesTakenBack, describeNotices, hasDroppedOut } from './describing';
 import { merged, type FreshNotice } from './merging';
 
 const NOTICE_LIFETIME = 90 * DAY;
@@ -87,8 +87,8 @@ async function tellReaders(world: World, readers: Reader[], subject: Subject): P
       ? await listMergedRows(world.db, subject.kind, saved)
       : saved;
     for (const { userId, notice } of describeNotices(world, whole)) {
-      if (hasDroppedOut(notice)) world.fanout.send([userId], 'replica:changed', {});
-      else world.fanout.send([userId], 'notice:new', notice);
+      const takenBack = changesTakenBack(subject.changes, saved.find(({ id }) => id === notice.id)?.details);
+      world.fanout.send([userId], 'notice:new', { ...notice, ...(takenBack.length > 0 && { takenBack }) });
     }
   });
 }

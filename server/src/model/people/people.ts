@@ -73,9 +73,14 @@ export async function describePeople(world: World, viewer: Driver, ids: readonly
   return rows.map(await shaperFor(world, viewer, rows));
 }
 
+/**
+ * A driver with private places is named only while Nearby shows them to this viewer. Going by their point alone would tell
+ * viewers anywhere when they are at one.
+ */
 export async function findableAmong(world: World, viewer: Driver, ids: readonly string[]): Promise<Set<string>> {
   const rows = await findProfiles(world.db, viewer.id, ids, world.now());
-  return new Set(rows.filter((row) => canBeFound(world, row)).map((row) => row.id));
+  const named = rows.filter((row) => (row.hasPrivatePlaces ? row.km !== null : canBeFound(world, row)));
+  return new Set(named.map((row) => row.id));
 }
 
 async function findPerson(world: World, viewer: Driver, id: string): Promise<Person | undefined> {

@@ -26,7 +26,7 @@ async function matchActivity(world: World, activity: ChangedActivity): Promise<s
   const plans = await plansPassing(world, activity);
   const planIds = plans.map(({ id }) => id);
   const newTo = await insertMatches(world.db, planIds, [activity.id]);
-  const toTell = plans.filter(({ id, userId }) => newTo.has(id) && userId !== activity.hostId);
+  const toTell = plans.filter(({ id, involved }) => newTo.has(id) && !involved);
   const readers = new Map(toTell.map(({ id, userId }) => [userId, { userId, planId: id }]));
   await leavePlanNotices(world, activity.id, [...readers.values()]);
   return [...plans.map(({ userId }) => userId), ...(await relistMatches(world.db, activity.id, planIds))];

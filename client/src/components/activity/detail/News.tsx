@@ -10,15 +10,15 @@ import { useUnits } from '@/hooks/accounts/useUnits';
 import { useUnseenChanges } from '@/hooks/notices/useUnseenChanges';
 import { changeText } from '@/utils/notice-changes';
 
-/** A cancellation, or else what the host has changed since this guest last looked. */
+/** A cancellation, or else what the host has changed since this guest or asker last looked. */
 export function News({ activity, open }: { activity: ActivityDetail; open: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const units = useUnits();
   const changes = useUnseenChanges(activity.id);
-  const { state, cancelReason: reason, joined, timeZone } = activity;
+  const { state, cancelReason: reason, joined, asked, timeZone } = activity;
   if (state === 'cancelled')
     return <Banner message={reason ? t('activity.calledOffFor', { reason }) : t('activity.calledOff')} />;
-  if (!open || !joined || changes.length === 0) return null;
+  if (!open || !(joined || asked) || changes.length === 0) return null;
   return (
     <View role="status" className="flex-row gap-2.5 rounded-2xl border border-live bg-warnSoft p-3">
       <Icon name="megaphone" />

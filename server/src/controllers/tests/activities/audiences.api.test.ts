@@ -1,4 +1,4 @@
-import { MINUTE } from '@tds/contract';
+import { DAY, MINUTE } from '@tds/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   befriend,
@@ -131,9 +131,74 @@ describe('asking', () => {
     });
     expect((await asker.post(`${activity.path}/leave`)).body.asked).toBe(false);
     expect([await askers(activity), await noticeKinds(host)]).toEqual([[], []]);
-    expect([(await host.get(`/users/${asker.id}`)).status, (await answer(activity, asker, 'accept')).status]).toEqual([
-      404, 404,
-    ]);
+    expect((await host.get(`/users/${asker.id}`)).body).toMatchObject({ id: asker.id, bio: '' });
+    expect((await answer(activity, asker, 'accept')).status).toBe(404);
+  });
+
+  test.each([
+    ['a guest who left', 'anyone', (activity, driver) => driver.post(`${activity.path}/leave`)],
+    ['a declined asker', 'ask', (activity, driver) => answer(activity, driver, 'decline')],
+  ])('only the host keeps the name of %s, and can block them', async (_, audience, part) => {
+    const [activity, driver] = [
+      await publishFor(audience),
+      await server.driver({ visibility: 'hidden', bio: 'Reefer' }),
+    ];
+    await driver.post(`${activity.path}/join`);
+    await part(activity, driver);
+    expect((await host.get(`/users/${driver.id}`)).body).toMatchObject({ id: driver.id, bio: '' });
+    expect((await viewer.get(`/users/${driver.id}`)).status).toBe(404);
+    await block(host, driver);
+    expect((await host.get('/blocks')).text).toContain(driver.id);
+  });
+
+  test('that was unheard never opens the asker’s profile', async () => {
+    await blocking();
+    await viewer.post(`${(await publishFor('ask')).path}/join`);
+    await viewer.put('/me', { visibility: 'hidden' });
+    await viewer.delete(`/blocks/${host.id}`);
+    expect((await host.get(`/users/${viewer.id}`)).status).toBe(404);
+  });
+
+  describe.each([
+    ['a stranger', () => {}],
+    ['a blocked stranger', blocked],
+  ])('by %s', (_, prepare) => {
+    test('can be repeated three times, and then once a day', async () => {
+      await prepare();
+      const activity = await publishFor('ask', { startAt: '2027-03-06T19:00' });
+      const statuses = [];
+      for (const wait of [0, 0, 0, 0, DAY, 0]) {
+        server.advance(wait);
+        statuses.push((await viewer.post(`${activity.path}/join`)).status);
+        await leave(activity);
+      }
+      server.advance(-DAY);
+      expect(statuses).toEqual([200, 200, 200, 429, 200, 429]);
+    });
+
+    test('brings notice of each change, but for how to find the group', async () => {
+      await prepare();
+      const { path } = await publishFor('ask');
+      await viewer.post(`${path}/join`);
+      await host.patch(path, { meetingNote: 'Blue Volvo' });
+      expect(await noticeKinds(viewer)).toEqual([]);
+      await host.patch(path, { lat: 40, lng: -95, meetingNote: NOTE });
+      const { body, text } = await viewer.get('/notices');
+      expect(body.notices).toMatchObject([{ kind: 'activity_changed', changes: [{ field: 'place' }] }]);
+      expect(text).not.toContain(host.id);
+    });
+  });
+
+  test('across a block is told nothing more once the activity has been open to anyone', async () => {
+    await blocked();
+    const activity = await publishFor('ask');
+    await viewer.post(`${activity.path}/join`);
+    for (const audience of ['anyone', 'ask']) {
+      expect((await host.patch(activity.path, { audience })).status).toBe(200);
+      expect(await sightOf(viewer, activity)).toBe('nothing');
+    }
+    await host.post(`${activity.path}/cancel`);
+    expect(await noticeKinds(viewer)).toEqual([]);
   });
 
   test('of five acceptances at once for one place, one gets in', async () => {

@@ -52,7 +52,7 @@ describe('an edit', () => {
     ]);
   });
 
-  test('reaches a guest with old and new values, and an asker without the news', async () => {
+  test('reaches a guest with old and new values, and an asker with only the notice', async () => {
     const activity = await publish(host, { startAt: fromNow(HOUR), audience: 'ask' });
     const asker = await server.driver();
     for (const driver of [guest, asker]) await driver.post(`${activity.path}/join`);
@@ -65,7 +65,10 @@ describe('an edit', () => {
       'activity:changed',
       { activityId: activity.id, news },
     ]);
-    expect(await heardBy(server, asker, sockets[1])).toEqual([['activity:changed', { activityId: activity.id }]]);
+    expect(await heardBy(server, asker, sockets[1])).toEqual([
+      ['activity:changed', { activityId: activity.id }],
+      ['notice:new', (await asker.get('/notices')).body.notices[0]],
+    ]);
     const { body, text } = await guest.get('/notices');
     const { changes } = body.notices.find(({ kind }) => kind === 'activity_changed');
     expect(changes).toContainEqual(

@@ -78,6 +78,20 @@ describe('changes', () => {
     ]);
   });
 
+  test('that are taken back are still pushed to a connected guest', async () => {
+    const { guest, edit } = await meetup();
+    const socket = await guest.connect();
+    for (const changes of [{ startAt: HALF_PAST, title: 'Supper' }, { startAt: SEVEN }, { title: 'Coffee' }])
+      await edit(changes);
+    await expect
+      .poll(() => socket.heard.filter(([event]) => event === 'notice:new').map(([, notice]) => notice))
+      .toMatchObject([
+        { changes: [{ field: 'startAt' }, { field: 'title' }] },
+        { changes: [{ field: 'title' }], takenBack: [{ field: 'startAt' }] },
+        { changes: [], takenBack: [{ from: 'Supper', to: 'Coffee' }] },
+      ]);
+  });
+
   test('and the cancellation each get a line in the chat, with no old value', async () => {
     const { host, guest, activity, edit } = await meetup();
     await edit({ startAt: HALF_PAST, ...ERIE });

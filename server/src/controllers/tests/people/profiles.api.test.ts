@@ -95,6 +95,15 @@ test('of a list of guests, a viewer can find those visible to all and those whos
   expect(await findableAmong(server.world, viewer, ids([...named, ...counted]))).toEqual(new Set(ids(named)));
 });
 
+test('a guest who is at a private place is not named to strangers', async () => {
+  const [viewer, guest] = [await server.driver({ at: STOP }), await server.driver({ at: STOP })];
+  await guest.put('/me', { privatePlaceAdded: true });
+  const isNamed = async () => (await findableAmong(server.world, viewer, [guest.id])).has(guest.id);
+  expect(await isNamed()).toBe(true);
+  await guest.delete('/me/location');
+  expect(await isNamed()).toBe(false);
+});
+
 const FULL = { displayName: 'Rosa', bio: 'Reefer out of Laredo', interests: ['coffee'], truckType: 'reefer' };
 
 async function withPhoto(profile = {}) {
@@ -171,7 +180,7 @@ test('asking to join opens a hidden profile to the host alone, while the ask wai
   await asker.post(`/activities/${id}/join`);
   expect([await extent(host, asker), await extent(other, asker)]).toEqual(['whole', 'closed']);
   await asker.post(`/activities/${id}/leave`);
-  expect(await extent(host, asker)).toBe('closed');
+  expect(await extent(host, asker)).toBe('name');
 });
 
 test('a moderator reads a reported driver who has blocked them or is suspended, but cannot ask them', async () => {

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@tds/contract';
 import { sql } from 'kysely';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { DENVER, drivers, publish, WALCOTT } from '../../../../testing/activities';
+import { befriend, DENVER, drivers, keyOf, publish, WALCOTT } from '../../../../testing/activities';
 import { testServer } from '../../../../testing/harness';
 import { clearRoads, planNotices, planRun } from '../../../../testing/plans';
 import { matchPublications } from '../../../model/plans/matching';
@@ -43,6 +43,14 @@ test('a publication on the run is told once, on every device, however many runs 
   const [notice] = await planNotices(driver);
   expect(notice).toMatchObject({ activityId: activity.id, activityTitle: 'Coffee', read: false });
   await vi.waitFor(() => expect(socket.heard).toContainEqual(['notice:new', notice]));
+});
+
+test('an activity that the driver has joined or is invited to is no find', async () => {
+  const linked = await publish(host, { ...ON_THE_RUN, audience: 'friends' });
+  expect((await driver.post(`${linked.path}/join`, { key: await keyOf(host, linked) })).body.joined).toBe(true);
+  await befriend(host, driver);
+  await host.post(`${(await publish(host, ON_THE_RUN)).path}/invitations`, { userIds: [driver.id] });
+  expect(await told()).toEqual([]);
 });
 
 test('notices merge while unread', async () => {
