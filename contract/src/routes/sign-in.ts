@@ -15,6 +15,9 @@ const SIGN_OUTS: Rate = { name: 'sign-outs', count: 60, perMs: MINUTE };
 
 const ADDRESS = /^[\w.!#$%&'*+/=?^`{|}~-]+@[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*(\.[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*)+$/u;
 
+/** Node, browsers and phones all have it. The contract is compiled without the types of any of them. */
+declare const URL: new (address: string) => { hostname: string };
+
 /** `müller.example` becomes `xn--mller-kva.example`. A phone's `URL` leaves it as it is, for the server to change. */
 function withAsciiDomain(address: string): string {
   const [name, domain = ''] = address.split('@');
