@@ -147,7 +147,7 @@ test('wide views, which come from tallies, follow moves, closings and erasures',
     bbox: fc.tuple(degrees(180), fc.constantFrom(-90, -89.5, -45), degrees(180), fc.constantFrom(45, 89.5, 90)),
     category: fc.constantFrom('', '', 'meal'),
     from: fc.constantFrom('', '', '2027-01-07'),
-    to: fc.constantFrom('', '', '2027-01-10', '2027-01-10T15:00:00Z'),
+    to: fc.constantFrom('', '', '2027-01-10', '2027-01-10T09:00:00Z', '2027-01-10T15:00:00Z'),
   });
   let clustered = 0;
   const follows = fc.asyncProperty(round, async ({ changes, ...terms }) => {
