@@ -1,4 +1,11 @@
-import { ActivityFields, activityStateAt, type Activity, type ActivityDetail, type Category, type Point } from '@tds/contract';
+import {
+  ActivityFields,
+  activityStateAt,
+  type Activity,
+  type ActivityDetail,
+  type Category,
+  type Point,
+} from '@tds/contract';
 import { i18next } from '@/locales';
 import { clockInstants, startProblem, startValue } from './activity-start';
 import { clockOf } from './activity-time';
@@ -144,7 +151,12 @@ export function checkDraft(draft: Draft, now: number): { fields?: ActivityFields
 }
 
 /** Only what the host changed, so that it undoes nothing else and guests are not told of what is the same. */
-export function editsIn(draft: Draft, editing: ActivityDetail, fields: ActivityFields, now: number): Partial<ActivityFields> {
+export function editsIn(
+  draft: Draft,
+  editing: ActivityDetail,
+  fields: ActivityFields,
+  now: number,
+): Partial<ActivityFields> {
   const moved = fields.lat !== editing.lat || fields.lng !== editing.lng;
   const before: Partial<ActivityFields> = {
     ...editing,

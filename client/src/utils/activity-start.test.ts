@@ -1,5 +1,14 @@
 import { MINUTE } from '@tds/contract';
-import { chooseStart, delayedStart, DELAYS_MIN, staleness, startProblem, startValue, tonightAt, type Start } from './activity-start';
+import {
+  chooseStart,
+  delayedStart,
+  DELAYS_MIN,
+  staleness,
+  startProblem,
+  startValue,
+  tonightAt,
+  type Start,
+} from './activity-start';
 
 const CHICAGO = 'America/Chicago';
 const noon = Date.parse('2027-01-15T18:00:00Z');

@@ -26,7 +26,10 @@ export function mustAsk({ audience, host }: ActivityDetail): boolean {
 }
 
 /** What a guest who leaves may not get back, if anything. */
-export function costOfLeaving(activity: Activity, { open, hostIsFriend }: { open: boolean; hostIsFriend: boolean }): 'chat' | 'access' | 'place' | null {
+export function costOfLeaving(
+  activity: Activity,
+  { open, hostIsFriend }: { open: boolean; hostIsFriend: boolean },
+): 'chat' | 'access' | 'place' | null {
   if (!open) return 'chat';
   if (activity.audience !== 'anyone' && !hostIsFriend) return 'access';
   return isFull(activity) ? 'place' : null;

@@ -30,7 +30,12 @@ const inDenver = (time) => Date.parse(`2027-01-${time}-07:00`);
 
 test('the end names its zone only when that differs', () => {
   expect(spanText(denverDinner, 0)).toBe('Fri, Jan 15, 7 to 9 PM MST');
-  const spring = { ...denverDinner, startAt: '2027-03-14T06:00:00Z', endAt: '2027-03-14T10:00:00Z', endOffsetMin: -360 };
+  const spring = {
+    ...denverDinner,
+    startAt: '2027-03-14T06:00:00Z',
+    endAt: '2027-03-14T10:00:00Z',
+    endOffsetMin: -360,
+  };
   expect(spanText(spring, 0)).toBe('Sat, Mar 13, 11 PM MST to 4 AM MDT');
 });
 

@@ -16,7 +16,8 @@ export function startAtPin(draft: Draft, now: number): PlaceTime | null {
 export function startOfKind({ start, zone, editing }: Draft, kind: StartKind, now: number): Start {
   if (kind === 'picked' && 'clock' in start) return { ...start, kind };
   if (kind === 'picked' && editing) return startFor(editing);
-  if (kind === 'tonight' && start.kind === kind) return { ...start, clock: tonightAt(start.clock.slice(11), zone, now) };
+  if (kind === 'tonight' && start.kind === kind)
+    return { ...start, clock: tonightAt(start.clock.slice(11), zone, now) };
   return chooseStart(kind, zone, now);
 }
 

@@ -71,7 +71,9 @@ export async function appOf(server, driver, own = {}) {
       let caughtUp = false;
       app.socket.onConnect(() => app.replica.onCaughtUp(() => (caughtUp = true)));
       device.setSignal(true);
-      await soon(() => expect([app.isConnected(), app.replica.state.getState().failure, caughtUp]).toEqual([true, null, true]));
+      await soon(() =>
+        expect([app.isConnected(), app.replica.state.getState().failure, caughtUp]).toEqual([true, null, true]),
+      );
       await soon(() =>
         expect([app.pending(), app.outbox.state.getState().unsent.filter(({ refusal }) => !refusal)]).toEqual([[], []]),
       );

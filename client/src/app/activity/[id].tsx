@@ -18,12 +18,18 @@ export default function ActivityRoute(): ReactElement {
     <Empty drawing="map" icon="help" title={t('activity.missing')} hint={t('activity.missingHint')} action={toMap} />
   );
   return (
-<>{query.data && query.error?.status !== 404 ? <Detail key={id} activity={query.data} query={query} onReport={() => setReporting(true)} /> : <Page title={t('activity.detail')}>
-      <Remote query={query} missing={missing}>
-        {() => null}
-      </Remote>
-    </Page>}
-{/* A half-written report outlives the activity's going. */}
-{reporting && <ReportSheet targetType="activity" targetId={id} onClose={() => setReporting(false)} />}</>
+    <>
+      {query.data && query.error?.status !== 404 ? (
+        <Detail key={id} activity={query.data} query={query} onReport={() => setReporting(true)} />
+      ) : (
+        <Page title={t('activity.detail')}>
+          <Remote query={query} missing={missing}>
+            {() => null}
+          </Remote>
+        </Page>
+      )}
+      {/* A half-written report outlives the activity's going. */}
+      {reporting && <ReportSheet targetType="activity" targetId={id} onClose={() => setReporting(false)} />}
+    </>
   );
 }

@@ -36,9 +36,7 @@ export function OwnActivities({ activities, more }: { activities: Activity[]; mo
         ({ title, rows }) =>
           rows.length > 0 && (
             <Fragment key={title}>
-              <Words kind="heading">
-                {title}
-              </Words>
+              <Words kind="heading">{title}</Words>
               {rows.map((activity) => (
                 <ActivityCard key={activity.id} activity={activity} />
               ))}

@@ -14,5 +14,7 @@ test('only an iPhone before iOS 17 is asked for a permission, and a refusal says
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue('16.7');
   const outcome = await addToCalendar(eventOf(denverDinner, measuresIn('km')), 0).catch(({ message }) => message);
   const calls = [requestCalendarPermissionsAsync, createEventInCalendarAsync].map(({ mock }) => mock.calls.length);
-  expect([outcome, calls]).toEqual(Platform.OS === 'ios' ? [expect.stringMatching(/Settings/), [1, 0]] : [undefined, [0, 1]]);
+  expect([outcome, calls]).toEqual(
+    Platform.OS === 'ios' ? [expect.stringMatching(/Settings/), [1, 0]] : [undefined, [0, 1]],
+  );
 });

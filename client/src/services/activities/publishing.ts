@@ -96,7 +96,8 @@ export function createPublishing(core: Core, intents: Intents, composer: Compose
     // What to send depends on what became of the last try.
     if (!(await intents.resolve(subjectOf(tapped)))) return { done: false, error: noConnection() };
     const settled = current();
-    const draft = settled && (await freshenStart(settled)) && (await confirmFarStart(current() ?? settled)) ? current() : null;
+    const draft =
+      settled && (await freshenStart(settled)) && (await confirmFarStart(current() ?? settled)) ? current() : null;
     const fields = draft && checkDraft(draft, clock.now()).fields;
     if (!draft || !fields) return undefined;
     if (!draft.editing) return intents.ask('publish', { draft, fields }, watched);

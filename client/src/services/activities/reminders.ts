@@ -78,7 +78,10 @@ export function keepReminders(session: Session, onTapped: (activityId: string) =
     replica.state.subscribe(({ held }, before) => held?.activities !== before.held?.activities && update()),
     device.onForeground(update),
     intents.onOutcome('join', ({ done }) => done && ask()),
-    intents.onOutcome('publish', (outcome) => outcome.done && outcome.answer && dueAt(session, outcome.answer) && ask()),
+    intents.onOutcome(
+      'publish',
+      (outcome) => outcome.done && outcome.answer && dueAt(session, outcome.answer) && ask(),
+    ),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -31,7 +31,9 @@ function ClockFields({ draft, start }: { draft: Draft; start: Extract<Start, { c
         clock={time ? clockOf(time.instant, time.offsetMin) : start.clock}
         zone={zone}
         withDay={kind === 'picked'}
-        onChange={(clock) => setStart({ kind, clock: kind === 'picked' ? clock : tonightAt(clock.slice(11), zone, now) })}
+        onChange={(clock) =>
+          setStart({ kind, clock: kind === 'picked' ? clock : tonightAt(clock.slice(11), zone, now) })
+        }
       />
       {instants.length === 2 && (
         <ChipGroup label={t('activity.whichTime')}>
@@ -50,7 +52,9 @@ function ClockFields({ draft, start }: { draft: Draft; start: Extract<Start, { c
       <View className="min-h-12 flex-row items-center gap-2 rounded-xl bg-brandSoft px-3 py-1.5">
         <Icon name="time" tone="brand" />
         <View className="flex-1">
-          <Words kind="strong">{time ? placeTimeText(time) : t('activity.atPin', { time: clockText(start.clock) })}</Words>
+          <Words kind="strong">
+            {time ? placeTimeText(time) : t('activity.atPin', { time: clockText(start.clock) })}
+          </Words>
           {yourTime && <Words kind="caption">{yourTime}</Words>}
         </View>
       </View>

@@ -10,7 +10,13 @@ import { Words } from '@/components/shared/Words';
 import { useSession } from '@/context/session';
 import { useIntent } from '@/hooks/intents/useIntent';
 
-export function CancelSheet({ activity: { id, title }, onClose }: { activity: Activity; onClose(): void }): ReactElement {
+export function CancelSheet({
+  activity: { id, title },
+  onClose,
+}: {
+  activity: Activity;
+  onClose(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const { feedback } = useSession();
   const [reason, setReason] = useState('');
@@ -18,7 +24,11 @@ export function CancelSheet({ activity: { id, title }, onClose }: { activity: Ac
   const problem = routes.cancelActivity.body.safeParse({ reason }).error?.issues[0]?.message;
 
   async function close(): Promise<void> {
-    const question = { title: t('activity.dropReason'), confirmLabel: t('activity.discardYes'), cancelLabel: t('common.back') };
+    const question = {
+      title: t('activity.dropReason'),
+      confirmLabel: t('activity.discardYes'),
+      cancelLabel: t('common.back'),
+    };
     if (reason === '' || cancelling.busy || (await feedback.confirm(question))) onClose();
   }
 

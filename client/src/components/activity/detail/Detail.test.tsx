@@ -8,7 +8,10 @@ import { renderIn, signIn, tap } from '../../../../testing/session';
 import { Detail } from './Detail';
 
 jest.mock('expo-router', () => ({ router: {} }));
-jest.mock('@react-navigation/native', () => ({ ...jest.requireActual('@react-navigation/native'), useIsFocused: () => true }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
 jest.mock('@/components/map/PinMap', () => ({ PinMap: () => null }));
 jest.mock('expo-calendar', () => ({ createEventInCalendarAsync: jest.fn() }));
 
@@ -30,10 +33,16 @@ test('Delay changes nothing until one of three new starts is chosen, also 45 min
   await press('More');
   await press('Delay');
   const choices = screen.getAllByText(/ min · starts /).map(({ props }) => props.children);
-  expect(choices).toEqual(['15 min · starts 8:00 PM MST', '30 min · starts 8:15 PM MST', '60 min · starts 8:45 PM MST']);
+  expect(choices).toEqual([
+    '15 min · starts 8:00 PM MST',
+    '30 min · starts 8:15 PM MST',
+    '60 min · starts 8:45 PM MST',
+  ]);
   expect(fakeServer.requestsTo('editActivity')).toEqual([]);
   await press(choices[0]);
-  expect(fakeServer.requestsTo('editActivity')).toMatchObject([{ body: { startAt: '2027-01-16T03:00:00.000Z', revision: 0 } }]);
+  expect(fakeServer.requestsTo('editActivity')).toMatchObject([
+    { body: { startAt: '2027-01-16T03:00:00.000Z', revision: 0 } },
+  ]);
 });
 
 test.each([
@@ -50,7 +59,8 @@ test.each([
 
 test('those who are not named are counted', async () => {
   await show({ ...GUEST, joined: false, participantCount: 4, cap: 7 });
-  for (const text of ['Ray', '+3', '3 spots left · anyone can join', 'Meal · starts in 2 h']) expect(await screen.findByText(text)).toBeTruthy();
+  for (const text of ['Ray', '+3', '3 spots left · anyone can join', 'Meal · starts in 2 h'])
+    expect(await screen.findByText(text)).toBeTruthy();
   expect(screen.queryByLabelText('Share')).toBeNull();
 });
 

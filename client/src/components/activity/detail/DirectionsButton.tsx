@@ -33,9 +33,16 @@ export function DirectionsButton({ pin }: { pin: Point }): ReactElement {
     );
   }
   return (
-    <Tappable role="button" aria-label={t('activity.directions')} onPress={press} className="min-h-12 items-center justify-center px-3.5 active:opacity-70">
+    <Tappable
+      role="button"
+      aria-label={t('activity.directions')}
+      onPress={press}
+      className="min-h-12 items-center justify-center px-3.5 active:opacity-70"
+    >
       <Icon name="navigate" tone="brand" size={24} />
-      <Words kind="label" tone="brand" maxFontSizeMultiplier={1.5}>{t('activity.directions')}</Words>
+      <Words kind="label" tone="brand" maxFontSizeMultiplier={1.5}>
+        {t('activity.directions')}
+      </Words>
     </Tappable>
   );
 }

@@ -30,7 +30,9 @@ function Item({ icon, label, grave, onPress }: ItemProps): ReactElement {
       onPress={() => onPress()}
       className="min-h-[52px] flex-row items-center gap-3 active:opacity-70"
     >
-      <View className={`h-10 w-10 items-center justify-center rounded-full ${grave ? 'bg-dangerSoft' : 'bg-brandSoft'}`}>
+      <View
+        className={`h-10 w-10 items-center justify-center rounded-full ${grave ? 'bg-dangerSoft' : 'bg-brandSoft'}`}
+      >
         <Icon name={icon} tone={grave ? 'danger' : 'brand'} />
       </View>
       <Words kind="strong" tone={grave ? 'danger' : 'ink'} className="flex-1">
