@@ -148,7 +148,13 @@ export const safetyRoutes = {
     ...ruling,
     path: '/moderation/reports/:id/dismiss',
     summary: 'Close a report and change nothing',
-    body: z.object({ all: z.boolean().optional().describe('Also close the other open reports on its target') }),
+    body: z.object({
+      others: z
+        .array(Id)
+        .max(REPORTS_PER_TARGET)
+        .optional()
+        .describe('More reports on its target that you have read, to close with it'),
+    }),
   },
   removeReported: {
     ...ruling,

@@ -9,7 +9,7 @@ import { useAnswer } from '../session/useAnswer';
 
 const CARDS_A_PAGE = 20;
 
-/** One card of the queue. A verdict on its oldest report, `first`, holds for them all. */
+/** One card of the queue. A verdict on its oldest report, `first`, holds for all that the card has. */
 export interface Case extends ReportedTarget {
   first: Report;
   /** Remove or Suspend has been applied. The card stays, so that the other can follow. */
@@ -48,7 +48,8 @@ export function useModerationQueue(): Queue {
 
   async function rule(one: Case, verdict: Verdict): Promise<void> {
     note(one, one);
-    const outcome = await intents.ask('ruleOnReport', { id: one.first.id, verdict }, watched);
+    const others = one.reports.slice(1).map(({ id }) => id);
+    const outcome = await intents.ask('ruleOnReport', { id: one.first.id, verdict, others }, watched);
     if (outcome.done) return note(one, verdict === 'dismiss' || one.applied ? null : { ...one, applied: verdict });
     note(one, one.applied && one);
     if (watched()) feedback.toastError(outcome.error);

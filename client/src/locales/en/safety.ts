@@ -37,12 +37,13 @@ export const safety = {
   closed: {
     title: 'Report a chat that has closed',
     intro:
-      'These chats closed to you in the last {{days}} days. They are listed by date alone. Pick one to report the other driver.',
+      'These chats closed to you, or a driver vanished from them, in the last {{days}} days. They are listed by date alone. Pick one to report the other driver.',
     on: 'Closed {{day}}',
     none: 'No chat has closed',
     noneHint: 'One that does is listed here for {{days}} days. In an open chat, press and hold a message to report it.',
     report: 'Report this chat',
-    evidence: 'The other driver’s last messages go to the moderators with your report.',
+    evidence:
+      'The other driver’s last messages go to the moderators with your report. If a whole group closed, that driver is its host, and its guests’ last messages go too.',
     alsoBlock: 'Also block this driver',
     block: 'Block the driver of a closed chat',
     blocked: 'That driver is blocked',

@@ -60,10 +60,10 @@ export const safetyIntents = {
     news: () => t('safety.closed.blocked'),
   }),
   ruleOnReport: defineIntent({
-    input: z.object({ id: z.string(), verdict: Verdict }),
+    input: z.object({ id: z.string(), verdict: Verdict, others: z.array(z.string()).optional() }),
     subject: ({ id }) => `ruling:${id}`,
     protects: false,
-    send: (api, { id, verdict }) => api[RULINGS[verdict]]({ params: { id }, body: { all: true } }),
+    send: (api, { id, verdict, others }) => api[RULINGS[verdict]]({ params: { id }, body: { others } }),
     apply: refreshQueue,
     name: ({ verdict }) => t(`safety.moderation.${verdict}`),
   }),

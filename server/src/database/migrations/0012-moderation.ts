@@ -50,6 +50,8 @@ create table closed_chats (
   last_seq integer not null,
   name_seen text not null,
   closed_at timestamptz not null,
+  -- False for the guests of a group that closed as a whole, which is listed once, under its host.
+  listed boolean not null default true,
   unique (user_id, other_id, conversation_id)
 );
 create index on closed_chats (other_id);

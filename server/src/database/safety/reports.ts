@@ -39,17 +39,19 @@ export async function keepPhotoCopy(db: Db, reportId: string, userId: string): P
     on conflict do nothing`.execute(db);
 }
 
-/** Closes a report, or all on its target that are open or were closed in the same way, and drops their photos. */
+/** Closes a target's reports, or `only` some, that are open or were closed in the same way, and drops their photos. */
 export async function recordVerdict(
   db: Db,
-  match: Target | { id: string },
+  target: Target,
   verdict: Verdict,
   state: ReportState,
+  only?: string[],
 ): Promise<void> {
   const ruled = db
     .updateTable('reports')
     .set({ state, verdicts: sql`array_append(verdicts, ${verdict})` })
-    .where((where) => where.and(match))
+    .where((where) => where.and(target))
+    .$if(only !== undefined, (query) => query.where('id', 'in', only!))
     .where('state', 'in', ['open', state])
     .where(sql<boolean>`${verdict} <> all (verdicts)`)
     .returning('id');

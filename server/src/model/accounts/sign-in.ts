@@ -13,12 +13,15 @@ import {
 import { addSignInMail, countCodeTry, findSignInMail, spendSignInMail } from '../../database/accounts/proofs';
 import { Refusal } from '../../utils/refusal';
 import { digest, newToken } from '../../utils/secrets';
+import { mailboxSpellings } from './identities';
 import { signInWithProvider } from './provider-sign-in';
 import { accountFor, startSession } from './sessions';
 import { transaction, type World } from '../world';
 
 const CODE_TRIES = 5;
 const MAILS_PER_ADDRESS: Rate = { name: 'mails-per-address', count: 5, perMs: SIGN_IN_MINUTES * MINUTE };
+/** Wider and no longer, so that using it up costs more than using up the owner's own address. */
+const MAILS_PER_MAILBOX: Rate = { ...MAILS_PER_ADDRESS, name: 'mails-per-mailbox', count: 20 };
 /** New mails alone would allow 2,400 guesses a day at six digits. The link is never limited by this. */
 const CODES_PER_ADDRESS: Rate = {
   name: 'codes-per-address',
@@ -30,6 +33,8 @@ const CODES_PER_IP: Rate = { ...CODES_PER_ADDRESS, name: 'codes-per-ip', count: 
 
 export async function mailSignIn(world: World, email: string): Promise<void> {
   await world.limit(MAILS_PER_ADDRESS, email);
+  const mailbox = mailboxSpellings(email).at(-1)!;
+  if (email !== mailbox) await world.limit(MAILS_PER_MAILBOX, mailbox);
   const token = newToken();
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   const expiresAt = new Date(world.now().getTime() + SIGN_IN_MINUTES * MINUTE);

@@ -6,7 +6,7 @@ import { findActivityFor, type ViewedActivity } from '../../database/activities/
 import { Refusal } from '../../utils/refusal';
 import type { Driver } from '../accounts/account';
 import { leaveNotice } from '../notices/notices';
-import { keepReportable } from '../safety/closed-chats';
+import { keepGroupReportable } from '../safety/closed-chats';
 import { transaction, type World } from '../world';
 import { lockActivityByKey, lockOwnActivity, lockVisibleActivity } from './access';
 import { askToJoin, takeAskFromHost, takeBackAsk } from './asks';
@@ -84,7 +84,7 @@ export function removeGuest(world: World, host: Driver, activityId: string, user
     const wasGuest =
       activity.participants.some(({ id }) => id === userId) || (await findStanding(world.db, guest))?.hasJoined;
     if (wasGuest && (await insertRemovedGuest(world.db, guest))) {
-      await keepReportable(world, host.id, userId);
+      await keepGroupReportable(world, { id: activityId }, userId);
       await saveStandings(world.db, activityId, [userId], { ask: null, invitedBy: null });
       world.fanout.send([userId], 'replica:changed', {});
       await takeAskFromHost(world, activity, userId);

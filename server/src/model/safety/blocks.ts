@@ -7,7 +7,7 @@ import { hideFromHeirs, separateInActivities } from '../activities/departures';
 import { severFriendship } from '../friends/friends';
 import { transaction, type World } from '../world';
 import { announceSightOf } from './announcing';
-import { keepReportable } from './closed-chats';
+import { keepGroupReportable, keepReportable } from './closed-chats';
 import { nameLastSeen } from './last-seen';
 
 export async function listBlocked(world: World, driver: Driver): Promise<{ blocked: NamedDriver[] }> {
@@ -27,9 +27,11 @@ export async function block(world: World, driver: Driver, blockedId: string): Pr
     if (await findBlock(world.db, driver.id, blockedId)) return listBlocked(world, driver);
     const nameSeen = await nameLastSeen(world, driver, blockedId);
     // In one order, or two drivers who block each other at once would deadlock.
-    const [one, other] = [driver.id, blockedId].sort() as [string, string];
-    await keepReportable(world, one, other);
-    await keepReportable(world, other, one);
+    for (const id of [driver.id, blockedId].sort()) {
+      const readerId = id === blockedId ? driver.id : blockedId;
+      await keepReportable(world, id, readerId);
+      await keepGroupReportable(world, { hostId: id }, readerId);
+    }
     await announceBlock(world, driver.id, blockedId);
     await addBlock(world.db, { blockerId: driver.id, blockedId, nameSeen, createdAt: world.now() });
     await severFriendship(world, driver.id, blockedId);

@@ -11,6 +11,14 @@ import { nameLastSeen, unlessNotFound } from './last-seen';
 
 type EvidenceReader = (world: World, reporter: Driver, id: string) => Promise<{ authorId: string; texts: string[] }>;
 
+/** The last that its guests wrote, by name, in a group that has closed to the reporter. */
+export async function guestsMessages(world: World, reporter: Driver, conversationId: string): Promise<string[]> {
+  const latest = { since: reportableSince(world), limit: REPORT_HOLDS.messages };
+  const ofGuests = { 'messages.conversationId': conversationId, listed: false } as const;
+  const messages = await findClosedMessages(world.db, reporter.id, ofGuests, latest);
+  return messages.reverse().map(({ nameSeen, body }) => `A guest in their group, ${nameSeen}, wrote: “${body}”`);
+}
+
 /** What the reporter cannot see, and could not see before a chat closed, is the 404 of an unknown id. */
 export const EVIDENCE_READERS: Record<ReportTarget, EvidenceReader> = {
   async user(world, reporter, id) {

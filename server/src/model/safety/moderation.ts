@@ -11,12 +11,14 @@ import { removeActivity } from '../activities/departures';
 import { leaveNotice } from '../notices/notices';
 import { transaction, type World } from '../world';
 import { tellReaders } from './announcing';
+import { keepGroupReportable } from './closed-chats';
 import { announceRuling } from './moderators';
 import { rememberRemovedBio } from './removed-bios';
 import { restoreDriver, suspendDriver } from './suspension';
 
 const REMOVERS: Record<ReportTarget, (world: World, report: StoredReport) => Promise<void>> = {
   async activity(world, { targetId, authorId }) {
+    await keepGroupReportable(world, { id: targetId });
     await removeActivity(world, targetId);
     await leaveNotice(world, [authorId], { kind: 'content_removed', content: 'activity', activityId: targetId });
   },
@@ -47,13 +49,13 @@ async function lockReport(world: World, moderator: Driver, id: string): Promise<
   return report;
 }
 
-/** `wholeTarget` also closes the other reports on the same target. */
+/** Closes every report on the same target, or `only` those. */
 export function ruleOnReport(
   world: World,
   moderator: Driver,
   id: string,
   action: Verdict,
-  wholeTarget = true,
+  only?: string[],
 ): Promise<Ruling> {
   return transaction(world, async (world) => {
     const report = await lockReport(world, moderator, id);
@@ -62,7 +64,7 @@ export function ruleOnReport(
     if (action === 'remove') await REMOVERS[targetType](world, report);
     if (action === 'suspend') await suspendDriver(world, authorId);
     const state = action === 'dismiss' ? 'dismissed' : 'actioned';
-    await recordVerdict(world.db, wholeTarget ? { targetType, targetId } : { id }, action, state);
+    await recordVerdict(world.db, { targetType, targetId }, action, state, only);
     const entry = { action, moderatorId: moderator.id, subjectId: authorId, reportId: id };
     await addModerationAction(world.db, { ...entry, id: newId(), createdAt: world.now() });
     await announceRuling(world, authorId);

@@ -4,7 +4,8 @@ import { invalidField, Refusal } from '../../utils/refusal';
 import { newId } from '../../utils/secrets';
 import type { Driver } from '../accounts/account';
 import { transaction, type World } from '../world';
-import { EVIDENCE_READERS } from './evidence';
+import { ownClosedChat } from './closed-chats';
+import { EVIDENCE_READERS, guestsMessages } from './evidence';
 import { alertModerators } from './moderators';
 
 const GAP = '\n\n';
@@ -16,7 +17,12 @@ function withAddition(held: string | undefined, text: string): string {
 }
 
 /** A driver has one open report on a target. A repeat adds to it, and gives its id. */
-export async function fileReport(world: World, driver: Driver, given: NewReport): Promise<{ id: string }> {
+export async function fileReport(
+  world: World,
+  driver: Driver,
+  given: NewReport,
+  moreTexts: string[] = [],
+): Promise<{ id: string }> {
   const { targetType, targetId } = given;
   const { authorId, texts } = await EVIDENCE_READERS[targetType](world, driver, targetId);
   if (authorId === driver.id) throw invalidField('targetId', 'You cannot report yourself');
@@ -28,7 +34,7 @@ export async function fileReport(world: World, driver: Driver, given: NewReport)
     const reason = withAddition(earlier?.reason, given.reason);
     if (reason.length > REPORT_HOLDS.characters) throw new Refusal('report_full');
     // Cut and not refused, since a refusal would tell the reporter of text that they may not see.
-    const evidence = [...withAddition(earlier?.evidence, texts.filter(Boolean).join('\n'))]
+    const evidence = [...withAddition(earlier?.evidence, [...texts, ...moreTexts].filter(Boolean).join('\n'))]
       .slice(0, REPORT_HOLDS.characters)
       .join('');
     await saveReport(world.db, { ...open, id, authorId, reason, evidence, createdAt: world.now() });
@@ -36,4 +42,15 @@ export async function fileReport(world: World, driver: Driver, given: NewReport)
     if (!earlier) await alertModerators(world, authorId);
     return { id };
   });
+}
+
+export async function reportClosedChat(
+  world: World,
+  driver: Driver,
+  id: string,
+  reason: string,
+): Promise<{ id: string }> {
+  const { otherId, conversationId } = await ownClosedChat(world, driver.id, id);
+  const report = { targetType: 'user', targetId: otherId, reason } as const;
+  return fileReport(world, driver, report, await guestsMessages(world, driver, conversationId));
 }

@@ -43,6 +43,15 @@ test('a code allows five tries, and a link lasts 15 minutes', async () => {
   expect((await signIn({ token })).body.code).toBe('link_invalid');
 });
 
+test("a mailbox's other spellings get 20 mails together, which never stops its plain address", async () => {
+  const ask = async (email) => (await server.visitor.post('/auth/email', { email })).status;
+  const statuses: number[] = [];
+  for (let tries = 0; tries < 7; tries++) statuses.push(await ask('g.us@gmail.com'));
+  for (let tag = 0; tag < 16; tag++) statuses.push(await ask(`gus+${tag}@gmail.com`));
+  expect(statuses).toEqual([...Array(5).fill(202), 429, 429, ...Array(15).fill(202), 429]);
+  expect(await ask('gus@gmail.com')).toBe(202);
+});
+
 test('an address takes 50 codes a day, and its link works after that', async () => {
   const email = 'ed@example.com';
   const expiresAt = new Date(server.time.getTime() + MINUTE);

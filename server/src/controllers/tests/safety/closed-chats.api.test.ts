@@ -30,24 +30,41 @@ test('after a threat and a block, the victim reports both and blocks back, unnot
 const suspend = async (victim, rude) =>
   (await moderator()).post(`/moderation/reports/${(await report(victim, 'user', rude.id)).body.id}/suspend`);
 
-test.each([
+const CLOSINGS = [
   ['their block', (victim, rude) => rude.post('/blocks', { userId: victim.id })],
   ["one's own block", (victim, rude) => victim.post('/blocks', { userId: rude.id })],
   ['a suspension', suspend],
   ['a deletion', (_, rude) => rude.delete('/me')],
-])('a chat closed by %s is listed by date alone, and is reported with its messages', async (_, close) => {
-  const { victim, rude } = await threaten();
-  expect(await closedTo(victim)).toEqual([]);
+] as const;
+
+test.each(CLOSINGS)(
+  'a chat closed by %s is listed by date alone, and is reported with its messages',
+  async (_, close) => {
+    const { victim, rude } = await threaten();
+    expect(await closedTo(victim)).toEqual([]);
+    await close(victim, rude);
+    const chats = await closedTo(victim);
+    expect(chats).toEqual([{ id: expect.any(String), closedAt: server.time.toISOString() }]);
+    const path = `/closed-chats/${chats[0].id}`;
+    expect(await queued(await victim.post(`${path}/report`, { reason: 'Threats' }))).toMatchObject({
+      author: { id: rude.id },
+      evidence: 'Rude\n“A threat”',
+    });
+    expect((await (await server.driver()).post(`${path}/block`)).status).toBe(404);
+    expect((await victim.post(`${path}/block`)).status).toBe(200);
+  },
+);
+
+test.each(CLOSINGS)('a writer whom %s hides in an open group is listed and reported alike', async (_, close) => {
+  const [host, victim, rude] = await drivers('Host', 'Victim', 'Rude');
+  await say(rude, (await hostActivity(host, [victim, rude])).chatGroupId, 'A threat');
   await close(victim, rude);
   const chats = await closedTo(victim);
   expect(chats).toEqual([{ id: expect.any(String), closedAt: server.time.toISOString() }]);
-  const path = `/closed-chats/${chats[0].id}`;
-  expect(await queued(await victim.post(`${path}/report`, { reason: 'Threats' }))).toMatchObject({
+  expect(await queued(await victim.post(`/closed-chats/${chats[0].id}/report`, { reason: 'Threats' }))).toMatchObject({
     author: { id: rude.id },
     evidence: 'Rude\n“A threat”',
   });
-  expect((await (await server.driver()).post(`${path}/block`)).status).toBe(404);
-  expect((await victim.post(`${path}/block`)).status).toBe(200);
 });
 
 test('that lasts for 30 days, whatever a job did under a clock that was a day ahead', async () => {
@@ -82,7 +99,7 @@ test('in a group, what was written before a block can be reported, and what came
   const later = await say(rude, chatGroupId, 'Unseen');
   expect((await report(victim, 'message', threat.id)).status).toBe(200);
   expect((await report(victim, 'message', later.id)).status).toBe(404);
-  expect(await closedTo(victim)).toEqual([]);
+  expect(await closedTo(victim)).toHaveLength(1);
   await host.post('/blocks', { userId: victim.id });
   expect((await report(victim, 'message', hosts.id)).status).toBe(200);
   expect(await closedTo(victim)).toHaveLength(2);
@@ -95,6 +112,34 @@ test('a guest can report the host who has removed them', async () => {
   await host.delete(`/activities/${id}/participants/${victim.id}`);
   expect(await closedTo(victim)).toHaveLength(1);
   expect((await report(victim, 'message', threat.id)).status).toBe(200);
+});
+
+test.each([
+  ['a removal', ({ host, victim, id }) => host.delete(`/activities/${id}/participants/${victim.id}`)],
+  ["the host's block", ({ host, victim }) => host.post('/blocks', { userId: victim.id })],
+  ['a block of the host', ({ host, victim }) => victim.post('/blocks', { userId: host.id })],
+  [
+    'a moderator',
+    async ({ victim, id }) =>
+      (await moderator()).post(`/moderation/reports/${(await report(victim, 'activity', id)).body.id}/remove`),
+  ],
+])("a group closed by %s is listed once, and a guest's threat in it can be reported", async (_, close) => {
+  const [host, victim, rude, kind] = await drivers('Host', 'Victim', 'Rude', 'Kind');
+  const { id, chatGroupId } = await hostActivity(host, [victim, rude, kind]);
+  await say(kind, chatGroupId, 'Hello');
+  const threat = await say(rude, chatGroupId, 'A threat');
+  await close({ host, victim, id });
+  await say(rude, chatGroupId, 'Unseen');
+  const chats = await closedTo(victim);
+  expect(chats).toHaveLength(1);
+  expect(await queued(await victim.post(`/closed-chats/${chats[0].id}/report`, { reason: 'Threats' }))).toMatchObject({
+    author: { id: host.id },
+    evidence: 'Host\nA guest in their group, Kind, wrote: “Hello”\nA guest in their group, Rude, wrote: “A threat”',
+  });
+  expect(await queued(await report(victim, 'message', threat.id))).toMatchObject({ author: { id: rude.id } });
+  expect((await victim.post('/blocks', { userId: rude.id })).status).toBe(200);
+  await kind.delete('/me');
+  expect(await closedTo(victim)).toEqual(chats);
 });
 
 test('the Blocked list does not follow a change of name', async () => {

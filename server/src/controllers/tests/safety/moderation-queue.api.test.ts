@@ -13,6 +13,7 @@ beforeEach(async () => {
 const rule = (filed, verdict, body?) => moderator.post(`/moderation/reports/${filed.body.id}/${verdict}`, body);
 const queue = async (reader = moderator) => (await reader.get('/moderation/reports')).body.reports;
 const noticesOf = async (driver) => (await driver.get('/notices')).body.notices;
+const warnings = () => server.logs.filter((line) => line.includes('no moderator can rule')).length;
 const badgeOf = async (driver) => (await driver.get('/me/replica')).body.changed.openReports;
 
 async function pagesOf(list, limit, cursor = '') {
@@ -52,8 +53,17 @@ test('the queue pages by report or by target, so a report after a flood is reach
 
   await rule({ body: pages[0][0] }, 'dismiss');
   expect(await queue()).toHaveLength(7);
-  await rule({ body: pages[0][1] }, 'dismiss', { all: true });
+  await rule({ body: pages[0][1] }, 'dismiss', { others: idsOf(pages.flat()) });
   expect(idsOf(await queue())).toEqual([last.body.id]);
+});
+
+test('Dismiss leaves a report that the card did not hold, with its photo', async () => {
+  const [ann, bo, cy, di] = await drivers(4);
+  const [first, second] = [await report(bo, 'user', ann.id), await report(cy, 'user', ann.id)];
+  await addPhoto(ann);
+  const unseen = await report(di, 'user', ann.id);
+  await rule(first, 'dismiss', { others: [second.body.id] });
+  expect(await queue()).toMatchObject([{ id: unseen.body.id, photoUrls: [expect.any(String)] }]);
 });
 
 test.each([
@@ -144,7 +154,6 @@ test('moderators get a badge at once, and at most one mail an hour', async () =>
 
 test('a reported moderator learns nothing, another rules, and with no other the log warns', async () => {
   const [ann, bo] = await drivers(2);
-  const warnings = () => server.logs.filter((line) => line.includes('no other moderator')).length;
   expect(await heardBy(moderator, () => report(ann, 'user', moderator.id))).toEqual([]);
   expect(warnings()).toBe(1);
   const second = await server.driver({ email: 'second@example.com' });
@@ -157,4 +166,12 @@ test('a reported moderator learns nothing, another rules, and with no other the 
   expect(await queue(await server.driver({ email: moderator.email }))).toEqual([]);
   expect(await queue(second)).toHaveLength(2);
   expect((await second.post(`/moderation/reports/${filed.body.id}/dismiss`)).status).toBe(200);
+});
+
+test('the log warns of a report when there is no moderator at all', async () => {
+  const [ann, bo] = await drivers(2);
+  for (const one of [moderator, await server.driver({ email: 'second@example.com' })]) await one.delete('/me');
+  const before = warnings();
+  await report(ann, 'user', bo.id);
+  expect(warnings()).toBe(before + 1);
 });
