@@ -1,4 +1,4 @@
-import { emptyReplica, SECOND, withChanges } from '@tds/contract';
+import { emptyReplica, SECOND, travel, withChanges } from '@tds/contract';
 import { expect, test } from 'vitest';
 import { DENVER } from '../../server/testing/activities';
 import { testServer } from '../../server/testing/harness';
@@ -44,7 +44,7 @@ test.each([1, 2, 3])(
       const about = (activity, kind, more = {}) =>
         activity && ask(kind, { id: activity.id, title: activity.title, ...more });
       const publish = async () => {
-        await app.composer.startAt(DENVER);
+        await app.composer.startAt(travel(DENVER, count % 3 ? 65 : 0, 0));
         app.composer.change({ category: 'coffee', title: unique() });
         void app.publish();
       };
@@ -95,11 +95,14 @@ test.each([1, 2, 3])(
       expect(blocked.length).toBe(lastDone(['block', 'unblock'])?.kind === 'block' ? 1 : 0);
       const hosted = stored.filter(({ hostId }) => hostId === driver.id);
       const published = outcomes[side].filter(({ kind, done }) => kind === 'publish' && done);
-      expect(new Set(hosted.map(({ title }) => title))).toEqual(
-        new Set(published.map(({ input }) => input.fields.title)),
-      );
-      for (const { id, description, closedAs } of hosted) {
-        expect(description).toBe(lastDone(['editActivity'], id)?.input.changes.description ?? '');
+      const sent = new Map(published.map(({ input }) => [input.draft.clientId, input.fields]));
+      expect(new Set(hosted.map(({ clientId }) => clientId))).toEqual(new Set(sent.keys()));
+      for (const { id, clientId, title, description, lat, closedAs } of hosted) {
+        const edits = outcomes[side].filter(
+          ({ kind, done, input }) => kind === 'editActivity' && done && input.id === id,
+        );
+        const meant = Object.assign({}, sent.get(clientId), ...edits.map(({ input }) => input.changes));
+        expect(meant).toMatchObject({ title, description, lat });
         expect(closedAs).toBe(lastDone(['cancelActivity'], id) ? 'cancelled' : null);
       }
       const everBlocked = outcomes.flat().some(({ kind, done }) => kind === 'block' && done);
