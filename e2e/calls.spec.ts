@@ -1,10 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
 import { RING_TIME } from '@tds/contract';
 import {
   arrived,
   callSays,
   callScreen,
   expectMedia,
+  friends,
+  inspectCall,
   isRinging,
   openForCalls,
   startCall,
@@ -17,16 +18,6 @@ import { aimAt, befriend, say, tapTwice, unreadOf } from './support/social';
 test.describe.configure({ timeout: 240_000 });
 
 const toggle = (page, name) => page.getByRole('switch', { name });
-
-async function friends(driver) {
-  const [ann, bo] = [await driver({ displayName: 'Ann Okafor' }), await driver({ displayName: 'Bo Lindqvist' })];
-  return [ann, bo, await befriend(ann, bo)];
-}
-
-async function inspect(page, name) {
-  await snap(page, name);
-  expect((await new AxeBuilder({ page }).include('[role=dialog]').analyze()).violations).toEqual([]);
-}
 
 test('a video call carries sound and pictures both ways, and its switches work', async ({ driver }) => {
   const [ann, bo] = await friends(driver);
@@ -49,7 +40,7 @@ test('a video call carries sound and pictures both ways, and its switches work',
     expect(await isRinging(page)).toBe(false);
     await expect(page.locator('video').first()).toHaveJSProperty('paused', false);
   }
-  await inspect(annPage, 'call-video');
+  await inspectCall(annPage, 'call-video');
 
   for (const name of ['Mute', 'Camera', 'Speaker']) await toggle(annPage, name).click();
   expect(await tracksOf(annPage)).toEqual(['off', 'off']);
@@ -69,7 +60,7 @@ test('a video call carries sound and pictures both ways, and its switches work',
     await callSays(page, 'Call ended');
     expect(await tracksOf(page)).toEqual(['ended', 'ended']);
   }
-  await inspect(annPage, 'call-ended');
+  await inspectCall(annPage, 'call-ended');
 });
 
 test('a call is declined, then rings out while a third driver finds the line busy', async ({ driver }) => {
@@ -97,29 +88,6 @@ test('a call is declined, then rings out while a third driver finds the line bus
   await boPage.getByRole('button', { name: /^Notices/ }).click();
   await row(boPage, 'Missed call from Ann Okafor').click();
   await expect(button(boPage, 'Voice call')).toBeVisible();
-});
-
-test('without the microphone there is help and no call, and without the camera a call goes on', async ({ driver }) => {
-  const [ann, bo] = await friends(driver);
-  const annPage = await openForCalls(ann, '/chats', ['geolocation'], { viewport: { width: 320, height: 568 } });
-  const boPage = await openForCalls(bo, '/friends');
-  await row(annPage, 'Bo Lindqvist').click();
-  await snap(annPage, 'call-buttons-small');
-  await button(annPage, 'Video call').click();
-  await expect(shown(annPage, 'A call needs the microphone.')).toBeVisible();
-  expect(await annPage.evaluate(() => window.seen.sent.join())).not.toContain('call:invite');
-  await inspect(annPage, 'call-no-microphone');
-
-  await annPage.context().grantPermissions(['microphone']);
-  await startCall(annPage, boPage, 'Call again');
-  await expect(annPage.getByText('The camera is not available')).toBeVisible();
-  await expectMedia(annPage);
-  await expectMedia(boPage, { video: false });
-  await snap(annPage, 'call-no-camera');
-  await snap(boPage, 'call-connected');
-
-  await bo.call('POST', '/blocks', { userId: ann.id });
-  for (const page of [annPage, boPage]) await callSays(page, 'Call ended');
 });
 
 test('a second device stops ringing when the first answers, and can end the call', async ({ driver }) => {

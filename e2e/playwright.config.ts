@@ -2,6 +2,18 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findProgram } from '../scripts/programs.js';
 
+export const BROWSER_FLAGS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+  '--enable-unsafe-swiftshader',
+  // Calls: a made-up camera and microphone, and media on loopback.
+  '--use-fake-device-for-media-stream',
+  '--allow-loopback-in-peer-connection',
+  '--disable-features=WebRtcHideLocalIpsWithMdns',
+];
+
 export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: `../test-results/${process.pid}`,
@@ -17,17 +29,7 @@ export default defineConfig({
     launchOptions: {
       // The whole browser draws its own toolbar for each context, which takes as long as many a test.
       executablePath: findProgram('chromium-headless-shell'),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-        '--disable-quic',
-        '--enable-unsafe-swiftshader',
-        // Calls: a made-up camera and microphone, and media on loopback.
-        '--use-fake-device-for-media-stream',
-        '--allow-loopback-in-peer-connection',
-        '--disable-features=WebRtcHideLocalIpsWithMdns',
-      ],
+      args: [...BROWSER_FLAGS, '--use-fake-ui-for-media-stream'],
     },
   },
 });

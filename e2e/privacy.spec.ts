@@ -103,6 +103,8 @@ test('a timer survives a change of mode, and the app shows when it runs out', as
   await expect(page.getByRole('slider')).toBeVisible();
   const { visibleUntil } = await ann.call('GET', '/me');
   expect((Date.parse(visibleUntil) - Date.now()) / 3_600_000).toBeCloseTo(2, 1);
+  // Any answer would set the app's clock by the server's, which has not moved.
+  await page.context().setOffline(true);
   await page.clock.fastForward('02:01:00');
   await expect(page.getByRole('radio', { name: /^Hidden/ })).toBeChecked();
 });

@@ -113,7 +113,8 @@ test('a report reaches the moderator, whose suspension shows at once and can be 
   await button(queue, 'Lift suspension').click();
   await confirm(queue, 'Lift suspension');
   await expect(shown(queue, 'Suspended drivers')).toHaveCount(0);
-  await button(sellerPage, 'Check again').click();
+  // The app also tries by itself, and may have found out already.
+  await button(sellerPage, 'Check again').evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());
   await expect(sellerPage.getByRole('tab', { name: 'Nearby' })).toBeVisible();
 });
 

@@ -14,7 +14,7 @@ export function findProgram(name) {
   const found = folders.map((folder) => join(folder, name)).find(existsSync);
   if (!found)
     throw new Error(
-      `"${name}" is not installed. On Debian: apt-get install chromium-headless-shell postgresql redis-server coturn pgbouncer`,
+      `"${name}" is not installed. On Debian: apt-get install chromium chromium-headless-shell postgresql redis-server coturn pgbouncer`,
     );
   return found;
 }

@@ -1,5 +1,8 @@
+import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { button } from './controls';
+import { snap } from './fixtures';
+import { befriend } from './social';
 
 export const callScreen = (page) => page.getByRole('dialog');
 export const callSays = (page, text, timeout = 40_000) =>
@@ -40,7 +43,7 @@ function watchBrowser() {
   };
 }
 
-/** A signed-in page whose socket is up. Chromium refuses each permission that is not listed. */
+/** A signed-in page whose socket is up. Only the whole browser heeds `permissions`. */
 export async function openForCalls(driver, path, permissions = ['microphone', 'camera'], options = {}) {
   const page = await driver.open(path, { permissions, ...options });
   await page.addInitScript(watchBrowser);
@@ -85,3 +88,13 @@ export const tracksOf = (page) =>
   page.evaluate(() => window.seen.tracks.map((track) => (track.enabled ? track.readyState : 'off')));
 
 export const isRinging = (page) => page.evaluate(() => window.seen.tones.some(({ state }) => state !== 'closed'));
+
+export async function friends(driver) {
+  const [ann, bo] = [await driver({ displayName: 'Ann Okafor' }), await driver({ displayName: 'Bo Lindqvist' })];
+  return [ann, bo, await befriend(ann, bo)];
+}
+
+export async function inspectCall(page, name) {
+  await snap(page, name);
+  expect((await new AxeBuilder({ page }).include('[role=dialog]').analyze()).violations).toEqual([]);
+}
