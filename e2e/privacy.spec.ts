@@ -131,6 +131,21 @@ test('a device that lacks the account’s private places sends nothing until the
   await expect(page.getByText('Visible to everyone')).toBeVisible();
 });
 
+test('on such a device, only a place that is set again ends the pause', async ({ driver }) => {
+  const at = { lat: -42.88, lng: 147.33 };
+  const ann = await driver({ privatePlaceAdded: true });
+  const page = await ann.open('/visibility', { at });
+  const lacking = page.getByText(/^Your account has private places/);
+  await expect(lacking).toBeVisible();
+  await button(page, 'Make this spot private').click();
+  await expect(button(page, 'No, add it as a new one')).toBeVisible();
+  await snap(page, 'private-place-again');
+  await button(page, 'Yes, set it again').click();
+  await expect(button(page, 'Remove Home')).toBeVisible();
+  await expect(lacking).toBeHidden();
+  expect(await ann.call('GET', '/me')).toMatchObject({ located: false, privatePlacesAdded: 1 });
+});
+
 test('Nearby says when its distances are from an old stop', async ({ driver }) => {
   const at = { lat: -19.26, lng: 146.82 };
   await driver({ displayName: 'Bea', at });

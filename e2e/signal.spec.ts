@@ -29,6 +29,22 @@ test('a join with a lost answer says "Checking…", and its outcome reaches the 
   await expect(page.getByText('Checking…')).toBeHidden();
 });
 
+test('a change that failed after the driver moved on stays in sight until it is read', async ({ driver }) => {
+  const { id } = await (await driver()).call('POST', '/activities', COFFEE);
+  const page = await (await driver()).open(`/activity/${id}`);
+  const lost = /\/(join|settle)$/;
+  await page.route(lost, (route) => route.abort());
+  await button(page, 'Join').click();
+  await expect(page.getByText('Checking… Join “Coffee break”')).toBeVisible();
+  await page.goto(new URL('/app/chats', page.url()).href);
+  await page.unroute(lost);
+  await expect(page.getByText('Not done: Join “Coffee break”')).toBeVisible({ timeout: 30_000 });
+  await tab(page, 'Friends').click();
+  await snap(page, 'not-done');
+  await button(page, 'OK').click();
+  await expect(page.getByText('Not done')).toBeHidden();
+});
+
 test('without a signal, what is the driver’s own opens with its age, on screens that were never opened', async ({
   driver,
 }) => {
