@@ -142,7 +142,8 @@ test('the composer', async ({ driver }) => {
   await page.context().setOffline(true);
   await button(page, 'Done').click();
   await button(page, 'Publish').click();
-  await visit(page, 'composer-offline', 'Your draft is safe');
+  await expect(page.getByText('Your draft is safe')).toBeInViewport({ ratio: 1 });
+  await inspect(page, 'composer-offline', ['phone', 'small']);
   await close(page);
   await visit(page, 'map-draft', button(page, 'Open draft'));
 });

@@ -44,7 +44,7 @@ export function Dock({ name, tall, panel, onHeight, children }: Props): ReactEle
           aria-label={name}
           onLayout={({ nativeEvent }) => covers || onHeight?.(nativeEvent.layout.height)}
           style={{ paddingBottom, paddingTop: panel ? top : 0 }}
-          className={`shrink bg-surface shadow-lg shadow-shade ${panel ? 'grow' : 'rounded-t-3xl'}`}
+          className={`shrink grow bg-surface shadow-lg shadow-shade ${panel ? '' : 'rounded-t-3xl'}`}
         >
           {children}
         </View>
