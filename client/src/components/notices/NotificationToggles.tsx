@@ -36,7 +36,14 @@ export function NotificationToggles(): ReactElement {
         {t('notices.togglesHint')}
       </Words>
       {email ? (
-        <SettingRow role="switch" icon="mail" title={t('notices.mail')} detail={t('notices.mailTo', { email })} checked={mailNotices} onPress={() => change({ mailNotices: !mailNotices })} />
+        <SettingRow
+          role="switch"
+          icon="mail"
+          title={t('notices.mail')}
+          detail={t('notices.mailTo', { email })}
+          checked={mailNotices}
+          onPress={() => change({ mailNotices: !mailNotices })}
+        />
       ) : (
         <Banner kind="note" message={t('notices.noAddress')} />
       )}

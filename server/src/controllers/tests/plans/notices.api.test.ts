@@ -49,7 +49,9 @@ test('an activity that the driver has joined or is invited to is no find', async
   const linked = await publish(host, { ...ON_THE_RUN, audience: 'friends' });
   expect((await driver.post(`${linked.path}/join`, { key: await keyOf(host, linked) })).body.joined).toBe(true);
   await befriend(host, driver);
-  await host.post(`${(await publish(host, ON_THE_RUN)).path}/invitations`, { userIds: [driver.id] });
+  const { path } = await publish(host, { ...ON_THE_RUN, ...OFF_THE_ROAD });
+  await host.post(`${path}/invitations`, { userIds: [driver.id] });
+  expect((await host.patch(path, WALCOTT)).status).toBe(200);
   expect(await told()).toEqual([]);
 });
 
