@@ -44,12 +44,19 @@ export function listMessages(
     .execute();
 }
 
-/** The last `limit` messages of each conversation, oldest first. The caller has checked that the viewer may read them. */
-export const listLatestMessages = sharedRead<{ viewerId: string; ids: string[]; limit: number }, NamedMessage>(
-  { viewerId: 'text', ids: 'text[]', limit: 'int' },
-  ({ viewerId, ids, limit }) => sql`
-    select latest.* from unnest(${ids}) chat cross join lateral (
-      select m.*, sender.display_name as sender_name ${messagesShown(sql`chat`, viewerId)}
+/**
+ * The last `limit` messages of each conversation up to its entry in `lastSeqs`, oldest first. The caller has checked
+ * that the viewer may read them.
+ */
+export const listLatestMessages = sharedRead<
+  { viewerId: string; ids: string[]; lastSeqs: number[]; limit: number },
+  NamedMessage
+>(
+  { viewerId: 'text', ids: 'text[]', lastSeqs: 'int[]', limit: 'int' },
+  ({ viewerId, ids, lastSeqs, limit }) => sql`
+    select latest.* from unnest(${ids}, ${lastSeqs}) chat(id, last_seq) cross join lateral (
+      select m.*, sender.display_name as sender_name ${messagesShown(sql`chat.id`, viewerId)}
+        and m.seq <= chat.last_seq
       order by m.seq desc limit ${limit}) latest
     order by seq`,
 );

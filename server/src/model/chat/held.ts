@@ -18,10 +18,16 @@ export async function heldChats(
   const conversations = [...page, ...further.map((row) => describeConversation(world, row))];
 
   const held = conversations.filter(({ id }, place) => place < HELD.chats || alsoIds.includes(id));
-  const spokenIds = held.filter(({ lastSeq }) => lastSeq > 0).map(({ id }) => id);
+  const spoken = held.filter(({ lastSeq }) => lastSeq > 0);
   const found = new Map(held.map(({ id }): [string, Message[]] => [id, []]));
-  const wanted = { viewerId: driver.id, ids: spokenIds, limit: HELD.messages + 1 };
-  for (const message of spokenIds.length > 0 ? await listLatestMessages(world.db, wanted) : [])
+  const wanted = {
+    viewerId: driver.id,
+    ids: spoken.map(({ id }) => id),
+    // The phone goes by a chat's row to tell which messages it has, so none may be newer than the row.
+    lastSeqs: spoken.map(({ lastSeq }) => lastSeq),
+    limit: HELD.messages + 1,
+  };
+  for (const message of spoken.length > 0 ? await listLatestMessages(world.db, wanted) : [])
     found.get(message.conversationId)!.push(describeMessage(message));
 
   const transcripts: Replica['transcripts'] = {};

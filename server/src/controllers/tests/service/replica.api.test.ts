@@ -112,3 +112,16 @@ test('drivers who catch up together share their statements, and each gets what t
     undefined,
   ]);
 });
+
+test("a chat's messages end where its row says, though more arrive between the catch-up's statements", async () => {
+  const { world } = server;
+  const [reader, writer] = await drivers(server, 2);
+  const chat = await befriend(reader, writer);
+  const db = world.db.withTables();
+  db.executeQuery = (query) => say(writer, chat, 'One more').then(() => world.db.executeQuery(query));
+  const { changed } = await catchUp({ ...world, db }, await admit(world, digest(reader.token), 'driver'), '', []);
+  const [{ lastSeq }] = changed.chats.conversations;
+  const stored = (await reader.get(`/conversations/${chat}/messages`)).body.messages;
+  expect(stored.length).toBeGreaterThan(lastSeq);
+  expect(changed.transcripts[chat].messages).toEqual(stored.slice(0, lastSeq));
+});
