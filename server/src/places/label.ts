@@ -1,5 +1,5 @@
 import { haversineKm, type Point } from '@tds/contract';
-import { around } from 'geokdbush';
+import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
 import { gazetteer, regionOf, townAt, type Outline, type Town } from './gazetteer';
 import { bearing } from './geometry';
@@ -22,7 +22,11 @@ const townTree = once(() => {
 type TownTest = (at: number) => boolean;
 
 export function closestTowns({ lat, lng }: Point, most: number, km: number, counts?: TownTest): number[] {
-  return around(townTree(), lng, lat, most, km, counts);
+  if (!counts) return around(townTree(), lng, lat, most, km);
+  const { towns } = gazetteer();
+  // The library gives up only at a town that is too far and passes the test. Without one, it reads the whole world.
+  const ends = (at: number): boolean => counts(at) || distance(lng, lat, towns.lng[at]!, towns.lat[at]!) > km + 1;
+  return around(townTree(), lng, lat, most, km, ends);
 }
 
 export function closestTown(point: Point, km: number, counts?: TownTest): Town | undefined {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { gazetteer, townAt } from './gazetteer';
 import { labelFor, searchPlaces, timeZoneAt } from './index';
+import { closestTowns } from './label';
 import { FAMOUS_STOPS } from './search/stand-ins';
 import { buildAtlas } from './stops/atlas';
 
@@ -236,6 +237,12 @@ describe('labels', () => {
     const westOfEvanston = { lat: 41.25, lng: -111.07 };
     expect(labelFor(eastOfEvanston)).toBe('Evanston, WY');
     expect(labelFor(westOfEvanston)).toMatch(/km .+, UT$/);
+  });
+
+  test('a search for a town that is not there looks at the neighbourhood, and not at the world', () => {
+    let lookedAt = 0;
+    expect(closestTowns({ lat: 41.6, lng: -90.8 }, 1, 50, () => (lookedAt++, false))).toEqual([]);
+    expect(lookedAt).toBeLessThan(gazetteer().labelled / 100);
   });
 
   test('every point has a label, and a zone that Intl knows', () => {
