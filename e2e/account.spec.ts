@@ -4,7 +4,7 @@ import { INTERESTS } from '@tds/contract';
 import sharp from 'sharp';
 import { button, longPress, shown, tab, write } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
-import { launchServerWith, MODERATOR } from './support/server';
+import { MODERATOR } from './support/server-calls';
 import { befriend, cuttableSocket, tapTwice } from './support/social';
 
 const at = { lat: 41.62, lng: -90.78 };
@@ -86,11 +86,11 @@ test('a code can be typed although the answer to the request for it was lost', a
   await expect(page.getByLabel('Display name')).toBeVisible();
 });
 
-test('a mail server that hangs is not blamed on the signal', async ({ phone }) => {
+test('a mail server that hangs is not blamed on the signal', async ({ phone, host }) => {
   const silent = createServer((socket) => socket.on('error', () => {})).listen(0, '127.0.0.1');
   await once(silent, 'listening');
   const SMTP_URL = `smtp://127.0.0.1:${(silent.address() as any).port}`;
-  const server = await launchServerWith({ BRIEF: true, SMTP_URL, MAIL_FROM: 'app@example.com' });
+  const server = await host.open({ SMTP_URL, MAIL_FROM: 'app@example.com' });
   try {
     const page = await phone();
     await page.goto(server.url);

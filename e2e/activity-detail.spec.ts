@@ -1,5 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { fromMenu, mine, publish, publishDraft } from './support/activities';
 import { button, confirm, row, shown } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
@@ -125,12 +124,7 @@ test('a guest whose app is closed gets one mail about a move and a delay, and re
   for (const minutes of [15, 30])
     await host.call('PATCH', `/activities/${id}`, { startAt: new Date(Date.parse(startAt) + minutes * 60_000) });
 
-  const folder = join(server.dataDir, 'mail');
-  const news = () =>
-    readdirSync(folder)
-      .filter((name) => name.endsWith('.json'))
-      .map((name) => JSON.parse(readFileSync(join(folder, name), 'utf8')))
-      .filter(({ to, text }) => to === guest.email && !text.includes('#token='));
+  const news = () => server.mails().filter(({ to, text }) => to === guest.email && !text.includes('#token='));
   await expect.poll(news, { timeout: 60_000 }).toHaveLength(1);
   expect(news()[0].text).not.toMatch(/Erie|Denver/);
   await page.goto(/http\S+\/app\/activity\/\S+/.exec(news()[0].text)[0]);

@@ -1,7 +1,6 @@
 import { arrived, callSays, expectMedia, openForCalls, startCall } from './support/calls';
 import { expect, test as base } from './support/fixtures';
 import { RELAY_ADDRESS, startRelay } from './support/relay';
-import { launchServerWith } from './support/server';
 import { befriend } from './support/social';
 
 const test = base.extend<any>({
@@ -11,11 +10,7 @@ const test = base.extend<any>({
     await use(relay);
     await relay.close();
   },
-  async server({ relay }, use) {
-    const server = await launchServerWith(relay.settings);
-    await use(server);
-    await server.close();
-  },
+  settings: ({ relay }, use) => use(relay.settings),
   async pages({ driver }, use) {
     const [ann, bo] = [await driver({ displayName: 'Ann' }), await driver({ displayName: 'Bo' })];
     await befriend(ann, bo);

@@ -1,6 +1,6 @@
 import { button, row, shown, tab, write } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
-import { MODERATOR } from './support/server';
+import { MODERATOR } from './support/server-calls';
 import { befriend, cuttableSocket, say, SUPPER } from './support/social';
 
 test('after a minute without a link a message fails, survives a restart, and goes out once on Retry', async ({
@@ -15,6 +15,7 @@ test('after a minute without a link a message fails, survives a restart, and goe
   const link = await cuttableSocket(page);
   await write(page, 'Pulling in now');
   await expect.poll(received).toEqual(['Pulling in now']);
+  await expect(shown(page, 'Sending…')).toHaveCount(0);
 
   await link.cut();
   await write(page, 'Never mind');
@@ -80,7 +81,7 @@ test('an open group chat follows blocks, and what changed while the link was dow
   await say(server, ann, chatGroupId, 'Said by Ann');
   const [, rude] = await say(server, bo, chatGroupId, 'Said by Bo', 'Said rudely');
   const page = await host.open(`/chat/${chatGroupId}`);
-  const link = await cuttableSocket(page);
+  const link = await cuttableSocket(page, /me\/replica/);
   const lines = async () => (await page.getByText(/^Said/).filter({ visible: true }).allTextContents()).sort();
   await expect.poll(lines).toEqual(['Said by Ann', 'Said by Bo', 'Said rudely']);
 

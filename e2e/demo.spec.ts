@@ -3,7 +3,7 @@ import { launchServer } from './support/server';
 
 test('the demo is lively without a location permission', async ({ phone }) => {
   test.setTimeout(240_000);
-  const demo = await launchServer('demo');
+  const demo = await launchServer({}, 'demo');
   try {
     const page = await phone();
     await page.goto(demo.url);
@@ -13,7 +13,7 @@ test('the demo is lively without a location permission', async ({ phone }) => {
     await page.getByRole('tab', { name: 'Activities' }).click();
     await expect(page.getByText(/^List · [1-9]/)).toBeVisible();
     await expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
-    await page.waitForTimeout(3000);
+    if (process.env.TOUR) await page.waitForTimeout(3000);
     await snap(page, 'demo-map');
     await page.close();
   } finally {

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { publishDraft } from './support/activities';
 import { button } from './support/controls';
-import { expect, snap, test } from './support/fixtures';
+import { expect, snap, test, testProgram } from './support/fixtures';
 
 const STOP = { lat: 61.2181, lng: -149.9003 };
 
@@ -31,7 +31,7 @@ async function signUp(page, server, name) {
   await expect(page.getByRole('tab', { name: 'Nearby' })).toBeVisible();
 }
 
-test('two drivers sign up, find each other and meet, and a crash loses nothing', async ({ phone, server }) => {
+testProgram('two drivers sign up, find each other and meet, and a crash loses nothing', async ({ phone, server }) => {
   test.setTimeout(240_000);
   const [rosa, hank] = [await phone({ at: STOP }), await phone({ at: STOP })];
   await signUp(rosa, server, 'Rosa');

@@ -6,7 +6,6 @@ import { button, tab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { mapReady, openMap, searchFor } from './support/map';
 import { DAY, NIGHT, painted } from './support/map-paint';
-import { launchServerWith } from './support/server';
 
 const BUDGET = 450_000;
 const WALCOTT = { lat: 41.6185, lng: -90.7815 };
@@ -83,12 +82,10 @@ function basemap() {
 
 test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  async server({}, use) {
+  async settings({}, use) {
     const folder = mkdtempSync(join(tmpdir(), 'tds-basemap-'));
     writeFileSync(join(folder, 'map.pmtiles'), basemap());
-    const server = await launchServerWith({ BRIEF: true, BASEMAP_FILE: join(folder, 'map.pmtiles') });
-    await use(server);
-    await server.close();
+    await use({ BASEMAP_FILE: join(folder, 'map.pmtiles') });
     rmSync(folder, { recursive: true });
   },
 })('with a basemap, a close view has roads, lots and buildings, by day and by night', async ({ driver }) => {

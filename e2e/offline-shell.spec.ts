@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { mapReady, shown, tab } from './support/controls';
 import { STOP } from './support/crowd';
 import { expect, test as base } from './support/fixtures';
-import { BROWSER_APP, launchServerWith } from './support/server';
+import { BROWSER_APP, launchServer } from './support/server';
 
 /** Here the server runs from a copy of the build, so that `server.release()` can replace its browser app. */
 const test = base.extend({
@@ -15,7 +15,7 @@ const test = base.extend({
       recursive: true,
       filter: (path) => !/\.(js|html)\.br$|\/towns$/.test(path),
     });
-    const server = await launchServerWith({ BRIEF: true, FROM: join(dist, 'server.js') });
+    const server = await launchServer({ BRIEF: true, FROM: join(dist, 'server.js') });
     function release() {
       const files = readdirSync(web, { recursive: true, encoding: 'utf8' }).filter((file) => /\.(js|html)$/.test(file));
       const renew = (text) => text.replace(/[\da-f]{4}(?=[\da-f]{28}\.js)|(?<="revision":")[\da-f]{4}/g, 'beef');

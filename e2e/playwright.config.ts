@@ -17,7 +17,6 @@ export const BROWSER_FLAGS = [
 export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: `../test-results/${process.pid}`,
-  globalSetup: './support/template.ts',
   fullyParallel: true,
   // A test is a server and a browser, which seldom work at the same moment.
   workers: availableParallelism(),

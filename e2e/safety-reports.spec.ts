@@ -1,7 +1,7 @@
 import { button, confirm, radio, shown } from './support/controls';
 import { expect, snap, test } from './support/fixtures';
 import { inspect } from './support/inspect';
-import { MODERATOR } from './support/server';
+import { MODERATOR } from './support/server-calls';
 import { befriend, holdMessage, say, SUPPER } from './support/social';
 
 const openReports = async (moderator) => (await moderator.call('GET', '/moderation/reports')).reports;

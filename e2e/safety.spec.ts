@@ -2,22 +2,12 @@ import { routes } from '@tds/contract';
 import sharp from 'sharp';
 import { fromMenu } from './support/activities';
 import { button, confirm, radio, shown, tab } from './support/controls';
-import { expect, snap, test as base } from './support/fixtures';
+import { expect, snap, test } from './support/fixtures';
 import { inspect } from './support/inspect';
-import { launchServerWith, MODERATOR } from './support/server';
+import { MODERATOR } from './support/server-calls';
 import { befriend, say, tapTwice } from './support/social';
 
-const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
-      const server = await launchServerWith({ CONTACT_EMAIL: 'help@example.com' });
-      await use(server);
-      await server.close();
-    },
-    { timeout: 120_000 },
-  ],
-});
+test.use({ settings: { CONTACT_EMAIL: 'help@example.com' } });
 
 test('Settings lists a blocked driver, who can be reported and unblocked', async ({ driver }) => {
   const [ann, bo] = [await driver({ displayName: 'Ann Ruiz' }), await driver()];

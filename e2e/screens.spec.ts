@@ -5,7 +5,7 @@ import { crowd, LIVE_TITLE, LONG_NAME, LONG_TITLE, STOP, UNBROKEN_NAME } from '.
 import { expect, test } from './support/fixtures';
 import { inspect, SIZES } from './support/inspect';
 import { draftPin, filterBy, openMap } from './support/map';
-import { MODERATOR } from './support/server';
+import { MODERATOR } from './support/server-calls';
 
 const SMALL = { viewport: SIZES.small, reducedMotion: 'reduce' };
 const CHICAGO = { lat: 41.9, lng: -87.7 };

@@ -1,5 +1,5 @@
 import { button, confirm, row, shown, tab, write } from './support/controls';
-import { expect, snap, test } from './support/fixtures';
+import { expect, snap, test, testProgram } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { befriend, say, scrollUpTo, SUPPER } from './support/social';
 
@@ -73,35 +73,38 @@ test('the Friends tab declines, cancels and removes, and the other side sees eac
   await snap(page, 'friends-none');
 });
 
-test('a long group chat opens at its end, pages back, and rides out a server restart', async ({ driver, server }) => {
-  const host = await driver({ displayName: 'Marisol' });
-  const guest = await driver({ displayName: 'Dev' });
-  const plan = { title: 'Supper at the diner', category: 'meal', ...at, startAt: 'now', durationMin: 60 };
-  const { id, chatGroupId } = await host.call('POST', '/activities', plan);
-  await guest.call('POST', `/activities/${id}/join`);
-  const hostSays = (...bodies) => say(server, host, chatGroupId, ...bodies);
-  await hostSays(...Array.from({ length: 110 }, (_, index) => `#${index + 1}`));
+testProgram(
+  'a long group chat opens at its end, pages back, and rides out a server restart',
+  async ({ driver, server }) => {
+    const host = await driver({ displayName: 'Marisol' });
+    const guest = await driver({ displayName: 'Dev' });
+    const plan = { title: 'Supper at the diner', category: 'meal', ...at, startAt: 'now', durationMin: 60 };
+    const { id, chatGroupId } = await host.call('POST', '/activities', plan);
+    await guest.call('POST', `/activities/${id}/join`);
+    const hostSays = (...bodies) => say(server, host, chatGroupId, ...bodies);
+    await hostSays(...Array.from({ length: 110 }, (_, index) => `#${index + 1}`));
 
-  const page = await guest.open(`/chat/${chatGroupId}`);
-  await expect(shown(page, '#110')).toBeInViewport();
-  await scrollUpTo(page, button(page, 'Show earlier messages'));
-  await button(page, 'Show earlier messages').click();
-  await scrollUpTo(page, shown(page, '#1'));
+    const page = await guest.open(`/chat/${chatGroupId}`);
+    await expect(shown(page, '#110')).toBeInViewport();
+    await scrollUpTo(page, button(page, 'Show earlier messages'));
+    await button(page, 'Show earlier messages').click();
+    await scrollUpTo(page, shown(page, '#1'));
 
-  await server.kill();
-  await write(page, 'Save me a seat');
-  await expect(shown(page, 'Sending…')).toBeInViewport();
-  await snap(page, 'group-chat');
-  await server.start();
-  await hostSays('Booth-4');
-  await expect(shown(page, 'Booth-4')).toBeInViewport();
-  await expect(shown(page, 'Sending…')).toHaveCount(0);
-  await expect(shown(page, 'Save me a seat')).toHaveCount(1);
+    await server.kill();
+    await write(page, 'Save me a seat');
+    await expect(shown(page, 'Sending…')).toBeInViewport();
+    await snap(page, 'group-chat');
+    await server.start();
+    await hostSays('Booth-4');
+    await expect(shown(page, 'Booth-4')).toBeInViewport();
+    await expect(shown(page, 'Sending…')).toHaveCount(0);
+    await expect(shown(page, 'Save me a seat')).toHaveCount(1);
 
-  await guest.call('POST', `/activities/${id}/leave`);
-  await expect(shown(page, 'This chat is not available')).toBeVisible();
-  await snap(page, 'chat-gone');
-});
+    await guest.call('POST', `/activities/${id}/leave`);
+    await expect(shown(page, 'This chat is not available')).toBeVisible();
+    await snap(page, 'chat-gone');
+  },
+);
 
 test('Friends keeps a very long surname in one piece on a small phone, and offers My link', async ({ driver }) => {
   const surname = 'Featherstonehaugh';

@@ -4,8 +4,8 @@ import { PGlite } from '@electric-sql/pglite';
 import { events, fillPath, routes, snapToGrid, SQUARE_KM, travel } from '@tds/contract';
 import { io } from 'socket.io-client';
 import { dayAhead } from './support/controls';
-import { expect, test } from './support/fixtures';
-import { MODERATOR } from './support/server';
+import { expect, testProgram as test } from './support/fixtures';
+import { MODERATOR } from './support/server-calls';
 
 const MARKED = { lat: -12.4613579, lng: 130.8446813 };
 const BLURRED = snapToGrid(MARKED, SQUARE_KM.usual);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
+import { startHost } from './host';
 import { BROWSER_APP, launchServer } from './server';
 
 export { expect };
@@ -16,17 +17,24 @@ async function routeRequests(page) {
   });
 }
 
-/** Each test has a server of its own. */
+async function serveWith(server, use) {
+  await use(server);
+  await server.close();
+}
+
+/** Each test has a server of its own, with its `settings`. */
 export const test = base.extend<any, any>({
-  server: [
+  settings: [{}, { option: true }],
+  host: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
-      const server = await launchServer();
-      await use(server);
-      await server.close();
+      const host = await startHost();
+      await use(host);
+      host.stop();
     },
-    { timeout: 120_000 },
+    { scope: 'worker' },
   ],
+  server: async ({ host, settings }, use) => serveWith(await host.open(settings), use),
 
   /**
    * `phone({at, ...contextOptions})`: a signed-out page. It fails the test on a script error or a request to another host.
@@ -90,6 +98,11 @@ export const test = base.extend<any, any>({
       return { id: user.id, email, token, call, open };
     });
   },
+});
+
+/** The same on the built program, in a process that the test can kill. It takes seconds to start. */
+export const testProgram = test.extend({
+  server: async ({ settings }, use) => serveWith(await launchServer({ BRIEF: true, ...settings }), use),
 });
 
 /** Under `npm run tour`, saves the screen by day and by night in screenshots/. */

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
 import { button, longPress, mapReady, pickDay, radio } from './controls';
-import { test } from './fixtures';
-import { launchServerWith, PROGRAM } from './server';
+import { testProgram } from './fixtures';
+import { PROGRAM } from './server';
 
 export { longPress, mapReady, searchFor } from './controls';
 
@@ -80,11 +80,9 @@ export async function pan(page, right) {
 }
 
 /** `test`, with a server that has imported these rows of `name,lat,lng`. */
-export function testWithStops(rows, settings = {}) {
-  return test.extend({
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async server({}, use) {
-      const server = await launchServerWith({ BRIEF: true, ...settings });
+export function testWithStops(rows) {
+  return testProgram.extend({
+    async server({ server }, use) {
       await server.kill('SIGTERM');
       const file = join(server.dataDir, 'stops.csv');
       writeFileSync(file, ['name,lat,lng', ...rows].join('\n'));
@@ -92,7 +90,6 @@ export function testWithStops(rows, settings = {}) {
       await promisify(execFile)(process.execPath, words, { env: { DATA_DIR: server.dataDir } });
       await server.start();
       await use(server);
-      await server.close();
     },
   });
 }

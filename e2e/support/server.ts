@@ -1,27 +1,19 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { newDataDir, USUAL_SETTINGS, withCalls } from './server-calls';
 
 export const PROGRAM = join(import.meta.dirname, '../../dist/server.js');
 export const BROWSER_APP = join(PROGRAM, '../web');
 
-export const MODERATOR = 'moderator@example.com';
-
-/** The built server as its own process, on an empty embedded database. */
-export function launchServer(...args) {
-  return launchServerWith({ BRIEF: true }, ...args);
-}
-
 /**
- * The same with more settings, such as `DATABASE_URL` and `REDIS_URL`. After `kill`, `start` takes the same port.
- * `WRAPPER` is a command to run it under, and `FROM` another copy of the program. With `BRIEF`, V8 does not optimise
- * the embedded database's code, which takes longer than a test's few queries do.
+ * The built server as its own process, on an empty embedded database unless the settings have a `DATABASE_URL`. After
+ * `kill`, `start` takes the same port. `WRAPPER` is a command to run it under, and `FROM` another copy of the program.
+ * With `BRIEF`, V8 does not optimise the embedded database's code, which takes longer than a test's few queries do.
  */
-export async function launchServerWith({ WRAPPER = [], BRIEF = false, FROM = PROGRAM, ...settings }: any, ...args) {
-  const dataDir = settings.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'tds-e2e-'));
-  if (process.env.DATA_TEMPLATE && !settings.DATA_DIR) cpSync(process.env.DATA_TEMPLATE, dataDir, { recursive: true });
+export async function launchServer({ WRAPPER = [], BRIEF = false, FROM = PROGRAM, ...settings }: any, ...args) {
+  const dataDir = settings.DATA_DIR ?? newDataDir();
   let child;
   let ended;
   const server = {
@@ -33,8 +25,7 @@ export async function launchServerWith({ WRAPPER = [], BRIEF = false, FROM = PRO
     /** Rejects with what the process said, if it refuses to start. */
     async start() {
       const PORT = server.url ? new URL(server.url).port : '0';
-      const usual = { PATH: process.env.PATH, PORT, DATA_DIR: dataDir, MODERATOR_EMAILS: MODERATOR, LOG_LEVEL: 'info' };
-      const env = { ...usual, ...settings };
+      const env = { ...USUAL_SETTINGS, PATH: process.env.PATH, PORT, DATA_DIR: dataDir, ...settings };
       const [command, ...words] = [...WRAPPER, process.execPath, ...(BRIEF ? ['--liftoff-only'] : []), FROM, ...args];
       child = spawn(command, words, { env, stdio: ['ignore', 'pipe', 'pipe'] });
       server.pid = child.pid;
@@ -61,31 +52,10 @@ export async function launchServerWith({ WRAPPER = [], BRIEF = false, FROM = PRO
       await server.kill();
       if (!settings.DATA_DIR) rmSync(dataDir, { recursive: true });
     },
-    lastMailTo(email) {
-      const folder = join(dataDir, 'mail');
-      const files = readdirSync(folder)
-        .filter((name) => name.endsWith('.json'))
-        .sort();
-      const { text } = files
-        .map((name) => JSON.parse(readFileSync(join(folder, name), 'utf8')))
-        .findLast(({ to, unsubscribeUrl }) => to === email && !unsubscribeUrl);
-      return { link: /http\S+/.exec(text)[0], token: /#token=(\S+)/.exec(text)[1], code: /\d{6}/.exec(text)[0] };
-    },
-    /** Gives the answer's JSON, and throws on a refusal. */
-    async call(method, path, body?, token?) {
-      const answer = await fetch(server.url + path, {
-        method,
-        headers: { authorization: `Bearer ${token}` },
-        body: body && JSON.stringify(body),
-      });
-      const text = await answer.text();
-      if (!answer.ok) throw new Error(`${method} ${path}: ${answer.status} ${text}`);
-      return text && JSON.parse(text);
-    },
   };
   await server.start().catch(async (error) => {
     await server.close();
     throw error;
   });
-  return server;
+  return withCalls(server);
 }

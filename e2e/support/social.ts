@@ -21,10 +21,17 @@ export async function say(server, { token }, conversationId, ...bodies) {
   return messages;
 }
 
-/** Reloads a page so that its socket can be cut, while HTTP goes on working. */
-export async function cuttableSocket(page) {
+/** Reloads a page so that its socket can be cut. HTTP goes on working, but for the addresses that `alsoCut` matches. */
+export async function cuttableSocket(page, alsoCut?) {
   const open = [];
+  let lastAnswer;
   let down = false;
+  if (alsoCut)
+    await page.route(alsoCut, (route) => {
+      if (down) return route.abort();
+      lastAnswer = Promise.allSettled([route.request().response()]);
+      return route.fallback();
+    });
   await page.routeWebSocket(/socket\.io/, (socket) => {
     if (down) return socket.close();
     open.push(socket, socket.connectToServer());
@@ -34,6 +41,7 @@ export async function cuttableSocket(page) {
     async cut() {
       down = true;
       for (const end of open.splice(0)) await end.close();
+      await lastAnswer;
     },
     mend: () => void (down = false),
   };

@@ -12,7 +12,7 @@ import { contentsOf, fillEveryTable, tracesIn, withoutWhereabouts } from '../../
 import { httpClient } from '../../server/testing/harness';
 import { freshDatabase, queryOnce, startPostgres } from '../../server/testing/postgres';
 import { RELEASE_BACKUP, testReleaseData } from '../../server/testing/release';
-import { launchServerWith, PROGRAM } from '../support/server';
+import { launchServer, PROGRAM } from '../support/server';
 
 const MANUAL = readFileSync(join(import.meta.dirname, '../../docs/operations.md'), 'utf8');
 const home = mkdtempSync(join(tmpdir(), 'tds-dump-'));
@@ -49,7 +49,7 @@ test('the recipe brings back all but where drivers are and will be, and a server
   await recipe('pg_restore', restored);
   expect(await contentsAt(restored.DATABASE_URL)).toEqual(withoutWhereabouts(before));
 
-  const server = await launchServerWith(restored);
+  const server = await launchServer(restored);
   try {
     const email = 'dalehutchins@example.com';
     await server.call('POST', '/auth/email', { email });

@@ -5,7 +5,7 @@ import { openServer } from '../../server/src/admin/open';
 import { readSettings } from '../../server/src/config/settings';
 import { queryOnce, startPostgres } from '../../server/testing/postgres';
 import { findInTables } from '../../server/testing/safety';
-import { launchServerWith } from '../support/server';
+import { launchServer } from '../support/server';
 import { say } from '../support/social';
 
 const PLAN = { title: 'Zebra meal', category: 'meal', lat: 41.6, lng: -90.8, startAt: 'now', durationMin: 60 };
@@ -24,7 +24,7 @@ async function deletedDriver(server) {
 }
 
 test('an erasure that falls due while the server is down is done at the next start', async () => {
-  const server = await launchServerWith({});
+  const server = await launchServer({});
   onTestFinished(server.close);
   const id = await deletedDriver(server);
   await server.kill();
@@ -44,7 +44,7 @@ test('an erasure that falls due while the server is down is done at the next sta
 test('a process killed in the middle of an erasure erases nothing, and the next one all', async () => {
   const postgres = await startPostgres();
   onTestFinished(postgres.stop);
-  const server = await launchServerWith({ DATABASE_URL: postgres.url });
+  const server = await launchServer({ DATABASE_URL: postgres.url });
   onTestFinished(server.close);
   const count = async (rows) => Number((await queryOnce(postgres.url, `select count(*) from ${rows}`))[0].count);
   const left = () =>

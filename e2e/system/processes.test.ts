@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { httpClient } from '../../server/testing/harness';
 import { freePort } from '../../server/testing/ports';
 import { freshDatabase, queryOnce } from '../../server/testing/postgres';
-import { MODERATOR } from '../support/server';
+import { MODERATOR } from '../support/server-calls';
 import { launch, testEngines } from './support/cluster';
 import { befriend, eventually, phoneOn, plainSocket, signUp } from './support/phone';
 import { startTraffic } from './support/traffic';

@@ -2,10 +2,10 @@ import { io } from 'socket.io-client';
 import { afterAll, beforeAll, inject } from 'vitest';
 import { openServer } from '../src/admin/open';
 import { readSettings } from '../src/config/settings';
-import { openInMemory } from '../src/database/engine/embedded';
 import { openSession } from '../src/model/accounts/sign-in';
 import { createLogger } from '../src/utils/logger';
 import { newId } from '../src/utils/secrets';
+import { freshEmbedded } from './embedded';
 import { freshDatabase } from './postgres';
 
 /** Calls the API over HTTP. Each method gives `{status, body, text, headers}`. */
@@ -66,7 +66,7 @@ export function testServer({ env = {}, limited = false, time = '2027-01-06T12:00
       now: () => server.time,
       mail: async (mail) => void server.mails.push(mail),
       log: createLogger('info', { write: (line) => server.logs.push(line) }),
-      ...(!postgres && { db: await openInMemory() }),
+      ...(!postgres && { db: await freshEmbedded() }),
       ...(!limited && { limit: async () => {} }),
       ...own,
     };

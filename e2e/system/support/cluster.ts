@@ -3,12 +3,12 @@ import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { httpClient } from '../../../server/testing/harness';
 import { freshDatabase, startPostgres } from '../../../server/testing/postgres';
 import { startRedis } from '../../../server/testing/redis';
-import { launchServerWith } from '../../support/server';
+import { launchServer } from '../../support/server';
 import { befriend, plainSocket, signUp } from './phone';
 
 /** A server process that ends with the test. */
 export async function launch(settings) {
-  const server = await launchServerWith(settings);
+  const server = await launchServer(settings);
   onTestFinished(() => server.close());
   return server;
 }
