@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { violationsIn } from './access';
 import { button } from './controls';
 import { snap } from './fixtures';
 import { befriend } from './social';
@@ -96,5 +96,5 @@ export async function friends(driver) {
 
 export async function inspectCall(page, name) {
   await snap(page, name);
-  expect((await new AxeBuilder({ page }).include('[role=dialog]').analyze()).violations).toEqual([]);
+  expect(await violationsIn(page, '[role=dialog]')).toEqual([]);
 }

@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import { openInMemory } from '../src/database/engine/embedded';
 
-const WIPE = 'reset all; drop schema public cascade; create schema public';
+/** All but what the migrations have written. */
+const WIPE = `reset all; do $$ begin execute (
+  select 'truncate ' || string_agg(quote_ident(tablename), ', ') from pg_tables
+  where schemaname = 'public' and tablename !~ '^(kysely_|identity_key$)'); end $$`;
 const idle = [];
 
 /** An empty database in memory. Starting an engine takes longer than most test files do, so they hand theirs on. */

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { travel } from '../../../../testing/geography';
 import { testServer } from '../../../../testing/harness';
 
@@ -22,7 +22,9 @@ test('a sixth location in a row must wait and is not stored, and withdrawing sti
 
 test('a report that is refused, or that the database fails to store, uses none of the allowance', async () => {
   const driver = await server.driver();
-  await sql`alter table locations add check (lat <> 12)`.execute(server.world.db);
+  const alter = (change) => sql`alter table locations ${sql.raw(change)}`.execute(server.world.db);
+  await alter('add constraint failing check (lat <> 12)');
+  onTestFinished(() => alter('drop constraint failing'));
   expect(new Set(await statuses(6, () => driver.post('/me/location', { lat: 91, lng: 0 })))).toEqual(new Set([400]));
   expect(new Set(await statuses(6, () => driver.post('/me/location', { lat: 12, lng: 0 })))).toEqual(new Set([500]));
   expect(await statuses(2, () => driver.post('/me/location', STOP))).toEqual([204, 204]);
