@@ -68,12 +68,15 @@ test(
   { timeout: 240_000 },
   async () => {
     const server = await launch({ BRIEF: true });
-    const { say, read } = await chatOn(server);
+    const { ann, say, read } = await chatOn(server);
     await say('Before');
     // Unlike a full disk, this gives no warning: the next write to the log fails.
     const limitFiles = (bytes) => execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:unlimited`]);
 
     limitFiles(0);
+    // The first one crashes the engine, while the others wait for its one connection.
+    const changes = await Promise.all(['One', 'Two', 'Three', 'Four'].map((bio) => ann.put('/me', { bio })));
+    expect(changes.map(({ status }) => status)).toEqual([503, 503, 503, 503]);
     expect(await say('Refused')).toMatchObject({ error: { code: 'unavailable' } });
     expect((await healthOf(server)).status).toBe(503);
     await eventually(() => expect(server.output).toMatch(/database has stopped.*File too large/));

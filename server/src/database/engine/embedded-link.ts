@@ -44,7 +44,8 @@ export class EngineLink extends Duplex {
   setNoDelay(): void {}
   ref(): void {}
   connect(): void {
-    setImmediate(() => this.emit('connect'));
+    // A caller who was waiting when the engine ended gets here. Without an error, it would hold the pool's only place.
+    setImmediate(() => (this.destroyed ? this.emit('error', new Error('The engine has ended')) : this.emit('connect')));
   }
 
   override _read(): void {}
