@@ -12,7 +12,7 @@ const found = (text, pattern) => [...text.matchAll(pattern)].map(([, match]) => 
 const page = read('docs/api.md');
 
 test("the API page's example prints what it says", async () => {
-  const server = await launchServer();
+  const server = await launchServer({ BRIEF: true });
   onTestFinished(() => server.close());
   const [example] = found(page, /```js\n(.*?)```/gs);
   const env = { API: server.url, DATA_DIR: server.dataDir };

@@ -7,7 +7,7 @@ import { chatOn, driverOn } from './support/cluster';
 
 let server;
 beforeAll(async () => {
-  server = await launchServer();
+  server = await launchServer({ BRIEF: true });
   for (let hosts = 0; hosts < 3; hosts++) {
     const host = await driverOn(server);
     for (let pins = 0; pins < 10; pins++) await publish(host);
