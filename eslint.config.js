@@ -75,5 +75,8 @@ export default defineConfig([
   { files: ['server/**', 'e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { Buffer: 'readonly', __dirname: 'readonly' } } },
-  { files: ['client/testing/*.js'], languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } } },
+  {
+    files: ['client/testing/*.js'],
+    languageOptions: { globals: { jest: 'readonly', expect: 'readonly', beforeEach: 'readonly' } },
+  },
 ]);

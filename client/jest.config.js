@@ -12,7 +12,7 @@ module.exports = {
   globalSetup: '<rootDir>/testing/compile-styles.js',
   roots: ['<rootDir>/src', '<rootDir>/testing'],
   testMatch: ['**/*.test.ts?(x)'],
-  setupFilesAfterEnv: ['<rootDir>/testing/setup.js', '<rootDir>/testing/styles.js', '<rootDir>/scripts/jest-layout.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   moduleNameMapper: { '\\.css$': '<rootDir>/testing/empty.js', '^@/(.*)$': '<rootDir>/src/$1' },
   transform: { '\\.[jt]sx?$': '<rootDir>/testing/transform.js' },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`, '/node_modules/react-native-reanimated/plugin/'],

@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findProgram } from '../scripts/programs.js';
 
@@ -18,8 +17,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: `../test-results/${process.pid}`,
   fullyParallel: true,
-  // A test is a server and a browser, which seldom work at the same moment.
-  workers: availableParallelism(),
+  // A test is a server and a browser, which seldom work at the same moment, and often both wait.
+  workers: '125%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -61,3 +61,9 @@ jest.mock('react-native-nitro-google-signin', () => ({
 }));
 
 require('../src/locales');
+
+// These load every view that React Native has, which a test that draws nothing does not need.
+if (expect.getState().testPath.endsWith('.tsx')) {
+  require('./styles');
+  require('./layout');
+}
