@@ -56,6 +56,22 @@ test('group chats of one title differ by day, place and state, and each leads to
   await expect(page).toHaveURL(new RegExp(`/activity/${later.id}`));
 });
 
+test("Chats puts a move in the driver's own units, and leaves what a driver wrote alone", async ({
+  driver,
+  server,
+}) => {
+  const [host, guest] = [await driver(), await driver({ units: 'mi' })];
+  const { id, chatGroupId } = await host.call('POST', '/activities', SUPPER);
+  await guest.call('POST', `/activities/${id}/join`);
+  const { placeLabel } = await host.call('PATCH', `/activities/${id}`, { lat: 41.1, lng: -115.16 });
+  const page = await guest.open('/chats');
+  await expect(row(page, 'Supper')).toContainText(/to \d+ mi \w+ of/);
+  await expect(row(page, 'Supper')).not.toContainText('km');
+  await snap(page, 'chats-miles');
+  await say(server, host, chatGroupId, `It is ${placeLabel}`);
+  await expect(row(page, 'Supper')).toContainText(/It is \d+ km/);
+});
+
 test('pasted lines stay lines, links and phone numbers can be tapped, and a long-press copies', async ({
   driver,
   server,

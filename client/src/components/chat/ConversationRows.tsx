@@ -15,7 +15,9 @@ import { Words } from '@/components/shared/Words';
 import { ShowMore } from '@/components/shell/ShowMore';
 import { useTabBarRoom } from '@/components/shell/TabPage';
 import { useSession } from '@/context/session';
+import { useUnits } from '@/hooks/accounts/useUnits';
 import { useChatActivity, type ChatActivity } from '@/hooks/chat/useChatActivity';
+import { useReplica } from '@/hooks/replica/useHeld';
 import type { More } from '@/hooks/replica/useLaterPages';
 import { useNow } from '@/hooks/useNow';
 import { unsentText } from '@/services/chat/outbox';
@@ -47,9 +49,12 @@ function ConversationRow({ chat, now }: { chat: Conversation; now: number }): Re
     const here = outbox.unsent.filter(({ conversationId }) => conversationId === id);
     return here.find(({ status }) => status === 'failed') ?? here.at(-1);
   });
+  const units = useUnits();
+  const isSystem = useReplica(({ transcripts }) => transcripts[id]?.messages.at(-1)?.system);
+  const last = lastMessageBody && isSystem ? units.place(lastMessageBody) : lastMessageBody;
   const preview = unsent
     ? t(`social.chat.unsentPreview.${unsent.status}`, { status: unsentText(unsent), body: unsent.body })
-    : (lastMessageBody ?? t('social.chat.silent'));
+    : (last ?? t('social.chat.silent'));
   return (
     <Card tight action={id} className="mx-4 mb-2.5 flex-row items-center" onPress={() => router.push(`/chat/${id}`)}>
       {person ? (

@@ -59,7 +59,7 @@ export function Faces({ activity, open, onAll }: Props): ReactElement {
           <Tappable
             key={person.id}
             role="link"
-            aria-label={person.displayName}
+            aria-label={person.id === me.id ? t('activity.yourself') : person.displayName}
             disabled={person.id === me.id}
             onPress={() => router.push(`/driver/${person.id}`)}
             className={`${SEAT} active:opacity-70`}
