@@ -27,6 +27,8 @@ async function signUp(page, server, name) {
   await button(page, 'Save').click();
 
   await page.getByRole('radio', { name: /Everyone/ }).click();
+  expect(await page.getByText(/Profile saved|Save your profile/).count()).toBe(0);
+  await snap(page, 'location-step');
   await button(page, 'Continue').click();
   await expect(page.getByRole('tab', { name: 'Nearby' })).toBeVisible();
 }

@@ -43,7 +43,8 @@ export function useProfileForm(): ProfileForm {
 
   function saveFields(): void {
     setPhoto(undefined);
-    saving.ask(Object.fromEntries(changes), () => setEdits((latest) => (latest === edits ? {} : latest)));
+    const input = { ...Object.fromEntries(changes), isFirst: !me.profileComplete };
+    saving.ask(input, () => setEdits((latest) => (latest === edits ? {} : latest)));
   }
 
   return {

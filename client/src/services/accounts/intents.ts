@@ -14,13 +14,14 @@ export function applyMe({ replica }: Core, me: Me | undefined): void {
 
 export const accountIntents = {
   saveProfile: defineIntent({
-    input: ProfileFields.partial(),
+    input: ProfileFields.extend({ isFirst: z.boolean() }).partial(),
     subject: () => 'profile',
     protects: false,
-    send: (api, body) => api.updateMe({ body }),
+    send: (api, { isFirst, ...body }) => api.updateMe({ body }),
     apply: applyMe,
     name: () => t('intents.names.saveProfile'),
-    news: () => t('account.saved'),
+    // The first profile leads on to the next step, whose heading a toast would cover.
+    news: ({ isFirst }) => (isFirst ? null : t('account.saved')),
   }),
   /** A null address removes it. */
   setPhoto: defineIntent({

@@ -18,8 +18,8 @@ export interface IntentKind<Input, Answer> {
   apply?(core: Core, answer: NoInfer<Answer> | undefined, input: NoInfer<Input>): void;
   /** Names it, as in "Block Hank". The driver is told nothing of one that has no name. */
   name?(input: Input): string;
-  /** Said when it is done, even on the screen where it was asked for. */
-  news?(input: Input, answer?: Answer): string | undefined;
+  /** Said when it is done, even on the screen where it was asked for. Null says nothing anywhere. */
+  news?(input: Input, answer?: Answer): string | null | undefined;
 }
 
 export function defineIntent<Input, Answer>(kind: IntentKind<Input, Answer>): IntentKind<Input, Answer> {

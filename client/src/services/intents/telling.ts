@@ -14,6 +14,7 @@ export function tellOutcome({ feedback }: Core, intent: Pending, outcome: Outcom
   if (!outcome.done)
     return feedback.noteRefusal(intent.subject, what && t('intents.refused', { what, reason: outcome.error.message }));
   feedback.noteRefusal(intent.subject);
-  const news = kindOf(intent).news?.(intent.input, outcome.answer as never) || (what && t('intents.done', { what }));
+  const own = kindOf(intent).news?.(intent.input, outcome.answer as never);
+  const news = own === undefined ? what && t('intents.done', { what }) : own;
   if (news) feedback.toast(news);
 }
