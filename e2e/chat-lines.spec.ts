@@ -65,7 +65,7 @@ test("Chats puts a move in the driver's own units, and leaves what a driver wrot
   await guest.call('POST', `/activities/${id}/join`);
   const { placeLabel } = await host.call('PATCH', `/activities/${id}`, { lat: 41.1, lng: -115.16 });
   const page = await guest.open('/chats');
-  await expect(row(page, 'Supper')).toContainText(/to \d+ mi \w+ of/);
+  await expect(row(page, 'Supper')).toContainText(/place is now \d+ mi \w+ of/);
   await expect(row(page, 'Supper')).not.toContainText('km');
   await snap(page, 'chats-miles');
   await say(server, host, chatGroupId, `It is ${placeLabel}`);

@@ -3,7 +3,7 @@ import { launchServer } from './support/server';
 
 test('the demo is lively without a location permission', async ({ phone }) => {
   test.setTimeout(240_000);
-  const demo = await launchServer({}, 'demo');
+  const demo = await launchServer({ BRIEF: true }, 'demo');
   try {
     const page = await phone();
     await page.goto(demo.url);

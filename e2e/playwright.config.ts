@@ -8,7 +8,7 @@ export const BROWSER_FLAGS = [
   '--disable-quic',
   '--enable-unsafe-swiftshader',
   // Calls: a made-up camera and microphone, and media on loopback.
-  '--use-fake-device-for-media-stream',
+  '--use-fake-device-for-media-stream=fps=5',
   '--allow-loopback-in-peer-connection',
   '--disable-features=WebRtcHideLocalIpsWithMdns',
 ];
@@ -16,6 +16,7 @@ export const BROWSER_FLAGS = [
 export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: `../test-results/${process.pid}`,
+  globalSetup: './support/template.ts',
   fullyParallel: true,
   // A test is a server and a browser, which seldom work at the same moment, and often both wait.
   workers: '125%',

@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { BRIEF_FLAGS } from './server';
 import { newDataDir, USUAL_SETTINGS, withCalls } from './server-calls';
 
 /**
@@ -10,7 +11,7 @@ import { newDataDir, USUAL_SETTINGS, withCalls } from './server-calls';
  */
 export async function startHost() {
   const child = fork(join(import.meta.dirname, 'host-process.ts'), {
-    execArgv: ['--import', 'tsx', '--liftoff-only'],
+    execArgv: ['--import', 'tsx', ...BRIEF_FLAGS],
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
   const ended = new AbortController();

@@ -1,19 +1,23 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { newDataDir, USUAL_SETTINGS, withCalls } from './server-calls';
 
 export const PROGRAM = join(import.meta.dirname, '../../dist/server.js');
 export const BROWSER_APP = join(PROGRAM, '../web');
 
+/** For a server with `BRIEF`: optimising its code and growing its heap would take longer than a test's requests do. */
+export const BRIEF_FLAGS = ['--liftoff-only', '--no-opt', '--min-semi-space-size=32', '--max-semi-space-size=32'];
+
 /**
  * The built server as its own process, on an empty embedded database unless the settings have a `DATABASE_URL`. After
  * `kill`, `start` takes the same port. `WRAPPER` is a command to run it under, and `FROM` another copy of the program.
- * With `BRIEF`, V8 does not optimise the embedded database's code, which takes longer than a test's few queries do.
  */
 export async function launchServer({ WRAPPER = [], BRIEF = false, FROM = PROGRAM, ...settings }: any, ...args) {
   const dataDir = settings.DATA_DIR ?? newDataDir();
+  const isNew = !settings.DATA_DIR && !settings.DATABASE_URL;
+  if (isNew && process.env.DATA_TEMPLATE) cpSync(process.env.DATA_TEMPLATE, dataDir, { recursive: true });
   let child;
   let ended;
   const server = {
@@ -26,7 +30,7 @@ export async function launchServer({ WRAPPER = [], BRIEF = false, FROM = PROGRAM
     async start() {
       const PORT = server.url ? new URL(server.url).port : '0';
       const env = { ...USUAL_SETTINGS, PATH: process.env.PATH, PORT, DATA_DIR: dataDir, ...settings };
-      const [command, ...words] = [...WRAPPER, process.execPath, ...(BRIEF ? ['--liftoff-only'] : []), FROM, ...args];
+      const [command, ...words] = [...WRAPPER, process.execPath, ...(BRIEF ? BRIEF_FLAGS : []), FROM, ...args];
       child = spawn(command, words, { env, stdio: ['ignore', 'pipe', 'pipe'] });
       server.pid = child.pid;
       ended = once(child, 'close');

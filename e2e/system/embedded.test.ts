@@ -12,7 +12,7 @@ import { phoneOn } from './support/phone';
 import { startTraffic } from './support/traffic';
 
 test('20 kills of the embedded server lose nothing that it acknowledged', { timeout: 900_000 }, async () => {
-  const server = await launch({ BRIEF: true });
+  const server = await launch();
   const [ann, bo] = [await phoneOn(server), await phoneOn(server)];
   const traffic = await startTraffic(ann, bo);
   for (let kill = 1; kill <= 20; kill++) {
@@ -36,11 +36,11 @@ test('a kill while the first start makes the database does not spoil the next st
   const begun = () => readdirSync(DATA_DIR).some((folder) => existsSync(join(DATA_DIR, folder, 'PG_VERSION')));
   await vi.waitUntil(begun, { timeout: 60_000, interval: 1 }).finally(() => first.kill('SIGKILL'));
   await once(first, 'close');
-  expect(await (await launch({ DATA_DIR, BRIEF: true })).call('GET', '/health')).toEqual({ status: 'ok' });
+  expect(await (await launch({ DATA_DIR })).call('GET', '/health')).toEqual({ status: 'ok' });
 });
 
 test('a second server on one DATA_DIR refuses to start, even from another container, and says why', async () => {
-  const first = await launch({ BRIEF: true });
+  const first = await launch();
   const WRAPPER = ['unshare', '--map-root-user', '--net', '--ipc', '--mount', '--pid', '--kill-child'];
   await expect(launch({ DATA_DIR: first.dataDir, WRAPPER })).rejects.toThrow(
     /exit code 1.*Another server is using .*DATA_DIR/s,

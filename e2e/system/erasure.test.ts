@@ -24,7 +24,7 @@ async function deletedDriver(server) {
 }
 
 test('an erasure that falls due while the server is down is done at the next start', async () => {
-  const server = await launchServer({});
+  const server = await launchServer({ BRIEF: true });
   onTestFinished(server.close);
   const id = await deletedDriver(server);
   await server.kill();

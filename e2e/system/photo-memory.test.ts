@@ -38,7 +38,7 @@ async function driverOn(server, email) {
 }
 
 test('twelve huge photos at once cost under 400 MB, and Nearby stays quick for others', async () => {
-  const server = await launch({});
+  const server = await launch({ BRIEF: false });
   const [sender, bystander] = [await driverOn(server, 'ann@example.com'), await driverOn(server, 'bo@example.com')];
   const rounds = [
     [413, plainPicture(12_000, 9000).jpeg({ progressive: true })],

@@ -67,7 +67,7 @@ test(
   'an engine that crashes on a write is started again, and nothing acknowledged is lost',
   { timeout: 240_000 },
   async () => {
-    const server = await launch({ BRIEF: true });
+    const server = await launch();
     const { ann, say, read } = await chatOn(server);
     await say('Before');
     // Unlike a full disk, this gives no warning: the next write to the log fails.
@@ -89,7 +89,7 @@ test(
     limitFiles(0);
     await say('Refused');
     expect(await server.kill('SIGTERM')).toBe(0);
-    const cramped = { DATA_DIR: server.dataDir, WRAPPER: ['prlimit', '--fsize=0'], BRIEF: true };
+    const cramped = { DATA_DIR: server.dataDir, WRAPPER: ['prlimit', '--fsize=0'] };
     await expect(launch(cramped)).rejects.toThrow(/exit code 1.*cannot start.*File too large/s);
   },
 );

@@ -7,8 +7,8 @@ import { launchServer } from '../../support/server';
 import { befriend, plainSocket, signUp } from './phone';
 
 /** A server process that ends with the test. */
-export async function launch(settings) {
-  const server = await launchServer(settings);
+export async function launch(settings = {}) {
+  const server = await launchServer({ BRIEF: true, ...settings });
   onTestFinished(() => server.close());
   return server;
 }
