@@ -1,10 +1,13 @@
+import { rejects } from 'node:assert';
 import { sql } from 'kysely';
 import { openInMemory } from '../src/database/engine/embedded';
 
 /** All but what the migrations have written. */
-const WIPE = `reset all; do $$ begin execute (
+const WIPE = `reset all; deallocate all; do $$ begin execute (
   select 'truncate ' || string_agg(quote_ident(tablename), ', ') from pg_tables
   where schemaname = 'public' and tablename !~ '^(kysely_|identity_key$)'); end $$`;
+/** The pool names only so many statements, and forgets them at this error. */
+const FORGET_STATEMENTS = 'do $$ begin raise feature_not_supported; end $$';
 const idle = [];
 
 /** An empty database in memory. Starting an engine takes longer than most test files do, so they hand theirs on. */
@@ -13,7 +16,10 @@ export async function freshEmbedded() {
   // The server keeps rows by the handle that they came through, so each file gets a handle of its own.
   return Object.assign(engine.withTables(), {
     async destroy() {
-      await sql.raw(WIPE).execute(engine);
+      await engine.connection().execute(async (held) => {
+        await sql.raw(WIPE).execute(held);
+        await rejects(sql.raw(FORGET_STATEMENTS).execute(held));
+      });
       idle.push(engine);
     },
   });
