@@ -7,6 +7,9 @@ import { expect, test } from './support/fixtures';
 import { mapReady, openMap, searchFor } from './support/map';
 import { DAY, NIGHT, painted } from './support/map-paint';
 
+// Thin lines have their own colour only at full size.
+test.use({ deviceScaleFactor: 1 });
+
 const BUDGET = 450_000;
 const WALCOTT = { lat: 41.6185, lng: -90.7815 };
 

@@ -25,6 +25,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 20_000,
+    // The layout is the same with a quarter of the pixels, all of which are drawn in software.
+    deviceScaleFactor: 0.5,
     launchOptions: {
       // The whole browser draws its own toolbar for each context, which takes as long as many a test.
       executablePath: findProgram('chromium-headless-shell'),

@@ -4,6 +4,9 @@ import { expect, snap, test } from './support/fixtures';
 import { cardOf, mapReady, openMap, pin, publishAt } from './support/map';
 import { NIGHT, painted } from './support/map-paint';
 
+// Thin lines have their own colour only at full size.
+test.use({ deviceScaleFactor: 1 });
+
 const CHICAGO = { lat: 41.9, lng: -87.6 };
 const DENVER = { lat: 39.7, lng: -105 };
 const WALCOTT = { lat: 41.618, lng: -90.781 };

@@ -9,7 +9,12 @@ const OUTPUT = join(ROOT, 'client/dist/phones');
 
 beforeAll(async () => {
   const env = { ...process.env, NODE_ENV: 'production' };
-  await promisify(execFile)(process.execPath, ['scripts/build.js', 'phones'], { cwd: ROOT, env, maxBuffer: 2 ** 24 });
+  // Bundling takes the time that the other tests spend waiting.
+  await promisify(execFile)('nice', ['-n', '6', process.execPath, 'scripts/build.js', 'phones'], {
+    cwd: ROOT,
+    env,
+    maxBuffer: 2 ** 24,
+  });
 }, 1_200_000);
 
 describe.each(['android', 'ios'])('the %s bundle', (platform) => {
