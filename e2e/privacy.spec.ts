@@ -97,14 +97,20 @@ test('a timer survives a change of mode, and the app shows when it runs out', as
   // The phone's clock is an hour fast.
   await page.clock.install({ time: Date.now() + 3_600_000 });
   await page.reload();
+  const requests = [];
+  page.on('request', (request) => request.resourceType() === 'xhr' && requests.push(request));
   await page.getByRole('radio', { name: 'In 2 hours' }).click();
   await expect(page.getByText(/You will be hidden from/)).toBeVisible();
   await page.getByRole('radio', { name: /^Within a radius/ }).click();
   await expect(page.getByRole('slider')).toBeVisible();
+  // The slider shows before the answer comes, and a change in doubt rightly never reads as hidden.
+  await expect.poll(() => ann.call('GET', '/me')).toMatchObject({ visibility: 'radius' });
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('intents'))).toContain('"pending":[]');
   const { visibleUntil } = await ann.call('GET', '/me');
   expect((Date.parse(visibleUntil) - Date.now()) / 3_600_000).toBeCloseTo(2, 1);
   // Any answer would set the app's clock by the server's, which has not moved.
   await page.context().setOffline(true);
+  await Promise.all(requests.map((request) => request.response()));
   await page.clock.fastForward('02:01:00');
   await expect(page.getByRole('radio', { name: /^Hidden/ })).toBeChecked();
 });
