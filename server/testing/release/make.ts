@@ -9,9 +9,9 @@ import { DAY } from '@tds/contract';
 import sharp from 'sharp';
 import { io } from 'socket.io-client';
 
-const { launchServer, PROGRAM } = await import(resolve(process.argv[2], 'e2e/support/server.ts'));
+const { launchServerWith, PROGRAM } = await import(resolve(process.argv[2], 'e2e/support/server.ts'));
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'tds-release-'));
-const server = await launchServer({ DATA_DIR });
+const server = await launchServerWith({ DATA_DIR });
 const STOP = { lat: 41.6, lng: -90.78 };
 
 async function signUp(name, profile = {}) {
